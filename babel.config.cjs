@@ -1,0 +1,2 @@
+// Metro and jest-expo share this preset.
+module.exports = { presets: ['babel-preset-expo'] };

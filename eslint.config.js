@@ -1,0 +1,50 @@
+// Lint rules, and which folder may import which.
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier';
+import globals from 'globals';
+
+const GROUND = ['constants', 'locales', 'config', 'utils'];
+const STATE = ['hooks', 'contexts', 'stores'];
+const MAY_IMPORT = {
+  app: ['screens', 'components', 'contexts', 'stores'],
+  screens: ['components', ...STATE, 'services', 'domain', ...GROUND],
+  components: ['hooks', 'contexts', 'domain', ...GROUND],
+  ...Object.fromEntries(STATE.map((dir) => [dir, [...STATE, 'services', 'domain', ...GROUND]])),
+  services: ['domain', ...GROUND],
+  ...Object.fromEntries(GROUND.map((dir) => [dir, GROUND])),
+  domain: ['locales'],
+  server: ['domain', 'locales'],
+};
+const FOLDERS = [...Object.keys(MAY_IMPORT), 'test', 'bench', 'scripts'];
+
+const zones = Object.entries(MAY_IMPORT).map(([dir, allowed]) => ({
+  target: `./${dir}`,
+  from: FOLDERS.filter((other) => other !== dir && !allowed.includes(other)).map((d) => `./${d}`),
+}));
+
+export default [
+  { ignores: ['dist', '.expo', 'ios', 'android', 'test-results', 'playwright-report'] },
+  ...expo,
+  prettier,
+  {
+    rules: {
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+      // These parse every imported package, which takes minutes; the bundler and tests cover them.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+    },
+  },
+  {
+    files: ['domain/**', 'services/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: ['react'], patterns: ['node:*'] }] },
+  },
+  {
+    files: ['server/**', 'scripts/**', 'bench/**', 'test/**', '*.js', '*.cjs'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
+];
