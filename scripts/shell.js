@@ -1,0 +1,32 @@
+// Runs the project's tools. It imports no package, since it also runs before any is installed.
+import { spawn, spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+// Expo is kept from contacting its own services.
+const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+const optionsFor = (env) => ({
+  cwd: ROOT,
+  stdio: 'inherit',
+  env: { ...process.env, ...QUIET_EXPO, ...env },
+});
+
+/** The script behind an installed package's command, to run with Node on any system. */
+export function commandOf(name) {
+  const require = createRequire(import.meta.url);
+  const manifest = require.resolve(`${name}/package.json`);
+  const { bin } = require(manifest);
+  return path.join(path.dirname(manifest), bin[name] ?? bin);
+}
+
+/** Runs Node to its end, and ends this process too if it fails. */
+export function runNode(args, env) {
+  const { status } = spawnSync(process.execPath, args, optionsFor(env));
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+export const startNode = (args, env) => spawn(process.execPath, args, optionsFor(env));

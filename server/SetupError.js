@@ -1,0 +1,2 @@
+// A fault that whoever runs the server can mend. It is shown as one line, with no stack.
+export class SetupError extends Error {}

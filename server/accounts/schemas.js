@@ -1,0 +1,48 @@
+// What the account routes take and give.
+import { z } from 'zod';
+import { LIMITS } from '../../domain/limits.js';
+import { ROLES } from '../../domain/roles.js';
+import { accountWords } from '../../locales/accounts.js';
+
+export const email = z
+  .string(accountWords.badEmail)
+  .trim()
+  .toLowerCase()
+  .max(254, accountWords.badEmail)
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: accountWords.badEmail }));
+
+export const name = z
+  .string()
+  .trim()
+  .max(LIMITS.shortText, accountWords.longName(LIMITS.shortText))
+  .regex(/^\P{Cc}*$/u, accountWords.oneLineName);
+
+/** A code is often pasted with the spaces or the dash that made it easy to read. */
+export const code = z
+  .string(accountWords.wrongCode)
+  .max(40, accountWords.wrongCode)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''));
+
+export const role = z.preprocess((given) => given || null, z.enum(ROLES).nullable());
+
+export const signedInUser = z.object({
+  id: z.string(),
+  email: z.string(),
+  name: z.string(),
+  role: z.enum(ROLES).nullable(),
+  siteId: z.string().nullable(),
+});
+
+export const listedUser = signedInUser.extend({ version: z.int() });
+
+export const session = z.object({
+  token: z.string(),
+  refreshToken: z.string(),
+  user: signedInUser,
+});
+
+export const refreshBody = z.object({ refreshToken: z.string().max(200) });
+
+export const idParams = z.object({ id: z.string().max(1400) });
+
+export const done = z.object({});

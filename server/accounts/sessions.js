@@ -1,0 +1,63 @@
+// Sessions: opaque tokens that are looked up on each request, so a change of role applies at once.
+import { randomBytes, randomUUID } from 'node:crypto';
+import { Refusal } from '../../domain/refusal.js';
+import { accountWords } from '../../locales/accounts.js';
+import { digest } from './digest.js';
+
+const HOUR = 3_600_000;
+const LIFETIME = { access: 12 * HOUR, refresh: 60 * 24 * HOUR };
+// A spent refresh token works this much longer, for a phone that never got the reply.
+const GRACE = 120_000;
+
+export const sessionEnded = () => new Refusal(401, 'unauthorized', accountWords.sessionEnded);
+
+export async function startSession(trx, user, sessionId = randomUUID()) {
+  const now = Date.now();
+  const [token, refreshToken] = [0, 1].map(() => randomBytes(32).toString('base64url'));
+  const row = (kind, secret) => ({
+    hash: digest(secret),
+    kind,
+    sessionId,
+    userId: user.id,
+    expiresAt: now + LIFETIME[kind],
+  });
+  await trx.deleteFrom('tokens').where('expiresAt', '<=', now).execute();
+  await trx
+    .insertInto('tokens')
+    .values([row('access', token), row('refresh', refreshToken)])
+    .execute();
+  return { token, refreshToken, user };
+}
+
+const holderOf = (db, kind, secret) =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('users', 'users.id', 'tokens.userId')
+    .select(['id', 'email', 'name', 'role', 'siteId'])
+    .where('hash', '=', digest(secret))
+    .where('kind', '=', kind)
+    .where('expiresAt', '>', Date.now());
+
+export const userOfToken = (db, token) => holderOf(db, 'access', token).executeTakeFirst();
+
+export async function refreshSession(trx, refreshToken) {
+  const found = await holderOf(trx, 'refresh', refreshToken).select('sessionId').executeTakeFirst();
+  if (!found) throw sessionEnded();
+  const { sessionId, ...user } = found;
+  const graceEnds = Date.now() + GRACE;
+  await trx
+    .updateTable('tokens')
+    .set({ expiresAt: graceEnds })
+    .where('hash', '=', digest(refreshToken))
+    .where('expiresAt', '>', graceEnds)
+    .execute();
+  return startSession(trx, user, sessionId);
+}
+
+export async function endSession(trx, refreshToken) {
+  const session = trx
+    .selectFrom('tokens')
+    .select('sessionId')
+    .where('hash', '=', digest(refreshToken));
+  await trx.deleteFrom('tokens').where('sessionId', 'in', session).execute();
+}

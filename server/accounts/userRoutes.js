@@ -1,0 +1,66 @@
+// Setup > Users: a supervisor adds people, sets their roles and issues codes.
+import { z } from 'zod';
+import { listAccountEvents } from './events.js';
+import { requireSupervisor } from './guards.js';
+import { inTurn } from './inTurn.js';
+import { email, idParams, listedUser, name, role } from './schemas.js';
+import { addUser, changeUser, issueCodeToColleague, listUsers } from './users.js';
+
+const newUser = z.object({ id: z.uuid().optional(), email, name: name.optional(), role });
+const userChanges = z
+  .object({ email, name, role })
+  .partial()
+  .extend({ version: z.int().min(0) });
+const issuedCode = z.object({ email: z.string(), code: z.string(), expiresAt: z.string() });
+const accountEvent = z.object({
+  id: z.string(),
+  userId: z.string(),
+  byUserId: z.string().nullable(),
+  action: z.enum(['role_set', 'email_changed', 'code_issued']),
+  detail: z.string().nullable(),
+  at: z.string(),
+});
+
+const described = (summary, answer, parts) => ({
+  schema: { tags: ['Users'], summary, response: { 200: answer }, ...parts },
+});
+
+export async function userRoutes(app) {
+  const { db } = app;
+  app.addHook('onRequest', requireSupervisor);
+
+  app.get(
+    '/users',
+    described('List the people of the site', z.object({ users: z.array(listedUser) })),
+    async ({ user }) => ({ users: await listUsers(db, user.siteId) }),
+  );
+
+  app.post('/users', described('Add a person', listedUser, { body: newUser }), ({ body, user }) =>
+    inTurn(db, (trx) => addUser(trx, { ...body, siteId: user.siteId }, user)),
+  );
+
+  app.put(
+    '/users/:id',
+    described('Change a name, address or role', listedUser, {
+      params: idParams,
+      body: userChanges,
+    }),
+    ({ params, body, user }) => inTurn(db, (trx) => changeUser(trx, params.id, body, user)),
+  );
+
+  app.post(
+    '/users/:id/code',
+    described('Issue a sign-in code to read out', issuedCode, { params: idParams }),
+    async ({ params, user }) => {
+      const issued = await inTurn(db, (trx) => issueCodeToColleague(trx, params.id, user));
+      app.output.log(`${user.email} issued a code to ${issued.email}`);
+      return issued;
+    },
+  );
+
+  app.get(
+    '/account-events',
+    described('The latest 200 account events', z.object({ events: z.array(accountEvent) })),
+    async ({ user }) => ({ events: await listAccountEvents(db, user.siteId) }),
+  );
+}

@@ -1,0 +1,84 @@
+// The HTTP server: who may reach which routes. It neither listens nor opens a database.
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { LIMITS } from '../domain/limits.js';
+import { authRoutes } from './accounts/authRoutes.js';
+import { spendCode } from './accounts/codes.js';
+import { requireRole, requireSession } from './accounts/guards.js';
+import { profileRoutes } from './accounts/profileRoutes.js';
+import { userRoutes } from './accounts/userRoutes.js';
+import { answerError, answerNoSuchRoute } from './http/errors.js';
+import { helmetOptions } from './http/headers.js';
+import { webApp } from './http/webApp.js';
+import { readSettings } from './settings.js';
+
+async function healthRoute(app) {
+  const response = { 200: z.object({ status: z.literal('ok'), product: z.string() }) };
+  const schema = { tags: ['Server'], security: [], summary: 'Is the server ready', response };
+  app.get('/health', { schema }, async () => {
+    await app.db.selectFrom('accountLock').select('turns').execute();
+    return { status: 'ok', product: 'welding-job-tracker' };
+  });
+}
+
+async function shopRoutes(app) {
+  app.addHook('onRequest', requireRole);
+  app.addHook('onRoute', (route) => {
+    route.bodyLimit ??= LIMITS.bodyBytes;
+  });
+}
+
+async function signedInRoutes(app) {
+  app.addHook('onRequest', requireSession);
+  app.register(profileRoutes);
+  app.register(userRoutes);
+  app.register(shopRoutes);
+}
+
+/**
+ * `output` is a console. `checkCode(trx, email, code)` decides a sign-in. `extend(app)` runs before
+ * any route is added. The caller closes `db`.
+ */
+export async function buildServer({
+  db,
+  settings = readSettings(),
+  output = console,
+  checkCode = spendCode,
+  extend,
+  https,
+  webDir,
+}) {
+  const app = Fastify({
+    https,
+    bodyLimit: LIMITS.signedOutBodyBytes,
+    requestTimeout: 300_000,
+    // Only the nearest hop is ours. Anything before it in X-Forwarded-For is the caller's claim.
+    trustProxy: settings.plainHttp === 'proxy' && ((_, hop) => hop === 0),
+    routerOptions: { maxParamLength: 1400 },
+    frameworkErrors: answerError,
+  });
+  app.decorate('db', db);
+  app.decorate('settings', settings);
+  app.decorate('output', output);
+  app.decorateRequest('user', null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerNoSuchRoute);
+  app.addHook('onRequest', async (_, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  await extend?.(app);
+
+  app.register(helmet, helmetOptions(settings));
+  app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
+  app.register(healthRoute);
+  app.register(webApp, { webDir });
+  app.register(authRoutes, { checkCode });
+  app.register(signedInRoutes);
+  await app.ready();
+  return app;
+}

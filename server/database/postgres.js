@@ -1,0 +1,14 @@
+// Kysely over a PostgreSQL pool, for shops that run several server processes.
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+export function openPostgres(url) {
+  // Counts and sequences arrive as numbers, as they do from SQLite.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000, types });
+  // A dropped connection fails its own query. With no listener it would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}

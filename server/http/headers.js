@@ -1,0 +1,26 @@
+// Security headers. The content policy lets the web app talk to this server and to nothing else.
+const SELF = "'self'";
+
+export const helmetOptions = (settings) => ({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: [SELF],
+      // SQLite and the QR decoder are WebAssembly.
+      scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+      // React Native for Web writes its styles into the page.
+      styleSrc: [SELF, "'unsafe-inline'"],
+      imgSrc: [SELF, 'data:', 'blob:'],
+      fontSrc: [SELF, 'data:'],
+      workerSrc: [SELF, 'blob:'],
+      frameSrc: [SELF, 'blob:'],
+      objectSrc: ["'none'"],
+      baseUri: ["'none'"],
+      formAction: [SELF],
+      frameAncestors: [SELF],
+    },
+  },
+  strictTransportSecurity: Boolean(settings.tls || settings.plainHttp === 'proxy') && {
+    includeSubDomains: false,
+  },
+});
