@@ -1,0 +1,106 @@
+// A three-column number pad for gloves. A hardware keyboard or a wired gauge types into it too.
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { KEY_HEIGHT, RADIUS } from '../../constants/measures.js';
+import { usePalette } from '../../contexts/LookContext.js';
+import { usePrompts } from '../../contexts/prompts.js';
+import { useHaptics } from '../../hooks/useHaptics.js';
+import { keypadWords } from '../../locales/kit.js';
+import { deviceDecimalMark } from '../../utils/decimalMark.js';
+import { Button } from '../kit/Button.js';
+import { Icon } from '../kit/Icon.js';
+import { Type } from '../kit/Type.js';
+import { KeyCatcher } from './KeyCatcher';
+import { pressKey } from './pressKey.js';
+
+const ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['mark', '0', 'erase'],
+];
+
+function Key({ name, face, ...handlers }) {
+  const palette = usePalette();
+  const resting = name in keypadWords ? palette.neutral.tint : palette.surface;
+  return (
+    <Pressable
+      role="button"
+      aria-label={keypadWords[name] ?? name}
+      style={({ pressed }) => [
+        styles.key,
+        { backgroundColor: pressed ? palette.outline : resting, borderColor: palette.border },
+      ]}
+      {...handlers}
+    >
+      {name === 'erase' ? (
+        <Icon name="backspace-outline" size={28} />
+      ) : (
+        <Type variant="heading" selectable={false} style={styles.face}>
+          {face}
+        </Type>
+      )}
+    </Pressable>
+  );
+}
+
+export function Keypad({ value, onChange, onEnter, enterLabel, busy, minus, extraKey }) {
+  const buzz = useHaptics();
+  const focused = useIsFocused();
+  const prompting = usePrompts((state) => state.prompt !== null);
+  const mark = deviceDecimalMark();
+  const faces = { mark, minus: '+/−' };
+  const enter = (text) => !busy && onEnter?.(text);
+  const key = (name) => (
+    <Key
+      key={name}
+      name={name}
+      face={faces[name] ?? name}
+      onPress={() => {
+        buzz();
+        onChange(pressKey(value, name, mark));
+      }}
+      onLongPress={name === 'erase' ? () => onChange('') : undefined}
+    />
+  );
+  return (
+    <View testID="keypad" style={styles.pad}>
+      {ROWS.map((names) => (
+        <View key={names[0]} style={styles.row}>
+          {names.map(key)}
+        </View>
+      ))}
+      {minus || extraKey || onEnter ? (
+        <View style={styles.row}>
+          {minus ? key('minus') : null}
+          {extraKey ? <Button compact variant="neutral" {...extraKey} style={styles.side} /> : null}
+          {onEnter ? (
+            <Button
+              title={enterLabel ?? keypadWords.enter}
+              busy={busy}
+              onPress={() => enter(value)}
+              style={styles.enter}
+            />
+          ) : null}
+        </View>
+      ) : null}
+      {focused && !prompting && <KeyCatcher value={value} onChange={onChange} onEnter={enter} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { gap: 6 },
+  row: { flexDirection: 'row', gap: 6 },
+  key: {
+    flex: 1,
+    minHeight: KEY_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+  face: { fontSize: 28, lineHeight: 34 },
+  side: { flex: 1, minHeight: KEY_HEIGHT, paddingHorizontal: 0 },
+  enter: { flex: 2, flexBasis: 6, minHeight: KEY_HEIGHT, paddingHorizontal: 0 },
+});

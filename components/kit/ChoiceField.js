@@ -1,0 +1,87 @@
+// One of several options: side by side when they are few and short, otherwise in a sheet.
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../constants/measures.js';
+import { usePalette } from '../../contexts/LookContext.js';
+import { askToChoose } from '../../contexts/prompts.js';
+import { kitWords } from '../../locales/kit.js';
+import { Field } from './Field.js';
+import { PickerBox } from './PickerBox.js';
+import { Tap } from './Tap.js';
+import { Type } from './Type.js';
+
+const MOST_SEGMENTS = 3;
+const LONGEST_SEGMENT = 14;
+
+export function Segments({ label, options, value, onChange }) {
+  const palette = usePalette();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: palette.neutral.tint }]}
+    >
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Tap
+            key={String(option.value)}
+            role="radio"
+            aria-checked={selected}
+            label={option.label}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, selected && { backgroundColor: palette.action }]}
+          >
+            <Type variant="label" center tone={selected ? 'onAction' : undefined}>
+              {option.label}
+            </Type>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const fitSideBySide = (options) =>
+  options.length > 1 &&
+  options.length <= MOST_SEGMENTS &&
+  options.every(({ label }) => label.length <= LONGEST_SEGMENT);
+
+export function ChoiceField({ options, value, onChange, sheet, emptyMessage, ...field }) {
+  const { label, optional, error } = field;
+  const choose = async () => {
+    const chosen = await askToChoose({
+      title: label,
+      message: options.length === 0 ? (emptyMessage ?? kitWords.nothingToChoose) : undefined,
+      options: optional && value ? [...options, { value: '', label: kitWords.none }] : options,
+      selected: value,
+    });
+    if (chosen !== null) onChange(chosen);
+  };
+  return (
+    <Field {...field}>
+      {!sheet && !optional && fitSideBySide(options) ? (
+        <Segments {...{ label, options, value, onChange }} />
+      ) : (
+        <PickerBox
+          label={label}
+          text={options.find((option) => option.value === value)?.label}
+          placeholder={kitWords.choose}
+          icon="chevron-down"
+          error={error}
+          onPress={choose}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.control },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.control - 3,
+  },
+});

@@ -1,0 +1,45 @@
+// A screen's header: a large title on a tab, or a back button and a centred title.
+import { StyleSheet, View } from 'react-native';
+import { router } from 'expo-router';
+import { GUTTER, READABLE, TARGET } from '../../constants/measures.js';
+import { kitWords } from '../../locales/kit.js';
+import { IconButton } from './Button.js';
+import { Type } from './Type.js';
+
+// A reloaded or linked page has nothing beneath it.
+export const goBack = (fallback = '/') =>
+  router.canGoBack() ? router.back() : router.replace(fallback);
+
+export function Header({ title, subtitle, tab, actions, backTo, onBack }) {
+  return (
+    <View style={[READABLE, styles.header, tab && styles.tabHeader]}>
+      {!tab && (
+        <IconButton
+          icon="chevron-back"
+          size={28}
+          tone="text"
+          label={kitWords.back}
+          onPress={onBack ?? (() => goBack(backTo))}
+        />
+      )}
+      <View style={styles.titles}>
+        <Type role="heading" variant={tab ? 'title' : 'header'} center={!tab} numberOfLines={1}>
+          {title}
+        </Type>
+        {subtitle ? (
+          <Type variant="note" tone="muted" center={!tab} numberOfLines={1}>
+            {subtitle}
+          </Type>
+        ) : null}
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
+  tabHeader: { minHeight: 72, paddingTop: 12, paddingHorizontal: GUTTER },
+  titles: { flex: 1 },
+  actions: { minWidth: TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

@@ -1,0 +1,90 @@
+// Draws the open prompt: a sheet within thumb's reach on a phone, a dialog on a wide window.
+import { useEffect } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOAT_SHADOW, GAP, RADIUS, READABLE_WIDTH } from '../../constants/measures.js';
+import { usePalette } from '../../contexts/LookContext.js';
+import { usePrompts } from '../../contexts/prompts.js';
+import { kitWords } from '../../locales/kit.js';
+import { Button } from './Button.js';
+import { Overlay } from './Overlay';
+import { PROMPT_BODIES } from './PromptBodies.js';
+import { Rise } from './Rise.js';
+import { Type } from './Type.js';
+
+function Sheet({ prompt }) {
+  const palette = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const wide = useWindowDimensions().width > READABLE_WIDTH;
+  const Body = PROMPT_BODIES[prompt.kind];
+  const cancel = () => prompt.close();
+  return (
+    <Overlay label={prompt.title} onClose={cancel}>
+      <View
+        style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
+        // A stray touch must not throw away a typed note.
+        onStartShouldSetResponder={() => prompt.kind !== 'note'}
+        onResponderRelease={cancel}
+      />
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.centred]}>
+        <Rise
+          style={[
+            styles.sheet,
+            { backgroundColor: palette.surface, marginTop: top + GAP, marginBottom: bottom + 8 },
+          ]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Type role="heading" variant="heading" style={styles.title}>
+              {prompt.title}
+            </Type>
+            {prompt.message ? <Type tone="muted">{prompt.message}</Type> : null}
+            <Body {...prompt} />
+          </ScrollView>
+          <Button
+            variant="neutral"
+            title={prompt.cancelLabel ?? kitWords.cancel}
+            onPress={cancel}
+            style={styles.cancel}
+          />
+        </Rise>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+export function PromptHost() {
+  const prompt = usePrompts((state) => state.prompt);
+  useEffect(() => {
+    if (prompt && prompt.kind !== 'note') Keyboard.dismiss();
+  }, [prompt]);
+  useEffect(() => () => usePrompts.getState().prompt?.close(), []);
+  return prompt && <Sheet key={prompt.id} prompt={prompt} />;
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: 8,
+    pointerEvents: 'box-none',
+  },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 480,
+    flexShrink: 1,
+    borderRadius: RADIUS.sheet,
+    boxShadow: FLOAT_SHADOW,
+  },
+  content: { gap: GAP, padding: 20, paddingBottom: 8 },
+  title: { fontSize: 20, lineHeight: 26 },
+  cancel: { marginHorizontal: 20, marginBottom: 20 },
+});

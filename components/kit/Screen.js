@@ -1,0 +1,59 @@
+// The frame of every screen: header, content of a readable width, and a footer for the main action.
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, GUTTER, READABLE } from '../../constants/measures.js';
+import { usePalette } from '../../contexts/LookContext.js';
+import { useBottomClearance } from '../../contexts/TabBarContext.js';
+import { Header } from './Header.js';
+
+export function Screen({ scroll = true, scrollRef, footer, contentStyle, children, ...header }) {
+  const palette = usePalette();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottom = useBottomClearance();
+  const frame = {
+    backgroundColor: palette.background,
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: bottom,
+  };
+  return (
+    <View style={[styles.fill, frame]}>
+      {/* Android draws edge to edge, so it no longer makes room for the keyboard by itself. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header.title ? <Header {...header} /> : null}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[READABLE, styles.content, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[READABLE, styles.fill, styles.fixed, contentStyle]}>{children}</View>
+        )}
+        {footer ? (
+          <View style={[styles.footer, { borderColor: palette.border }]}>
+            <View style={[READABLE, styles.actions]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Props for a FlatList in a Screen with scroll={false}, so that card shadows are not clipped. */
+export const LIST_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  style: { flex: 1, marginHorizontal: -GUTTER },
+  contentContainerStyle: { flexGrow: 1, gap: GAP, padding: GUTTER, paddingTop: 4 },
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: GAP, padding: GUTTER, paddingTop: 8, paddingBottom: 24 },
+  fixed: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 4 },
+  footer: { borderTopWidth: StyleSheet.hairlineWidth },
+  actions: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10 },
+});

@@ -1,0 +1,31 @@
+// Text in one of the app's variants. `tone` is "muted" or one of the palette's tones.
+import { StyleSheet, Text } from 'react-native';
+import { TYPE_SCALE } from '../../constants/typeScale.js';
+import { usePalette } from '../../contexts/LookContext.js';
+
+// Large variants are legible already, and would push the content off a small phone.
+const MOST_GROWTH = { reading: 1.2, title: 1.3, heading: 1.5 };
+
+export const inkOf = (palette, tone) => palette[tone]?.ink ?? palette[tone] ?? palette.text;
+
+export function Type({ variant = 'body', tone, color, center, figures, style, ...rest }) {
+  const palette = usePalette();
+  return (
+    <Text
+      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
+      style={[
+        TYPE_SCALE[variant],
+        { color: color ?? inkOf(palette, tone) },
+        center && styles.center,
+        figures && styles.figures,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  figures: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,21 @@
+// A box that opens the phone's own date and time picker.
+import { dateWords } from '../../locales/kit.js';
+import { showDay, showInstant } from '../../utils/dates.js';
+import { PickerBox } from './PickerBox.js';
+import { pickWhen } from './pickWhen';
+
+export function WhenPicker({ date, withTime, onChange, ...box }) {
+  const pick = async () => {
+    const picked = await pickWhen({ title: box.label, date: date ?? new Date(), withTime });
+    if (picked) onChange(picked);
+  };
+  return (
+    <PickerBox
+      {...box}
+      text={date && (withTime ? showInstant(date) : showDay(date))}
+      placeholder={dateWords.notSet}
+      icon={withTime ? 'time-outline' : 'calendar-outline'}
+      onPress={pick}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+// Colours for light and dark. A tone's fill is for shapes; its ink is dark enough for text.
+export const VIEWFINDER_YELLOW = '#FFD60A';
+
+export const PALETTES = {
+  light: {
+    background: '#F9F9F9',
+    surface: '#FFFFFF',
+    field: '#F2F2F7',
+    border: '#E0E0E0',
+    outline: '#BDBDC3',
+    text: '#000000',
+    muted: '#666666',
+    action: '#0068DB',
+    onAction: '#FFFFFF',
+    tabBar: 'rgba(255, 255, 255, 0.95)',
+    scrim: 'rgba(0, 0, 0, 0.45)',
+    primary: { fill: '#007AFF', ink: '#005EC7', tint: '#E5F1FF' },
+    success: { fill: '#34C759', ink: '#17702E', tint: '#E4F7E9' },
+    warning: { fill: '#FF9500', ink: '#934B00', tint: '#FFF1DC' },
+    danger: { fill: '#FF3B30', ink: '#C0170D', tint: '#FFE9E7' },
+    neutral: { fill: '#8E8E93', ink: '#55555A', tint: '#EBEBF0' },
+  },
+  dark: {
+    background: '#000000',
+    surface: '#1C1C1E',
+    field: '#2C2C2E',
+    border: '#38383A',
+    outline: '#545458',
+    text: '#FFFFFF',
+    muted: '#A1A1A6',
+    action: '#0A6FDC',
+    onAction: '#FFFFFF',
+    tabBar: 'rgba(28, 28, 30, 0.95)',
+    scrim: 'rgba(0, 0, 0, 0.65)',
+    primary: { fill: '#0A84FF', ink: '#64AEFF', tint: '#142C47' },
+    success: { fill: '#30D158', ink: '#4BDB6F', tint: '#17341F' },
+    warning: { fill: '#FF9500', ink: '#FFB040', tint: '#3B2A10' },
+    danger: { fill: '#FF453A', ink: '#FF8078', tint: '#411D1B' },
+    neutral: { fill: '#8E8E93', ink: '#C2C2C7', tint: '#323235' },
+  },
+};

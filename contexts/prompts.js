@@ -1,0 +1,36 @@
+// Questions and toasts that any code can raise. PromptHost and ToastHost draw them.
+import { create } from 'zustand';
+
+export const usePrompts = create(() => ({ prompt: null, toast: null }));
+
+let serial = 0;
+
+function ask(kind, options) {
+  usePrompts.getState().prompt?.close();
+  return new Promise((resolve) => {
+    const id = ++serial;
+    const close = (answer = null) => {
+      usePrompts.setState(({ prompt }) => ({ prompt: prompt?.id === id ? null : prompt }));
+      resolve(answer);
+    };
+    usePrompts.setState({ prompt: { ...options, id, kind, close } });
+  });
+}
+
+/** `{ title, message, confirmLabel, cancelLabel, danger }`; resolves to true or false. */
+export const askToConfirm = async (options) => (await ask('confirm', options)) === true;
+
+/** As askToConfirm, with `{ label, initial, optional, suggestions, maxLength }`; text or null. */
+export const askForNote = (options) => ask('note', options);
+
+/** `{ title, message, options: [{ value, label, detail, icon, danger, disabled }], selected }`. */
+export const askToChoose = (options) => ask('choice', options);
+
+/** `{ title, render: (close) => node }`; resolves to what `close` is given, or null. */
+export const openSheet = (options) => ask('sheet', options);
+
+/** Options are `{ tone, detail, action: { label, onPress } }`. */
+export const showToast = (message, options) =>
+  usePrompts.setState({ toast: { tone: 'success', ...options, message, id: ++serial } });
+
+export const hideToast = () => usePrompts.setState({ toast: null });

@@ -1,0 +1,36 @@
+// Words of the shared controls.
+export const kitWords = {
+  back: 'Back',
+  cancel: 'Cancel',
+  confirm: 'Confirm',
+  done: 'Done',
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  failed: 'This could not be loaded',
+  retry: 'Try again',
+  optional: 'Optional',
+  choose: 'Choose',
+  none: 'None',
+  nothingToChoose: 'Nothing to choose from yet',
+  note: 'Note',
+  required: 'Required',
+  clearSearch: 'Clear search',
+  clear: (label) => `Clear ${label}`,
+};
+
+export const dateWords = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  justNow: 'Just now',
+  now: 'Now',
+  notSet: 'Not set',
+  setTo: (label, shortcut) => `${shortcut}: ${label}`,
+};
+
+export const keypadWords = {
+  mark: 'Decimal mark',
+  minus: 'Minus',
+  erase: 'Erase',
+  enter: 'Enter',
+  empty: 'empty',
+};

@@ -1,0 +1,26 @@
+// Days and instants as people read them, in the device's time zone.
+import { format, formatDistanceStrict, isSameDay, isSameYear, parseISO, subDays } from 'date-fns';
+import { dateWords } from '../locales/kit.js';
+
+const MINUTE_MS = 60_000;
+
+// parseISO reads a bare day as local midnight, so a due date never shifts.
+export const toDate = (when) => (typeof when === 'string' ? parseISO(when) : new Date(when));
+
+export const dayOf = (when) => format(toDate(when), 'yyyy-MM-dd');
+export const showDay = (when) => format(toDate(when), 'd MMM yyyy');
+export const showTime = (when) => format(toDate(when), 'HH:mm');
+export const showInstant = (when) => `${showDay(when)}, ${showTime(when)}`;
+
+/** "Today, 14:05", "Yesterday, 09:12" or "3 Jan, 16:40". */
+export function showWhen(when, now = new Date()) {
+  const date = toDate(when);
+  if (isSameDay(date, now)) return `${dateWords.today}, ${showTime(date)}`;
+  if (isSameDay(date, subDays(now, 1))) return `${dateWords.yesterday}, ${showTime(date)}`;
+  return isSameYear(date, now) ? format(date, 'd MMM, HH:mm') : showInstant(date);
+}
+
+export const showAgo = (when, now = new Date()) =>
+  now - toDate(when) < MINUTE_MS
+    ? dateWords.justNow
+    : formatDistanceStrict(toDate(when), now, { addSuffix: true });
