@@ -1,0 +1,5 @@
+import { ShopTabs } from '../../components/ShopTabs';
+
+export default function TabsLayout() {
+  return <ShopTabs supervisor />;
+}

@@ -1,0 +1,2 @@
+export { AppFrame as default } from '../screens/shell/AppFrame.js';
+export { Crashed as ErrorBoundary } from '../screens/shell/DeadEnds.js';

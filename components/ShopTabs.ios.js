@@ -1,0 +1,25 @@
+// The system's own tab bar on iOS.
+import { NativeTabs } from 'expo-router/unstable-native-tabs';
+import { TABS } from '../constants/tabs.js';
+import { shellWords } from '../locales/shell.js';
+import { usePalette } from './kit/index.js';
+
+export function ShopTabs({ supervisor }) {
+  return (
+    <NativeTabs tintColor={usePalette().primary.ink} disableTransparentOnScrollEdge>
+      {TABS.map(({ name, symbol, supervisors }) => (
+        // Screen keeps clear of the bar itself. Hiding a trigger remounts the tabs, which only a
+        // change of role does.
+        <NativeTabs.Trigger
+          key={name}
+          name={name}
+          hidden={supervisors && !supervisor}
+          disableAutomaticContentInsets
+        >
+          <NativeTabs.Trigger.Label>{shellWords.tabs[name]}</NativeTabs.Trigger.Label>
+          <NativeTabs.Trigger.Icon sf={symbol} />
+        </NativeTabs.Trigger>
+      ))}
+    </NativeTabs>
+  );
+}

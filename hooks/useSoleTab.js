@@ -1,0 +1,2 @@
+// A phone runs one copy of the app. See the web twin.
+export const useSoleTab = () => true;

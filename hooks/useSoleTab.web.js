@@ -1,0 +1,26 @@
+// Only one browser tab can open the local database, so each waits its turn on a lock.
+import { useEffect, useState } from 'react';
+
+const LOCK = 'welding-job-tracker';
+// A page that is reloading takes a moment to let go.
+const GRACE_MS = 600;
+
+/** True once this tab holds the lock, false while another does, and null before either is known. */
+export function useSoleTab() {
+  // Plain HTTP has no locks, and no database either: opening it reports that.
+  const [sole, setSole] = useState(navigator.locks ? null : true);
+  useEffect(() => {
+    const timer = setTimeout(() => setSole((held) => held ?? false), GRACE_MS);
+    let release;
+    const unmounted = new Promise((resolve) => (release = resolve));
+    navigator.locks?.request(LOCK, () => {
+      setSole(true);
+      return unmounted;
+    });
+    return () => {
+      clearTimeout(timer);
+      release();
+    };
+  }, []);
+  return sole;
+}

@@ -1,0 +1,62 @@
+// The root of the app: holds the splash until fonts load, then mounts the providers and the stack.
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { EmptyState, Screen } from '../../components/kit/index.js';
+import { PromptHost } from '../../components/kit/PromptHost.js';
+import { ToastHost } from '../../components/kit/Toast.js';
+import { LookProvider, useLook } from '../../contexts/LookContext.js';
+import { useBundledFonts } from '../../hooks/useBundledFonts.js';
+import { useSoleTab } from '../../hooks/useSoleTab';
+import { shellWords } from '../../locales/shell.js';
+
+SplashScreen.preventAutoHideAsync();
+
+function Themed({ children }) {
+  const { dark, palette } = useLook();
+  const base = dark ? DarkTheme : DefaultTheme;
+  const { background, border } = palette;
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background, border } }}>
+      <View style={[styles.fill, { backgroundColor: background }]}>
+        <StatusBar style={dark ? 'light' : 'dark'} />
+        {children}
+        <PromptHost />
+        <ToastHost />
+      </View>
+    </ThemeProvider>
+  );
+}
+
+export function AppFrame() {
+  const fontsReady = useBundledFonts();
+  const soleTab = useSoleTab();
+
+  useEffect(() => {
+    if (fontsReady) SplashScreen.hideAsync();
+  }, [fontsReady]);
+
+  if (!fontsReady) return null;
+  return (
+    <LookProvider>
+      <Themed>
+        {soleTab && <Stack screenOptions={{ headerShown: false }} />}
+        {soleTab === false && (
+          <Screen>
+            <EmptyState
+              icon="browsers-outline"
+              title={shellWords.secondTab}
+              message={shellWords.secondTabHelp}
+            />
+          </Screen>
+        )}
+      </Themed>
+    </LookProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
