@@ -1,0 +1,33 @@
+// A dye penetrant inspection of one area. A reject raises rework.
+import { choiceWords, entityNames, fieldWords as label } from '../../locales/fields.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { choice, text, yesOrNo } from '../fields.js';
+import { INSPECTORS } from '../roles.js';
+import { raiseRework } from '../rules/rework.js';
+
+const isReject = (report) => report?.result === 'reject';
+
+export const dpReport = {
+  name: 'dpReport',
+  label: entityNames.dpReport,
+  table: 'dpReports',
+  route: 'dp-reports',
+  scope: 'job',
+  stage: 'dp',
+  writers: INSPECTORS,
+  fields: {
+    area: text(label.area),
+    indications: yesOrNo(label.indications),
+    description: text(label.description, { optional: true, multiline: true }),
+    result: choice(label.result, choiceWords.result),
+  },
+  flagged: isReject,
+
+  async afterWrite(work, before, after) {
+    if (!isReject(after) || isReject(before)) return;
+    const { jobId, id: sourceId } = after;
+    if ((await work.count('rework', { jobId, sourceId, closed: false })) > 0) return;
+    const reason = ruleWords.dpRejected(after.area, after.description);
+    await raiseRework(work, { jobId, stage: 'dp', reason, sourceId });
+  },
+};

@@ -1,0 +1,73 @@
+// Every stored entity. Validation, routes, storage, sync and the plain forms read these.
+//
+// name, label, table  `table` is also the array's name in a job, in Setup or in a page
+// scope               'job' (belongs to one job), 'site', or 'card' for the job itself
+// route, writers, ops who may write it, where, and how; without `writers` only the rules do
+// setup               listed in Setup; deactivated, never deleted
+// stage               the stage it is an entry of; or `stages`, mapping each to a `where`
+// fields, check       what a person supplies; check(values) gives { field: message }
+// fixed               fields that an edit may not change
+// bulky               columns that lists, history and replies leave out
+// laneOf(payload)     whose order it keeps in the queue; by default its job's, or its own
+// flagged(record)     whether approving its stage needs a note
+// derive(work, record, before, payload)  computed fields; may refuse
+// beforeDelete(work, record), afterWrite(work, before, after), whenJobCloses(work, job)
+// review(books, job, stage, entries)     { concerns, blocks } for an approval, in place of `flagged`
+import { deposition } from './deposition.js';
+import { dimension } from './dimension.js';
+import { dispatchChecklist } from './dispatchChecklist.js';
+import { dpReport } from './dpReport.js';
+import { heatTreatment } from './heatTreatment.js';
+import { historyEvent, job, person, stage } from './job.js';
+import { rework } from './rework.js';
+import { checklistTemplate, machine, welder, wps } from './setup.js';
+import { weldLine } from './weldLine.js';
+import { wpsReading } from './wpsReading.js';
+
+const ALL = [
+  job,
+  stage,
+  historyEvent,
+  person,
+  dimension,
+  dpReport,
+  weldLine,
+  wpsReading,
+  deposition,
+  heatTreatment,
+  dispatchChecklist,
+  rework,
+  machine,
+  welder,
+  wps,
+  checklistTemplate,
+];
+
+export const ENTITIES = new Map(ALL.map((entity) => [entity.name, entity]));
+export const JOB_ENTITIES = ALL.filter(({ scope }) => scope === 'job');
+export const SITE_ENTITIES = ALL.filter(({ scope }) => scope === 'site');
+export const SETUP_ENTITIES = ALL.filter(({ setup }) => setup);
+export const ENTRY_ENTITIES = ALL.filter((entity) => entity.stage || entity.stages);
+
+export const entityNamed = (name) => ENTITIES.get(name);
+
+export const opsOf = (entity) =>
+  entity.ops ?? (entity.setup ? ['create', 'update'] : ['create', 'update', 'delete']);
+
+// The entities recorded in a stage, each with the `where` that picks that stage's entries.
+export const entriesOfStage = (name) =>
+  ENTRY_ENTITIES.filter((entity) => entity.stage === name || entity.stages?.[name]).map(
+    (entity) => ({ entity, where: entity.stages?.[name] ?? {} }),
+  );
+
+export const stageOfEntry = ({ stage: only, stages = {} }, record) =>
+  only ??
+  Object.keys(stages).find((name) =>
+    Object.entries(stages[name]).every(([key, value]) => record[key] === value),
+  );
+
+export function withoutBulk(entity, record) {
+  const { bulky } = entityNamed(entity);
+  if (!bulky) return record;
+  return Object.fromEntries(Object.entries(record).filter(([name]) => !bulky.includes(name)));
+}

@@ -1,0 +1,54 @@
+// The job card itself, and the records that only the rules write.
+import { entityNames, fieldWords as label } from '../../locales/fields.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { day, reference, text } from '../fields.js';
+import { jobKeyOf } from '../jobNumber.js';
+import { LIMITS } from '../limits.js';
+import { qrPayloadOf } from '../qrPayload.js';
+import { Refusal } from '../refusal.js';
+import { SUPERVISORS } from '../roles.js';
+import { STAGES, stageId } from '../stages.js';
+
+export const job = {
+  name: 'job',
+  label: entityNames.job,
+  table: 'jobs',
+  scope: 'card',
+  writers: SUPERVISORS,
+  fields: {
+    jobNumber: text(label.jobNumber, { max: LIMITS.jobNumber }),
+    partDescription: text(label.partDescription),
+    material: text(label.material, { optional: true }),
+    customerRef: text(label.customerRef, { optional: true }),
+    wpsId: reference(label.wps, 'wps', { optional: true }),
+    dueDate: day(label.dueDate, { optional: true }),
+  },
+
+  async derive(work, record, before) {
+    const jobKey = jobKeyOf(record.jobNumber);
+    const namesakes = jobKey === before?.jobKey ? [] : await work.find('job', { jobKey });
+    if (namesakes.length > 0) {
+      const message = ruleWords.duplicateNumber(record.jobNumber);
+      throw new Refusal(422, 'duplicate_job_number', message, { fields: { jobNumber: message } });
+    }
+    if (before) return { jobKey };
+    return { jobKey, qrPayload: qrPayloadOf(record.id), status: 'open', currentStage: STAGES[0] };
+  },
+
+  async afterWrite(work, before, after) {
+    if (before) return;
+    const jobId = after.id;
+    for (const name of STAGES) {
+      const id = stageId(jobId, name);
+      work.add('stage', { id, jobId, version: 1, stage: name, state: 'pending' });
+    }
+    await work.log(jobId, 'job_created', { toStatus: 'open' });
+  },
+};
+
+export const stage = { name: 'stage', label: entityNames.stage, table: 'stages', scope: 'job' };
+
+export const historyEvent = { name: 'historyEvent', table: 'history', scope: 'job' };
+
+// Names of users, so that a phone can say who recorded what while offline.
+export const person = { name: 'person', table: 'people', scope: 'site' };

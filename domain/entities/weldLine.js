@@ -1,0 +1,32 @@
+// One run of weld metal: who laid it, where, and from how much wire.
+import { entityNames, fieldWords as label, problemWords } from '../../locales/fields.js';
+import { instant, quantity, reference, text, whole } from '../fields.js';
+import { exactDifference } from '../numbers.js';
+import { ROLES } from '../roles.js';
+
+export const weldLine = {
+  name: 'weldLine',
+  label: entityNames.weldLine,
+  table: 'weldLines',
+  route: 'weld-lines',
+  scope: 'job',
+  stage: 'welding_line',
+  writers: ROLES,
+  fields: {
+    layer: whole(label.layer, 1, 99),
+    location: text(label.location),
+    machineId: reference(label.machine, 'machine'),
+    welderId: reference(label.welder, 'welder'),
+    weightKg: quantity(label.weight, 'kg'),
+    coilStartKg: quantity(label.coilStart, 'kg'),
+    coilEndKg: quantity(label.coilEnd, 'kg', { zero: true }),
+    loggedAt: instant(label.loggedAt, { optional: true }),
+  },
+  check: ({ coilStartKg, coilEndKg }) => ({
+    coilEndKg: coilEndKg > coilStartKg && problemWords.coil,
+  }),
+  derive: (work, record) => ({
+    consumedKg: exactDifference(record.coilStartKg, record.coilEndKg),
+    loggedAt: record.loggedAt ?? record.createdAt,
+  }),
+};

@@ -1,0 +1,50 @@
+// The ledger of one change: who makes it, when, and what it depends on.
+import { derivedId } from '../ids.js';
+import { Ledger } from './Ledger.js';
+
+export class Work extends Ledger {
+  constructor(books, { changeId, actor, at, receivedAt }) {
+    super(books);
+    Object.assign(this, { changeId, actor, at, receivedAt });
+    this.idsMade = new Map();
+    // Ids of records that must exist first, and of records whose present state it counts on.
+    this.used = new Set();
+    this.reliedOn = new Set();
+    this.jobsToSettle = new Set();
+  }
+
+  get(entity, id) {
+    this.used.add(id);
+    return super.get(entity, id);
+  }
+
+  // The same on phone and server, since it comes from the change's id.
+  newId(purpose) {
+    const count = (this.idsMade.get(purpose) ?? 0) + 1;
+    this.idsMade.set(purpose, count);
+    return derivedId(this.changeId, `${purpose}/${count}`);
+  }
+
+  // The fields that every create or edit sets, whatever the payload says.
+  stamp(before) {
+    const edit = { updatedBy: this.actor.id, updatedAt: this.at };
+    if (before) return { ...edit, version: before.version + 1 };
+    const { actor, at, receivedAt } = this;
+    return { ...edit, version: 1, createdBy: actor.id, createdAt: at, receivedAt };
+  }
+
+  // `position` orders the history, because phones' clocks cannot.
+  async log(jobId, action, { fromStatus, toStatus, ...detail } = {}) {
+    this.add('historyEvent', {
+      id: this.newId(`history/${jobId}`),
+      jobId,
+      position: await this.count('historyEvent', { jobId }),
+      userId: this.actor.id,
+      action,
+      fromStatus,
+      toStatus,
+      at: this.at,
+      detail,
+    });
+  }
+}

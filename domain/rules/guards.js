@@ -1,0 +1,35 @@
+// The checks that come before any write: role, job, version.
+import { ruleWords } from '../../locales/workflow.js';
+import { Refusal } from '../refusal.js';
+import { isClosed } from '../status.js';
+
+export const wrongRole = (user, roles) =>
+  roles.includes(user.role) ? null : new Refusal(403, 'forbidden', ruleWords.onlyRoles(roles));
+
+export const readOnly = (job) =>
+  isClosed(job) ? new Refusal(422, 'job_closed', ruleWords.closed(job.status)) : null;
+
+export const conflict = (current) => new Refusal(409, 'conflict', ruleWords.conflict, { current });
+
+export function refuse(refusal) {
+  if (refusal) throw refusal;
+}
+
+export async function requireJob(books, jobId) {
+  const job = await books.get('job', jobId);
+  if (!job) throw new Refusal(404, 'no_job', ruleWords.noJob);
+  return job;
+}
+
+export function requireVersion(work, current, version) {
+  work.reliedOn.add(current.id);
+  if (version !== current.version) throw conflict(current);
+}
+
+// Why this user may not add an entry, or change `entry`; null if they may. Screens ask this too.
+export function entryRefusal(user, entity, { job, stage, entry }) {
+  const refusal = wrongRole(user, entity.writers) ?? readOnly(job);
+  if (refusal || user.role !== 'operator') return refusal;
+  if (entry && entry.createdBy !== user.id) return new Refusal(403, 'forbidden', ruleWords.onlyOwn);
+  return stage?.state === 'done' ? new Refusal(403, 'stage_done', ruleWords.stageDone) : null;
+}

@@ -1,0 +1,48 @@
+// A status move that someone asks for.
+import { entityNames, fieldWords as label } from '../../locales/fields.js';
+import { statusNames } from '../../locales/workflow.js';
+import { ENTITIES } from '../entities/index.js';
+import { choice, text } from '../fields.js';
+import { Refusal } from '../refusal.js';
+import { isClosed, planMove } from '../status.js';
+import { validValues } from '../validation.js';
+import { JOB_ID, VERSION } from './address.js';
+import { readOnly, refuse, requireJob, requireVersion, wrongRole } from './guards.js';
+import { moveStage, stagesOf, walkStatus } from './progress.js';
+
+export const statusMove = {
+  label: entityNames.jobStatus,
+  fields: {
+    status: choice(label.status, statusNames),
+    note: text(label.note, { optional: true, multiline: true }),
+  },
+};
+
+// What the status machine needs to know about a job.
+export const readCard = async (books, job) => ({
+  job,
+  stages: await stagesOf(books, job.id),
+  checklists: await books.find('dispatchChecklist', { jobId: job.id }),
+});
+
+export async function moveStatus(work, payload) {
+  const job = await requireJob(work, validValues(JOB_ID, payload).jobId);
+  const { status: wanted, note } = validValues(statusMove, payload);
+  const card = await readCard(work, job);
+  const move = planMove(card, wanted);
+  refuse(wrongRole(work.actor, move.roles) ?? readOnly(job));
+  requireVersion(work, job, validValues(VERSION, payload).version);
+  if (move.blocked) throw new Refusal(422, 'move_blocked', move.blocked);
+
+  if (move.name === 'ready' || move.name === 'dispatch') {
+    for (const { id } of Object.values(card.stages)) work.reliedOn.add(id);
+  }
+  if (move.name === 'dispatch') await moveStage(work, card.stages.dispatch, 'done');
+  const status = await walkStatus(work, job, move.path, note);
+  const heldFrom = status === 'on_hold' ? job.status : null;
+  const moved = await work.put('job', { id: job.id, status, heldFrom, ...work.stamp(job) });
+  if (isClosed(moved)) {
+    for (const entity of ENTITIES.values()) await entity.whenJobCloses?.(work, moved);
+  }
+  return { entity: 'job', id: job.id };
+}

@@ -1,0 +1,22 @@
+// The record tables, as numbered steps that the phone's and the server's migrations both apply.
+// A step may `create` tables, `add` columns to them, and list `indexes` as [table, ...columns].
+// Every table also gets an `id`, and an index on `jobId` if it has one.
+import { jobCardTables } from './001-jobCard.js';
+
+export const TABLE_STEPS = [jobCardTables];
+
+const columns = {};
+for (const step of TABLE_STEPS) {
+  for (const [table, added] of Object.entries({ ...step.create, ...step.add })) {
+    columns[table] = { id: 'text', ...columns[table], ...added };
+  }
+}
+
+export const columnsOf = (table) => columns[table];
+
+export const indexesOf = (step) => [
+  ...Object.entries(step.create ?? {})
+    .filter(([, created]) => 'jobId' in created)
+    .map(([table]) => [table, 'jobId']),
+  ...(step.indexes ?? []),
+];

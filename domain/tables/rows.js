@@ -1,0 +1,34 @@
+// Between records and SQL rows. Booleans are 0 or 1 and structures are JSON text, in any database.
+import { ENTITIES } from '../entities/index.js';
+import { columnsOf } from './index.js';
+
+export function toCell(value) {
+  if (value === undefined || value === null) return null;
+  if (typeof value === 'boolean') return Number(value);
+  return typeof value === 'object' ? JSON.stringify(value) : value;
+}
+
+function layOut({ table, bulky = [] }) {
+  const types = columnsOf(table);
+  const columns = Object.keys(types);
+  const booleans = columns.filter((name) => types[name] === 'boolean');
+  const structures = columns.filter((name) => types[name] === 'json');
+  return {
+    table,
+    columns,
+    lightColumns: columns.filter((name) => !bulky.includes(name)),
+    // Changes the row in place: a first sync reads hundreds of thousands.
+    toRecord(row) {
+      for (const name of booleans) if (row[name] !== null) row[name] = row[name] === 1;
+      for (const name of structures) if (row[name]) row[name] = JSON.parse(row[name]);
+      return row;
+    },
+  };
+}
+
+const layouts = new Map();
+
+export function layoutOf(entity) {
+  if (!layouts.has(entity)) layouts.set(entity, layOut(ENTITIES.get(entity)));
+  return layouts.get(entity);
+}
