@@ -48,18 +48,21 @@ function tableWith(text, delimiter) {
   return { rows, header };
 }
 
+function underHeader(heading, below) {
+  const columns = columnsIn(heading);
+  const units = below[0]?.cells.map((cell) => cell && UNIT_NAMES.get(plainName(cell)));
+  const unitsRow = units && !units.includes(undefined);
+  if (unitsRow) columns.forEach((column, index) => (column.unit ||= units[index]));
+  const isFeature = ({ cells }) =>
+    String(cells) !== String(heading) && !/^(total|sum):?$/i.test(cells.find(Boolean));
+  return { columns, rows: below.slice(unitsRow ? 1 : 0).filter(isFeature) };
+}
+
 function findTable(text) {
   const tables = DELIMITERS.filter((mark) => text.includes(mark)).map((d) => tableWith(text, d));
   const { rows, header } =
     tables.find((table) => table.header >= 0) ?? tables[0] ?? tableWith(text, '\t');
-  if (header >= 0) {
-    const heading = rows[header].cells;
-    const repeatsHeader = (row) => String(row.cells) === String(heading);
-    return {
-      columns: columnsIn(heading),
-      rows: rows.slice(header + 1).filter((row) => !repeatsHeader(row)),
-    };
-  }
+  if (header >= 0) return underHeader(rows[header].cells, rows.slice(header + 1));
   const width = rows.reduce((most, row) => Math.max(most, row.cells.findLastIndex(Boolean) + 1), 2);
   return { columns: (SHORT_ROWS[width] ?? WITHOUT_HEADER).map((field) => ({ field })), rows };
 }

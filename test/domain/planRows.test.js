@@ -45,6 +45,7 @@ test('separators, titles, empty rows, case and column order change nothing', () 
   for (const text of [
     sheet(ROWS),
     sheet(all, ';'),
+    sheet([...all, HEADER, ['Total', '', '', '5 ±1']]),
     sheet(all, ', '),
     `\ufeffRoll 7, drawing; rev B\r\n\r\n${sheet(all).replaceAll('\n', '\r\n\t\t\r\n')}\r\n`,
     sheet([HEADER.map((cell) => cell.toUpperCase()), ...ROWS]),
@@ -75,6 +76,7 @@ test('tolerances and limits may have columns of their own', () => {
     '49.9 min 50.1 max',
     '0.05 max',
   ]);
+  assert.equal(features('Name\tSize\n\t[in]\nA\t2 ±.01')[0].unit, 'in');
   assert.equal(features('Name\tSize (in)\nA\t2 ±.01')[0].unit, 'in');
   assert.match(
     callouts(['Name', 'Nominal', 'Upper tol', 'Lower tol'], ['A', '35', '0.042', '0.026'])[0],
