@@ -1,0 +1,55 @@
+// Names a log's columns, and finds their units, from the lines above the readings.
+import { logWords } from '../../../locales/recorderLog.js';
+import { unitAlone, unitIn } from './cells.js';
+
+const LONGEST_NAME = 60;
+
+function namesOf(headings, columns) {
+  const cellsIn = (row) => columns.map((column) => (row[column] ?? '').slice(0, LONGEST_NAME));
+  const rows = headings.map(cellsIn);
+  // The heading that tells most columns apart; words beat numbers, and the nearest line wins a tie.
+  const score = (cells) =>
+    new Set(cells.filter(Boolean)).size + (cells.some((cell) => /[a-z]/i.test(cell)) ? 0.5 : 0);
+  let names = rows.reduce((a, b) => (score(b) > score(a) ? b : a), cellsIn([]));
+  const repeats = (list, index) => list.indexOf(list[index]) !== list.lastIndexOf(list[index]);
+  for (const cells of rows) {
+    const longer = names.map((name, index) =>
+      name && repeats(names, index) ? `${name} ${cells[index]}`.trim() : name,
+    );
+    if (new Set(longer).size > new Set(names).size) names = longer;
+  }
+  const taken = new Set();
+  return names.map((name, index) => {
+    const fallback = logWords.column(columns[index] + 1);
+    let unique = name || fallback;
+    while (taken.has(unique)) unique = `${unique} (${fallback})`;
+    taken.add(unique);
+    return unique;
+  });
+}
+
+/** `titles` are the rows above the readings, and `sample` some rows of readings. */
+export function describeColumns(columns, titles, sample) {
+  const nearestFirst = [...titles].reverse();
+  // In "A, B, C" the C is a name. In "C, C, %" it is a unit.
+  const isUnitRow = (row) => {
+    const cells = columns.map((column) => row[column]).filter(Boolean);
+    const isName = (cell) => /^[abde]$/i.test(cell) || /temp|\d/i.test(cell);
+    return cells.some((cell) => unitAlone(cell)) && !cells.some(isName);
+  };
+  const unitRows = nearestFirst.filter(isUnitRow);
+  const headings = nearestFirst.filter((row) => !unitRows.includes(row));
+  const names = namesOf(headings, columns);
+  const first = (rows, read) => rows.map(read).find(Boolean);
+  const units = columns.map(
+    (column, index) =>
+      first(sample, (row) => unitIn(row[column]) ?? unitAlone(row[column + 1])) ??
+      first(unitRows, (row) => unitAlone(row[column])) ??
+      unitIn(names[index]) ??
+      first(sample, (row) => unitAlone(row[column - 1])) ??
+      first(headings.slice(0, 2), (row) => unitIn(row[column])),
+  );
+  const stated = new Set(titles.map((row) => unitIn(row.join(' '))).filter(Boolean));
+  const common = stated.size === 1 && !units.some(Boolean) ? [...stated][0] : null;
+  return names.map((name, index) => ({ name, unit: units[index] ?? common }));
+}

@@ -1,0 +1,99 @@
+// Finds how a log is laid out, from a sample of its lines: the separator and the time columns.
+import Papa from 'papaparse';
+import { dayNumberIn, epochIn, isNumber, momentReader, numberIn } from './cells.js';
+
+// In order of preference: commas and spaces also occur inside the cells of the other kinds.
+const SEPARATORS = ['\t', ';', ',', '|', ' '];
+const SAMPLED_CELLS = 64;
+const SAMPLED_LINES = 150;
+// Title lines hold dates too, so a candidate must serve nearly as many rows as the best one.
+const NEARLY = 0.6;
+
+/** Each line is parsed alone, so that a stray quote in a title cannot swallow the rows below. */
+export function cellsOf(line, separator) {
+  const text = separator === ' ' ? line.trim().replace(/\s+/g, ' ') : line;
+  const cells = text.includes('"')
+    ? Papa.parse(text.replaceAll(`${separator} "`, `${separator}"`), {
+        delimiter: separator,
+        newline: '\n',
+      }).data[0]
+    : text.split(separator);
+  return cells.map((cell) => cell.trim());
+}
+
+function kindOf(cell, momentIn) {
+  const moment = momentIn(cell);
+  if (moment?.date && moment.clock) return moment.clock.ms === 0 ? 'midnight' : 'stamp';
+  if (moment) return moment.date ? 'date' : 'clock';
+  if (epochIn(cell)) return 'epoch';
+  if (dayNumberIn(cell)) return Number.isInteger(numberIn(cell)) ? 'wholeDay' : 'dayNumber';
+  if (/^[ap]\.?m\.?$/i.test(cell)) return 'half';
+  return isNumber(cell) ? 'number' : 'text';
+}
+
+/** Each way that these rows might tell the time, best first, with how many rows it serves. */
+function candidates(rows) {
+  const momentIn = momentReader();
+  const kinds = rows.map((cells) => cells.map((cell) => kindOf(cell, momentIn)));
+  const columns = [...Array(Math.max(...rows.map((cells) => cells.length))).keys()];
+  const count = (column, ...wanted) => kinds.filter((row) => wanted.includes(row[column])).length;
+  // Rows with a number beside the time count in full, so that dated titles lose to a short table.
+  const served = (column, ...wanted) =>
+    kinds.reduce((sum, row) => {
+      if (!wanted.includes(row[column])) return sum;
+      return sum + (row.includes('number') ? 1 : 0.01);
+    }, 0);
+  // A serial number can look like an epoch, but it never changes.
+  const varies = (column, kind) => {
+    const cells = rows.filter((_, row) => kinds[row][column] === kind).map((row) => row[column]);
+    return cells.length === 1 || new Set(cells).size > 1;
+  };
+  const isFraction = (column) =>
+    count(column, 'number') > 0 &&
+    rows.every((cells) => !(numberIn(cells[column]) >= 1 || numberIn(cells[column]) < 0));
+
+  const found = { stamp: [], pair: [], epoch: [], dayNumber: [], clock: [] };
+  const add = (kind, used, rowCount) => {
+    const half = used.at(-1) + 1;
+    const withHalf = count(half, 'half') ? [...used, half] : used;
+    if (rowCount) found[kind].push({ kind, columns: withHalf, rowCount });
+  };
+  for (const column of columns) {
+    const clocks = served(column, 'clock');
+    const dayColumn = [column - 1, column + 1, ...columns].find(
+      (other) =>
+        clocks &&
+        count(other, 'stamp') < clocks / 2 &&
+        (count(other, 'date', 'midnight') > (Math.abs(other - column) === 1 ? 0 : clocks / 2) ||
+          (other === column - 1 && count(other, 'wholeDay') >= clocks)),
+    );
+    if (dayColumn !== undefined) {
+      add('pair', [dayColumn, column], clocks);
+      if (dayColumn === column - 1) found.pair.unshift(found.pair.pop());
+    }
+    add('clock', [column], clocks);
+    if (count(column, 'stamp') || count(column, 'midnight') === 1) {
+      add('stamp', [column], served(column, 'stamp', 'midnight'));
+    }
+    if (varies(column, 'epoch')) add('epoch', [column], served(column, 'epoch'));
+    if (varies(column, 'dayNumber')) {
+      add('dayNumber', [column], served(column, 'dayNumber', 'wholeDay'));
+    } else if (count(column, 'wholeDay') && isFraction(column + 1)) {
+      add('dayNumber', [column, column + 1], served(column, 'wholeDay'));
+    }
+  }
+  return Object.values(found).flat();
+}
+
+/** `{ separator, kind, columns }`, or undefined when no column holds a time. */
+export function findLayout(lines) {
+  const step = Math.ceil(lines.length / SAMPLED_LINES);
+  const sample = lines.filter((_, index) => index % step === 0);
+  const layouts = SEPARATORS.flatMap((separator) => {
+    if (!sample.some(({ text }) => text.includes(separator))) return [];
+    const rows = sample.map(({ text }) => cellsOf(text, separator).slice(0, SAMPLED_CELLS));
+    return candidates(rows).map((layout) => ({ ...layout, separator }));
+  });
+  const most = Math.max(...layouts.map((layout) => layout.rowCount));
+  return layouts.find((layout) => layout.rowCount >= most * NEARLY);
+}

@@ -1,0 +1,144 @@
+// Turns the times written in a log into instants, over midnights and clock changes.
+import { isExists, isValid, parseISO } from 'date-fns';
+import { logWords } from '../../../locales/recorderLog.js';
+import { HOUR, MINUTE } from '../units.js';
+import { dayNumberIn, epochIn, momentReader, numberIn } from './cells.js';
+import { LogError } from './logError.js';
+
+const DAY = 24 * HOUR;
+
+/**
+ * Makes a reader of a row's time: `{ instant }`, or `{ date, ms, zone }` where `ms` counts on a
+ * wall clock from the date, or from 1970 without one. It gives null for a row with no time.
+ */
+export function timeReader({ kind, columns }) {
+  const momentIn = momentReader();
+  const joined = (cells, from) => columns.slice(from).map((column) => cells[column] ?? '');
+  let lastDay = null;
+  return {
+    epoch(cells) {
+      const instant = epochIn(cells[columns[0]]);
+      return instant ? { instant } : null;
+    },
+    dayNumber(cells) {
+      const fraction = columns.length > 1 ? numberIn(cells[columns[1]]) : 0;
+      const ms = dayNumberIn(cells[columns[0]]) + Math.round(fraction * 86_400) * 1000;
+      return ms ? { ms } : null;
+    },
+    stamp(cells) {
+      const moment = momentIn(joined(cells, 0).join(' ').trim());
+      // Spreadsheets leave the time off at midnight.
+      return moment?.date ? { date: moment.date, ms: 0, ...moment.clock } : null;
+    },
+    clock(cells) {
+      const moment = momentIn(joined(cells, 0).join(' ').trim());
+      return moment && !moment.date ? { ...moment.clock } : null;
+    },
+    pair(cells) {
+      const clock = momentIn(joined(cells, 1).join(' ').trim())?.clock;
+      if (!clock) return null;
+      const cell = cells[columns[0]];
+      // Sheets kept by hand give the date only on each day's first row.
+      if (cell) lastDay = { date: momentIn(cell)?.date, start: dayNumberIn(cell), ms: 0, days: 0 };
+      if (!lastDay?.date && !lastDay?.start) return null;
+      if (clock.ms < lastDay.ms - DAY / 2) lastDay.days += 1;
+      lastDay.ms = clock.ms;
+      const ms = (lastDay.start || 0) + clock.ms;
+      return { ...clock, date: lastDay.date, ms, days: lastDay.days };
+    },
+  }[kind];
+}
+
+function orderOf(rows, dateOrder) {
+  const open = rows.filter(({ time }) => time.date && !time.date.order);
+  const dates = [...new Set(open.map(({ time }) => time.date))].map((date) => date.parts);
+  const distinct = (index) => new Set(dates.map((parts) => parts[index])).size;
+  // No cycle runs for years: where only the last of three short numbers moves, it is the day.
+  const short = dates.every((parts) => parts[2] <= 31 && parts[1] <= 12);
+  if (short && (dateOrder === 'ymd' || distinct(2) > distinct(0) + distinct(1) - 1)) return 'ymd';
+  const telling = dates.find(([first, second]) => first > 12 || second > 12);
+  if (telling) return telling[0] > 12 ? 'dmy' : 'mdy';
+  if (dateOrder === 'dmy' || dateOrder === 'mdy') return dateOrder;
+  const unclear = open.find(({ time }) => time.date.parts[0] !== time.date.parts[1]);
+  if (!unclear) return 'dmy';
+  throw new LogError(logWords.needsDateOrder(unclear.line, unclear.time.date.text), 'dateOrder');
+}
+
+function dayOf({ parts, order: own }, order) {
+  const [year, month, day] = [...'ymd'].map((part) => parts[(own ?? order).indexOf(part)]);
+  const fullYear = year < 100 ? year + (year < 70 ? 2000 : 1900) : year;
+  return isExists(fullYear, month - 1, day) ? Date.UTC(fullYear, month - 1, day) : NaN;
+}
+
+/** Whether most steps go back in time, as in a log with its newest row first. */
+function runsBackwards(walls, wraps) {
+  let balance = 0;
+  for (let index = 1; index < walls.length; index += 1) {
+    const step = walls[index] - walls[index - 1];
+    balance += Math.sign(wraps && Math.abs(step) > DAY / 2 ? -step : step);
+  }
+  return balance < 0;
+}
+
+function addDays(walls, rows, startDate) {
+  const start = parseISO(String(startDate));
+  if (!isValid(start)) throw new LogError(logWords.needsStartDate(rows[0].line), 'startDate');
+  let day = Date.UTC(start.getFullYear(), start.getMonth(), start.getDate());
+  return walls.map((wall, index) => {
+    const step = wall - walls[index - 1];
+    if (step <= -DAY / 2) day += DAY;
+    // A row from just before midnight that was written just after it.
+    else if (step > DAY - 2 * HOUR && step < DAY) day -= DAY;
+    return day + wall;
+  });
+}
+
+const offsetAt = (instant) => -new Date(instant).getTimezoneOffset() * MINUTE;
+
+/** Reads wall-clock times, given in the order they were recorded, in the device's zone. */
+function inDeviceZone(walls) {
+  const offsets = new Map();
+  const around = (wall) => {
+    const day = Math.floor(wall / DAY) * DAY;
+    if (!offsets.has(day)) offsets.set(day, [offsetAt(day - DAY), offsetAt(day + 2 * DAY)]);
+    return offsets.get(day);
+  };
+  const instants = [];
+  // Set once the recorder is seen to have ignored a clock change, which would invent or lose an hour.
+  let kept = null;
+  walls.forEach((wall, index) => {
+    const [before, after] = around(wall);
+    if (kept !== null || before === after) return instants.push(wall - (kept ?? before));
+    const fits = [before, after].filter((by) => offsetAt(wall - by) === by).map((by) => wall - by);
+    const previous = instants[index - 1];
+    const step = wall - walls[index - 1];
+    const hourly = previous - instants[index - 2] >= HOUR / 2;
+    const repeated = fits.length > 1 && (fits[0] < previous || (fits[0] === previous && hourly));
+    const instant = fits[repeated ? 1 : 0];
+    if (!fits.length || (step > 0 && step <= HOUR / 4 && instant - previous > step)) kept = before;
+    return instants.push(kept === null ? instant : wall - kept);
+  });
+  return instants;
+}
+
+/** Each row's instant. Rows are `{ line, time, written }`. */
+export function instantsOf(rows, kind, { dateOrder, startDate }) {
+  if (kind === 'epoch') return rows.map(({ time }) => time.instant);
+  const order = orderOf(rows, dateOrder);
+  const days = new Map();
+  const written = rows.map(({ line, time, written: text }) => {
+    const { date, ms } = time;
+    if (date && !days.has(date)) days.set(date, dayOf(date, order));
+    const wall = date && ms > DAY ? NaN : (date ? days.get(date) : 0) + ms + (time.days ?? 0) * DAY;
+    if (Number.isNaN(wall)) throw new LogError(logWords.badTime(line, text()));
+    return wall;
+  });
+  const backwards = runsBackwards(written, kind === 'clock');
+  const inOrder = (list) => (backwards ? [...list].reverse() : list);
+  const walls = kind === 'clock' ? addDays(inOrder(written), rows, startDate) : inOrder(written);
+  const local = inOrder(inDeviceZone(walls));
+  return inOrder(walls).map((wall, index) => {
+    const { zone } = rows[index].time;
+    return zone == null ? local[index] : wall - zone * MINUTE;
+  });
+}

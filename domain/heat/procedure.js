@@ -1,0 +1,35 @@
+// A procedure's defaults, and starting values for carbon steel from a thickness.
+export const PROCEDURE_DEFAULTS = {
+  cumulativeSoak: false,
+  controlAboveC: 0,
+  rateWindowMin: 30,
+  maxGapMin: 75,
+};
+
+/** The procedure with its defaults filled in, and Infinity for each limit that it lacks. */
+export function limitsOf(procedure) {
+  const given = Object.entries(procedure).filter(([, value]) => value != null);
+  return {
+    ...PROCEDURE_DEFAULTS,
+    soakHighC: Infinity,
+    maxHeatRateCH: Infinity,
+    maxCoolRateCH: Infinity,
+    maxSpreadC: Infinity,
+    ...Object.fromEntries(given),
+  };
+}
+
+/** After ASME VIII-1 UCS-56. Whole numbers, rounded to the safe side. */
+export function startingValues(thicknessMm) {
+  const soak = thicknessMm <= 50 ? (60 * thicknessMm) / 25 : 120 + (15 * (thicknessMm - 50)) / 25;
+  const settled = (value) => Number(value.toFixed(6));
+  const rate = (cap) =>
+    Math.floor(settled(Math.min(cap, Math.max(56, (cap * 25.4) / thicknessMm))));
+  return {
+    soakLowC: 595,
+    soakMin: Math.max(15, Math.ceil(settled(soak))),
+    controlAboveC: 425,
+    maxHeatRateCH: rate(222),
+    maxCoolRateCH: rate(280),
+  };
+}

@@ -1,0 +1,49 @@
+// A heat treatment's verdict and findings, in an inspector's words.
+export const verdictWords = {
+  verdicts: {
+    pass: 'Passed',
+    fail: 'Failed',
+    unverified: 'Not verified',
+    running: 'Running',
+    aborted: 'Aborted',
+  },
+  soak: (f) => `Soak ${f.soak} min of ${f.required} required`,
+  causes: {
+    late: (f) => `${f.channel} reached ${f.low} at ${f.at}`,
+    entered: (f) => `${f.channel} was first read in the band at ${f.at}`,
+    left: (f) => `${f.channel} left the band at ${f.at}, reading ${f.reading}`,
+    stopped: (f) => `${f.channel} has no reading that counts after ${f.at}`,
+    cold: (f) => `${f.channel} never reached ${f.low}. Its highest reading was ${f.reading}`,
+    silent: (f) => `${f.channel} has no readings`,
+    apart: () => 'no two readings in a row had every thermocouple in the band',
+    chart: () => 'read from the paper chart',
+    chart_cold: (f) => `the chart shows ${f.reading}, below ${f.low}`,
+  },
+  findings: {
+    over_temperature: (f) =>
+      f.channel
+        ? `Too hot: ${f.channel} read ${f.reading} at ${f.at}, limit ${f.high}`
+        : `Too hot: the chart shows ${f.reading}, limit ${f.high}`,
+    heating_rate: (f) =>
+      `Heated at ${f.step}/h, limit ${f.limit}: ${f.channel} from ${f.from} to ${f.at}`,
+    cooling_rate: (f) =>
+      `Cooled at ${f.step}/h, limit ${f.limit}: ${f.channel} from ${f.from} to ${f.at}`,
+    spread: (f) => `Spread ${f.step} at ${f.at}, limit ${f.limit}: ${f.channel} was the hottest`,
+    no_readings: () => 'Recorded, but there are no readings to verify it',
+    soak_gap: (f) =>
+      `Soak ${f.soak} min of ${f.required} required: the rest lies between readings over ${f.maxGap} min apart`,
+    starts_hot: (f) =>
+      `The readings begin with ${f.channel} at ${f.reading}, so heating from ${f.control} is not shown`,
+    ends_hot: (f) =>
+      `The readings end with ${f.channel} at ${f.reading}, so cooling to ${f.control} is not shown`,
+    rate_gap: (f) =>
+      `${f.channel} has no reading from ${f.from} to ${f.at}, so its rate is not shown. The longest gap allowed is ${f.maxGap} min`,
+    steep_crossing: (f) =>
+      `${f.channel} crossed ${f.control} at ${f.step}/h from ${f.from} to ${f.at}, with no reading between to show its rate above that`,
+    never_together: () => 'The thermocouples were never read together, so the spread is not shown',
+    chart_limits: () =>
+      "The chart's soak meets the procedure, but its rates and spread were not checked",
+  },
+  duration: (hours, minutes) =>
+    hours ? `${hours} h${minutes ? ` ${minutes} min` : ''}` : `${minutes} min`,
+};
