@@ -6,6 +6,7 @@ export const accountWords = {
   badEmail: 'Enter an e-mail address such as name@example.com',
   longName: (most) => `A name can have at most ${most} characters`,
   oneLineName: 'A name must fit on one line',
+  codeOrPasskey: 'Enter your e-mail address and the code',
   wrongCode: 'That code is wrong or has expired',
   tooManyCodes: (minutes) =>
     `Too many codes were requested. Try again in ${waitOf(minutes)}, or ask your supervisor for one`,
@@ -25,5 +26,11 @@ export const accountWords = {
   conflict: 'Updated by someone else — review',
   lastSupervisor: 'Make someone else a supervisor first. A site needs at least one',
   roleBeforeCode: 'Give this person a role first',
+  productName: 'Welding Job Tracker',
+  noPasskeys: 'Passkeys need the server to have an HTTPS name. Sign in with a code',
+  wrongPasskey: 'That passkey was not accepted. Try again, or sign in with a code',
+  passkeyNotAdded: 'The passkey could not be added. Try again',
+  tooManyPasskeys: (most) => `Remove a passkey first. An account can have ${most}`,
+  unnamedPasskey: 'Passkey',
   firstSiteName: 'Main shop',
 };

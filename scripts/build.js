@@ -1,15 +1,38 @@
-// Exports the web app to dist/, unless it is already up to date.
-import { whenStale } from './freshness.js';
-import { commandOf, runNode } from './shell.js';
+// Exports the web app to dist/, unless it was already built from the same files.
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { installIfStale } from './install.js';
+import { commandOf, ROOT, runNode } from './shell.js';
 
 const FOLDERS =
   'app assets components config constants contexts domain hooks locales public screens services stores utils';
 const FILES = 'app.json app.config.js babel.config.cjs index.js metro.config.cjs package-lock.json';
+const STAMP = path.join(ROOT, 'dist/.built-from');
 
-whenStale({ sources: `${FOLDERS} ${FILES}`.split(' '), stamp: 'dist/.built-from' }, () => {
-  console.log('Building the web app…');
-  // The web app talks to the server that serves it, whatever address phones are given.
+function filesUnder(source) {
+  const stats = statSync(path.join(ROOT, source), { throwIfNoEntry: false });
+  if (!stats?.isDirectory()) return stats ? [source] : [];
+  return readdirSync(path.join(ROOT, source)).flatMap((name) => filesUnder(`${source}/${name}`));
+}
+
+function fingerprintOfSources() {
+  const hash = createHash('sha256');
+  for (const file of `${FOLDERS} ${FILES}`.split(' ').flatMap(filesUnder).sort()) {
+    hash.update(file).update(readFileSync(path.join(ROOT, file)));
+  }
+  return hash.digest('hex');
+}
+
+installIfStale();
+const fingerprint = fingerprintOfSources();
+if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
+  console.error('Building the web app…');
   runNode([commandOf('expo'), 'export', '--platform', 'web', '--output-dir', 'dist'], {
-    EXPO_PUBLIC_SERVER_URL: undefined,
+    // The web app talks to the server that serves it, whatever address phones are given.
+    env: { EXPO_PUBLIC_SERVER_URL: undefined },
+    // `npm pack` keeps standard output for the name of the package.
+    stdio: ['ignore', 2, 2],
   });
-});
+  writeFileSync(STAMP, fingerprint);
+}

@@ -9,9 +9,9 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 // Expo is kept from contacting its own services.
 const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-const optionsFor = (env) => ({
+const optionsFor = ({ env, stdio = 'inherit' } = {}) => ({
   cwd: ROOT,
-  stdio: 'inherit',
+  stdio,
   env: { ...process.env, ...QUIET_EXPO, ...env },
 });
 
@@ -23,10 +23,15 @@ export function commandOf(name) {
   return path.join(path.dirname(manifest), bin[name] ?? bin);
 }
 
-/** Runs Node to its end, and ends this process too if it fails. */
-export function runNode(args, env) {
-  const { status } = spawnSync(process.execPath, args, optionsFor(env));
+function exitOnFailure({ status }) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-export const startNode = (args, env) => spawn(process.execPath, args, optionsFor(env));
+export const runNode = (args, options) =>
+  exitOnFailure(spawnSync(process.execPath, args, optionsFor(options)));
+
+// On Windows npm is a batch file, which only a shell can run.
+export const runNpm = (words, options) =>
+  exitOnFailure(spawnSync(`npm ${words}`, { ...optionsFor(options), shell: true }));
+
+export const startNode = (args, options) => spawn(process.execPath, args, optionsFor(options));

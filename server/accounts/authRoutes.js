@@ -6,18 +6,34 @@ import { accountWords } from '../../locales/accounts.js';
 import { countCodeRequest, makeCode } from './codes.js';
 import { codeDelivery } from './delivery.js';
 import { inTurn } from './inTurn.js';
-import { code, done, email, refreshBody, session } from './schemas.js';
+import { signInOptions, signInWithPasskey } from './passkeys.js';
+import {
+  androidAssociation,
+  appleAssociation,
+  relyingParty,
+  requireRelyingParty,
+} from './relyingParty.js';
+import * as shapes from './schemas.js';
 import { endSession, refreshSession, startSession } from './sessions.js';
 import { admit } from './sites.js';
 import { hasSupervisor } from './users.js';
 
-const open = (summary, body, answer) => ({
-  schema: { tags: ['Sign-in'], security: [], summary, body, response: { 200: answer } },
+const described = shapes.routesTagged('Sign-in', { security: [] });
+
+const verifyBody = z
+  .object({ email: shapes.email, code: shapes.code, passkey: shapes.webauthnAnswer })
+  .partial()
+  .refine(({ email, code, passkey }) => passkey || (email && code), accountWords.codeOrPasskey);
+const delivery = z.object({ delivery: z.enum(['mail', 'console']) });
+const availability = z.object({
+  rpId: z.string().nullable(),
+  ios: z.boolean(),
+  android: z.boolean(),
 });
 
 export async function authRoutes(app, { checkCode }) {
-  const { db } = app;
-  const deliver = codeDelivery(app.settings, app.output);
+  const { db, settings } = app;
+  const deliver = codeDelivery(settings, app.output);
 
   // Loose, since a whole shift signs in from one address. The limits that matter are per e-mail.
   await app.register(rateLimit, {
@@ -26,46 +42,81 @@ export async function authRoutes(app, { checkCode }) {
     errorResponseBuilder: () => new Refusal(429, 'too_many_requests', accountWords.tooManyRequests),
   });
 
+  async function sendCode({ email }) {
+    const made = await inTurn(db, async (trx) => {
+      await countCodeRequest(trx, email);
+      // Whoever verifies first runs the shop, so that must be someone who can see the console.
+      const consoleOnly = !(await hasSupervisor(trx));
+      return { consoleOnly, ...(await makeCode(trx, email, 'requested')) };
+    });
+    return { delivery: await deliver({ email, ...made }) };
+  }
+
+  async function signInWithCode({ email, code }) {
+    const session = await inTurn(db, async (trx) =>
+      (await checkCode(trx, email, code)) ? startSession(trx, await admit(trx, email)) : null,
+    );
+    if (!session) throw new Refusal(401, 'wrong_code', accountWords.wrongCode);
+    return session;
+  }
+
   app.post(
     '/auth/code',
     {
-      ...open(
-        'Send a one-time code',
-        z.object({ email }),
-        z.object({ delivery: z.enum(['mail', 'console']) }),
-      ),
+      ...described('Send a one-time code', delivery, { body: z.object({ email: shapes.email }) }),
       config: { rateLimit: { max: 300, timeWindow: '10 minutes' } },
     },
-    async ({ body }) => {
-      const made = await inTurn(db, async (trx) => {
-        await countCodeRequest(trx, body.email);
-        // Whoever verifies first runs the shop, so that must be someone who can see the console.
-        const consoleOnly = !(await hasSupervisor(trx));
-        return { consoleOnly, ...(await makeCode(trx, body.email, 'requested')) };
-      });
-      return { delivery: await deliver({ email: body.email, ...made }) };
-    },
+    ({ body }) => sendCode(body),
   );
 
   app.post(
     '/auth/verify',
-    open('Sign in with a code', z.object({ email, code }), session),
+    described('Sign in with a code or a passkey', shapes.session, { body: verifyBody }),
+    async (request) =>
+      request.body.passkey
+        ? signInWithPasskey(db, requireRelyingParty(request), request.body.passkey)
+        : signInWithCode(request.body),
+  );
+
+  app.post(
+    '/auth/refresh',
+    described('Renew a session', shapes.session, { body: shapes.refreshBody }),
+    ({ body }) => inTurn(db, (trx) => refreshSession(trx, body.refreshToken)),
+  );
+
+  app.post(
+    '/auth/sign-out',
+    described('End a session', shapes.done, { body: shapes.refreshBody }),
     async ({ body }) => {
-      const started = await inTurn(db, async (trx) => {
-        if (!(await checkCode(trx, body.email, body.code))) return null;
-        return startSession(trx, await admit(trx, body.email));
-      });
-      if (!started) throw new Refusal(401, 'wrong_code', accountWords.wrongCode);
-      return started;
+      await inTurn(db, (trx) => endSession(trx, body.refreshToken));
+      return {};
     },
   );
 
-  app.post('/auth/refresh', open('Renew a session', refreshBody, session), ({ body }) =>
-    inTurn(db, (trx) => refreshSession(trx, body.refreshToken)),
+  app.post(
+    '/auth/passkey-options',
+    described('Start a sign-in with a passkey', shapes.webauthnOptions),
+    async (request) => signInOptions(db, requireRelyingParty(request)),
   );
 
-  app.post('/auth/sign-out', open('End a session', refreshBody, done), async ({ body }) => {
-    await inTurn(db, (trx) => endSession(trx, body.refreshToken));
-    return {};
-  });
+  app.get(
+    '/passkeys/available',
+    described('Where passkeys work', availability),
+    async (request) => {
+      const { id = null, ios = false, android = false } = relyingParty(request) ?? {};
+      return { rpId: id, ios, android };
+    },
+  );
+
+  app.get(
+    '/.well-known/apple-app-site-association',
+    described('The iOS apps that may use passkeys', z.looseObject({})),
+    async () => appleAssociation(settings),
+  );
+
+  app.get(
+    '/.well-known/assetlinks.json',
+    described('The Android app that may use passkeys', z.array(z.looseObject({}))),
+    async () => androidAssociation(settings),
+  );
 }

@@ -43,6 +43,18 @@ export const session = z.object({
 
 export const refreshBody = z.object({ refreshToken: z.string().max(200) });
 
-export const idParams = z.object({ id: z.string().max(1400) });
+// Users' ids are uuids and passkeys' ids are base64url.
+const id = z.string().regex(/^[\w-]{1,1400}$/);
+
+export const idParams = z.object({ id });
+
+/** What an authenticator answers, and what it is asked. The WebAuthn library checks the rest. */
+export const webauthnAnswer = z.looseObject({ id, response: z.looseObject({}) });
+export const webauthnOptions = z.looseObject({ challenge: z.string() });
+
+/** Route options that check a request and put it in the OpenAPI description. */
+export const routesTagged = (tag, shared) => (summary, answer, parts) => ({
+  schema: { tags: [tag], summary, response: { 200: answer }, ...shared, ...parts },
+});
 
 export const done = z.object({});

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { listAccountEvents } from './events.js';
 import { requireSupervisor } from './guards.js';
 import { inTurn } from './inTurn.js';
-import { email, idParams, listedUser, name, role } from './schemas.js';
+import { email, idParams, listedUser, name, role, routesTagged } from './schemas.js';
 import { addUser, changeUser, issueCodeToColleague, listUsers } from './users.js';
 
 const newUser = z.object({ id: z.uuid().optional(), email, name: name.optional(), role });
@@ -21,9 +21,7 @@ const accountEvent = z.object({
   at: z.string(),
 });
 
-const described = (summary, answer, parts) => ({
-  schema: { tags: ['Users'], summary, response: { 200: answer }, ...parts },
-});
+const described = routesTagged('Users');
 
 export async function userRoutes(app) {
   const { db } = app;

@@ -1,0 +1,5 @@
+// `npm start`: installs and builds what is missing, then runs the server in this process.
+import './build.js';
+
+// Imported late, because its packages may only just have been installed.
+await import('../server/main.js');
