@@ -1,6 +1,4 @@
-// The kinds of feature, and how large a plan may grow.
-export const FEATURE_KINDS = ['outside', 'bore', 'length', 'other'];
-
+// How large a plan may grow. `balloon` and `paste` are in characters.
 export const PLAN_LIMITS = {
   features: 200,
   stations: 25,

@@ -1,5 +1,6 @@
 // What a size must be, and the verdict on a reading. All of it is exact decimal arithmetic.
 import Big from 'big.js';
+import { problemWords } from '../../locales/fields.js';
 import { showNumber } from '../numbers.js';
 import { readCallout } from './callout.js';
 import { lengthIn } from './units.js';
@@ -78,7 +79,7 @@ export function judge({ nominal, lower, upper }, measuredMm) {
 export const inToleranceOf = ({ verdict }) => (verdict === 'reference' ? null : verdict === 'in');
 
 // Zero is a true reading only where the requirement allows it, as for runout against a maximum.
-export const allowsZero = ({ lower, upper }) => Boolean(upper) && (!lower || lower.eq(0));
+const allowsZero = ({ lower, upper }) => Boolean(upper) && (!lower || lower.eq(0));
 
 export function isWild(requirement, measuredMm) {
   const { nominal, lower, upper } = requirement;
@@ -98,3 +99,6 @@ export function thermalGrowth({ nominal, lower, upper }, partTempC) {
   const growth = nominal.times(STEEL_GROWTH_PER_C).times(new Big(partTempC).minus(REFERENCE_C));
   return growth.abs().gt(upper.minus(lower).times(GROWTH_SHARE_OF_TOLERANCE)) ? growth : null;
 }
+
+export const measuredProblem = (requirement, measuredMm) =>
+  (measuredMm < 0 || (measuredMm === 0 && !allowsZero(requirement))) && problemWords.positive;

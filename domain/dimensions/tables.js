@@ -4,7 +4,6 @@ import { ISO_2768 } from './iso2768.js';
 import { ISO_286 } from './iso286.js';
 import { toMm } from './units.js';
 
-export const GENERAL_CLASSES = Object.keys(ISO_2768);
 const SMALLEST_GENERAL_MM = 0.5;
 
 const rowFor = (rows, size) => rows.find(([over, upTo]) => size.gt(over) && size.lte(upTo));

@@ -1,8 +1,81 @@
 // One measured size, before welding or after final machining.
-import Big from 'big.js';
-import { choiceWords, entityNames, fieldWords as label } from '../../locales/fields.js';
-import { choice, quantity, text } from '../fields.js';
+import {
+  concernWords,
+  dimensionLabels as own,
+  dimensionProblems,
+} from '../../locales/dimensions.js';
+import {
+  choiceWords,
+  entityNames,
+  fieldWords as label,
+  problemWords,
+} from '../../locales/fields.js';
+import { CALLOUT_OPTIONS, tryCallout } from '../dimensions/calloutFields.js';
+import { PLAN_LIMITS } from '../dimensions/planLimits.js';
+import {
+  inToleranceOf,
+  judge,
+  measuredProblem,
+  requirementOf,
+  toleranceFields,
+} from '../dimensions/requirement.js';
+import { measuringSheet, phaseOfStage, spotKey } from '../dimensions/sheet.js';
+import { choice, day, field, idSchema, quantity, reference, text, whole } from '../fields.js';
 import { ROLES } from '../roles.js';
+import { invalidField } from '../validation.js';
+import { gaugeTitle, isOverdue } from './gauge.js';
+
+const PART_TEMP_C = [-50, 600];
+const optional = { optional: true };
+const optionalText = { optional: true, blank: null };
+
+// Not a checked reference: a reading is kept even if what it points to was deleted meanwhile.
+const pointer = (name) => field('text', name, idSchema, optional);
+
+const outsideRange = (tempC) => tempC < PART_TEMP_C[0] || tempC > PART_TEMP_C[1];
+
+function requirementProblems(values) {
+  const { requirement, problem } = tryCallout(values.callout, values);
+  if (requirement) return { measuredMm: measuredProblem(requirement, values.measuredMm) };
+  if (problem) return { callout: problem };
+  const plain = (value) =>
+    (value === null && problemWords.required) || (value < 0 && problemWords.notNegative);
+  return {
+    nominalMm: plain(values.nominalMm),
+    tolPlusMm: plain(values.tolPlusMm),
+    tolMinusMm: plain(values.tolMinusMm),
+    measuredMm: values.measuredMm === 0 && problemWords.positive,
+  };
+}
+
+// The phone says which due date it saw, since the gauge may be recalibrated before a sync.
+async function gaugeFacts(work, record, before) {
+  const measuredOn = record.measuredOn ?? record.createdAt.slice(0, 10);
+  if (!record.gaugeId)
+    return { measuredOn, gaugeName: null, gaugeDueOn: null, gaugeOverdue: false };
+  let copy = { gaugeName: before?.gaugeName, gaugeDueOn: before?.gaugeDueOn };
+  if (record.gaugeId !== before?.gaugeId) {
+    const gauge = await work.get('gauge', record.gaugeId);
+    const seen = !before && record.gaugeDueOn;
+    copy = {
+      gaugeName: gaugeTitle(gauge),
+      gaugeDueOn: seen && seen < gauge.dueOn ? seen : gauge.dueOn,
+    };
+  }
+  return { measuredOn, ...copy, gaugeOverdue: isOverdue(copy.gaugeDueOn, measuredOn) };
+}
+
+// A re-measurement of something gone, or of another spot, stands as a reading of its own.
+async function supersededBy(work, record) {
+  const old = record.supersedesId && (await work.get('dimension', record.supersedesId));
+  const place = (reading) =>
+    [
+      reading.jobId,
+      reading.phase,
+      reading.planFeatureId ? spotKey(reading) : reading.feature,
+    ].join();
+  return old && place(old) === place(record) ? old.id : null;
+}
 
 export const dimension = {
   name: 'dimension',
@@ -15,16 +88,51 @@ export const dimension = {
   fields: {
     phase: choice(label.phase, choiceWords.phase),
     feature: text(label.feature),
-    nominalMm: quantity(label.nominal, 'mm'),
-    tolPlusMm: quantity(label.tolPlus, 'mm', { zero: true }),
-    tolMinusMm: quantity(label.tolMinus, 'mm', { zero: true }),
-    measuredMm: quantity(label.measured, 'mm'),
+    nominalMm: quantity(label.nominal, 'mm', optional),
+    tolPlusMm: quantity(label.tolPlus, 'mm', { signed: true, optional: true }),
+    tolMinusMm: quantity(label.tolMinus, 'mm', { signed: true, optional: true }),
+    measuredMm: quantity(label.measured, 'mm', { zero: true }),
+    callout: text(own.callout, optionalText),
+    ...CALLOUT_OPTIONS,
+    planFeatureId: pointer(own.planFeature),
+    balloon: text(own.balloon, { ...optionalText, max: PLAN_LIMITS.balloon }),
+    station: whole(own.station, 1, PLAN_LIMITS.stations, optional),
+    direction: whole(own.direction, 1, PLAN_LIMITS.directions, optional),
+    supersedesId: pointer(own.supersedes),
+    gaugeId: reference(own.gauge, 'gauge', { optional: true, inactiveToo: true }),
+    gaugeDueOn: day(own.dueOn, optional),
+    measuredOn: day(own.measuredOn, optional),
+    partTempC: quantity(own.partTemp, '°C', { signed: true, optional: true }),
   },
-  fixed: ['phase'],
-  flagged: (record) => record.inTolerance === false,
-  derive: (work, { nominalMm, tolPlusMm, tolMinusMm, measuredMm }) => ({
-    inTolerance:
-      new Big(nominalMm).minus(tolMinusMm).lte(measuredMm) &&
-      new Big(nominalMm).plus(tolPlusMm).gte(measuredMm),
+  fixed: ['phase', 'planFeatureId', 'station', 'direction'],
+  check: (values) => ({
+    ...requirementProblems(values),
+    partTempC: outsideRange(values.partTempC) && dimensionProblems.partTemp(...PART_TEMP_C),
   }),
+  flagged: (record) => record.inTolerance === false || Boolean(record.gaugeOverdue),
+
+  async derive(work, record, before, payload) {
+    const requirement = requirementOf(record);
+    const tolerances = record.callout ? toleranceFields(requirement) : {};
+    // An edit of the plain fields must not look saved while the callout overrules it.
+    for (const [name, value] of Object.entries(
+      before?.callout === record.callout ? tolerances : {},
+    )) {
+      const edited = ![undefined, null, value, before[name]].includes(payload[name]);
+      if (edited) throw invalidField(dimension, name, dimensionProblems.fromCallout);
+    }
+    return {
+      ...tolerances,
+      inTolerance: inToleranceOf(judge(requirement, record.measuredMm)),
+      supersedesId: before ? before.supersedesId : await supersededBy(work, record),
+      ...(await gaugeFacts(work, record, before)),
+    };
+  },
+
+  async review(books, job, stage, entries) {
+    const plan = await books.find('planFeature', { jobId: job.id });
+    const { tally } = measuringSheet(plan, entries, phaseOfStage(stage));
+    const raised = Object.keys(concernWords).filter((concern) => tally[concern] > 0);
+    return { concerns: raised.map((concern) => concernWords[concern](tally[concern])) };
+  },
 };

@@ -17,8 +17,10 @@ import { deposition } from './deposition.js';
 import { dimension } from './dimension.js';
 import { dispatchChecklist } from './dispatchChecklist.js';
 import { dpReport } from './dpReport.js';
+import { gauge } from './gauge.js';
 import { heatTreatment } from './heatTreatment.js';
 import { historyEvent, job, person, stage } from './job.js';
+import { planFeature } from './planFeature.js';
 import { rework } from './rework.js';
 import { checklistTemplate, machine, welder, wps } from './setup.js';
 import { weldLine } from './weldLine.js';
@@ -30,6 +32,7 @@ const ALL = [
   historyEvent,
   person,
   dimension,
+  planFeature,
   dpReport,
   weldLine,
   wpsReading,
@@ -41,6 +44,7 @@ const ALL = [
   welder,
   wps,
   checklistTemplate,
+  gauge,
 ];
 
 export const ENTITIES = new Map(ALL.map((entity) => [entity.name, entity]));

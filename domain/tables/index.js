@@ -2,8 +2,9 @@
 // A step may `create` tables, `add` columns to them, and list `indexes` as [table, ...columns].
 // Every table also gets an `id`, and an index on `jobId` if it has one.
 import { jobCardTables } from './001-jobCard.js';
+import { dimensionTables } from './002-dimensions.js';
 
-export const TABLE_STEPS = [jobCardTables];
+export const TABLE_STEPS = [jobCardTables, dimensionTables];
 
 const columns = {};
 for (const step of TABLE_STEPS) {

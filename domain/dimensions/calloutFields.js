@@ -1,0 +1,28 @@
+// The fields that say how a callout is to be read, shared by readings and plan features.
+import { dimensionChoices, dimensionLabels } from '../../locales/dimensions.js';
+import { choice } from '../fields.js';
+import { requirementOf } from './requirement.js';
+
+const option = (name, blank) =>
+  choice(dimensionLabels[name], dimensionChoices[name], { optional: true, blank });
+
+export const CALLOUT_OPTIONS = {
+  unit: option('unit', 'mm'),
+  decimalMark: option('decimalMark', '.'),
+  generalTolerance: option('generalTolerance', null),
+};
+
+export const calloutOptionsOf = ({ unit, decimalMark, generalTolerance }) => ({
+  unit,
+  decimalMark,
+  generalTolerance,
+});
+
+// Gives `{ requirement }`, `{ problem }`, or neither for a blank callout.
+export function tryCallout(callout, options) {
+  try {
+    return callout ? { requirement: requirementOf({ ...options, callout }) } : {};
+  } catch (error) {
+    return { problem: error.message };
+  }
+}

@@ -1,0 +1,87 @@
+// Fields, verdicts and approval concerns of dimensions, their plan and gauges.
+export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+export const dimensionLabels = {
+  planFeature: 'Plan feature',
+  gauge: 'Gauge',
+  callout: 'Requirement',
+  unit: 'Unit',
+  decimalMark: 'Decimal mark',
+  generalTolerance: 'General tolerance',
+  position: 'Place in the plan',
+  balloon: 'Balloon',
+  kind: 'Kind',
+  station: 'Station',
+  stations: 'Stations',
+  direction: 'Direction',
+  directions: 'Directions',
+  finishCallout: 'Finish size',
+  allowance: 'Machining allowance',
+  supersedes: 'Re-measures',
+  partTemp: 'Part temperature',
+  measuredOn: 'Measured on',
+  serial: 'Serial number',
+  calibratedOn: 'Calibrated on',
+  dueOn: 'Calibration due',
+};
+
+export const dimensionChoices = {
+  unit: { mm: 'mm', in: 'inch' },
+  decimalMark: { '.': 'Point', ',': 'Comma' },
+  generalTolerance: {
+    f: 'ISO 2768-f, fine',
+    m: 'ISO 2768-m, medium',
+    c: 'ISO 2768-c, coarse',
+    v: 'ISO 2768-v, very coarse',
+  },
+  kind: { outside: 'Outside diameter', bore: 'Bore', length: 'Length or face', other: 'Other' },
+};
+
+export const dimensionProblems = {
+  dueBeforeCalibration: 'The due date must be after the calibration',
+  partTemp: (least, most) => `Must be from ${least} to ${most} °C`,
+  fromCallout: 'Comes from the callout. Change the callout, or set it to null.',
+};
+
+export const concernWords = {
+  out: (count) => `${counted(count, 'reading')} out of tolerance`,
+  missing: (count) => `${counted(count, 'planned reading')} not measured`,
+  planChanged: (count) => `${counted(count, 'reading')} taken before the plan changed`,
+  overdue: (count) => `${counted(count, 'reading')} taken with an overdue gauge`,
+};
+
+export const verdictWords = {
+  in: 'In tolerance',
+  over: 'Oversize',
+  under: 'Undersize',
+  reference: 'Reference',
+  missing: 'Not measured',
+  past: { over: (by) => `${by} over the maximum`, under: (by) => `${by} under the minimum` },
+  deviation: (by) => `${by} from nominal`,
+  between: (lower, upper, unit) => `${lower} to ${upper} ${unit}`,
+  atMost: (upper, unit) => `At most ${upper} ${unit}`,
+  atLeast: (lower, unit) => `At least ${lower} ${unit}`,
+  noLimits: 'Reference size, no verdict',
+  station: (number) => `Station ${number}`,
+  directions: ['0°', '90°'],
+  superseded: 'Superseded',
+  planChanged: 'Plan changed',
+  overdue: 'Gauge overdue',
+  warm: 'Warm part',
+  cold: 'Cold part',
+  growth: (tempC, by, larger) =>
+    `At ${tempC} °C steel reads ${by} ${larger ? 'larger' : 'smaller'} than at 20 °C`,
+  least: 'Least',
+  most: 'Most',
+  ovality: 'Ovality',
+  taper: 'Taper',
+  buildUp: 'Build-up needed',
+  buildUpPerSide: 'Build-up per side',
+  before: 'Before welding',
+  tally: {
+    in: (count) => `${count} in`,
+    out: (count) => `${count} out`,
+    reference: (count) => `${count} reference`,
+    missing: (count) => `${count} not measured`,
+  },
+};
