@@ -12,6 +12,7 @@ import { profileRoutes } from './accounts/profileRoutes.js';
 import { userRoutes } from './accounts/userRoutes.js';
 import { answerError, answerNoSuchRoute } from './http/errors.js';
 import { helmetOptions } from './http/headers.js';
+import { describeApi } from './http/openApi.js';
 import { webApp } from './http/webApp.js';
 import { readSettings } from './settings.js';
 
@@ -50,6 +51,7 @@ export async function buildServer({
   extend,
   https,
   webDir,
+  version = 'unreleased',
 }) {
   const app = Fastify({
     https,
@@ -73,6 +75,7 @@ export async function buildServer({
   });
   await extend?.(app);
 
+  await describeApi(app, version);
   app.register(helmet, helmetOptions(settings));
   app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
   app.register(healthRoute);

@@ -1,6 +1,74 @@
 #!/usr/bin/env node
 // The welding-job-tracker command.
-import { serve } from './serve.js';
-import { loadSettings } from './settings.js';
+import { parseArgs } from 'node:util';
+import { COMMANDS } from './commands.js';
+import { isDamage } from './database/sqlite.js';
+import { VERSION } from './release.js';
+import { loadSettings, settingsFile } from './settings.js';
+import { SetupError } from './SetupError.js';
 
-await serve(loadSettings());
+const OPTIONS = {
+  help: { type: 'boolean', short: 'h' },
+  version: { type: 'boolean', short: 'v' },
+};
+
+const usageOf = (name) => [name, ...COMMANDS[name].takes].join(' ');
+
+const help = () => `Usage: welding-job-tracker [command]
+
+${Object.keys(COMMANDS)
+  .map((name) => `  ${usageOf(name).padEnd(27)}${COMMANDS[name].does}`)
+  .join('\n')}
+  --help, --version
+
+Settings come from the environment, or from ${settingsFile()}
+
+  HOST, PORT                 Where to listen (127.0.0.1, 8080)
+  DATA_DIR                   The folder for the database and settings.env
+  PUBLIC_URL                 The address that phones use
+  TLS_CERT, TLS_KEY          PEM files, for HTTPS
+  PLAIN_HTTP                 "proxy" or "trial", to listen on a network without TLS
+  SMTP_URL, MAIL_FROM        The mail server that sends sign-in codes
+  BACKUP_DIR, BACKUP_KEEP    Where daily backups go, and how many stay (30)
+  DATABASE_URL               A PostgreSQL address, in place of SQLite
+  IOS_APP_IDS, ANDROID_PACKAGE, ANDROID_CERT_SHA256
+                             The phone apps that may use passkeys`;
+
+async function main() {
+  const { values, positionals } = parseArgs({
+    options: OPTIONS,
+    allowPositionals: true,
+    strict: false,
+  });
+  const [name = 'start', ...given] = positionals;
+  if (values.help || name === 'help') return help();
+  if (values.version) return VERSION;
+  const [option] = Object.keys(values);
+  if (option) throw new SetupError(`There is no option "${option}". See --help.`);
+  if (!Object.hasOwn(COMMANDS, name))
+    throw new SetupError(`There is no command "${name}". See --help.`);
+  const { takes, run } = COMMANDS[name];
+  const needed = takes.filter((argument) => argument.startsWith('<'));
+  if (given.length < needed.length || given.length > takes.length) {
+    throw new SetupError(`Usage: welding-job-tracker ${usageOf(name)}`);
+  }
+  return run(loadSettings(), ...given);
+}
+
+// Errors from the system or a database carry a code, and a stack would only bury their message.
+function explain(error) {
+  if (error instanceof SetupError || error.name === 'Refusal') return error.message;
+  if (!error.code) return error.stack;
+  if (isDamage(error)) {
+    return 'The database is damaged. Go back to a backup with "welding-job-tracker restore <file>".';
+  }
+  return `Could not go on: ${error.message || error.code}`;
+}
+
+try {
+  const answer = await main();
+  if (answer) console.log(answer);
+} catch (error) {
+  console.error(explain(error));
+  process.exitCode = 1;
+}

@@ -61,7 +61,7 @@ const LOOPBACK = new BlockList();
 LOOPBACK.addSubnet('127.0.0.0', 8);
 LOOPBACK.addAddress('::1', 'ipv6');
 
-export const isLoopback = (host) =>
+const isLoopback = (host) =>
   host === 'localhost' || (isIP(host) > 0 && LOOPBACK.check(host, `ipv${isIP(host)}`));
 
 const withoutBlanks = (env) =>
@@ -108,12 +108,15 @@ export function readSettings(env = {}) {
   };
 }
 
+export const settingsFile = (env = process.env) =>
+  path.join(readSettings({ DATA_DIR: env.DATA_DIR }).dataDir, 'settings.env');
+
 /** The settings of a real run. The environment wins over the file. */
 export function loadSettings(env = process.env) {
-  const { dataDir } = readSettings({ DATA_DIR: env.DATA_DIR });
-  const file = path.join(dataDir, 'settings.env');
+  const file = settingsFile(env);
   const saved = existsSync(file) ? parseEnv(new TextDecoder().decode(readFileSync(file))) : {};
   const unknown = Object.keys(saved).find((name) => !(name in SETTINGS.shape));
   if (unknown) throw new SetupError(`${file} names ${unknown}, which is not a setting.`);
-  return readSettings({ ...saved, ...withoutBlanks(env), DATA_DIR: dataDir });
+  if (saved.DATA_DIR) throw new SetupError(`Set DATA_DIR in the environment, not in ${file}.`);
+  return readSettings({ ...saved, ...withoutBlanks(env) });
 }

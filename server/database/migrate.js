@@ -12,7 +12,7 @@ export async function appliedMigrations(db) {
   return rows.map(({ name }) => name);
 }
 
-export function refuseNewerData(applied) {
+function refuseNewerData(applied) {
   if (applied.every((name) => name in MIGRATIONS)) return;
   throw new SetupError(
     'This data was written by a newer release and was left untouched. Install that release.',

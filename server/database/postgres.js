@@ -1,6 +1,7 @@
 // Kysely over a PostgreSQL pool, for shops that run several server processes.
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { SetupError } from '../SetupError.js';
 
 export function openPostgres(url) {
   // Counts and sequences arrive as numbers, as they do from SQLite.
@@ -11,4 +12,12 @@ export function openPostgres(url) {
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+export async function checkReachable(db) {
+  try {
+    await db.connection().execute(async () => {});
+  } catch (error) {
+    throw new SetupError(`DATABASE_URL cannot be used: ${error.message || error.code}`);
+  }
 }

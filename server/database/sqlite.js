@@ -1,11 +1,14 @@
 // Kysely over one SQLite file, where a write that was acknowledged is on the disk.
-import { closeSync, mkdirSync, openSync, statSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync, statSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { SetupError } from '../SetupError.js';
 
 const IN_MEMORY = ':memory:';
 const STATEMENTS_KEPT = 500;
+
+export const isDamage = (error) => /^SQLITE_(NOTADB|CORRUPT)/.test(error.code);
 
 /** Makes an empty file that only its owner can read. SQLite's side files inherit that. */
 export function makePrivateFile(file) {
@@ -71,7 +74,7 @@ class AtomicMigrationAdapter extends SqliteAdapter {
 export function openSqlite(file = IN_MEMORY) {
   const onDisk = file !== IN_MEMORY;
   // Closing a second descriptor would drop this process's locks on a file that is already open.
-  if (onDisk && !statSync(file, { throwIfNoEntry: false })) makePrivateFile(file);
+  if (onDisk && !existsSync(file)) makePrivateFile(file);
   const database = new Database(file);
   try {
     database.pragma('journal_mode = WAL');
@@ -86,4 +89,18 @@ export function openSqlite(file = IN_MEMORY) {
     createAdapter: () => new AtomicMigrationAdapter(),
   });
   return new Kysely({ dialect });
+}
+
+/** Every open connection holds a shared lock, so an exclusive one proves that no server has it. */
+export function refuseIfInUse(file) {
+  if (!existsSync(file)) return;
+  const database = new Database(file, { timeout: 0 });
+  try {
+    database.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+  } catch (error) {
+    // Any other failure means a damaged file, which is just what a restore is for.
+    if (error.code.startsWith('SQLITE_BUSY')) throw new SetupError('Stop the server first.');
+  } finally {
+    database.close();
+  }
 }
