@@ -14,6 +14,7 @@ import { answerError, answerNoSuchRoute } from './http/errors.js';
 import { helmetOptions } from './http/headers.js';
 import { describeApi } from './http/openApi.js';
 import { webApp } from './http/webApp.js';
+import { recordRoutes } from './records/routes.js';
 import { readSettings } from './settings.js';
 
 async function healthRoute(app) {
@@ -30,6 +31,7 @@ async function shopRoutes(app) {
   app.addHook('onRoute', (route) => {
     route.bodyLimit ??= LIMITS.bodyBytes;
   });
+  app.register(recordRoutes);
 }
 
 async function signedInRoutes(app) {

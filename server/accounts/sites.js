@@ -1,6 +1,7 @@
 // Sites: each is one shop, with its own people, jobs and Setup lists.
 import { randomUUID } from 'node:crypto';
 import { accountWords } from '../../locales/accounts.js';
+import { seedSite } from '../records/site.js';
 import { addUser, findOrAddUser, hasSupervisor } from './users.js';
 
 /** Makes a site with its supervisor, and answers with that user. */
@@ -10,6 +11,7 @@ export async function addSite(trx, siteName, { email, name }) {
     .insertInto('sites')
     .values({ id: siteId, name: siteName, epoch: randomUUID() })
     .execute();
+  await seedSite(trx, siteId);
   return addUser(trx, { email, name, role: 'supervisor', siteId });
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { v5 as namedUuid } from 'uuid';
 import { Refusal } from '../../domain/refusal.js';
 import { accountWords } from '../../locales/accounts.js';
+import { publishPerson } from '../records/site.js';
 import { makeCode } from './codes.js';
 import { logAccountEvent } from './events.js';
 
@@ -47,6 +48,7 @@ async function saveUser(trx, before, changes, by) {
     .where('id', '=', before.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (user.siteId) await publishPerson(trx, user);
   if (user.role !== before.role) {
     await logAccountEvent(trx, { user, by, action: 'role_set', detail: user.role });
   }

@@ -1,9 +1,10 @@
 // Brings a database up to this release, and refuses one that a newer release wrote.
 import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 import { accountMigrations } from '../accounts/migrations.js';
+import { recordMigrations } from '../records/migrations.js';
 import { SetupError } from '../SetupError.js';
 
-const MIGRATIONS = { ...accountMigrations };
+const MIGRATIONS = { ...accountMigrations, ...recordMigrations };
 
 export async function appliedMigrations(db) {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });

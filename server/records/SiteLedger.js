@@ -1,0 +1,77 @@
+// The writes of one transaction on one site, numbered in sequence and stored together.
+import { entityNamed } from '../../domain/entities/index.js';
+import { Ledger } from '../../domain/rules/Ledger.js';
+import { layoutOf, toCell } from '../../domain/tables/rows.js';
+import { siteBooks } from './books.js';
+
+// Both databases limit the values in one statement.
+const ROWS_PER_INSERT = 200;
+// A page of the pull is a span of the sequence, so long traces take up more of it.
+const BYTES_PER_STEP = 400;
+
+export async function insertRows(trx, table, rows, key) {
+  for (let at = 0; at < rows.length; at += ROWS_PER_INSERT) {
+    let insert = trx.insertInto(table).values(rows.slice(at, at + ROWS_PER_INSERT));
+    if (key) {
+      const fresh = Object.keys(rows[0])
+        .filter((name) => !key.includes(name))
+        .map((name) => [name, (eb) => eb.ref(`excluded.${name}`)]);
+      insert = insert.onConflict((on) => on.columns(key).doUpdateSet(Object.fromEntries(fresh)));
+    }
+    await insert.execute();
+  }
+}
+
+function stepsFor({ entity, after }) {
+  const bulk = (after && entityNamed(entity).bulky) ?? [];
+  const bytes = bulk.reduce((sum, name) => sum + (toCell(after[name])?.length ?? 0), 0);
+  return 1 + Math.floor(bytes / BYTES_PER_STEP);
+}
+
+export class SiteLedger extends Ledger {
+  // Locks the site's row first, so that writers take turns and sequence order is commit order.
+  static async open(trx, siteId) {
+    const site = await trx
+      .updateTable('sites')
+      .set((eb) => ({ seq: eb.ref('seq') }))
+      .where('id', '=', siteId)
+      .returning(['epoch', 'seq'])
+      .executeTakeFirstOrThrow();
+    return Object.assign(new SiteLedger(siteBooks(trx, siteId)), { trx, siteId, site });
+  }
+
+  seqOf = new WeakMap();
+
+  // All the writes of one change share a number, so that no page splits them.
+  accept(writes) {
+    for (const write of writes) this.site.seq += stepsFor(write);
+    for (const write of writes) {
+      this.note(write);
+      this.seqOf.set(this.written.get(write.entity).get(write.id), this.site.seq);
+    }
+  }
+
+  async store() {
+    const { trx, siteId } = this;
+    const deletions = [];
+    for (const [entity, writes] of this.written) {
+      const { table, columns } = layoutOf(entity);
+      const rows = { added: [], changed: [] };
+      for (const write of writes.values()) {
+        const { id, before, after } = write;
+        const row = { siteId, id, seq: this.seqOf.get(write) };
+        if (after) {
+          for (const name of columns) row[name] = toCell(after[name]);
+          (before ? rows.changed : rows.added).push(row);
+        } else {
+          deletions.push({ ...row, entity, jobId: before?.jobId ?? null });
+          await trx.deleteFrom(table).where('siteId', '=', siteId).where('id', '=', id).execute();
+        }
+      }
+      await insertRows(trx, table, rows.added);
+      await insertRows(trx, table, rows.changed, ['siteId', 'id']);
+    }
+    await insertRows(trx, 'deletions', deletions, ['siteId', 'entity', 'id']);
+    await trx.updateTable('sites').set({ seq: this.site.seq }).where('id', '=', siteId).execute();
+  }
+}

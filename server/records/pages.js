@@ -1,0 +1,96 @@
+// What phones read: pages of changed rows, whole jobs, and Setup.
+import { readCursor, writeCursor } from '../../domain/cursor.js';
+import { JOB_ENTITIES, SETUP_ENTITIES, SITE_ENTITIES } from '../../domain/entities/index.js';
+import { inOrder } from '../../domain/order.js';
+import { siteBooks } from './books.js';
+
+// About one step for each row written, so this bounds the size of a page.
+const PAGE_SPAN = 10_000;
+const IDS_PER_QUERY = 5000;
+
+const readSite = (db, siteId) =>
+  db.selectFrom('sites').select(['epoch', 'seq']).where('id', '=', siteId).executeTakeFirst();
+
+// A cursor from the future means that the database was replaced by hand with an older copy.
+export const isFromLostEpoch = (since, site) =>
+  Boolean(since) && (since.epoch !== site.epoch || since.seq > site.seq);
+
+const inSnapshot = (db, siteId, read) =>
+  db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (trx) => read(siteBooks(trx, siteId), await readSite(trx, siteId), trx));
+
+function withArrays(job) {
+  for (const { table } of JOB_ENTITIES) job[table] = [];
+  return job;
+}
+
+async function changedJobs(books, from, to) {
+  const jobs = new Map((await books.changed('job', from, to)).map((job) => [job.id, job]));
+  const changed = [];
+  for (const { name, table } of JOB_ENTITIES)
+    changed.push([table, await books.changed(name, from, to)]);
+
+  const parents = new Set(changed.flatMap(([, rows]) => rows.map(({ jobId }) => jobId)));
+  const missing = [...parents].filter((id) => !jobs.has(id));
+  for (let at = 0; at < missing.length; at += IDS_PER_QUERY) {
+    const found = await books.find('job', { id: missing.slice(at, at + IDS_PER_QUERY) });
+    for (const job of found) jobs.set(job.id, job);
+  }
+  jobs.forEach(withArrays);
+  for (const [table, rows] of changed) for (const row of rows) jobs.get(row.jobId)[table].push(row);
+  return [...jobs.values()];
+}
+
+const emptyPage = (site, seq) => ({
+  jobs: [],
+  deleted: [],
+  ...Object.fromEntries(SITE_ENTITIES.map(({ table }) => [table, []])),
+  cursor: writeCursor({ ...site, seq }),
+  more: seq < site.seq,
+  head: writeCursor(site),
+});
+
+export async function readPage(db, siteId, sinceText) {
+  const since = sinceText ? readCursor(sinceText) : null;
+  const head = await readSite(db, siteId);
+  if (sinceText === writeCursor(head)) return emptyPage(head, head.seq);
+
+  return inSnapshot(db, siteId, async (books, site, trx) => {
+    const reset = isFromLostEpoch(since, site);
+    const from = since && !reset ? since.seq : 0;
+    const to = Math.min(from + PAGE_SPAN, site.seq);
+    const page = { ...emptyPage(site, to), ...(reset && { reset }) };
+    page.jobs = await changedJobs(books, from, to);
+    for (const { name, table } of SITE_ENTITIES) page[table] = await books.changed(name, from, to);
+    page.deleted = await trx
+      .selectFrom('deletions')
+      .select(['entity', 'id', 'jobId'])
+      .where('siteId', '=', siteId)
+      .where('seq', '>', from)
+      .where('seq', '<=', to)
+      .execute();
+    return page;
+  });
+}
+
+// `cursor` says how fresh the answer is, so that a phone never lays it over newer rows.
+export const readWholeJobs = (db, siteId, where) =>
+  inSnapshot(db, siteId, async (books, site) => {
+    const jobs = await books.find('job', where);
+    for (const job of jobs) {
+      for (const { name, table } of JOB_ENTITIES) {
+        job[table] = inOrder(name, await books.find(name, { jobId: job.id }, { bulky: true }));
+      }
+    }
+    return { jobs, cursor: writeCursor(site) };
+  });
+
+export const readSetup = (db, siteId) =>
+  inSnapshot(db, siteId, async (books) => {
+    const setup = {};
+    for (const { name, table } of SETUP_ENTITIES)
+      setup[table] = inOrder(name, await books.find(name));
+    return setup;
+  });

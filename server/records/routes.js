@@ -1,0 +1,138 @@
+// The routes for jobs, entries and Setup. Every write is a thin door to one handler.
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { readCursor } from '../../domain/cursor.js';
+import { ENTITIES, opsOf } from '../../domain/entities/index.js';
+import { jobIdSchema, textSchema } from '../../domain/fields.js';
+import { jobKeyOf } from '../../domain/jobNumber.js';
+import { LIMITS } from '../../domain/limits.js';
+import { Refusal } from '../../domain/refusal.js';
+import { stageDecision } from '../../domain/rules/approval.js';
+import { statusMove } from '../../domain/rules/statusMove.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { readPage, readSetup, readWholeJobs } from './pages.js';
+import { anyObject, batchBody, changeId, describedBody, since } from './schemas.js';
+import { createWriter } from './writer.js';
+
+const METHODS = { create: 'POST', update: 'PUT', delete: 'DELETE' };
+const VERBS = { create: 'Add', update: 'Edit', delete: 'Delete' };
+
+const noJob = () => new Refusal(404, 'no_job', ruleWords.noJob);
+
+// Anything that is not a uuid names no job.
+function jobIdIn(text) {
+  const { data } = jobIdSchema.safeParse(text);
+  if (!data) throw noJob();
+  return data;
+}
+
+function placeOf(entity) {
+  if (entity.scope === 'card') return { tag: 'Jobs', list: '/jobs', key: 'id' };
+  if (entity.scope === 'job') {
+    return { tag: 'Entries', list: `/jobs/:id/${entity.route}`, key: 'entryId' };
+  }
+  const list = `${entity.setup ? '/setup' : ''}/${entity.route}`;
+  return { tag: entity.setup ? 'Setup' : 'Entries', list, key: 'id' };
+}
+
+function addressIn({ id, entryId }, { scope }) {
+  if (scope === 'job') return { jobId: jobIdIn(id), ...(entryId && { id: entryId }) };
+  return id && { id: scope === 'card' ? jobIdIn(id) : id };
+}
+
+function addWriteRoutes(app, write) {
+  const addRoute = ({ method, url, entity, op, address, ...schema }) =>
+    app.route({
+      method,
+      url,
+      schema,
+      validatorCompiler: () => (value) => ({ value }),
+      async handler(request, reply) {
+        const key = changeId.safeParse(request.headers['idempotency-key'] ?? randomUUID());
+        if (!key.success) throw new Refusal(422, 'invalid', ruleWords.badKey);
+        const { version } = request.query;
+        const payload = {
+          ...(version && { version: Number(version) }),
+          ...anyObject.safeParse(request.body).data,
+          ...address(request.params),
+        };
+        const { results } = await write(request.user, [{ id: key.data, entity, op, payload }]);
+        const [{ id, status, record, ...refusal }] = results;
+        return reply.code(status).send(record ?? refusal);
+      },
+    });
+
+  for (const entity of [...ENTITIES.values()].filter(({ writers }) => writers)) {
+    const { tag, list, key } = placeOf(entity);
+    for (const op of opsOf(entity)) {
+      addRoute({
+        method: METHODS[op],
+        url: op === 'create' ? list : `${list}/:${key}`,
+        entity: entity.name,
+        op,
+        address: (params) => addressIn(params, entity),
+        tags: [tag],
+        summary: `${VERBS[op]}: ${entity.label}`,
+        ...(op === 'delete'
+          ? { querystring: z.object({ version: z.int() }) }
+          : { body: describedBody(entity, op) }),
+      });
+    }
+  }
+  addRoute({
+    method: 'POST',
+    url: '/jobs/:id/status',
+    entity: 'jobStatus',
+    op: 'update',
+    address: ({ id }) => ({ jobId: jobIdIn(id) }),
+    tags: ['Jobs'],
+    summary: "Change a job's status",
+    body: describedBody(statusMove),
+  });
+  addRoute({
+    method: 'PUT',
+    url: '/jobs/:id/stages/:stage',
+    entity: 'stage',
+    op: 'update',
+    address: ({ id, stage }) => ({ jobId: jobIdIn(id), stage }),
+    tags: ['Jobs'],
+    summary: 'Approve, reject or reopen a stage',
+    body: describedBody(stageDecision, undefined, ['stage']),
+  });
+}
+
+// Before the schema, which would read every item of an oversized batch.
+async function refuseLongBatch({ body }) {
+  if (body?.changes?.length > LIMITS.changesPerBatch) {
+    throw new Refusal(413, 'too_large', ruleWords.tooManyChanges(LIMITS.changesPerBatch));
+  }
+}
+
+export async function recordRoutes(app) {
+  const write = createWriter(app.db);
+  addWriteRoutes(app, write);
+
+  const batch = { tags: ['Sync'], summary: 'Send queued changes', body: batchBody };
+  app.post('/changes', { schema: batch, preValidation: refuseLongBatch }, ({ user, body }) =>
+    write(user, body.changes, body.since && readCursor(body.since)),
+  );
+
+  const querystring = z.object({ since: since.optional(), number: textSchema().optional() });
+  const summary = 'What changed since a cursor, or the job with a number';
+  app.get('/jobs', { schema: { tags: ['Sync'], summary, querystring } }, async ({ user, query }) =>
+    query.number === undefined
+      ? { ...(await readPage(app.db, user.siteId, query.since)), user }
+      : readWholeJobs(app.db, user.siteId, { jobKey: jobKeyOf(query.number) }),
+  );
+
+  const wholeJob = { tags: ['Jobs'], summary: 'A job with its stages, history and entries' };
+  app.get('/jobs/:id', { schema: wholeJob }, async ({ user, params }) => {
+    const { jobs, cursor } = await readWholeJobs(app.db, user.siteId, { id: jobIdIn(params.id) });
+    if (jobs.length === 0) throw noJob();
+    return { ...jobs[0], cursor };
+  });
+
+  app.get('/setup', { schema: { tags: ['Setup'], summary: 'Every Setup list' } }, ({ user }) =>
+    readSetup(app.db, user.siteId),
+  );
+}

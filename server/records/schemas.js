@@ -1,0 +1,43 @@
+// The shapes of the record routes, for checking envelopes and for the API reference.
+import { z } from 'zod';
+import { readCursor } from '../../domain/cursor.js';
+import { idSchema, instantSchema, textSchema } from '../../domain/fields.js';
+import { LIMITS } from '../../domain/limits.js';
+import { ruleWords } from '../../locales/workflow.js';
+
+// An approval lists every unsent change to its stage.
+const MOST_AFTER = 4 * LIMITS.entriesPerType;
+
+export const changeId = textSchema().min(1);
+export const anyObject = z.record(z.string(), z.unknown());
+export const since = textSchema().refine((text) => !text || readCursor(text), ruleWords.badCursor);
+
+export const batchBody = z.object({
+  since: since.optional().describe('The last cursor, so that a restore is noticed before writing'),
+  changes: z
+    .array(
+      z.object({
+        id: changeId.describe('The idempotency key'),
+        entity: z.string(),
+        op: z.string().describe('create, update or delete'),
+        payload: anyObject,
+        after: z.array(changeId).max(MOST_AFTER).optional(),
+        at: instantSchema.optional().describe('When it was recorded'),
+        resent: z.boolean().optional().describe('Sent again after a restore'),
+      }),
+    )
+    .max(LIMITS.changesPerBatch),
+});
+
+// For the reference only: the rules check these bodies, so that both doors answer alike.
+export function describedBody({ fields }, op, without = []) {
+  const shape = Object.entries(fields)
+    .filter(([name]) => !without.includes(name))
+    .map(([name, { schema, optional, label }]) => {
+      const documented = schema.describe(label);
+      if (optional) return [name, documented.nullish()];
+      return [name, op === 'update' ? documented.optional() : documented];
+    });
+  const address = op === 'create' ? { id: idSchema.optional() } : { version: z.int() };
+  return z.object({ ...address, ...Object.fromEntries(shape) });
+}
