@@ -27,7 +27,7 @@ export const job = {
   async derive(work, record, before) {
     const jobKey = jobKeyOf(record.jobNumber);
     const namesakes = jobKey === before?.jobKey ? [] : await work.find('job', { jobKey });
-    if (namesakes.length > 0) {
+    if (namesakes.length > 0 && !work.replaying) {
       const message = ruleWords.duplicateNumber(record.jobNumber);
       throw new Refusal(422, 'duplicate_job_number', message, { fields: { jobNumber: message } });
     }

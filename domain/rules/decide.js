@@ -43,10 +43,12 @@ function run(work, { entity: name, op, payload }) {
 }
 
 // Reads `books` and writes nothing: the answer lists the writes. Throws a Refusal.
-export async function decideChange(books, change, { actor, receivedAt = null }) {
+// `replaying` is for a change that a phone has already saved: clashes with other records are
+// left for the server to find, so that the work stays on screen until then.
+export async function decideChange(books, change, { actor, receivedAt = null, replaying }) {
   const at = change.at ?? receivedAt;
   const cached = books instanceof Ledger ? books : new Ledger(books);
-  const work = new Work(cached, { changeId: change.id, actor, at, receivedAt });
+  const work = new Work(cached, { changeId: change.id, actor, at, receivedAt, replaying });
   const { entity, id } = await run(work, change);
   for (const jobId of work.jobsToSettle) await settleJob(work, jobId);
   const saved = change.op === 'delete' ? null : await work.get(entity, id);

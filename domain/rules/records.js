@@ -83,7 +83,7 @@ async function write(work, entity, address, payload, before) {
   for (const name of (before && entity.fixed) ?? []) {
     if (!same(values[name], before[name])) throw invalidField(entity, name, ruleWords.fixedField);
   }
-  await checkReferences(work, entity, values, before);
+  if (!work.replaying) await checkReferences(work, entity, values, before);
   const decimals = decimalsOf(values, payload, before);
   const record = { ...before, ...values, ...address, decimals, ...work.stamp(before) };
   const derived = await entity.derive?.(work, record, before, payload);

@@ -1,0 +1,24 @@
+// A query on the phone's store that runs again whenever what it read has changed.
+import { useEffect, useState } from 'react';
+import { useSession } from '../stores/sessionStore.js';
+
+// `deps` are plain values. While new ones load, the last data stays, so that lists do not blink.
+export function useLive(query, deps = []) {
+  const store = useSession((session) => session.shift?.store);
+  const [attempt, setAttempt] = useState(0);
+  const [result, setResult] = useState({});
+  const key = JSON.stringify([attempt, ...deps]);
+
+  useEffect(
+    () => store?.watch(query, (fresh) => setResult({ ...fresh, key })),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` stands for the query's inputs
+    [store, key],
+  );
+
+  return {
+    data: result.data,
+    error: result.error,
+    loading: result.key !== key,
+    retry: () => setAttempt(attempt + 1),
+  };
+}

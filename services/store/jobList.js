@@ -1,0 +1,52 @@
+// The Jobs list and its counts, which must stay quick with tens of thousands of jobs.
+import { jobKeyOf } from '../../domain/jobNumber.js';
+import { layoutOf } from '../../domain/tables/rows.js';
+import { asList, IN_LIST } from './connection.js';
+
+const contains = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
+function filtered({ search = '', numbersOnly = false, status, stage, ids }) {
+  const tests = [];
+  if (search.trim()) {
+    const [key, words] = [contains(jobKeyOf(search)), contains(search.trim())];
+    const like = `LIKE ? ESCAPE '\\'`;
+    if (numbersOnly) tests.push([`jobKey ${like}`, key]);
+    else
+      tests.push([
+        `(jobKey ${like} OR partDescription ${like} OR customerRef ${like})`,
+        key,
+        words,
+        words,
+      ]);
+  }
+  if (status) tests.push(['status = ?', status]);
+  if (stage) tests.push(['currentStage = ?', stage]);
+  if (ids) tests.push([`id ${IN_LIST}`, asList(ids)]);
+  const where = tests.map(([test]) => test).join(' AND ') || '1';
+  return [`FROM jobs WHERE ${where}`, ...tests.flatMap(([, ...values]) => values)];
+}
+
+// Jobs in the shop come before closed ones, and newer before older.
+export async function listJobs(tx, { limit = 50, ...filters } = {}) {
+  const [from, ...values] = filtered(filters);
+  const order = `ORDER BY status IN ('dispatched', 'cancelled'), createdAt DESC`;
+  const rows = await tx.all(`SELECT * ${from} ${order} LIMIT ?`, ...values, limit);
+  return rows.map(layoutOf('job').toRecord);
+}
+
+// Each filter's counts honour the other filter, so a count is what tapping it would show.
+export async function countJobs(tx, { status, stage, ...filters } = {}) {
+  const [from, ...values] = filtered(filters);
+  const sql = `SELECT status, currentStage, count(*) AS count ${from} GROUP BY status, currentStage`;
+  const counts = { total: 0, byStatus: {}, byStage: {} };
+  for (const row of await tx.all(sql, ...values)) {
+    const inStatus = !status || row.status === status;
+    const inStage = !stage || row.currentStage === stage;
+    if (inStage) counts.byStatus[row.status] = (counts.byStatus[row.status] ?? 0) + row.count;
+    if (inStatus) {
+      counts.byStage[row.currentStage] = (counts.byStage[row.currentStage] ?? 0) + row.count;
+    }
+    if (inStatus && inStage) counts.total += row.count;
+  }
+  return counts;
+}

@@ -1,0 +1,56 @@
+// The phone's database, in frozen steps. SQLite's user_version counts those applied.
+import { indexesOf, TABLE_STEPS } from '../../domain/tables/index.js';
+import { storeWords } from '../../locales/store.js';
+
+const SQL_TYPES = {
+  text: 'TEXT',
+  json: 'TEXT',
+  integer: 'INTEGER',
+  boolean: 'INTEGER',
+  number: 'REAL',
+};
+
+const defined = (columns) =>
+  Object.entries(columns).map(([name, type]) => `"${name}" ${SQL_TYPES[type]}`);
+
+const sqlOf = (step) =>
+  [
+    ...Object.entries(step.create ?? {}).map(
+      ([table, columns]) => `CREATE TABLE "${table}" (id TEXT PRIMARY KEY, ${defined(columns)})`,
+    ),
+    ...Object.entries(step.add ?? {}).flatMap(([table, columns]) =>
+      defined(columns).map((column) => `ALTER TABLE "${table}" ADD COLUMN ${column}`),
+    ),
+    ...indexesOf(step).map(
+      ([table, ...columns]) =>
+        `CREATE INDEX "${[table, ...columns].join('_')}" ON "${table}" ("${columns.join('","')}")`,
+    ),
+  ].join(';');
+
+// The phone's own tables, by the shared step that they follow.
+const OWN_SQL = {
+  'job-card': `
+    CREATE TABLE pendingChanges (
+      position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, state TEXT NOT NULL,
+      entity TEXT, op TEXT, "after" TEXT, at TEXT, tries INTEGER NOT NULL DEFAULT 0,
+      lane TEXT, recordId TEXT, authorId TEXT, authorEmail TEXT, authorRole TEXT, size INTEGER,
+      code TEXT, message TEXT, visibleAt INTEGER, settledAt INTEGER, resentAt INTEGER,
+      patch TEXT, payload TEXT);
+    CREATE INDEX pendingChanges_state ON pendingChanges (state, position);
+    CREATE TABLE touches (changeId TEXT, lane TEXT, entity TEXT, recordId TEXT, effect TEXT);
+    CREATE INDEX touches_recordId ON touches (recordId);
+    CREATE TABLE serverCopies (entity TEXT, recordId TEXT, copy TEXT, PRIMARY KEY (recordId, entity));
+    CREATE TABLE notes (key TEXT PRIMARY KEY, value TEXT);
+    CREATE INDEX jobs_counts ON jobs (status, currentStage);
+    CREATE INDEX jobs_listed ON jobs (status IN ('dispatched', 'cancelled'), createdAt DESC)`,
+};
+
+export async function migrateStore(db) {
+  const [{ user_version: applied }] = await db.getAllAsync('PRAGMA user_version');
+  if (applied > TABLE_STEPS.length) throw new Error(storeWords.newerRelease);
+  for (const step of TABLE_STEPS.slice(applied)) {
+    await db.execAsync(`${sqlOf(step)};${OWN_SQL[step.name] ?? ''}`);
+  }
+  if (applied < TABLE_STEPS.length)
+    await db.execAsync(`PRAGMA user_version = ${TABLE_STEPS.length}`);
+}

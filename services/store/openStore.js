@@ -1,0 +1,52 @@
+// One site's records on this phone. Screens read and save here, and never wait for the network.
+import { connect } from './connection.js';
+import { forgetOldChanges } from './inbox.js';
+import { migrateStore } from './migrations.js';
+import { draftNote, readNote, rememberedNote, writeNote } from './notes.js';
+import { dropFromReview } from './pending.js';
+import { createReader, watch } from './reader.js';
+import { applyAgain } from './review.js';
+import { saveChange } from './saving.js';
+
+export async function openStore(sqlite, { newId, now = Date.now }) {
+  await sqlite.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  const connection = connect(sqlite);
+  const { read, write } = connection;
+  await write(async (tx) => {
+    await migrateStore(sqlite);
+    await forgetOldChanges(tx, now());
+  });
+
+  function stamp({ entity, op, payload, seen }) {
+    const id = op === 'create' && !payload.id ? { id: newId() } : {};
+    const at = new Date(now()).toISOString();
+    return { id: newId(), at, entity, op, payload: { ...payload, ...id }, seen };
+  }
+
+  // All or none. The form's draft goes in the same transaction, so a crash cannot save it twice.
+  const saveAll = (author, changes, draftKey) =>
+    write(async (tx) => {
+      const records = [];
+      for (const change of changes) records.push(await saveChange(tx, author, stamp(change)));
+      if (draftKey) await writeNote(tx, draftNote(draftKey), null);
+      return records;
+    });
+
+  return {
+    ...createReader(connection),
+    connection,
+    now,
+    watch: (query, onResult) => watch(connection, query, onResult),
+    saveAll,
+    save: async (author, change) => (await saveAll(author, [change], change.draftKey))[0],
+    applyAgain: (author, changeId, edits) =>
+      write((tx) => applyAgain(tx, author, { changeId, edits, newId })),
+    discard: (changeId) => write((tx) => dropFromReview(tx, [changeId])),
+    remember: (key, value) => write((tx) => writeNote(tx, rememberedNote(key), value)),
+    drafts: {
+      get: (key) => read((tx) => readNote(tx, draftNote(key))),
+      set: (key, value) => write((tx) => writeNote(tx, draftNote(key), value)),
+      remove: (key) => write((tx) => writeNote(tx, draftNote(key), null)),
+    },
+  };
+}

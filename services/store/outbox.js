@@ -1,0 +1,80 @@
+// The queue as the sender sees it: what may go next, and what became of it.
+import { readCursor } from '../../domain/cursor.js';
+import { LIMITS } from '../../domain/limits.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { asList, IN_LIST } from './connection.js';
+import { adoptEpoch, readSince } from './inbox.js';
+import { dependentsOf, readChanges, updateChanges } from './pending.js';
+import { underPredictions } from './prediction.js';
+
+// Small enough to get through a weak signal before the time-out.
+const BATCH_BYTES = 1024 * 1024;
+const BYTES_PER_ID = 40;
+const RESEND_PATIENCE_MS = 24 * 60 * 60 * 1000;
+
+const queuedHeads = (tx) =>
+  readChanges(tx, { columns: 'id, lane, authorId, "after", size', where: `state = 'queued'` });
+
+// An author's changes keep their order within a lane, and wait for those they build on.
+function pick(queued, authorId, mayGo) {
+  const waiting = new Set(queued.map(({ id }) => id));
+  const heldLanes = new Set();
+  const picked = [];
+  let bytes = 0;
+  for (const change of queued) {
+    if (change.authorId !== authorId || heldLanes.has(change.lane)) continue;
+    if (change.after.some((id) => waiting.has(id)) || !mayGo(change.lane, picked[0]?.lane)) {
+      heldLanes.add(change.lane);
+      continue;
+    }
+    bytes += change.size + change.after.length * BYTES_PER_ID;
+    if (picked.length > 0 && bytes > BATCH_BYTES) break;
+    waiting.delete(change.id);
+    if (picked.push(change) === LIMITS.changesPerBatch) break;
+  }
+  return picked;
+}
+
+export async function nextBatch(tx, authorId, mayGo, now) {
+  const ids = pick(await queuedHeads(tx), authorId, mayGo).map(({ id }) => id);
+  if (ids.length === 0) return { changes: [] };
+  const columns = 'id, entity, op, payload, "after", at, lane, tries, resentAt';
+  const changes = await readChanges(tx, { columns, where: `id ${IN_LIST}` }, asList(ids));
+  for (const change of changes) {
+    change.resent = change.resentAt !== null && now - change.resentAt < RESEND_PATIENCE_MS;
+  }
+  return { changes, since: await readSince(tx) };
+}
+
+export const countTry = (tx, ids, message) =>
+  updateChanges(tx, ids, { set: 'tries = tries + 1, message = ?', state: 'queued' }, message);
+
+const sendToReview = (tx, ids, { code, message }) =>
+  updateChanges(
+    tx,
+    ids,
+    { set: `state = 'review', code = ?, message = ?`, state: 'queued' },
+    code,
+    message,
+  );
+
+// `refused` are the server's results. Whatever builds on one of them follows it to review.
+export async function settleBatch(tx, { accepted, refused, cursor, now }) {
+  await adoptEpoch(tx, cursor);
+  const sent = { set: `state = 'sent', visibleAt = ?, settledAt = ?`, state: 'queued' };
+  await updateChanges(tx, accepted, sent, readCursor(cursor).seq, now);
+  if (refused.length === 0) return;
+
+  const queued = await queuedHeads(tx);
+  const refusedIds = refused.map(({ id }) => id);
+  const dependents = dependentsOf(refusedIds, queued).map(({ id }) => id);
+  for (const result of refused) await sendToReview(tx, [result.id], result);
+  await sendToReview(tx, dependents, {
+    code: 'earlier_refused',
+    message: ruleWords.earlierRefused,
+  });
+  const leaving = new Set([...refusedIds, ...dependents]);
+  await underPredictions(tx, () =>
+    queued.filter(({ id }) => leaving.has(id)).map(({ lane }) => lane),
+  );
+}

@@ -1,0 +1,110 @@
+// Lays unsent changes over the server's rows, and lifts them off again when those rows change.
+// `serverCopies` holds what each predicted row covers; `touches` says which change wrote it.
+import { Refusal } from '../../domain/refusal.js';
+import { decideChange, isDecision } from '../../domain/rules/decide.js';
+import { Ledger } from '../../domain/rules/Ledger.js';
+import { asList, IN_LIST, insertAll } from './connection.js';
+import { readChanges } from './pending.js';
+import { phoneBooks, writeRows } from './tables.js';
+
+function effectOf({ before, after }) {
+  if (!before) return 'created';
+  return before.version === after?.version ? 'followed' : 'versioned';
+}
+
+export const touchesOf = (change, writes) =>
+  writes.map((write) => [
+    change.id,
+    change.lane,
+    write.entity,
+    write.id,
+    write.effect ?? effectOf(write),
+  ]);
+
+export async function storePrediction(tx, writes, touches) {
+  const copies = writes.map(({ entity, id, before }) => [entity, id, JSON.stringify(before)]);
+  // An older copy of the same row is the server's, and stays.
+  await insertAll(tx, 'INSERT OR IGNORE', 'serverCopies', ['entity', 'recordId', 'copy'], copies);
+  const columns = ['changeId', 'lane', 'entity', 'recordId', 'effect'];
+  await insertAll(tx, 'INSERT', 'touches', columns, touches);
+  await writeRows(tx, writes);
+}
+
+// The rules now refuse this change, or the pull already holds it. Only the server can say which,
+// so until it does, what was typed stays on the screen.
+async function keepTyped(ledger, change) {
+  if (isDecision(change)) return [];
+  const { entity, op, recordId: id, payload, patch } = change;
+  const stored = await ledger.get(entity, id);
+  const draft = new Ledger(ledger);
+  if (op === 'delete') await draft.remove(entity, id);
+  else if (op === 'update' ? stored : !stored) {
+    await draft.put(entity, { ...(op === 'create' && payload), ...patch, id });
+  }
+  // Whatever version the server has, the next edit builds on this change.
+  return draft.writes.map((write) => ({
+    ...write,
+    effect: op === 'create' ? 'created' : 'versioned',
+  }));
+}
+
+async function predictAgain(ledger, change) {
+  try {
+    const actor = { id: change.authorId, role: change.authorRole };
+    return (await decideChange(ledger, change, { actor, replaying: true })).writes;
+  } catch (error) {
+    if (error instanceof Refusal) return keepTyped(ledger, change);
+    throw error;
+  }
+}
+
+// The lanes that `ids` (of lanes or records) concern, with every lane that shares a row with those.
+async function lanesAround(tx, ids) {
+  const links = await tx.all(`
+    SELECT lane, recordId FROM touches UNION
+    SELECT lane, recordId FROM pendingChanges WHERE state IN ('queued', 'sent')`);
+  const reached = new Set(links.length > 0 ? ids() : []);
+  const lanes = new Set();
+  for (let size = -1; size < reached.size;) {
+    size = reached.size;
+    for (const { lane, recordId } of links) {
+      if (!reached.has(lane) && !reached.has(recordId)) continue;
+      reached.add(lane).add(recordId);
+      lanes.add(lane);
+    }
+  }
+  return lanes;
+}
+
+async function lift(tx, lanes) {
+  const rows = await tx.all(
+    `DELETE FROM serverCopies WHERE recordId IN (SELECT recordId FROM touches WHERE lane ${IN_LIST})
+     RETURNING entity, recordId AS id, copy`,
+    lanes,
+  );
+  await tx.run(`DELETE FROM touches WHERE lane ${IN_LIST}`, lanes);
+  await writeRows(
+    tx,
+    rows.map(({ entity, id, copy }) => ({ entity, id, after: JSON.parse(copy) })),
+  );
+}
+
+async function layAgain(tx, lanes) {
+  const where = `state IN ('queued', 'sent') AND lane ${IN_LIST}`;
+  const ledger = new Ledger(phoneBooks(tx));
+  const touches = [];
+  for (const change of await readChanges(tx, { where }, lanes)) {
+    const writes = await predictAgain(ledger, change);
+    for (const write of writes) ledger.note(write);
+    touches.push(...touchesOf(change, writes));
+  }
+  await storePrediction(tx, ledger.writes, touches);
+}
+
+// Runs `action` on the server's bare rows, wherever unsent work covers one of `ids()`.
+export async function underPredictions(tx, ids, action) {
+  const lanes = await lanesAround(tx, ids);
+  if (lanes.size > 0) await lift(tx, asList(lanes));
+  await action?.();
+  if (lanes.size > 0) await layAgain(tx, asList(lanes));
+}

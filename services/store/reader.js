@@ -1,0 +1,67 @@
+// What screens read. It reports each topic that it touches, so a live query knows when to run again.
+import { inOrder } from '../../domain/order.js';
+import { EVERYTHING } from './connection.js';
+import { countJobs, listJobs } from './jobList.js';
+import { readNote, rememberedNote } from './notes.js';
+import { QUEUE_TOPIC, countUnsent, readMarks, readUnsent } from './pending.js';
+import { phoneBooks, topicOf } from './tables.js';
+
+export function createReader(connection, onTopic = () => {}) {
+  function ask(topic, question) {
+    onTopic(topic);
+    return connection.read(question);
+  }
+  const listTopic = (entity, where) =>
+    topicOf(entity, typeof where?.jobId === 'string' && where.jobId);
+
+  return {
+    get: (entity, id) => ask(id, (tx) => phoneBooks(tx).get(entity, id)),
+    find: (entity, where, options) =>
+      ask(listTopic(entity, where), async (tx) =>
+        inOrder(entity, await phoneBooks(tx).find(entity, where, options)),
+      ),
+    count: (entity, where) =>
+      ask(listTopic(entity, where), (tx) => phoneBooks(tx).count(entity, where)),
+    listJobs: (filters) => ask('job', (tx) => listJobs(tx, filters)),
+    countJobs: (filters) => ask('job', (tx) => countJobs(tx, filters)),
+    unsent: () => ask(QUEUE_TOPIC, readUnsent),
+    marks: () => ask(QUEUE_TOPIC, readMarks),
+    countUnsent: (userId) => ask(QUEUE_TOPIC, (tx) => countUnsent(tx, userId)),
+    recall: (key) => ask(rememberedNote(key), (tx) => readNote(tx, rememberedNote(key))),
+  };
+}
+
+// Runs `query` now and after each commit that concerns it. Answers a function that stops it.
+export function watch(connection, query, onResult) {
+  let topics = new Set();
+  let running = false;
+  let stale = false;
+  let stopped = false;
+
+  async function run() {
+    stale = true;
+    if (running) return;
+    running = true;
+    while (stale && !stopped) {
+      stale = false;
+      topics = new Set();
+      let result;
+      try {
+        result = { data: await query(createReader(connection, (topic) => topics.add(topic))) };
+      } catch (error) {
+        result = { error };
+      }
+      if (!stopped) onResult(result);
+    }
+    running = false;
+  }
+
+  const unlisten = connection.listen((changed) => {
+    if (changed.has(EVERYTHING) || [...topics].some((topic) => changed.has(topic))) run();
+  });
+  run();
+  return () => {
+    stopped = true;
+    unlisten();
+  };
+}

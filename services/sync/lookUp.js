@@ -1,0 +1,39 @@
+// Finds a scanned or typed job: on this phone first, and only on a miss from the server.
+import { jobKeyOf } from '../../domain/jobNumber.js';
+import { LIMITS } from '../../domain/limits.js';
+import { Refusal } from '../../domain/refusal.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { takeJobs } from '../store/inbox.js';
+
+// Someone is standing there with the card in their hand.
+const timeout = 5000;
+
+const noJob = () => new Refusal(404, 'no_job', ruleWords.noJob);
+
+async function fromServer(api, { id, number }) {
+  if (!id) return api.get('/jobs', { params: { number }, timeout });
+  const { cursor, ...job } = await api.get(`/jobs/${id}`, { timeout });
+  return { jobs: [job], cursor };
+}
+
+// Brings a whole job to the phone, ahead of the pull.
+export async function fetchJob({ store, api, sync }, wanted) {
+  let answer;
+  try {
+    answer = await fromServer(api, wanted);
+  } catch (error) {
+    throw error.status === 404 ? noJob() : new Refusal(503, 'offline', ruleWords.jobOffline);
+  }
+  if (answer.jobs.length === 0) return;
+  if (!(await store.connection.write((tx) => takeJobs(tx, answer)))) await sync.run();
+}
+
+// `wanted` is { id } or { number }. Throws a Refusal whose message is the one to show.
+export async function lookUpJob(shop, wanted) {
+  const where = wanted.id ? { id: wanted.id } : { jobKey: jobKeyOf(wanted.number) };
+  if (where.jobKey?.length > LIMITS.shortText) throw noJob();
+  const cached = async () => (await shop.store.find('job', where))[0];
+  const job = (await cached()) ?? (await fetchJob(shop, wanted).then(cached));
+  if (!job) throw noJob();
+  return job;
+}

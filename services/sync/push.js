@@ -1,0 +1,71 @@
+// Sends the signed-in person's queued changes, a batch at a time.
+import { readCursor } from '../../domain/cursor.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { Unreachable } from '../api/client.js';
+import { startOver } from '../store/inbox.js';
+import { countTry, nextBatch, settleBatch } from '../store/outbox.js';
+
+const PUSH_TIMEOUT_MS = 60_000;
+
+const idsOf = (changes) => changes.map(({ id }) => id);
+const isRefusal = ({ status, final }) => status >= 400 && status < 500 && final !== false;
+
+async function post(api, { changes, since }) {
+  const wire = changes.map(({ id, entity, op, payload, after, at, resent }) => ({
+    ...{ id, entity, op, payload, after, at },
+    ...(resent && { resent }),
+  }));
+  const answer = await api.post('/changes', { since, changes: wire }, { timeout: PUSH_TIMEOUT_MS });
+  const whole = answer.reset || changes.every(({ id }, n) => answer.results?.[n]?.id === id);
+  if (!whole || !readCursor(answer.cursor)) throw new Unreachable();
+  return answer;
+}
+
+// The whole request failed, which says nothing about any one change: all stay queued.
+async function noteFailure({ store, backOff, isOnline }, changes, error) {
+  const signedOut = error.status === 401 || error.status === 403;
+  if (signedOut || (error instanceof Unreachable && !isOnline())) throw error;
+  await store.connection.write((tx) => countTry(tx, idsOf(changes), error.message));
+  backOff.failed(changes, { suspect: !(error instanceof Unreachable) && error.status !== 429 });
+  if (error instanceof Unreachable) throw error;
+}
+
+async function noteResults({ store, backOff, onRefused }, changes, { results, cursor }) {
+  const accepted = idsOf(results.filter(({ status }) => status < 300));
+  const refused = results.filter(isRefusal);
+  const waiting = changes.filter((_, n) => results[n].status >= 300 && !isRefusal(results[n]));
+  await store.connection.write(async (tx) => {
+    await settleBatch(tx, { accepted, refused, cursor, now: store.now() });
+    await countTry(tx, idsOf(waiting), ruleWords.awaitingResend);
+  });
+  for (const { lane } of changes) backOff.cleared(lane);
+  backOff.failed(waiting);
+  if (refused.length > 0) onRefused?.(refused);
+}
+
+export async function push(link) {
+  const { store, api, userId, backOff } = link;
+  // Each change goes once a round, however long the round takes.
+  const tried = new Set();
+  const mayGo = (lane, leader) => !tried.has(lane) && backOff.mayGo(lane, leader);
+  while (!link.stopped) {
+    const batch = await store.connection.read((tx) => nextBatch(tx, userId, mayGo, store.now()));
+    const { changes } = batch;
+    if (changes.length === 0) return;
+    let answer;
+    try {
+      answer = await post(api, batch);
+    } catch (error) {
+      await noteFailure(link, changes, error);
+    }
+    if (answer?.reset) {
+      await store.connection.write((tx) => startOver(tx, answer.cursor, store.now()));
+      continue;
+    }
+    if (answer) await noteResults(link, changes, answer);
+    changes.forEach(({ lane }, n) => {
+      const result = answer?.results[n];
+      if (!result || (result.status >= 300 && !isRefusal(result))) tried.add(lane);
+    });
+  }
+}

@@ -1,0 +1,18 @@
+// How sync stands: what is waiting, and whether the server answers.
+import { create } from 'zustand';
+
+export const IDLE_QUEUE = {
+  // The signed-in person's changes, and those that colleagues left on this phone.
+  queued: 0,
+  stuck: 0,
+  review: 0,
+  others: 0,
+  reachable: true,
+  syncing: false,
+  // From 0 to 1 while a sync takes several pages; otherwise null.
+  progress: null,
+  lastSyncAt: null,
+  error: null,
+};
+
+export const useQueue = create(() => IDLE_QUEUE);

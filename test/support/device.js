@@ -1,0 +1,68 @@
+// A phone with no screen: the real store, API client and sync worker, on Node's SQLite.
+import { randomUUID } from 'node:crypto';
+import { createApi } from '../../services/api/client.js';
+import { openStore } from '../../services/store/openStore.js';
+import { lookUpJob } from '../../services/sync/lookUp.js';
+import { createSync } from '../../services/sync/worker.js';
+import { openNodeSqlite } from './nodeSqlite.js';
+import { emailOf } from './standIn.js';
+
+// Requests go into `device.server.app`, or over HTTP to `serverUrl`. Set `device.wire` to
+// (deliver, request) => reply to lose, repeat or forge them, and `device.online` for airplane mode.
+export async function openDevice(server, options = {}) {
+  const { sqlite = openNodeSqlite(), newId = randomUUID, now, ticks, serverUrl } = options;
+  const device = { server, sqlite, online: true, wire: null, state: {}, refusals: [], user: null };
+  let worker;
+
+  async function adapter({ method, url, params, data, headers }) {
+    if (!device.online) throw new Error('offline');
+    const request = { method, url, query: params, payload: data, headers: { ...headers } };
+    async function deliver() {
+      const reply = await device.server.app.inject(request);
+      return { status: reply.statusCode, data: reply.body, headers: {} };
+    }
+    return device.wire ? device.wire(deliver, request) : deliver();
+  }
+  const apiWith = (session) =>
+    createApi({ ...(serverUrl ? { serverUrl } : { adapter }), ...session });
+
+  function startWorker() {
+    device.api = apiWith({
+      tokens: device.tokens,
+      onTokens: (tokens) => void (device.tokens = tokens),
+      onExpired: () => void (device.user = null),
+    });
+    worker = createSync({
+      store: device.store,
+      api: device.api,
+      userId: device.user.id,
+      ticks,
+      isOnline: () => device.online,
+      onState: (state) => Object.assign(device.state, state),
+      onRefused: (results) => device.refusals.push(...results),
+    });
+  }
+
+  return Object.assign(device, {
+    store: await openStore(sqlite, { newId, now }),
+    // `who` is a member of the stand-in's staff, or a session from POST /auth/verify.
+    async signIn(who) {
+      await worker?.stop();
+      const { user, ...tokens } = who.token
+        ? who
+        : await apiWith().post('/auth/verify', { email: emailOf(who), code: '000000' });
+      Object.assign(device, { user, tokens });
+      startWorker();
+      return device;
+    },
+    async restart() {
+      await worker?.stop();
+      device.store = await openStore(sqlite, { newId, now });
+      if (device.user) startWorker();
+    },
+    sync: (how = { force: true }) => worker.run(how),
+    save: (entity, op, payload) => device.store.save(device.user, { entity, op, payload }),
+    findJob: (wanted) => lookUpJob({ store: device.store, api: device.api, sync: worker }, wanted),
+    counts: () => device.store.countUnsent(device.user.id),
+  });
+}
