@@ -43,6 +43,11 @@ export default [
     rules: { 'no-restricted-imports': ['error', { paths: ['react'], patterns: ['node:*'] }] },
   },
   {
+    // An installed server gets `dependencies` only. The app's libraries are devDependencies.
+    files: ['server/**', 'domain/**', 'locales/**'],
+    rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
+  {
     files: ['server/**', 'scripts/**', 'bench/**', 'test/**', '*.js', '*.cjs'],
     languageOptions: { globals: globals.node },
   },
