@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
   },
   face: { fontSize: 28, lineHeight: 34 },
   side: { flex: 1, minHeight: KEY_HEIGHT, paddingHorizontal: 0 },
-  enter: { flex: 2, flexBasis: 6, minHeight: KEY_HEIGHT, paddingHorizontal: 0 },
+  enter: { flex: 2, flexBasis: 10, minHeight: KEY_HEIGHT, paddingHorizontal: 0 },
 });

@@ -1,0 +1,103 @@
+// The control for one field of an entity, chosen by the field's kind.
+import { StyleSheet } from 'react-native';
+import { useController } from 'react-hook-form';
+import { useLive } from '../../hooks/useLive.js';
+import { formWords } from '../../locales/form.js';
+import {
+  Card,
+  ChoiceField,
+  DayField,
+  FieldMessage,
+  InstantField,
+  TextField,
+  ToggleRow,
+} from '../kit/index.js';
+import { byName, nameOf } from './showValue.js';
+
+const YES_NO = [
+  { value: true, label: formWords.yes },
+  { value: false, label: formWords.no },
+];
+
+// The number pads have no minus key.
+const numberPad = ({ kind, signed }) =>
+  signed
+    ? { keyboardType: 'numbers-and-punctuation' }
+    : { inputMode: kind === 'integer' ? 'numeric' : 'decimal' };
+
+function Typed({ field, value, onChange, inputRef, onNext, last, ...props }) {
+  const multiline = field.kind === 'lines' || field.multiline;
+  const oneLine = {
+    enterKeyHint: last ? 'done' : 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: onNext,
+  };
+  return (
+    <TextField
+      ref={inputRef}
+      value={value ?? ''}
+      onChangeText={onChange}
+      unit={field.unit}
+      autoComplete="off"
+      autoCorrect={Boolean(multiline)}
+      {...(multiline ? { multiline } : oneLine)}
+      {...(field.kind === 'lines' && { hint: formWords.onePerLine, inputStyle: styles.lines })}
+      {...(['number', 'integer'].includes(field.kind) && numberPad(field))}
+      {...props}
+    />
+  );
+}
+
+function Reference({ field, ...props }) {
+  const { data = [] } = useLive((store) => store.find(field.entity, {}), [field.entity]);
+  const options = data
+    .filter(({ id, active }) => active !== false || field.inactiveToo || id === props.value)
+    .sort(byName)
+    .map((record) => ({
+      value: record.id,
+      label: nameOf(record),
+      detail: record.qualificationCode,
+    }));
+  return <ChoiceField sheet options={options} emptyMessage={formWords.noneInSetup} {...props} />;
+}
+
+// A question with no default needs an answer, and a switch would answer it by itself.
+function YesOrNo({ field, ...props }) {
+  if (!field.optional) return <ChoiceField options={YES_NO} {...props} />;
+  const { label, hint, value, onChange, error } = props;
+  return (
+    <Card style={styles.toggle}>
+      <ToggleRow title={label} detail={hint} value={value} onChange={onChange} />
+      <FieldMessage error={error} />
+    </Card>
+  );
+}
+
+const PICKED = {
+  boolean: YesOrNo,
+  reference: Reference,
+  choice: ({ field, ...props }) => <ChoiceField options={field.options} {...props} />,
+  day: ({ field, ...props }) => <DayField {...props} />,
+  instant: ({ field, ...props }) => <InstantField {...props} />,
+};
+
+export const isTyped = (field) => !(field.kind in PICKED);
+
+export function FieldInput({ name, field, control, onNext, last, ...props }) {
+  const { value, onChange, ref: inputRef } = useController({ name, control }).field;
+  const Control = PICKED[field.kind] ?? Typed;
+  return (
+    <Control
+      {...{ field, value, onChange }}
+      {...(isTyped(field) && { inputRef, onNext, last })}
+      label={field.label}
+      optional={field.optional}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { minHeight: 200 },
+  toggle: { paddingVertical: 0 },
+});

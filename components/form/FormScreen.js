@@ -1,0 +1,83 @@
+// A screen of fields, with Save and whatever stopped the last save in its footer.
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../constants/measures.js';
+import { formWords } from '../../locales/form.js';
+import { Button, FieldMessage, Notice, Screen } from '../kit/index.js';
+import { FieldInput, isTyped } from './FieldInput.js';
+
+export const plainFields = (entity) =>
+  Object.keys(entity.fields).filter((name) => entity.fields[name].kind !== 'json');
+
+/** `state` comes from useEntityForm. A nested array in `fields` puts those fields side by side. */
+export function FormFields({ state, fields = plainFields(state.entity), fieldProps }) {
+  const { entity, form, values, errors, submit } = state;
+  const typedNames = fields.flat().filter((name) => isTyped(entity.fields[name]));
+
+  const input = (name, style) => {
+    const next = typedNames[typedNames.indexOf(name) + 1];
+    const { after, ...props } = fieldProps?.(name, values, form) ?? {};
+    return (
+      <View key={name} style={[styles.field, style]}>
+        <FieldInput
+          name={name}
+          field={entity.fields[name]}
+          control={form.control}
+          error={errors[name]}
+          last={!next}
+          onNext={() => (next ? form.setFocus(next) : submit())}
+          {...props}
+        />
+        {after}
+      </View>
+    );
+  };
+
+  return fields.map((names) =>
+    Array.isArray(names) ? (
+      <View key={names[0]} style={styles.pair}>
+        {names.map((name) => input(name, styles.half))}
+      </View>
+    ) : (
+      input(names)
+    ),
+  );
+}
+
+// The field at fault may be scrolled out of sight, or not be shown at all.
+function faultsOf({ entity, errors, submitted }, shown) {
+  const labels = Object.keys(submitted ? errors : {}).map((name) => {
+    const label = entity.fields[name]?.label ?? name;
+    return shown.includes(name) ? label : `${label} (${errors[name]})`;
+  });
+  return labels.length > 0 ? formWords.check(labels) : null;
+}
+
+export function FormScreen(props) {
+  const { state, fields = plainFields(state.entity), fieldProps, above, below, ...rest } = props;
+  const { submitLabel = formWords.save, alert, ...screen } = rest;
+  const draw = (part) => (typeof part === 'function' ? part(state.values, state.form) : part);
+  const failure = state.failure && (
+    <Notice tone="danger" title={formWords.notSaved} message={state.failure.message} />
+  );
+  const footer = (
+    <>
+      {alert ?? failure}
+      <FieldMessage error={faultsOf(state, fields.flat())} />
+      <Button title={submitLabel} busy={state.busy} onPress={() => state.submit()} />
+    </>
+  );
+  return (
+    <Screen {...screen} footer={footer} contentStyle={styles.content}>
+      {draw(above)}
+      <FormFields {...{ state, fields, fieldProps }} />
+      {draw(below)}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 16 },
+  field: { gap: 8 },
+  pair: { flexDirection: 'row', gap: GAP },
+  half: { flex: 1 },
+});

@@ -1,0 +1,164 @@
+// The screen that adds or edits one record of any entity.
+//
+// entity, record  the entity or its name, and the record to edit
+// initial         starting values of a new record, as a record would hold them
+// fixed           values that are saved but not asked for, such as jobId
+// beforeSave      (payload) => false to stop, or more values to save
+// onSaved         (record) => ...; goes back by default
+// The other props are FormScreen's.
+import { useEffect, useRef, useState } from 'react';
+import { entityNamed } from '../../domain/entities/index.js';
+import { formValues } from '../../domain/forms.js';
+import { useRecordDraft } from '../../hooks/useRecordDraft.js';
+import { formWords } from '../../locales/form.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { goBack, LoadingState, Notice, Screen, useHaptics } from '../kit/index.js';
+import { FormScreen, plainFields } from './FormScreen.js';
+import { useEntityForm } from './useEntityForm.js';
+import { ValueList } from './ValueList.js';
+
+const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const differing = (a, b) => Object.keys(a).filter((name) => !same(a[name], b[name]));
+const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
+
+// A draft of an edit holds only the fields that were changed, so it undoes nobody else's work.
+function draftOf(typed, untouched, editing) {
+  const changed = differing(typed, untouched);
+  if (changed.length === 0) return null;
+  return editing ? { typed: pick(typed, changed), was: pick(untouched, changed) } : { typed };
+}
+
+function OpenForm({
+  entity,
+  record,
+  initial,
+  fixed,
+  draft,
+  beforeSave,
+  onSaved,
+  above,
+  ...screen
+}) {
+  const buzz = useHaptics();
+  const [seen, setSeen] = useState(record);
+  const [untouched, setUntouched] = useState(() =>
+    formValues(entity, { ...(record ?? initial), ...fixed }),
+  );
+  const [restored, setRestored] = useState(Boolean(draft.found));
+  const [theirs, setTheirs] = useState(() => differing(draft.found?.was ?? {}, untouched));
+  const lastSent = useRef(null);
+
+  // Takes in what a colleague changed, wherever nothing was typed over it.
+  function adopt(current) {
+    const fresh = formValues(entity, { ...current, ...fixed });
+    const typed = form.getValues();
+    const changed = differing(fresh, untouched);
+    for (const name of changed) {
+      if (same(typed[name], untouched[name])) form.setValue(name, fresh[name]);
+    }
+    setSeen(current);
+    setUntouched(fresh);
+    setTheirs(changed);
+    return changed.length > 0;
+  }
+
+  async function write(values, base) {
+    const address = base && { id: base.id, jobId: base.jobId, version: base.version };
+    const payload = { ...values, ...address };
+    try {
+      return await draft.save({
+        entity: entity.name,
+        op: base ? 'update' : 'create',
+        payload,
+        seen: base,
+      });
+    } catch (error) {
+      const current = base && error.status === 409 && error.extra.current;
+      if (!current || base !== seen) throw error;
+      return adopt(current) ? null : write(values, current);
+    }
+  }
+
+  async function onSubmit(payload) {
+    // A glove often taps twice.
+    if (same(lastSent.current, payload)) return;
+    lastSent.current = payload;
+    let saved = null;
+    try {
+      setTheirs([]);
+      const more = await beforeSave?.({ ...payload, ...fixed });
+      if (more !== false) saved = await write({ ...payload, ...fixed, ...more }, seen);
+    } finally {
+      if (!saved) lastSent.current = null;
+    }
+    if (!saved) return;
+    buzz('success');
+    if (onSaved) await onSaved(saved);
+    else goBack(screen.backTo);
+  }
+
+  const state = useEntityForm({ entity, start: { ...untouched, ...draft.found?.typed }, onSubmit });
+  const { form } = state;
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          if (lastSent.current) return;
+          const unsaved = draftOf(values, untouched, Boolean(record));
+          if (unsaved) draft.keep(unsaved);
+          else draft.drop();
+        },
+      }),
+    [form, draft, untouched, record],
+  );
+
+  const startOver = () => {
+    form.reset(untouched);
+    draft.drop();
+    setRestored(false);
+    setTheirs([]);
+  };
+  const conflict = theirs.length > 0 && (
+    <Notice tone="warning" title={ruleWords.conflict} message={formWords.theirValues}>
+      <ValueList fields={entity.fields} record={seen} only={theirs} />
+    </Notice>
+  );
+  return (
+    <FormScreen
+      state={state}
+      fields={plainFields(entity).filter((name) => !(fixed && name in fixed))}
+      alert={conflict || undefined}
+      above={(values) => (
+        <>
+          {restored && (
+            <Notice
+              icon="time-outline"
+              title={formWords.restored}
+              action={{ title: formWords.startOver, onPress: startOver }}
+            />
+          )}
+          {typeof above === 'function' ? above(values, form) : above}
+        </>
+      )}
+      {...screen}
+    />
+  );
+}
+
+export function RecordForm({ entity: given, ...props }) {
+  const entity = typeof given === 'string' ? entityNamed(given) : given;
+  const { record, fixed, subtitle, backTo } = props;
+  const name = `${entity.name}/${record?.id ?? JSON.stringify(fixed ?? {})}`;
+  const draft = useRecordDraft(name);
+  const title = props.title ?? (record ? formWords.editTitle : formWords.newTitle)(entity.label);
+  if (draft.found === undefined) {
+    return (
+      <Screen {...{ title, subtitle, backTo }}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  return <OpenForm key={name} {...props} {...{ entity, draft, title }} />;
+}
