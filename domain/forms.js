@@ -8,7 +8,7 @@ const describe = (entity) => (typeof entity === 'string' ? entityNamed(entity) :
 const isNumeric = (field) => field.kind === 'number' || field.kind === 'integer';
 
 // "12 mm" in a millimetre field is 12.
-function withoutUnit(typed, unit) {
+export function withoutUnit(typed, unit) {
   const named = unit && typed.length > unit.length;
   return named && typed.toLowerCase().endsWith(unit.toLowerCase())
     ? typed.slice(0, -unit.length)
@@ -61,10 +61,11 @@ function formValue(field, name, record) {
   return field.kind === 'text' ? (value ?? '') : value;
 }
 
-export const formValues = (entity, record = {}) =>
-  Object.fromEntries(
-    Object.entries(describe(entity).fields).map(([name, field]) => [
-      name,
-      formValue(field, name, record),
-    ]),
+// A description whose form differs from its record gives `asTyped(record)`.
+export function formValues(entity, record = {}) {
+  const { fields, asTyped } = describe(entity);
+  const shown = asTyped?.(record) ?? record;
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, field]) => [name, formValue(field, name, shown)]),
   );
+}

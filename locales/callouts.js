@@ -50,7 +50,6 @@ export const planRowWords = {
   bothForms: 'The row gives both deviations and limits, and they disagree',
   oneSided: 'Only one tolerance is filled in. Enter 0 for the other, or write "max" or "min"',
   inColumn: (label, cause) => `${label}: ${cause}`,
-  negativeAllowance: 'It cannot be less than zero',
   stations: 'Stations',
   directions: 'Directions',
   finish: 'Finish size',

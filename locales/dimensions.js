@@ -66,6 +66,8 @@ export const verdictWords = {
   directions: ['0°', '90°'],
   superseded: 'Superseded',
   planChanged: 'Plan changed',
+  planNow: (callout) => `The plan now says ${callout}`,
+  notInPlan: 'This spot is no longer in the plan',
   overdue: 'Gauge overdue',
   warm: 'Warm part',
   cold: 'Cold part',
@@ -84,4 +86,24 @@ export const verdictWords = {
     reference: (count) => `${count} reference`,
     missing: (count) => `${count} not measured`,
   },
+};
+
+export const reportWords = {
+  title: (stage) => `${stage} dimension report`,
+  result: 'Result',
+  approval: 'Approval',
+  approved: (who, when) => `Approved by ${who}, ${when}`,
+  notApproved: (state) => `Not approved (${state.toLowerCase()})`,
+  unsent: 'Some of this is only on the phone that printed it, and has not reached the server.',
+  printed: (who, when) => `Printed by ${who}, ${when}`,
+  nothing: 'Nothing is recorded',
+  feature: 'Feature',
+  limits: 'Limits',
+  measured: 'Measured',
+  deviation: 'Deviation',
+  verdict: 'Verdict',
+  taken: 'Who and when',
+  due: (day) => `due ${day}`,
+  findings: 'Form and build-up',
+  perSide: 'per side',
 };

@@ -2,12 +2,11 @@
 import Papa from 'papaparse';
 import { calloutWords, planRowWords as words } from '../../locales/callouts.js';
 import { LIMITS } from '../limits.js';
-import { readNumber } from '../numbers.js';
 import { readCallout } from './callout.js';
 import { columnsIn, KIND_NAMES, plainName, UNIT_NAMES } from './planColumns.js';
 import { PLAN_LIMITS } from './planLimits.js';
+import { readAllowance } from './readings.js';
 import { sameLimits } from './requirement.js';
-import { toMm } from './units.js';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const TITLE_ROWS = 20;
@@ -103,14 +102,6 @@ function countOf(text, field) {
 
 const unitOf = (text) => UNIT_NAMES.get(plainName(text)) ?? fail(calloutWords.unknownUnit(text));
 
-function allowanceOf(text, unit, decimalMark) {
-  const [, number, mark] = /^(.*?)(mm|in|")?$/is.exec(text);
-  const { value } = readNumber(number, { decimalMark });
-  if (value < 0) fail(words.negativeAllowance);
-  const mm = toMm(value, mark ? unitOf(mark) : unit);
-  return mm.gt(LIMITS.quantity) ? fail(calloutWords.tooLarge(LIMITS.quantity)) : mm.toNumber();
-}
-
 function featureIn(cells, columns, defaults) {
   if (filled(cells.slice(columns.length))) fail(words.extraCells);
   const row = Object.fromEntries(
@@ -131,7 +122,7 @@ function featureIn(cells, columns, defaults) {
     row.finish && finishUnit !== unit ? `${row.finish} ${finishUnit}` : row.finish;
   if (finishCallout) inColumn(words.finish, () => readCallout(finishCallout, options));
   const allowance = () =>
-    allowanceOf(row.allowance, headed('allowance') ?? requirement.unit, options.decimalMark);
+    readAllowance(row.allowance, headed('allowance') ?? requirement.unit, options.decimalMark);
   return {
     balloon: row.balloon || null,
     name,

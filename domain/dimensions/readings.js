@@ -1,24 +1,40 @@
 // Turns what is typed at the part into the payload of a reading.
 import { dimension } from '../entities/dimension.js';
+import { planFeature } from '../entities/planFeature.js';
+import { withoutUnit } from '../forms.js';
 import { readNumber } from '../numbers.js';
+import { UNIT_NAMES } from './planColumns.js';
 import { calloutFor } from './sheet.js';
 import { measuredProblem } from './requirement.js';
 import { toMm } from './units.js';
 
+function refuseOutside({ schema }, mm) {
+  const { error } = schema.safeParse(mm);
+  if (error) throw new Error(error.issues[0].message);
+}
+
 // The text is in the requirement's unit. Throws an error that names the cause.
 export function readMeasured(typed, requirement, decimalMark) {
-  const { text, decimals } = readNumber(typed, { decimalMark });
-  const measuredMm = toMm(text, requirement.unit).toNumber();
-  const problem =
-    measuredProblem(requirement, measuredMm) ||
-    dimension.fields.measuredMm.schema.safeParse(measuredMm).error?.issues[0].message;
+  const unit = requirement?.unit ?? 'mm';
+  const { text, decimals } = readNumber(withoutUnit(typed?.trim() ?? '', unit), { decimalMark });
+  const measuredMm = toMm(text, unit).toNumber();
+  const problem = requirement && measuredProblem(requirement, measuredMm);
   if (problem) throw new Error(problem);
+  refuseOutside(dimension.fields.measuredMm, measuredMm);
   return { measuredMm, decimals: { measuredMm: decimals } };
 }
 
+// In millimetres. A unit after the number overrides the one given.
+export function readAllowance(typed, unit, decimalMark) {
+  const mark = /(mm|in|")$/i.exec(typed)?.[0] ?? '';
+  const { text } = readNumber(typed.slice(0, typed.length - mark.length), { decimalMark });
+  const mm = toMm(text, mark ? UNIT_NAMES.get(mark.toLowerCase()) : unit).toNumber();
+  refuseOutside(planFeature.fields.allowanceMm, mm);
+  return mm;
+}
+
 // The reading takes its own copy of the requirement, which later edits of the plan leave alone.
-export function spotFields({ feature, station, direction, current }, phase) {
-  const replaced = current.find(({ reading }) => reading.inTolerance === false) ?? current[0];
+export function spotFields({ feature, station, direction }, phase) {
   return {
     jobId: feature.jobId,
     phase,
@@ -28,7 +44,6 @@ export function spotFields({ feature, station, direction, current }, phase) {
     station,
     direction,
     ...calloutFor(feature, phase),
-    supersedesId: replaced?.reading.id ?? null,
   };
 }
 

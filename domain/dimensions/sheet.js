@@ -1,4 +1,6 @@
 // A job's plan and readings for one phase, laid out as a measuring sheet.
+import { inOrder } from '../order.js';
+import { stageId } from '../stages.js';
 import { calloutOptionsOf } from './calloutFields.js';
 import { buildUp, finishSize, formOf } from './form.js';
 import { requirementOf, sameLimits } from './requirement.js';
@@ -6,9 +8,8 @@ import { requirementOf, sameLimits } from './requirement.js';
 export const STAGE_OF_PHASE = { pre: 'pre_machining', post: 'post_machining' };
 export const phaseOfStage = (stage) => (stage === STAGE_OF_PHASE.post ? 'post' : 'pre');
 
-const byText = (a, b) => (a < b ? -1 : Number(a > b));
-const oldestFirst = (a, b) => byText(a.createdAt, b.createdAt) || byText(a.id, b.id);
-export const inPlanOrder = (a, b) => a.position - b.position || oldestFirst(a, b);
+export const inPlanOrder = (plan) =>
+  inOrder('planFeature', [...plan]).sort((a, b) => a.position - b.position);
 
 // With no finish size of its own, a feature must end up as its requirement says.
 export const calloutFor = (feature, phase) => ({
@@ -47,9 +48,12 @@ export function tallyOf(results, spots = []) {
 // A result is a reading with its standing. Two people who read one spot unaware of each other
 // both stay current, so that a failure is never hidden by someone else's pass.
 export function measuringSheet(plan, allReadings, phase) {
-  const readings = allReadings.filter((reading) => reading.phase === phase).sort(oldestFirst);
+  const readings = inOrder(
+    'dimension',
+    allReadings.filter((reading) => reading.phase === phase),
+  );
   const superseded = new Set(readings.map((reading) => reading.supersedesId));
-  const lines = [...plan].sort(inPlanOrder).map((feature) => lineOf(feature, phase));
+  const lines = inPlanOrder(plan).map((feature) => lineOf(feature, phase));
   const spots = lines.flatMap((line) => line.spots);
   const spotAt = new Map(spots.map((spot) => [spot.key, spot]));
 
@@ -71,7 +75,7 @@ export function measuringSheet(plan, allReadings, phase) {
     return result;
   });
   const unplanned = results.filter((result) => !result.spot);
-  return { phase, lines, spots, results, unplanned, tally: tallyOf(results, spots) };
+  return { phase, lines, spots, spotAt, results, unplanned, tally: tallyOf(results, spots) };
 }
 
 export const resultsOfLine = (line) => line.spots.flatMap((spot) => spot.results);
@@ -83,11 +87,26 @@ export function findingsOf({ feature, spots }, phase) {
   return { ...form, buildUp: buildUp(feature.kind, form, finish, feature.allowanceMm) };
 }
 
-// The first open spot after `key`, going round to those skipped earlier. Null when none is open.
-export function nextSpot(spots, key, isOpen = (spot) => !spot.current.length) {
-  const from = spots.findIndex((spot) => spot.key === key) + 1;
-  return [...spots.slice(from), ...spots.slice(0, from)].find(isOpen) ?? null;
+export const openSpotAfter = (spots, key) =>
+  spots.slice(spots.findIndex((spot) => spot.key === key) + 1).find((spot) => !spot.current.length);
+
+// Measuring carries on past the newest reading, and only then returns to what was skipped.
+export const resumeSpot = ({ spots, results }) =>
+  openSpotAfter(spots, results.findLast((result) => result.spot)?.spot.key) ?? openSpotAfter(spots);
+
+// The current results of the other phase's sheet for a spot, or for a feature named in a quick entry.
+export function resultsAlongside(other, { spot, name }) {
+  if (spot) return other.spotAt.get(spot.key).current;
+  const named = ({ reading }) => reading.feature.toLowerCase() === name?.toLowerCase();
+  return other.unplanned.filter((result) => !result.superseded && named(result));
 }
 
-export const resumeSpot = ({ spots, results }) =>
-  nextSpot(spots, results.findLast((result) => result.spot)?.spot.key);
+// One phase of a job, from any books. Post-machining comes with the sheet from `before` welding.
+export async function readSheet(books, jobId, phase) {
+  const job = await books.get('job', jobId);
+  const stage = await books.get('stage', stageId(jobId, STAGE_OF_PHASE[phase]));
+  const plan = await books.find('planFeature', { jobId });
+  const readings = await books.find('dimension', phase === 'pre' ? { jobId, phase } : { jobId });
+  const before = phase === 'post' ? measuringSheet(plan, readings, 'pre') : null;
+  return { job, stage, sheet: measuringSheet(plan, readings, phase), before };
+}

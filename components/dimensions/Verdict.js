@@ -1,0 +1,71 @@
+// Verdicts, cautions, tallies and balloon numbers as small marks.
+import { StyleSheet, View } from 'react-native';
+import { cautionsOf, tallyParts, verdictOf } from '../../domain/dimensions/wording.js';
+import { verdictWords } from '../../locales/dimensions.js';
+import { Badge, Inline, Type, usePalette } from '../kit/index.js';
+
+export const VERDICT_LOOKS = {
+  in: { tone: 'success', icon: 'checkmark-circle' },
+  over: { tone: 'danger', icon: 'arrow-up-circle' },
+  under: { tone: 'danger', icon: 'arrow-down-circle' },
+  out: { tone: 'danger', icon: 'close-circle' },
+  reference: { tone: 'neutral', icon: 'information-circle' },
+  missing: { tone: 'neutral', icon: 'ellipse-outline' },
+};
+
+export function ResultBadges({ result }) {
+  const { verdict, word } = verdictOf(result);
+  return (
+    <>
+      {result.superseded && <Badge label={verdictWords.superseded} icon="refresh" />}
+      <Badge
+        label={word}
+        {...VERDICT_LOOKS[verdict]}
+        {...(result.superseded && { tone: 'neutral' })}
+      />
+      {cautionsOf(result).map((caution) => (
+        <Badge key={caution.word} label={caution.word} tone="warning" icon="warning" />
+      ))}
+    </>
+  );
+}
+
+export function TallyBadges({ tally, large }) {
+  const parts = tallyParts(tally);
+  const cautions = ['planChanged', 'overdue'].filter((key) => tally[key] > 0);
+  return (
+    parts.length > 0 && (
+      <Inline wrap gap={6}>
+        {parts.map(({ key, text }) => (
+          <Badge key={key} label={text} large={large} {...VERDICT_LOOKS[key]} />
+        ))}
+        {cautions.map((key) => (
+          <Badge key={key} label={verdictWords[key]} large={large} tone="warning" icon="warning" />
+        ))}
+      </Inline>
+    )
+  );
+}
+
+// The circled number that the drawing puts beside a size.
+export function Balloon({ number }) {
+  const borderColor = usePalette().text;
+  return number ? (
+    <View style={[styles.balloon, { borderColor }]}>
+      <Type variant="caption" figures center numberOfLines={1}>
+        {number}
+      </Type>
+    </View>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  balloon: {
+    minWidth: 30,
+    minHeight: 30,
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderWidth: 1.5,
+    borderRadius: 15,
+  },
+});
