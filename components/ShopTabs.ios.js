@@ -1,13 +1,15 @@
 // The system's own tab bar on iOS.
 import { NativeTabs } from 'expo-router/unstable-native-tabs';
 import { TABS } from '../constants/tabs.js';
+import { useAttentionBadge } from '../hooks/useQueueState.js';
 import { shellWords } from '../locales/shell.js';
 import { usePalette } from './kit/index.js';
 
 export function ShopTabs({ supervisor }) {
+  const badge = useAttentionBadge();
   return (
     <NativeTabs tintColor={usePalette().primary.ink} disableTransparentOnScrollEdge>
-      {TABS.map(({ name, symbol, supervisors }) => (
+      {TABS.map(({ name, symbol, supervisors, badged }) => (
         // Screen keeps clear of the bar itself. Hiding a trigger remounts the tabs, which only a
         // change of role does.
         <NativeTabs.Trigger
@@ -18,6 +20,11 @@ export function ShopTabs({ supervisor }) {
         >
           <NativeTabs.Trigger.Label>{shellWords.tabs[name]}</NativeTabs.Trigger.Label>
           <NativeTabs.Trigger.Icon sf={symbol} />
+          {badged && (
+            <NativeTabs.Trigger.Badge hidden={!badge}>
+              {badge && String(badge)}
+            </NativeTabs.Trigger.Badge>
+          )}
         </NativeTabs.Trigger>
       ))}
     </NativeTabs>

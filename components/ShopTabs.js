@@ -6,11 +6,13 @@ import { READABLE_WIDTH, TAB_BAR_HEIGHT } from '../constants/measures.js';
 import { TABS } from '../constants/tabs.js';
 import { INTER } from '../constants/typeScale.js';
 import { TabBarContext } from '../contexts/TabBarContext.js';
+import { useAttentionBadge } from '../hooks/useQueueState.js';
 import { shellWords } from '../locales/shell.js';
 import { Icon, usePalette } from './kit/index.js';
 
 export function ShopTabs({ supervisor }) {
   const palette = usePalette();
+  const badge = useAttentionBadge();
   const { bottom } = useSafeAreaInsets();
   const margin = Math.max(0, (useWindowDimensions().width - READABLE_WIDTH) / 2);
   const options = {
@@ -19,6 +21,11 @@ export function ShopTabs({ supervisor }) {
     tabBarInactiveTintColor: palette.neutral.ink,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
+    tabBarBadgeStyle: {
+      backgroundColor: palette.danger.ink,
+      color: palette.surface,
+      fontFamily: INTER.semibold,
+    },
     tabBarStyle: {
       position: 'absolute',
       elevation: 0,
@@ -30,13 +37,14 @@ export function ShopTabs({ supervisor }) {
   return (
     <TabBarContext value={TAB_BAR_HEIGHT}>
       <Tabs screenOptions={options}>
-        {TABS.map(({ name, icon, supervisors }) => (
+        {TABS.map(({ name, icon, supervisors, badged }) => (
           <Tabs.Protected key={name} guard={supervisor || !supervisors}>
             <Tabs.Screen
               name={name}
               options={{
                 title: shellWords.tabs[name],
                 tabBarAccessibilityLabel: shellWords.tabs[name],
+                tabBarBadge: badged && badge,
                 tabBarIcon: ({ color }) => <Icon name={icon} size={26} color={color} />,
               }}
             />

@@ -2,6 +2,7 @@
 export const shellWords = {
   appName: 'Welding Job Tracker',
   tabs: { index: 'Scan', jobs: 'Jobs', profile: 'Profile', setup: 'Setup' },
+  cannotOpen: 'The job cards on this device could not be opened',
   crashed: 'Something went wrong',
   crashedHelp: 'Everything that you saved is still on this device.',
   backToScan: 'Back to Scan',

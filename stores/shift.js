@@ -1,10 +1,20 @@
 // One person's time at the phone: their site's store, and the sync that runs in their name.
+import { router } from 'expo-router';
 import { showToast } from '../contexts/prompts.js';
+import { reviewWords } from '../locales/profile.js';
 import { openSiteStore } from '../services/siteStore.js';
 import { readLastSync } from '../services/store/inbox.js';
 import { watchDevice } from '../services/sync/triggers.js';
 import { createSync } from '../services/sync/worker.js';
 import { IDLE_QUEUE, useQueue } from './queueStore.js';
+
+const REVIEW = {
+  label: reviewWords.review,
+  onPress: () => {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/profile');
+  },
+};
 
 // The last shift's final request must land before the next worker starts.
 let lastShiftEnded = Promise.resolve();
@@ -22,7 +32,7 @@ export async function startShift({ user, api, onUser }) {
     isOnline: () => device.isOnline(),
     onState: report,
     onUser: (current) => ended || onUser(current),
-    onRefused: ([{ message }]) => showToast(message, { tone: 'warning' }),
+    onRefused: ([{ message }]) => showToast(message, { tone: 'warning', action: REVIEW }),
   });
   const turn = lastShiftEnded;
   const sync = { run: (options) => turn.then(() => worker.run(options)) };

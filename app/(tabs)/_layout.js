@@ -1,5 +1,6 @@
 import { ShopTabs } from '../../components/ShopTabs';
+import { useSession } from '../../stores/sessionStore.js';
 
 export default function TabsLayout() {
-  return <ShopTabs supervisor />;
+  return <ShopTabs supervisor={useSession(({ user }) => user?.role === 'supervisor')} />;
 }

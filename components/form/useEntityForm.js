@@ -16,7 +16,8 @@ export function useEntityForm({ entity, start, onSubmit }) {
   const form = useForm({ defaultValues: start, resolver });
   const typed = useWatch({ control: form.control });
   const [failed, setFailed] = useState(null);
-  const { isSubmitted, isSubmitting } = form.formState;
+  // Reading dirtyFields subscribes to it, which a reset that keeps typed values depends on.
+  const { isSubmitted, isSubmitting, dirtyFields } = form.formState;
 
   // The resolver rechecks only the field that changed, which would leave a cross-field error stale.
   const { payload, problems, crossProblems } = readForm(entity, typed, options);
@@ -46,6 +47,7 @@ export function useEntityForm({ entity, start, onSubmit }) {
     entity,
     form,
     typed,
+    dirtyFields,
     values: payload,
     errors,
     submit,

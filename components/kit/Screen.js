@@ -5,6 +5,7 @@ import { GAP, GUTTER, READABLE } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { useBottomClearance } from '../../contexts/TabBarContext.js';
 import { Header } from './Header.js';
+import { ReachBanner } from './ReachBanner.js';
 
 export function Screen({ scroll = true, scrollRef, footer, contentStyle, children, ...header }) {
   const palette = usePalette();
@@ -21,6 +22,7 @@ export function Screen({ scroll = true, scrollRef, footer, contentStyle, childre
     <View style={[styles.fill, frame]}>
       {/* Android draws edge to edge, so it no longer makes room for the keyboard by itself. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ReachBanner />
         {header.title ? <Header {...header} /> : null}
         {scroll ? (
           <ScrollView

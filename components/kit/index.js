@@ -18,6 +18,7 @@ export { goBack } from './Header.js';
 export { Icon, IconDisc } from './Icon.js';
 export { Notice } from './Notice.js';
 export { Pills } from './Pills.js';
+export { ReachBanner } from './ReachBanner.js';
 export { Group, Row, SectionTitle, TickRow, ToggleRow } from './Rows.js';
 export { LIST_PROPS, Screen } from './Screen.js';
 export { EmptyState, ErrorState, LoadingState, ProgressBar } from './States.js';

@@ -1,7 +1,7 @@
 // The root of the app: holds the splash until fonts load, then mounts the providers and the stack.
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { EmptyState, Screen } from '../../components/kit/index.js';
@@ -11,6 +11,7 @@ import { LookProvider, useLook } from '../../contexts/LookContext.js';
 import { useBundledFonts } from '../../hooks/useBundledFonts.js';
 import { useSoleTab } from '../../hooks/useSoleTab';
 import { shellWords } from '../../locales/shell.js';
+import { Gate } from './Gate.js';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -42,7 +43,7 @@ export function AppFrame() {
   return (
     <LookProvider>
       <Themed>
-        {soleTab && <Stack screenOptions={{ headerShown: false }} />}
+        {soleTab && <Gate />}
         {soleTab === false && (
           <Screen>
             <EmptyState

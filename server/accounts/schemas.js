@@ -1,21 +1,9 @@
 // What the account routes take and give.
 import { z } from 'zod';
-import { LIMITS } from '../../domain/limits.js';
 import { ROLES } from '../../domain/roles.js';
 import { accountWords } from '../../locales/accounts.js';
 
-export const email = z
-  .string(accountWords.badEmail)
-  .trim()
-  .toLowerCase()
-  .max(254, accountWords.badEmail)
-  .pipe(z.email({ pattern: z.regexes.html5Email, error: accountWords.badEmail }));
-
-export const name = z
-  .string()
-  .trim()
-  .max(LIMITS.shortText, accountWords.longName(LIMITS.shortText))
-  .regex(/^\P{Cc}*$/u, accountWords.oneLineName);
+export { emailSchema as email, nameSchema as name } from '../../domain/account.js';
 
 /** A code is often pasted with the spaces or the dash that made it easy to read. */
 export const code = z

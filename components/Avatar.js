@@ -1,0 +1,24 @@
+// A person's initials in a circle.
+import { StyleSheet, View } from 'react-native';
+import { Type, usePalette } from './kit/index.js';
+
+function initialsOf(name) {
+  const [first, ...rest] = name.trim().split(/\s+/);
+  return [first, ...rest.slice(-1)].map((word) => [...word][0]?.toUpperCase()).join('');
+}
+
+export function Avatar({ name, tone = 'primary', large }) {
+  const backgroundColor = usePalette()[tone].tint;
+  return (
+    <View aria-hidden style={[styles.disc, large && styles.large, { backgroundColor }]}>
+      <Type variant={large ? 'heading' : 'label'} tone={tone} maxFontSizeMultiplier={1}>
+        {initialsOf(name)}
+      </Type>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { width: 40, height: 40, borderRadius: 32, alignItems: 'center', justifyContent: 'center' },
+  large: { width: 64, height: 64 },
+});

@@ -1,0 +1,17 @@
+// What a person's account holds, for Sign-in, Setup and the server alike.
+import { z } from 'zod';
+import { accountWords } from '../locales/accounts.js';
+import { LIMITS } from './limits.js';
+
+export const emailSchema = z
+  .string(accountWords.badEmail)
+  .trim()
+  .toLowerCase()
+  .max(254, accountWords.badEmail)
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: accountWords.badEmail }));
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .max(LIMITS.shortText, accountWords.longName(LIMITS.shortText))
+  .regex(/^\P{Cc}*$/u, accountWords.oneLineName);

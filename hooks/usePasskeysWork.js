@@ -1,0 +1,11 @@
+// Whether this device and the chosen server can use passkeys together.
+import { useCallback } from 'react';
+import { passkeysWork } from '../services/passkeys.js';
+import { publicApi, useSession } from '../stores/sessionStore.js';
+import { useRemote } from './useRemote.js';
+
+export function usePasskeysWork() {
+  const serverUrl = useSession((session) => session.serverUrl);
+  const ask = useCallback(async () => Boolean(serverUrl) && passkeysWork(publicApi()), [serverUrl]);
+  return useRemote(ask).data === true;
+}

@@ -1,0 +1,11 @@
+// What the app's frame shows of sync.
+import { useQueue } from '../stores/queueStore.js';
+import { useSession } from '../stores/sessionStore.js';
+
+export function useOutOfReach() {
+  const working = useSession(({ shift }) => Boolean(shift));
+  return useQueue(({ reachable }) => !reachable) && working;
+}
+
+/** The count for the Profile tab's badge, or undefined when nothing needs attention. */
+export const useAttentionBadge = () => useQueue(({ review, stuck }) => review + stuck) || undefined;

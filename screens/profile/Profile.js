@@ -1,0 +1,103 @@
+// Profile: who is signed in, how sync stands, and this device's settings.
+import { StyleSheet, View } from 'react-native';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import { Avatar } from '../../components/Avatar.js';
+import {
+  askToConfirm,
+  Badge,
+  Button,
+  Card,
+  Field,
+  Group,
+  Inline,
+  Screen,
+  Segments,
+  ToggleRow,
+  Type,
+} from '../../components/kit/index.js';
+import { useLook } from '../../contexts/LookContext.js';
+import { useUser } from '../../hooks/useShop.js';
+import { profileWords as words } from '../../locales/profile.js';
+import { roleNames } from '../../locales/workflow.js';
+import { useQueue } from '../../stores/queueStore.js';
+import { signOut, useSession } from '../../stores/sessionStore.js';
+import { Passkeys } from './Passkeys.js';
+import { SyncGroup } from './SyncGroup.js';
+import { UnsentChanges } from './UnsentChanges.js';
+
+const APPEARANCES = Object.entries(words.appearances).map(([value, label]) => ({ value, label }));
+
+async function leave() {
+  const { queued, review } = useQueue.getState();
+  const warning = {
+    title: words.signOutTitle(queued + review),
+    message: words.signOutHelp,
+    confirmLabel: words.signOutAnyway,
+    danger: true,
+  };
+  if (queued + review > 0 && !(await askToConfirm(warning))) return;
+  // The next person starts on Scan.
+  router.navigate('/');
+  await signOut();
+}
+
+export function Profile() {
+  const user = useUser();
+  const serverUrl = useSession((session) => session.serverUrl);
+  const { appearance, haptics, changeLook } = useLook();
+  return (
+    <Screen tab title={words.title}>
+      <Card style={styles.person}>
+        <Avatar large name={user.name} />
+        <View style={styles.about}>
+          <Type variant="header">{user.name}</Type>
+          <Type variant="note" tone="muted">
+            {user.email}
+          </Type>
+          <Inline style={styles.role}>
+            <Badge tone="primary" icon="id-card-outline" label={roleNames[user.role]} />
+          </Inline>
+        </View>
+      </Card>
+      <UnsentChanges mark="review" />
+      <SyncGroup />
+      <UnsentChanges mark="stuck" />
+      <Group title={words.device}>
+        <Field label={words.appearance} style={styles.appearance}>
+          <Segments
+            label={words.appearance}
+            options={APPEARANCES}
+            value={appearance}
+            onChange={(value) => changeLook({ appearance: value })}
+          />
+        </Field>
+        <ToggleRow
+          title={words.haptics}
+          detail={words.hapticsHelp}
+          value={haptics}
+          onChange={(value) => changeLook({ haptics: value })}
+        />
+      </Group>
+      <Passkeys />
+      <Button
+        variant="danger"
+        icon="log-out-outline"
+        title={words.signOut}
+        onPress={leave}
+        style={styles.leave}
+      />
+      <Type variant="note" tone="muted" center>
+        {words.about(Constants.expoConfig?.version, serverUrl)}
+      </Type>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  about: { flex: 1, gap: 2 },
+  role: { marginTop: 4 },
+  appearance: { gap: 10, paddingVertical: 14 },
+  leave: { marginTop: 12 },
+});
