@@ -1,4 +1,7 @@
 // A heat treatment's verdict and findings, in an inspector's words.
+const CHARTED = 'read from the paper chart';
+const where = (f) => (f.channel ? `${f.channel} from ${f.from} to ${f.at}` : CHARTED);
+
 export const verdictWords = {
   verdicts: {
     pass: 'Passed',
@@ -6,6 +9,7 @@ export const verdictWords = {
     unverified: 'Not verified',
     running: 'Running',
     aborted: 'Aborted',
+    unfinished: 'Unfinished',
   },
   soak: (f) => `Soak ${f.soak} min of ${f.required} required`,
   causes: {
@@ -16,7 +20,8 @@ export const verdictWords = {
     cold: (f) => `${f.channel} never reached ${f.low}. Its highest reading was ${f.reading}`,
     silent: (f) => `${f.channel} has no readings`,
     apart: () => 'no two readings in a row had every thermocouple in the band',
-    chart: () => 'read from the paper chart',
+    chart: () => CHARTED,
+    chart_room: () => "the cycle's times and readings leave no room for the chart's soak",
     chart_cold: (f) => `the chart shows ${f.reading}, below ${f.low}`,
   },
   findings: {
@@ -24,11 +29,12 @@ export const verdictWords = {
       f.channel
         ? `Too hot: ${f.channel} read ${f.reading} at ${f.at}, limit ${f.high}`
         : `Too hot: the chart shows ${f.reading}, limit ${f.high}`,
-    heating_rate: (f) =>
-      `Heated at ${f.step}/h, limit ${f.limit}: ${f.channel} from ${f.from} to ${f.at}`,
-    cooling_rate: (f) =>
-      `Cooled at ${f.step}/h, limit ${f.limit}: ${f.channel} from ${f.from} to ${f.at}`,
-    spread: (f) => `Spread ${f.step} at ${f.at}, limit ${f.limit}: ${f.channel} was the hottest`,
+    heating_rate: (f) => `Heated at ${f.step}/h, limit ${f.limit}: ${where(f)}`,
+    cooling_rate: (f) => `Cooled at ${f.step}/h, limit ${f.limit}: ${where(f)}`,
+    spread: (f) =>
+      `Spread ${f.step}, limit ${f.limit}: ${f.channel ? `${f.channel} was the hottest at ${f.at}` : CHARTED}`,
+    soak_outside: (f) =>
+      `The soak from ${f.from} to ${f.at} is not within this cycle's start and end. Correct the times, or strike out the readings`,
     no_readings: () => 'Recorded, but there are no readings to verify it',
     soak_gap: (f) =>
       `Soak ${f.soak} min of ${f.required} required: the rest lies between readings over ${f.maxGap} min apart`,
@@ -42,7 +48,7 @@ export const verdictWords = {
       `${f.channel} crossed ${f.control} at ${f.step}/h from ${f.from} to ${f.at}, with no reading between to show its rate above that`,
     never_together: () => 'The thermocouples were never read together, so the spread is not shown',
     chart_limits: () =>
-      "The chart's soak meets the procedure, but its rates and spread were not checked",
+      "The chart's soak meets the procedure, but not every rate and spread was read from it",
   },
   duration: (hours, minutes) =>
     hours ? `${hours} h${minutes ? ` ${minutes} min` : ''}` : `${minutes} min`,

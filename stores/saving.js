@@ -1,5 +1,5 @@
 // What the signed-in person does to the records. Each write is local first, then starts a sync.
-import { fetchJob, lookUpJob } from '../services/sync/lookUp.js';
+import { fetchJob, fetchLoad, lookUpJob } from '../services/sync/lookUp.js';
 import { useQueue } from './queueStore.js';
 import { useSession } from './sessionStore.js';
 
@@ -44,3 +44,5 @@ export function refreshJob(id) {
   if (progress === null && lastSyncAt) return shift.sync.run();
   return fetchJob(shift, { id }).catch(() => {});
 }
+
+export const refreshLoad = (id) => fetchLoad(currentShift(), id);

@@ -6,7 +6,9 @@ import { Button, FieldMessage, Notice, Screen } from '../kit/index.js';
 import { FieldInput, isTyped } from './FieldInput.js';
 
 export const plainFields = (entity) =>
-  Object.keys(entity.fields).filter((name) => entity.fields[name].kind !== 'json');
+  Object.keys(entity.fields).filter(
+    (name) => entity.fields[name].kind !== 'json' && !entity.fields[name].hidden,
+  );
 
 /** `state` comes from useEntityForm. A nested array in `fields` puts those fields side by side. */
 export function FormFields({ state, fields = plainFields(state.entity), fieldProps }) {

@@ -28,6 +28,7 @@ export function showValue(field, name, record, names = {}) {
     case 'lines':
       return value.join('\n');
     case 'json':
+      if (field.show) return field.show(value) || formWords.blank;
       return Array.isArray(value) ? formWords.items(value.length) : formWords.yes;
     default:
       return value;

@@ -1,14 +1,26 @@
-// One heating cycle of a job.
-import { isAfter } from 'date-fns/isAfter';
-import {
-  choiceWords,
-  entityNames,
-  fieldWords as label,
-  problemWords,
-} from '../../locales/fields.js';
-import { choice, instant, quantity, whole } from '../fields.js';
+// One heating cycle of a job: a quick entry, or the job's place in a furnace load.
+import { choiceWords, entityNames, fieldWords as label } from '../../locales/fields.js';
+import { heatNames, heatRuleWords as says } from '../../locales/heatFields.js';
+import { choice, instant, quantity, reference, whole } from '../fields.js';
+import { HEAT_STAGE, freezeEntries, isArchived, mirrorOf } from '../heat/loadRules.js';
+import { minutesOf } from '../heat/outcome.js';
 import { LIMITS } from '../limits.js';
+import { Refusal } from '../refusal.js';
 import { INSPECTORS } from '../roles.js';
+import { endProblem } from './heatLoad.js';
+
+async function joinLoad(work, { jobId, loadId }) {
+  const entries = await work.find('heatTreatment', { loadId });
+  if (entries.some((entry) => entry.jobId === jobId)) {
+    throw new Refusal(422, 'already_in_load', says.alreadyInLoad);
+  }
+  // Pulls have been leaving these batches out. Writing them again sends them to every phone.
+  if (isArchived(entries)) {
+    for (const { id } of await work.find('heatBatch', { loadId }))
+      await work.put('heatBatch', { id });
+  }
+  return mirrorOf(await work.get('heatLoad', loadId));
+}
 
 export const heatTreatment = {
   name: 'heatTreatment',
@@ -16,7 +28,7 @@ export const heatTreatment = {
   table: 'heatTreatments',
   route: 'heat-treatments',
   scope: 'job',
-  stage: 'heat_treatment',
+  stage: HEAT_STAGE,
   writers: INSPECTORS,
   fields: {
     cycle: choice(label.cycle, choiceWords.cycle),
@@ -24,8 +36,36 @@ export const heatTreatment = {
     soakMin: whole(label.soak, 1, LIMITS.quantity, { unit: 'min' }),
     startAt: instant(label.startAt),
     endAt: instant(label.endAt, { optional: true }),
+    loadId: reference(heatNames.heatLoad, 'heatLoad', { optional: true, hidden: true }),
   },
-  check: ({ startAt, endAt }) => ({
-    endAt: startAt && endAt && !isAfter(endAt, startAt) && problemWords.endBeforeStart,
-  }),
+  fixed: ['loadId'],
+  // A load's soak is the one required, which an aborted or failed cycle may well fall short of.
+  check: (values) => {
+    const minutes = values.loadId ? NaN : minutesOf(values);
+    return {
+      endAt: endProblem(values),
+      soakMin: minutes > 0 && values.soakMin > minutes && says.soakTooLong(Math.floor(minutes)),
+    };
+  },
+
+  derive(work, record, before) {
+    if (record.loadId && before) throw new Refusal(422, 'follows_load', says.editTheLoad);
+    if (record.loadId) return joinLoad(work, record);
+    return {
+      verdict: record.endAt ? 'unverified' : 'running',
+      finishedBy: record.endAt && (before?.finishedBy ?? work.actor.id),
+    };
+  },
+
+  review(books, job, stage, entries) {
+    const count = (wanted) => entries.filter(({ verdict }) => verdict === wanted).length;
+    return {
+      blocks: count('running') ? [says.stillRunning] : [],
+      concerns: Object.entries(says.concerns)
+        .filter(([verdict]) => count(verdict))
+        .map(([verdict, words]) => words(count(verdict))),
+    };
+  },
+
+  whenJobCloses: freezeEntries,
 };

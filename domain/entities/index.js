@@ -9,6 +9,8 @@
 // fixed               fields that an edit may not change
 // bulky               columns that lists, history and replies leave out
 // laneOf(payload)     whose order it keeps in the queue; by default its job's, or its own
+// uses(payload)       ids of the only records whose unsent creation it must wait for
+// inPull(books, rows) the changed rows that phones need ahead of time; by default all
 // flagged(record)     whether approving its stage needs a note
 // derive(work, record, before, payload)  computed fields; may refuse
 // beforeDelete(work, record), afterWrite(work, before, after), whenJobCloses(work, job)
@@ -18,6 +20,8 @@ import { dimension } from './dimension.js';
 import { dispatchChecklist } from './dispatchChecklist.js';
 import { dpReport } from './dpReport.js';
 import { gauge } from './gauge.js';
+import { heatBatch, heatLoad } from './heatLoad.js';
+import { furnace, heatProcedure } from './heatSetup.js';
 import { heatTreatment } from './heatTreatment.js';
 import { historyEvent, job, person, stage } from './job.js';
 import { planFeature } from './planFeature.js';
@@ -44,6 +48,10 @@ const ALL = [
   welder,
   wps,
   checklistTemplate,
+  furnace,
+  heatProcedure,
+  heatLoad,
+  heatBatch,
   gauge,
 ];
 

@@ -80,6 +80,9 @@ function* rateHoles({ name: channel, times, values }, limits) {
   }
 }
 
+export const verdictOf = ({ deviations, holes }) =>
+  deviations.length ? 'fail' : holes.length ? 'unverified' : 'pass';
+
 /**
  * `log` is `{ times, channels: [{ name, values }] }`, in epoch milliseconds and °C. The result
  * has at most one deviation and one hole of each kind: the worst deviation, the first hole.
@@ -121,7 +124,7 @@ export function judgeCycle(log, procedure) {
     ...[peak, heating, cooling, spread].flatMap((watched) => watched.deviations()),
   ];
   return {
-    verdict: deviations.length ? 'fail' : holes.size ? 'unverified' : 'pass',
+    verdict: verdictOf({ deviations, holes: [...holes.values()] }),
     soakLongestMin: soak.longestMin,
     soakTotalMin: soak.totalMin,
     soakCountedMin: soak.countedMin,

@@ -52,6 +52,7 @@ export async function decideChange(books, change, { actor, receivedAt = null, re
   const { entity, id } = await run(work, change);
   for (const jobId of work.jobsToSettle) await settleJob(work, jobId);
   const saved = change.op === 'delete' ? null : await work.get(entity, id);
-  const { writes, used, reliedOn } = work;
+  const { writes, reliedOn } = work;
+  const used = entityNamed(change.entity)?.uses?.(change.payload).filter(Boolean) ?? work.used;
   return { record: saved ? withoutBulk(entity, saved) : { id }, writes, used, reliedOn };
 }

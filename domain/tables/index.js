@@ -3,8 +3,9 @@
 // Every table also gets an `id`, and an index on `jobId` if it has one.
 import { jobCardTables } from './001-jobCard.js';
 import { dimensionTables } from './002-dimensions.js';
+import { heatTables } from './003-heat.js';
 
-export const TABLE_STEPS = [jobCardTables, dimensionTables];
+export const TABLE_STEPS = [jobCardTables, dimensionTables, heatTables];
 
 const columns = {};
 for (const step of TABLE_STEPS) {

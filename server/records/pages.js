@@ -63,7 +63,10 @@ export async function readPage(db, siteId, sinceText) {
     const to = Math.min(from + PAGE_SPAN, site.seq);
     const page = { ...emptyPage(site, to), ...(reset && { reset }) };
     page.jobs = await changedJobs(books, from, to);
-    for (const { name, table } of SITE_ENTITIES) page[table] = await books.changed(name, from, to);
+    for (const { name, table, inPull } of SITE_ENTITIES) {
+      const rows = await books.changed(name, from, to);
+      page[table] = inPull && rows.length > 0 ? await inPull(books, rows) : rows;
+    }
     page.deleted = await trx
       .selectFrom('deletions')
       .select(['entity', 'id', 'jobId'])
@@ -86,6 +89,18 @@ export const readWholeJobs = (db, siteId, where) =>
     }
     return { jobs, cursor: writeCursor(site) };
   });
+
+// Shaped like a page. The pull leaves out the batches of loads whose jobs are all closed.
+export const readWholeLoad = (db, siteId, id) =>
+  inSnapshot(db, siteId, async (books, site) => ({
+    jobs: [],
+    heatLoads: await books.find('heatLoad', { id }),
+    heatBatches: inOrder(
+      'heatBatch',
+      await books.find('heatBatch', { loadId: id }, { bulky: true }),
+    ),
+    cursor: writeCursor(site),
+  }));
 
 export const readSetup = (db, siteId) =>
   inSnapshot(db, siteId, async (books) => {

@@ -2,15 +2,15 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { readCursor } from '../../domain/cursor.js';
-import { ENTITIES, opsOf } from '../../domain/entities/index.js';
-import { jobIdSchema, textSchema } from '../../domain/fields.js';
+import { ENTITIES, entityNamed, opsOf } from '../../domain/entities/index.js';
+import { idSchema, jobIdSchema, textSchema } from '../../domain/fields.js';
 import { jobKeyOf } from '../../domain/jobNumber.js';
 import { LIMITS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
 import { stageDecision } from '../../domain/rules/approval.js';
 import { statusMove } from '../../domain/rules/statusMove.js';
 import { ruleWords } from '../../locales/workflow.js';
-import { readPage, readSetup, readWholeJobs } from './pages.js';
+import { readPage, readSetup, readWholeJobs, readWholeLoad } from './pages.js';
 import { anyObject, batchBody, changeId, describedBody, since } from './schemas.js';
 import { createWriter } from './writer.js';
 
@@ -130,6 +130,17 @@ export async function recordRoutes(app) {
     const { jobs, cursor } = await readWholeJobs(app.db, user.siteId, { id: jobIdIn(params.id) });
     if (jobs.length === 0) throw noJob();
     return { ...jobs[0], cursor };
+  });
+
+  const wholeLoad = {
+    tags: ['Entries'],
+    summary: 'A furnace cycle with all of its readings',
+    params: z.object({ id: idSchema }),
+  };
+  app.get('/heat-loads/:id', { schema: wholeLoad }, async ({ user, params }) => {
+    const answer = await readWholeLoad(app.db, user.siteId, params.id);
+    if (answer.heatLoads.length > 0) return answer;
+    throw new Refusal(404, 'gone', ruleWords.gone(entityNamed('heatLoad').label));
   });
 
   app.get('/setup', { schema: { tags: ['Setup'], summary: 'Every Setup list' } }, ({ user }) =>

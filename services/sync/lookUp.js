@@ -37,3 +37,11 @@ export async function lookUpJob(shop, wanted) {
   if (!job) throw noJob();
   return job;
 }
+
+// Brings a load's readings to the phone. An answer that the pull overtook is asked for again.
+export async function fetchLoad({ store, api }, id, triesLeft = 3) {
+  const answer = await api.get(`/heat-loads/${id}`);
+  if (await store.connection.write((tx) => takeJobs(tx, answer))) return;
+  if (triesLeft <= 1) throw new Refusal(503, 'offline', ruleWords.jobOffline);
+  await fetchLoad({ store, api }, id, triesLeft - 1);
+}

@@ -1,0 +1,160 @@
+// One firing, which several jobs may share, and the batches of readings taken during it.
+import { isAfter } from 'date-fns/isAfter';
+import { z } from 'zod';
+import { fieldWords, problemWords } from '../../locales/fields.js';
+import {
+  heatChoices,
+  heatLabels as label,
+  heatNames,
+  heatRuleWords as says,
+} from '../../locales/heatFields.js';
+import { choice, instant, quantity, reference, structured, text, whole } from '../fields.js';
+import {
+  chartSchema,
+  nameSchema,
+  namedList,
+  readingsSchema,
+  valueCountOf,
+} from '../heat/batchShapes.js';
+import { liveBatches, thermocouplesOf } from '../heat/loadLog.js';
+import { HEAT_STAGE, followLoad, isArchived } from '../heat/loadRules.js';
+import { LIMITS } from '../limits.js';
+import { Refusal } from '../refusal.js';
+import { INSPECTORS } from '../roles.js';
+import { invalidField } from '../validation.js';
+import { revisionOf, unitField } from './heatSetup.js';
+
+const optional = true;
+// A cycle started offline must not be refused, with a night's readings, over a change in Setup.
+const inactiveToo = true;
+const EDITED = ['setTempC', 'startAt', 'endAt', 'abortReason', 'note', 'leftOut'];
+
+export const endProblem = ({ startAt, endAt }) =>
+  startAt && endAt && !isAfter(endAt, startAt) && problemWords.endBeforeStart;
+
+async function copiesFromSetup(work, { procedureId, procedureVersion, furnaceId }) {
+  const current = await work.get('heatProcedure', procedureId);
+  const procedure = revisionOf(current, procedureVersion ?? current.version);
+  if (!procedure) throw invalidField(heatLoad, 'procedureVersion', says.unknownRevision);
+  const furnace = furnaceId && (await work.get('furnace', furnaceId));
+  return {
+    procedure,
+    procedureVersion: procedure.version,
+    furnace: furnace && { name: furnace.name, calibrationDue: furnace.calibrationDue },
+  };
+}
+
+export const heatLoad = {
+  name: 'heatLoad',
+  label: heatNames.heatLoad,
+  table: 'heatLoads',
+  route: 'heat-loads',
+  scope: 'site',
+  ops: ['create', 'update'],
+  writers: INSPECTORS,
+  fields: {
+    procedureId: reference(label.procedure, 'heatProcedure', { inactiveToo }),
+    procedureVersion: whole(label.procedureVersion, 1, LIMITS.quantity, { optional }),
+    furnaceId: reference(heatNames.furnace, 'furnace', { optional, inactiveToo }),
+    setTempC: quantity(fieldWords.setTemp, '°C'),
+    unit: unitField,
+    thermocouples: structured(label.thermocouples, namedList(nameSchema, String)),
+    startAt: instant(fieldWords.startAt),
+    endAt: instant(fieldWords.endAt, { optional }),
+    abortReason: text(label.abortReason, { optional, multiline: true }),
+    note: text(fieldWords.note, { optional, multiline: true }),
+    leftOut: structured(
+      label.leftOut,
+      namedList(z.object({ name: nameSchema, reason: nameSchema }), ({ name }) => name, 0),
+      {
+        optional,
+        blank: [],
+        show: (list) => list.map((left) => `${left.name}: ${left.reason}`).join('; '),
+      },
+    ),
+  },
+  fixed: ['procedureId', 'procedureVersion', 'furnaceId', 'thermocouples'],
+  check: (values) => ({
+    endAt:
+      endProblem(values) || (values.abortReason && values.endAt === null && says.abortNeedsEnd),
+  }),
+  uses: ({ id, procedureId, furnaceId }) => [id, procedureId, furnaceId],
+
+  derive: async (work, record, before) => ({
+    ...(!before && (await copiesFromSetup(work, record))),
+    finishedBy: record.endAt && (before?.finishedBy ?? work.actor.id),
+  }),
+
+  async afterWrite(work, before, after) {
+    const entries = await followLoad(work, after.id);
+    const differs = (name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]);
+    const changed = before ? EDITED.filter(differs) : [];
+    const pick = (load) => Object.fromEntries(changed.map((name) => [name, load[name]]));
+    for (const { id: entryId, jobId } of changed.length > 0 ? entries : []) {
+      const detail = { entity: 'heatLoad', entryId, stage: HEAT_STAGE };
+      await work.log(jobId, 'entry_edited', { ...detail, old: pick(before), new: pick(after) });
+    }
+  },
+};
+
+async function refusePastLimits(work, batch) {
+  const others = await work.find('heatBatch', { loadId: batch.loadId });
+  const load = await work.get('heatLoad', batch.loadId);
+  const live = liveBatches([...others, batch]);
+  const problem =
+    (others.length >= LIMITS.entriesPerType && says.tooManyBatches(LIMITS.entriesPerType)) ||
+    (live.reduce((sum, { valueCount }) => sum + valueCount, 0) > LIMITS.cycleValues &&
+      says.tooManyValues) ||
+    (thermocouplesOf(load, live).length > LIMITS.cycleChannels &&
+      says.tooManyChannels(LIMITS.cycleChannels));
+  if (problem) throw new Refusal(422, 'too_many', problem);
+}
+
+export const heatBatch = {
+  name: 'heatBatch',
+  label: heatNames.heatBatch,
+  table: 'heatBatches',
+  route: 'heat-batches',
+  scope: 'site',
+  ops: ['create', 'update'],
+  writers: INSPECTORS,
+  fields: {
+    loadId: reference(heatNames.heatLoad, 'heatLoad'),
+    kind: choice(label.kind, heatChoices.kind),
+    unit: unitField,
+    readings: structured(label.readings, readingsSchema, { optional }),
+    chart: structured(label.chart, chartSchema, { optional }),
+    struckReason: text(label.struckReason, { optional, multiline: true }),
+  },
+  fixed: ['loadId', 'kind', 'unit', 'readings', 'chart'],
+  bulky: ['readings'],
+  check: ({ kind, readings, chart }) => ({
+    kind:
+      (kind === 'chart' ? chart === null || readings : readings === null || chart) &&
+      says.wrongContent,
+  }),
+  laneOf: ({ loadId, id }) => loadId ?? id,
+  // Readings outlive any one job in the load, so a job's refused change must not take them along.
+  uses: ({ id, loadId }) => [id, loadId],
+
+  async derive(work, record, before) {
+    if (before?.struckReason) throw new Refusal(422, 'already_struck', says.alreadyStruck);
+    const derived = {
+      names: record.readings?.channels.map(({ name }) => name) ?? [],
+      valueCount: record.readings ? valueCountOf(record.readings) : 0,
+      struckBy: record.struckReason ? work.actor.id : null,
+    };
+    if (!before) await refusePastLimits(work, { ...record, ...derived });
+    return derived;
+  },
+  afterWrite: (work, before, after) => followLoad(work, after.loadId),
+
+  async inPull(books, batches) {
+    const loadIds = [...new Set(batches.map(({ loadId }) => loadId))];
+    const entries = new Map(loadIds.map((id) => [id, []]));
+    for (const entry of await books.find('heatTreatment', { loadId: loadIds })) {
+      entries.get(entry.loadId).push(entry);
+    }
+    return batches.filter(({ loadId }) => !isArchived(entries.get(loadId)));
+  },
+};

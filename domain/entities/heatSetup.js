@@ -1,0 +1,69 @@
+// Furnaces and heat treatment procedures, which a supervisor keeps in Setup.
+import { choiceWords, fieldWords } from '../../locales/fields.js';
+import {
+  heatChoices,
+  heatLabels as label,
+  heatNames,
+  heatRuleWords,
+} from '../../locales/heatFields.js';
+import { choice, day, quantity, text, whole, yesOrNo } from '../fields.js';
+import { PROCEDURE_DEFAULTS } from '../heat/procedure.js';
+import { LIMITS } from '../limits.js';
+import { setupList } from './setup.js';
+
+const optional = true;
+const minutes = (name, blank) =>
+  whole(name, 1, LIMITS.quantity, { unit: 'min', ...(blank && { optional, blank }) });
+
+export const unitField = choice(label.unit, heatChoices.unit, { optional, blank: 'C' });
+
+export const furnace = setupList({
+  name: 'furnace',
+  label: heatNames.furnace,
+  table: 'furnaces',
+  route: 'furnaces',
+  fields: { name: text(fieldWords.name), calibrationDue: day(label.calibrationDue, { optional }) },
+});
+
+// Limits are stored in °C. `unit` is the one in which they were written, and are shown.
+const fields = {
+  name: text(fieldWords.name),
+  cycle: choice(fieldWords.cycle, choiceWords.cycle, { optional, blank: 'pwht' }),
+  unit: unitField,
+  soakLowC: quantity(label.soakLow, '°C'),
+  soakHighC: quantity(label.soakHigh, '°C', { optional }),
+  soakMin: minutes(label.soakMin),
+  cumulativeSoak: yesOrNo(label.cumulativeSoak, PROCEDURE_DEFAULTS.cumulativeSoak),
+  controlAboveC: quantity(label.controlAbove, '°C', {
+    optional,
+    zero: true,
+    blank: PROCEDURE_DEFAULTS.controlAboveC,
+  }),
+  maxHeatRateCH: quantity(label.maxHeatRate, '°C/h', { optional }),
+  maxCoolRateCH: quantity(label.maxCoolRate, '°C/h', { optional }),
+  maxSpreadC: quantity(label.maxSpread, '°C', { optional }),
+  rateWindowMin: minutes(label.rateWindow, PROCEDURE_DEFAULTS.rateWindowMin),
+  maxGapMin: minutes(label.maxGap, PROCEDURE_DEFAULTS.maxGapMin),
+};
+
+const copyOf = (procedure) =>
+  Object.fromEntries([...Object.keys(fields), 'version'].map((name) => [name, procedure[name]]));
+
+/** The procedure as it stood at `version`; undefined if it never had one. */
+export const revisionOf = (procedure, version) =>
+  [...procedure.revisions, copyOf(procedure)].find((copy) => copy.version === version);
+
+export const heatProcedure = setupList({
+  name: 'heatProcedure',
+  label: heatNames.heatProcedure,
+  table: 'heatProcedures',
+  route: 'heat-procedures',
+  fields,
+  check: ({ soakLowC, soakHighC }) => ({
+    soakHighC: soakLowC >= (soakHighC ?? Infinity) && heatRuleWords.bandReversed,
+  }),
+  // A cycle started offline ran under the revision on that phone, whatever was edited since.
+  derive: (work, record, before) => ({
+    revisions: before ? [...before.revisions, copyOf(before)] : [],
+  }),
+});

@@ -1,0 +1,54 @@
+// Checks figures read from a paper chart against the procedure, and against any readings.
+import { inBand } from './soak.js';
+import { MINUTE, above, below } from './units.js';
+
+const CHECKS = [
+  ['heating_rate', 'heatRateCH', 'maxHeatRateCH'],
+  ['cooling_rate', 'coolRateCH', 'maxCoolRateCH'],
+  ['spread', 'spreadC', 'maxSpreadC'],
+];
+
+/** The longest soak that the cycle's times, and its readings outside the band, leave room for. */
+function roomForSoak({ times, channels }, limits, [start, end]) {
+  const isOut = (index) =>
+    channels.some(({ values }) => values[index] !== null && !inBand(values[index], limits));
+  const breaks = limits.cumulativeSoak
+    ? []
+    : times.filter((t, at) => t > start && t < end && isOut(at));
+  const edges = [start, ...breaks, end];
+  return edges.slice(1).reduce((most, time, at) => Math.max(most, time - edges[at]), 0) / MINUTE;
+}
+
+/** The chart speaks for the soak. Whatever else the readings found wrong still stands. */
+export function judgeWithChart(judged, chart, { log, limits, span }) {
+  const cold = below(chart.soakTempC, limits.soakLowC);
+  const room = roomForSoak(log, limits, span);
+  const soakMin = cold ? 0 : Math.min(chart.soakMin, room);
+  const found = [];
+  if (below(soakMin, limits.soakMin)) {
+    const cause = cold ? 'chart_cold' : room < chart.soakMin ? 'chart_room' : 'chart';
+    found.push({ kind: 'short_soak', cause, soakMin, value: chart.soakTempC });
+  }
+  if (above(chart.soakTempC, limits.soakHighC)) {
+    found.push({ kind: 'over_temperature', value: chart.soakTempC });
+  }
+  const figures = {};
+  let unchecked = false;
+  for (const [kind, figure, limit] of CHECKS) {
+    const value = chart[figure] ?? null;
+    figures[figure] = value === null ? judged[figure] || null : Math.max(value, judged[figure]);
+    if (value === null) unchecked ||= limits[limit] < Infinity;
+    else if (above(value, limits[limit])) found.push({ kind, value, limit: limits[limit] });
+  }
+  const stands = ({ kind }) => kind !== 'short_soak' && !found.some((own) => own.kind === kind);
+  return {
+    ...judged,
+    ...figures,
+    chartNumber: chart.number,
+    soakCountedMin: soakMin,
+    atTemperatureMin: soakMin,
+    peakC: Math.max(chart.soakTempC, judged.peakC ?? -Infinity),
+    deviations: [...found, ...judged.deviations.filter(stands)],
+    holes: unchecked && judged.verdict !== 'pass' ? [{ kind: 'chart_limits' }] : [],
+  };
+}
