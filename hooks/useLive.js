@@ -3,16 +3,17 @@ import { useEffect, useState } from 'react';
 import { useSession } from '../stores/sessionStore.js';
 
 // `deps` are plain values. While new ones load, the last data stays, so that lists do not blink.
-export function useLive(query, deps = []) {
+// A `paused` query keeps its data and reads nothing, so a covered screen slows no save.
+export function useLive(query, deps = [], { paused = false } = {}) {
   const store = useSession((session) => session.shift?.store);
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState({});
   const key = JSON.stringify([attempt, ...deps]);
 
   useEffect(
-    () => store?.watch(query, (fresh) => setResult({ ...fresh, key })),
+    () => (paused ? undefined : store?.watch(query, (fresh) => setResult({ ...fresh, key }))),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` stands for the query's inputs
-    [store, key],
+    [store, key, paused],
   );
 
   return {

@@ -24,7 +24,7 @@ export function usePeople() {
 }
 
 // Gives markOf(recordId): 'synced', 'local', 'stuck' or 'review'.
-export function useSyncMarks() {
-  const { data } = useLive((store) => store.marks());
+export function useSyncMarks(options) {
+  const { data } = useLive((store) => store.marks(), [], options);
   return useCallback((id) => data?.get(id) ?? 'synced', [data]);
 }

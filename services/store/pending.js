@@ -60,6 +60,16 @@ export async function readMarks(tx) {
   return marks;
 }
 
+// The gravest mark among everything unsent on one job.
+export async function readJobMark(tx, jobId) {
+  const [worst] = await tx.all(
+    `SELECT state, tries FROM pendingChanges WHERE state IN ('queued', 'review') AND lane = ?
+     ORDER BY state = 'review' DESC, tries DESC LIMIT 1`,
+    jobId,
+  );
+  return worst ? markOf(worst) : 'synced';
+}
+
 export async function countUnsent(tx, userId) {
   const [counts] = await tx.all(
     `SELECT count(*) FILTER (WHERE mine AND state = 'queued') AS queued,

@@ -3,7 +3,7 @@ import { inOrder } from '../../domain/order.js';
 import { EVERYTHING } from './connection.js';
 import { countJobs, listJobs } from './jobList.js';
 import { readNote, rememberedNote } from './notes.js';
-import { QUEUE_TOPIC, countUnsent, readMarks, readUnsent } from './pending.js';
+import { QUEUE_TOPIC, countUnsent, readJobMark, readMarks, readUnsent } from './pending.js';
 import { phoneBooks, topicOf } from './tables.js';
 
 export function createReader(connection, onTopic = () => {}) {
@@ -26,6 +26,7 @@ export function createReader(connection, onTopic = () => {}) {
     countJobs: (filters) => ask('job', (tx) => countJobs(tx, filters)),
     unsent: () => ask(QUEUE_TOPIC, readUnsent),
     marks: () => ask(QUEUE_TOPIC, readMarks),
+    jobMark: (jobId) => ask(QUEUE_TOPIC, (tx) => readJobMark(tx, jobId)),
     countUnsent: (userId) => ask(QUEUE_TOPIC, (tx) => countUnsent(tx, userId)),
     recall: (key) => ask(rememberedNote(key), (tx) => readNote(tx, rememberedNote(key))),
   };

@@ -1,0 +1,1 @@
+export { EntryFormScreen as default } from '../../../../screens/stage/EntryFormScreen.js';

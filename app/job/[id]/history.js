@@ -1,0 +1,1 @@
+export { JobLogScreen as default } from '../../../screens/job/JobLogScreen.js';

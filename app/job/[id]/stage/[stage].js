@@ -1,0 +1,1 @@
+export { StageScreen as default } from '../../../../screens/stage/StageScreen.js';

@@ -1,0 +1,26 @@
+// A job's status as a chip, and the mark of a job that is past its due date.
+import { isClosed } from '../../domain/status.js';
+import { detailWords } from '../../locales/jobDetail.js';
+import { statusNames } from '../../locales/workflow.js';
+import { dayOf } from '../../utils/dates.js';
+import { Badge } from '../kit/index.js';
+
+export const STATUS_LOOKS = {
+  open: { tone: 'neutral', icon: 'ellipse-outline' },
+  in_progress: { tone: 'primary', icon: 'time' },
+  on_hold: { tone: 'warning', icon: 'pause-circle' },
+  rework: { tone: 'danger', icon: 'refresh-circle' },
+  ready_for_dispatch: { tone: 'success', icon: 'cube' },
+  dispatched: { tone: 'success', icon: 'checkmark-circle' },
+  cancelled: { tone: 'neutral', icon: 'close-circle' },
+};
+
+export const StatusBadge = ({ status, large }) => (
+  <Badge large={large} label={statusNames[status]} {...STATUS_LOOKS[status]} />
+);
+
+// A job is not late on the day that it is due.
+export function DueBadge({ job, large }) {
+  if (!job.dueDate || isClosed(job) || job.dueDate >= dayOf(new Date())) return null;
+  return <Badge large={large} label={detailWords.overdue} tone="danger" icon="alarm" />;
+}

@@ -1,0 +1,19 @@
+// Which stage a person most likely came to a job for.
+import { entriesOfStage } from './entities/index.js';
+import { entryRefusal } from './rules/guards.js';
+import { WORK_STAGES } from './stages.js';
+import { isClosed } from './status.js';
+
+// Null on a closed job. `waitsFor` names the role whose turn it is, when it is not this user's.
+export function nextStep(user, job, stages) {
+  if (isClosed(job)) return null;
+  const entityOf = (name) => entriesOfStage(name)[0].entity;
+  const theirs = (name) => !entryRefusal(user, entityOf(name), { job, stage: stages[name] });
+  const inState = (state) => WORK_STAGES.filter((name) => stages[name].state === state);
+
+  // Nobody is steered past an inspection into work that has not begun.
+  const begun = inState(job.currentStage === 'rework' ? 'rejected' : 'in_progress');
+  const stage = [job.currentStage, ...begun].find(theirs);
+  if (stage) return { stage, waitsFor: null };
+  return { stage: job.currentStage, waitsFor: entityOf(job.currentStage).writers[0] };
+}

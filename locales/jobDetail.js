@@ -1,0 +1,69 @@
+// Words of Job Detail, its status moves and its history.
+import { stageNames, stageStateNames, statusNames } from './workflow.js';
+
+export const detailWords = {
+  title: 'Job card',
+  edit: 'Edit job',
+  label: 'Show QR label',
+  changeStatus: 'Change Status',
+  overdue: 'Overdue',
+  stages: 'Stages',
+  current: 'Current stage',
+  closed: (status) => `This job is ${statusNames[status].toLowerCase()} and read-only`,
+  closingUnsent: 'The server has not confirmed this yet. It is sent as soon as it can be.',
+  start: (stage) => `Start: ${stageNames[stage]}`,
+  carryOn: (stage) => `Carry on: ${stageNames[stage]}`,
+  view: (stage) => `View: ${stageNames[stage]}`,
+  waitingFor: (role) => `Waiting for ${role === 'inspector' ? 'an' : 'a'} ${role}`,
+  toJobs: 'Go to Jobs',
+  remove: 'Delete job',
+  removeTitle: (number) => `Delete ${number}?`,
+  removeHelp: 'Its printed labels will no longer open anything. This cannot be undone.',
+  removed: (number) => `${number} deleted`,
+};
+
+export const markWords = {
+  synced: 'Synced',
+  local: 'On this phone only',
+  stuck: 'Stuck: see Profile',
+  review: 'Needs review: see Profile',
+  waiting: 'Waiting for the server',
+};
+
+export const moveWords = {
+  now: (status) => `Now: ${statusNames[status]}`,
+  backTo: (status) => `Back to ${statusNames[status].toLowerCase()}`,
+  moved: (number, status) => `${number}: ${statusNames[status]}`,
+  start: 'Start work',
+  hold: 'Put on hold',
+  resume: 'Resume',
+  ready: 'Mark ready for dispatch',
+  dispatch: 'Dispatch',
+  cancel: 'Cancel job',
+  holdTitle: (number) => `Put ${number} on hold?`,
+  holdReasons: ['Waiting for material', 'Waiting for the customer', 'Machine down'],
+  dispatchTitle: (number) => `Dispatch ${number}?`,
+  dispatchNow: 'Dispatch job',
+  cancelTitle: (number) => `Cancel ${number}?`,
+  keep: 'Keep job',
+  final: 'The job becomes read-only. This cannot be undone.',
+};
+
+export const logWords = {
+  title: 'History',
+  all: (count) => `Show all ${count} events`,
+  ticked: 'Ticked',
+  unticked: 'Not ticked',
+  values: (label, was, now) => (now ? `${label}: ${was} → ${now}` : `${label}: ${was}`),
+  job_created: () => 'Job card created',
+  job_edited: () => 'Job card edited',
+  status_changed: ({ fromStatus, toStatus }) =>
+    `${statusNames[fromStatus]} → ${statusNames[toStatus]}`,
+  stage_changed: ({ detail: { stage, fromState, toState } }) => {
+    const verb = fromState === 'done' ? 'reopened' : 'back in progress';
+    const state = toState === 'in_progress' ? verb : stageStateNames[toState].toLowerCase();
+    return `${stageNames[stage]} ${state}`;
+  },
+  entry_edited: (event, what) => `${what} edited`,
+  entry_deleted: (event, what) => `${what} deleted`,
+};

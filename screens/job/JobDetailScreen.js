@@ -1,0 +1,154 @@
+// The screen that a scan opens. Its first paint reads only the job and its nine stages.
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { router, useIsFocused } from 'expo-router';
+import {
+  askToConfirm,
+  Button,
+  goBack,
+  Group,
+  IconButton,
+  Inline,
+  Row,
+  Screen,
+  SectionTitle,
+  Type,
+} from '../../components/kit/index.js';
+import { ENTRY_ENTITIES } from '../../domain/entities/index.js';
+import { nextStep } from '../../domain/nextStep.js';
+import { SUPERVISORS } from '../../domain/roles.js';
+import { isClosed } from '../../domain/status.js';
+import { useLive } from '../../hooks/useLive.js';
+import { usePeople, useStore, useUser } from '../../hooks/useShop.js';
+import { detailWords, logWords } from '../../locales/jobDetail.js';
+import { refreshJob } from '../../stores/saving.js';
+import { partOf } from '../stage/registry.js';
+import { attempt } from './attempt.js';
+import { JobLoader } from './JobLoader.js';
+import { LogEvent, readLog } from './JobLog.js';
+import { JobSummary } from './JobSummary.js';
+import { jobPath, stagePath } from './paths.js';
+import { changeStatus } from './statusActions.js';
+import { Timeline } from './Timeline.js';
+
+const RECENT_EVENTS = 4;
+
+function CarryOn({ job, stages, step: { stage: name, waitsFor } }) {
+  const store = useStore();
+  const user = useUser();
+  const stage = stages[name];
+  const go = async () => {
+    const direct = !waitsFor && (await partOf(name).carryOn?.(store, { job, stage, user }));
+    router.navigate(direct || stagePath(job.id, name));
+  };
+  if (!waitsFor) {
+    const words = stage.state === 'pending' ? detailWords.start : detailWords.carryOn;
+    return <Button title={words(name)} onPress={go} style={styles.large} />;
+  }
+  return (
+    <>
+      <Type variant="note" tone="muted" center>
+        {detailWords.waitingFor(waitsFor)}
+      </Type>
+      <Button title={detailWords.view(name)} variant="secondary" onPress={go} />
+    </>
+  );
+}
+
+function RecentLog({ job, paused }) {
+  const nameOf = usePeople();
+  const { data } = useLive((store) => readLog(store, job.id, RECENT_EVENTS), [job.id], { paused });
+  if (!data?.total) return null;
+  const showAll = () => router.navigate(`${jobPath(job.id)}/history`);
+  return (
+    <Group title={logWords.title}>
+      {data.events.map((event) => (
+        <LogEvent key={event.id} {...{ event, nameOf }} />
+      ))}
+      {data.total > RECENT_EVENTS && <Row title={logWords.all(data.total)} onPress={showAll} />}
+    </Group>
+  );
+}
+
+async function hasNoEntries(store, jobId) {
+  const counts = ENTRY_ENTITIES.map(({ name }) => store.count(name, { jobId }));
+  return (await Promise.all(counts)).every((count) => count === 0);
+}
+
+function DeleteJob({ job }) {
+  const { data: empty } = useLive((store) => hasNoEntries(store, job.id), [job.id]);
+  async function remove() {
+    const sure = await askToConfirm({
+      title: detailWords.removeTitle(job.jobNumber),
+      message: detailWords.removeHelp,
+      confirmLabel: detailWords.remove,
+      danger: true,
+    });
+    const payload = { id: job.id, version: job.version };
+    const change = { entity: 'job', op: 'delete', payload, seen: job };
+    if (sure && (await attempt([change], detailWords.removed(job.jobNumber)))) goBack('/jobs');
+  }
+  if (!empty) return null;
+  return (
+    <Button title={detailWords.remove} icon="trash-outline" variant="danger" onPress={remove} />
+  );
+}
+
+function JobDetail({ job, stages }) {
+  const store = useStore();
+  const user = useUser();
+  const paused = !useIsFocused();
+  const supervisor = SUPERVISORS.includes(user.role);
+  const step = nextStep(user, job, stages);
+  const chip = { compact: true, variant: 'secondary', style: styles.chip };
+
+  useEffect(() => void refreshJob(job.id), [job.id]);
+
+  const edit = supervisor && !isClosed(job) && (
+    <IconButton
+      icon="create-outline"
+      label={detailWords.edit}
+      onPress={() => router.navigate(`${jobPath(job.id)}/edit`)}
+    />
+  );
+  return (
+    <Screen
+      title={detailWords.title}
+      actions={edit}
+      footer={step && <CarryOn {...{ job, stages, step }} />}
+    >
+      <JobSummary {...{ job, paused }} />
+      {(supervisor || !isClosed(job)) && (
+        <Inline wrap>
+          {!isClosed(job) && (
+            <Button
+              {...chip}
+              icon="swap-horizontal"
+              title={detailWords.changeStatus}
+              onPress={() => changeStatus(store, user, job)}
+            />
+          )}
+          {supervisor && (
+            <Button
+              {...chip}
+              icon="qr-code-outline"
+              title={detailWords.label}
+              onPress={() => router.navigate(`/labels?ids=${job.id}`)}
+            />
+          )}
+        </Inline>
+      )}
+      <SectionTitle>{detailWords.stages}</SectionTitle>
+      <Timeline {...{ job, stages, paused }} />
+      <RecentLog {...{ job, paused }} />
+      {supervisor && job.status === 'open' && <DeleteJob job={job} />}
+    </Screen>
+  );
+}
+
+export const JobDetailScreen = () => <JobLoader>{(card) => <JobDetail {...card} />}</JobLoader>;
+
+const styles = StyleSheet.create({
+  large: { minHeight: 60 },
+  chip: { flexGrow: 1, paddingHorizontal: 10 },
+});

@@ -1,0 +1,55 @@
+// Reads the job that the route names, and stands in for a screen until it is there.
+import { useEffect, useState } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { EmptyState, ErrorState, LoadingState, Screen } from '../../components/kit/index.js';
+import { jobIdInPayload, qrPayloadOf } from '../../domain/qrPayload.js';
+import { stagesOf } from '../../domain/rules/progress.js';
+import { STAGES } from '../../domain/stages.js';
+import { useLive } from '../../hooks/useLive.js';
+import { detailWords } from '../../locales/jobDetail.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { findJob } from '../../stores/saving.js';
+
+// A link can name a job that this phone has not been sent yet.
+function NotOnPhone({ id }) {
+  const [attempt, setAttempt] = useState(0);
+  const [miss, setMiss] = useState(id ? null : { message: ruleWords.noJob });
+  useEffect(() => {
+    if (id) findJob({ id }).catch(setMiss);
+  }, [id, attempt]);
+
+  if (!miss) return <LoadingState />;
+  const retry = () => {
+    setMiss(null);
+    setAttempt(attempt + 1);
+  };
+  if (miss.code === 'offline') return <ErrorState title={miss.message} onRetry={retry} />;
+  const toJobs = { title: detailWords.toJobs, onPress: () => router.dismissTo('/jobs') };
+  return <EmptyState icon="help-circle-outline" title={miss.message} action={toJobs} />;
+}
+
+/** `children({ job, stages, ...more })` draws the screen; `read(store, card)` gives `more`. */
+export function JobLoader({ title = detailWords.title, read, deps = [], children }) {
+  const id = jobIdInPayload(qrPayloadOf(useLocalSearchParams().id));
+  const { data, error, loading, retry } = useLive(
+    async (store) => {
+      const [job, stages] = id
+        ? await Promise.all([store.get('job', id), stagesOf(store, id)])
+        : [];
+      if (!job) return null;
+      // During a first sync, a job can arrive a page ahead of its stages.
+      if (!STAGES.every((name) => stages[name])) return null;
+      return { job, stages, ...(await read?.(store, { job, stages })) };
+    },
+    [id, ...deps],
+    { paused: !useIsFocused() },
+  );
+
+  if (data && !loading) return children(data);
+  return (
+    <Screen title={title}>
+      {loading && <LoadingState />}
+      {!loading && (error ? <ErrorState error={error} onRetry={retry} /> : <NotOnPhone id={id} />)}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+// The head of the job card: what the part is, and how the job stands.
+import { StyleSheet, View } from 'react-native';
+import { DueBadge, StatusBadge } from '../../components/job/StatusBadge.js';
+import { SyncMark } from '../../components/job/SyncMark.js';
+import { Card, Inline, Notice, Type, usePalette } from '../../components/kit/index.js';
+import { isClosed } from '../../domain/status.js';
+import { useLive } from '../../hooks/useLive.js';
+import { fieldWords } from '../../locales/fields.js';
+import { formWords } from '../../locales/form.js';
+import { detailWords } from '../../locales/jobDetail.js';
+import { showDay } from '../../utils/dates.js';
+
+function Fact({ label, value }) {
+  return (
+    <View style={styles.fact}>
+      <Type variant="note" tone="muted">
+        {label}
+      </Type>
+      <Type variant="label" selectable>
+        {value || formWords.blank}
+      </Type>
+    </View>
+  );
+}
+
+export function JobSummary({ job, paused }) {
+  const borderColor = usePalette().border;
+  const { data: mark = 'synced' } = useLive((store) => store.jobMark(job.id), [job.id], { paused });
+  const { data: wps } = useLive(
+    async (store) => job.wpsId && store.get('wps', job.wpsId),
+    [job.wpsId],
+  );
+  return (
+    <>
+      <Card>
+        <View style={styles.names}>
+          <Type
+            role="heading"
+            variant="title"
+            selectable
+            style={job.jobNumber.length > 14 && styles.long}
+          >
+            {job.jobNumber}
+          </Type>
+          <Type selectable>{job.partDescription}</Type>
+        </View>
+        <Inline wrap>
+          <StatusBadge status={job.status} />
+          <DueBadge job={job} />
+          {mark !== 'synced' && <SyncMark mark={mark === 'local' ? 'waiting' : mark} />}
+        </Inline>
+        <View style={[styles.facts, { borderColor }]}>
+          <Fact label={fieldWords.customerRef} value={job.customerRef} />
+          <Fact label={fieldWords.material} value={job.material} />
+          <Fact label={fieldWords.wps} value={wps?.code} />
+          <Fact label={fieldWords.dueDate} value={job.dueDate && showDay(job.dueDate)} />
+        </View>
+      </Card>
+      {isClosed(job) && (
+        <Notice
+          tone="neutral"
+          icon="lock-closed"
+          title={detailWords.closed(job.status)}
+          message={['local', 'stuck'].includes(mark) ? detailWords.closingUnsent : undefined}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { gap: 2 },
+  long: { fontSize: 22, lineHeight: 28 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 8,
+    marginTop: 4,
+    paddingTop: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  fact: { width: '50%', paddingRight: 8 },
+});

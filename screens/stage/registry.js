@@ -1,0 +1,33 @@
+// What each stage adds to the one stage screen. Every key of a part is optional.
+//
+// view                      { job, stages, stage, user, entity, entries, extra, refusal,
+//                             mayChange(entry), nameOf(userId) }
+// load(store, card)         `view.extra`, read live with the entries; card is { job, stage, entries }
+// rows(view)                the entries to list
+// describe(entry, view)     { title, value, tone, detail, badges, struck }; RowExtra draws below them
+// Above, Footer, Actions    over the list, in place of the Add button, and in the header
+// addLabel, empty           words of the Add button and of the empty list
+// add, edit, open           what the button, Edit and a tap on a row do; mayEdit can hide Edit
+// Form, Details             the entry form, and the body of the sheet that a tap opens
+// deletion(entry, view)     { message, changes }, where deleting means more than one record
+// summary(store, card)      { text, tone } for the timeline; card is { job, stage }
+// carryOn(store, card)      where Job Detail's button leads, if not here; card also has `user`
+import { basicPart } from './basicPart.js';
+
+const PARTS = {
+  pre_machining: {},
+  dp: {},
+  welding_line: {},
+  wps_readings: {},
+  deposition: {},
+  heat_treatment: {},
+  post_machining: {},
+  dispatch: {},
+  rework: {},
+};
+
+const WHOLE = new Map(
+  Object.entries(PARTS).map(([name, part]) => [name, { ...basicPart, ...part }]),
+);
+
+export const partOf = (stage) => WHOLE.get(stage);

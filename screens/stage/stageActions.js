@@ -1,0 +1,67 @@
+// Deleting an entry and deciding a stage, each with the question that comes first.
+import { askForNote, askToConfirm } from '../../components/kit/index.js';
+import { LIMITS } from '../../domain/limits.js';
+import { WORK_STAGES } from '../../domain/stages.js';
+import { decisionWords, stageWords } from '../../locales/stage.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { attempt } from '../job/attempt.js';
+
+const isApproved = ({ stage, state }) => state === 'done' && WORK_STAGES.includes(stage);
+
+/** Resolves to false if the stage is approved and the person would rather leave it so. */
+export const mayReopen = async (stage) =>
+  !isApproved(stage) ||
+  askToConfirm({
+    title: stageWords.doneTitle(stage.stage),
+    message: stageWords.reopens,
+    confirmLabel: stageWords.reopenAndSave,
+  });
+
+export const changeTo = (entity, op, entry, values) => ({
+  entity: entity.name,
+  op,
+  payload: { id: entry.id, jobId: entry.jobId, version: entry.version, ...values },
+  seen: entry,
+});
+
+export async function deleteEntry(entry, { entity, stage }, deletion) {
+  const { message = stageWords.removeHelp, changes = [changeTo(entity, 'delete', entry)] } =
+    deletion ?? {};
+  const sure = await askToConfirm({
+    title: stageWords.removeTitle(entity.label),
+    message: isApproved(stage) ? `${message} ${stageWords.reopens}` : message,
+    confirmLabel: stageWords.removeNow,
+    danger: true,
+  });
+  return sure && attempt(changes, stageWords.removed(entity.label));
+}
+
+async function noteFor(state, stage, concerns) {
+  const verb = decisionWords[state];
+  const question = {
+    title: decisionWords.title(verb, stage.stage),
+    confirmLabel: decisionWords.confirm(verb),
+    maxLength: LIMITS.remarks,
+  };
+  if (state === 'rejected') {
+    return askForNote({ ...question, message: decisionWords.rejectHelp, danger: true });
+  }
+  if (state === 'in_progress') {
+    return askForNote({ ...question, message: decisionWords.reopenHelp, optional: true });
+  }
+  if (concerns.length === 0) {
+    return (await askToConfirm({ ...question, message: decisionWords.approveHelp })) ? '' : null;
+  }
+  const empty = concerns.includes(ruleWords.noEntries);
+  const suggestions = empty ? decisionWords.emptyNotes : decisionWords.flaggedNotes;
+  return askForNote({ ...question, message: ruleWords.noteNeeded(concerns), suggestions });
+}
+
+// The version is the one on screen at the tap, so entries that arrive meanwhile refuse it.
+export async function decide(stage, state, concerns) {
+  const note = await noteFor(state, stage, concerns);
+  if (note === null) return false;
+  const payload = { jobId: stage.jobId, stage: stage.stage, state, version: stage.version, note };
+  const change = { entity: 'stage', op: 'update', payload };
+  return attempt([change], decisionWords.decided[state](stage.stage));
+}
