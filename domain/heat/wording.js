@@ -1,8 +1,9 @@
 // Puts a judged cycle into words, in the cycle's unit and the device's time zone.
 import { format } from 'date-fns';
+import { recordWords } from '../../locales/heatRecord.js';
 import { verdictWords } from '../../locales/heatVerdict.js';
 import { limitsOf } from './procedure.js';
-import { above, below, fromCelsius, stepFromCelsius } from './units.js';
+import { HOUR, above, below, fromCelsius, stepFromCelsius } from './units.js';
 
 /** To one decimal, or as many more as keep it on its own side of each limit. */
 export function figure(value, ...limits) {
@@ -32,6 +33,8 @@ export function scaleOf(unit) {
 }
 
 export const clockOf = (time) => format(time, 'HH:mm');
+
+export const dayAndClockOf = (time) => format(time, 'd MMM HH:mm');
 
 export function durationOf(minutes) {
   const whole = Math.max(0, Math.floor(minutes + 1e-6));
@@ -65,3 +68,20 @@ export function findingsOf({ deviations, holes }, procedure, unit, showTime = cl
     return { ...finding, text, isDeviation: deviations.includes(finding) };
   });
 }
+
+/** The findings of a job's cycle, be it a load or a quick entry. A clock alone suits up to a day. */
+export function findingsOfCycle({ entry, load }, showTime) {
+  if (!load) {
+    const text = verdictWords.findings.no_readings();
+    return entry.verdict === 'unverified' ? [{ kind: 'no_readings', text }] : [];
+  }
+  const start = Date.parse(load.startAt);
+  const brief = (time) =>
+    (time >= start && time < start + 24 * HOUR ? clockOf : dayAndClockOf)(time);
+  return findingsOf(load.outcome, load.procedure, load.unit, showTime ?? brief);
+}
+
+export const totalNote = ({ cycles, statedMin }) =>
+  [recordWords.totalOver(cycles), statedMin > 0 && recordWords.totalStated(durationOf(statedMin))]
+    .filter(Boolean)
+    .join(', ');

@@ -1,0 +1,102 @@
+// A cycle's figures beside what its procedure requires, and its batches in words.
+import { recordWords as words } from '../../locales/heatRecord.js';
+import { limitsOf } from './procedure.js';
+import { figure, scaleOf } from './wording.js';
+
+// The holes that leave each check unproved.
+const RATE_HOLES = ['no_readings', 'rate_gap', 'steep_crossing', 'chart_limits'];
+const UNPROVED_BY = {
+  short_soak: ['no_readings', 'soak_gap', 'soak_outside'],
+  over_temperature: ['no_readings'],
+  heating_rate: [...RATE_HOLES, 'starts_hot'],
+  cooling_rate: [...RATE_HOLES, 'ends_hot'],
+  spread: ['no_readings', 'never_together', 'chart_limits'],
+};
+
+export function bandOf({ soakLowC, soakHighC }, unit) {
+  const { limit, sign } = scaleOf(unit);
+  return words.band(limit(soakLowC), Number.isFinite(soakHighC) && limit(soakHighC), sign);
+}
+
+export const soakRequiredBy = (procedure, unit) =>
+  words.soakAt(procedure.soakMin, bandOf(procedure, unit));
+
+/** One row for the soak and each limit: `{ kind, label, required, actual, state }`. */
+export function comparisonOf({ outcome, procedure, unit }) {
+  const limits = limitsOf(procedure);
+  const scale = scaleOf(unit);
+  const step = (limit, value, per = String) => [
+    limit < Infinity && words.atMost(per(`${scale.stepLimit(limit)} ${scale.sign}`)),
+    value !== null && per(scale.step(value, limit)),
+  ];
+  const { soakHighC, soakMin } = limits;
+  const cells = {
+    short_soak: [
+      soakRequiredBy(limits, unit),
+      words.minutes(figure(outcome.soakCountedMin, soakMin)),
+    ],
+    over_temperature: [
+      soakHighC < Infinity && words.atMost(`${scale.limit(soakHighC)} ${scale.sign}`),
+      outcome.peakC !== null && scale.reading(outcome.peakC, soakHighC),
+    ],
+    heating_rate: step(limits.maxHeatRateCH, outcome.heatRateCH, words.perHour),
+    cooling_rate: step(limits.maxCoolRateCH, outcome.coolRateCH, words.perHour),
+    spread: step(limits.maxSpreadC, outcome.spreadC),
+  };
+  function stateOf(kind) {
+    if (outcome.deviations.some((deviation) => deviation.kind === kind)) return 'missed';
+    if (outcome.verdict === 'running') return 'open';
+    return outcome.holes.some((hole) => UNPROVED_BY[kind].includes(hole.kind)) ? 'unknown' : 'met';
+  }
+  return Object.entries(cells)
+    .filter(([, [required]]) => required)
+    .map(([kind, [required, actual]]) => ({
+      kind,
+      label: words.checks[kind],
+      required,
+      actual: (outcome.peakC !== null && actual) || words.none,
+      state: stateOf(kind),
+    }));
+}
+
+function chartText(chart, unit) {
+  const scale = scaleOf(unit);
+  const level = `${scale.limit(chart.soakTempC)} ${scale.sign}`;
+  const others = Object.entries(words.chartParts)
+    .filter(([name]) => Number.isFinite(chart[name]))
+    .map(([name, part]) => {
+      const text = `${part} ${scale.stepLimit(chart[name])} ${scale.sign}`;
+      return name === 'spreadC' ? text : words.perHour(text);
+    });
+  return words.chartFigures(chart.number, [words.soakAt(chart.soakMin, level), ...others]);
+}
+
+/** When a batch's readings were taken, or for a paper chart when it was read. */
+export const timeOfBatch = ({ readings, createdAt }) => readings?.times[0] ?? Date.parse(createdAt);
+
+export const inTimeOrder = (batches) =>
+  [...batches].sort((a, b) => timeOfBatch(a) - timeOfBatch(b));
+
+/** What a batch holds, as it was entered. */
+export function batchText({ readings, chart, unit, valueCount }, showTime) {
+  if (chart) return chartText(chart, unit);
+  const { times, channels } = readings;
+  if (times.length === 1) {
+    const read = channels.filter(({ values }) => values[0] !== null);
+    return `${read.map(({ name, values }) => `${name} ${values[0]}`).join(' · ')} °${unit}`;
+  }
+  const names = channels.map(({ name, heading }) =>
+    heading && heading !== name ? words.sameAs(name, heading) : name,
+  );
+  const span = words.readingsBetween(valueCount, showTime(times[0]), showTime(times.at(-1)));
+  return `${span}: ${names.join(', ')}`;
+}
+
+/** What a reader should know beside the findings: an abort, a closed job, thermocouples left out. */
+export const remarksOn = ({ entry, load }) =>
+  [
+    load?.abortReason && words.aborted(load.abortReason),
+    entry.verdict === 'unfinished' && words.unfinished,
+    load?.outcome.chartNumber && words.fromChart(load.outcome.chartNumber),
+    ...(load?.leftOut ?? []).map(({ name, reason }) => words.leftOut(name, reason)),
+  ].filter(Boolean);
