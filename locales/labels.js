@@ -16,7 +16,6 @@ export const labelWords = {
   papers: { a4: 'A4', letter: 'Letter' },
   fileTitle: (kind, jobs) => (jobs.length === 1 ? `${kind} ${jobs[0].jobNumber}` : `${kind}s`),
   codeOf: (jobNumber) => `QR code of ${jobNumber}`,
-  twice: 'The code is printed twice, so the label still scans when one is smudged.',
   andMore: (count) => `and ${count} more`,
   unsent: 'Other phones can scan this once it has synced.',
   missing: (count) =>

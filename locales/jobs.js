@@ -1,0 +1,44 @@
+// Words in the Jobs list and the job form.
+const count = (n, noun) => `${n.toLocaleString()} ${noun}${n === 1 ? '' : 's'}`;
+
+export const jobsWords = {
+  title: 'Jobs',
+  search: 'Search jobs',
+  status: 'Status',
+  all: 'All',
+  stage: 'Stage',
+  anyStage: 'Any stage',
+  jobs: (n) => count(n, 'job'),
+  atStage: (n, stage) => `${count(n, 'job')} at ${stage}`,
+  clear: 'Clear',
+  due: (day) => `Due ${day}`,
+  dueToday: 'Due today',
+  overdue: (days) => `${count(days, 'day')} overdue`,
+  none: 'No job cards yet',
+  noneHelp: {
+    supervisor: 'Create one, print its label, and anyone in the shop can scan it.',
+    others: 'Jobs appear here once a supervisor creates them.',
+  },
+  getting: 'Getting the shop’s jobs',
+  neverSynced: 'Jobs have not reached this phone yet',
+  neverSyncedHelp: 'Connect to the shop’s network, and they will be kept here for use offline.',
+  noMatch: 'No jobs match',
+  noMatchHelp: 'Search looks at job numbers, parts and customer references.',
+  clearFilters: 'Clear search and filters',
+  create: 'Create',
+
+  select: 'Select jobs for labels',
+  selected: (n) => `${n} selected`,
+  selectAll: 'Select all',
+  cancel: 'Cancel',
+  labels: (n) => (n === 0 ? 'Labels' : count(n, 'label')),
+
+  newJob: 'New job card',
+  editJob: 'Edit job card',
+  supervisorsOnly: 'Only supervisors can create and edit job cards',
+  saved: 'Job card saved',
+  created: (jobNumber) => `${jobNumber} is ready`,
+  createdHelp: 'Print its label and fix it to the part, so that anyone can scan it.',
+  openJob: 'Open job',
+  another: 'Create another',
+};

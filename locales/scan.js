@@ -1,0 +1,31 @@
+// Words on the Scan tab and the viewfinder.
+export const scanWords = {
+  title: 'Scan',
+  hint: 'Point at the code on a job card',
+  looking: 'Looking for this job…',
+  torch: 'Torch',
+  retry: 'Try again',
+  notOurs: 'That is not a job card’s code.',
+  help: {
+    no_job: 'It may be deleted, or not sent yet from the device that made it.',
+    offline: 'This job has not reached this phone yet. Connect to the shop’s network.',
+  },
+  stillInView: 'This card was just scanned',
+  openAgain: 'Open again',
+  offline: 'Offline',
+  gettingJobs: (fraction) => `Getting jobs ${Math.floor(fraction * 100)}%`,
+
+  typeNumber: 'Type job number',
+  jobNumber: 'Job number',
+  open: 'Open job',
+  typeFirst: 'Type the number printed on the job card',
+  matches: 'Matching jobs',
+  recent: 'Recently opened',
+
+  blocked: { denied: 'Camera access is off', missing: 'The camera is not available' },
+  why: 'The camera is needed to read the QR code on a job card. Nothing is recorded.',
+  missingHelp: 'This device has no camera, or another app is using it.',
+  allow: 'Allow camera',
+  openSettings: 'Open settings',
+  browserHelp: 'Select the icon beside the page’s address, and allow Camera.',
+};

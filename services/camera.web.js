@@ -1,0 +1,41 @@
+// Permission to use a browser's camera, and the decoder that ships with the app.
+import { prepareZXingModule, purgeZXingModule } from 'barcode-detector';
+import { Asset } from 'expo-asset';
+import { Camera, CameraView } from 'expo-camera';
+import decoder from 'zxing-wasm/reader/zxing_reader.wasm';
+
+// Left alone, expo-camera fetches its decoder from a CDN.
+const overrides = { locateFile: () => Asset.fromModule(decoder).uri };
+
+/** Called at start-up, so that scanning works when the network goes. False if it could not load. */
+export async function loadDecoder() {
+  try {
+    await prepareZXingModule({ overrides, fireImmediately: true });
+    return true;
+  } catch {
+    purgeZXingModule();
+    return false;
+  }
+}
+
+async function answerFrom(ask) {
+  const usable = (await CameraView.isAvailableAsync()) && (await loadDecoder());
+  // A page cannot tell whether the browser would ask again, and asking does no harm.
+  return { status: usable ? (await ask()).status : 'missing', canAskAgain: true };
+}
+
+export const readCameraAccess = () => answerFrom(Camera.getCameraPermissionsAsync);
+export const askForCamera = () => answerFrom(Camera.requestCameraPermissionsAsync);
+
+// A page cannot open the browser's settings.
+export const openCameraSettings = null;
+
+export function watchCameraAccess(onChange) {
+  // Not every browser can be asked about its camera.
+  const asked = navigator.permissions.query({ name: 'camera' }).catch(() => ({}));
+  asked.then((permission) => (permission.onchange = onChange));
+  return () => void asked.then((permission) => (permission.onchange = null));
+}
+
+// expo-camera never stops a stream that arrives after its view has gone.
+export const MUST_FINISH_STARTING = true;

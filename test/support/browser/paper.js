@@ -1,0 +1,30 @@
+// Turns what the app printed into a PDF, and a PDF's pages into text and pictures, with Poppler.
+import { execFileSync } from 'node:child_process';
+
+function poppler(tool, args, input) {
+  try {
+    return execFileSync(tool, args, { input, maxBuffer: 2 ** 26 });
+  } catch (error) {
+    if (error.code !== 'ENOENT') throw error;
+    throw new Error(`Install Poppler (poppler-utils) for ${tool}.`, { cause: error });
+  }
+}
+
+export async function putOnPaper(context, html) {
+  const sheet = await context.newPage();
+  await sheet.setContent(html);
+  const pdf = await sheet.pdf({ preferCSSPageSize: true });
+  await sheet.close();
+  const info = String(poppler('pdfinfo', ['-'], pdf));
+  const points = /Page size: +([\d.]+) x ([\d.]+)/.exec(info).slice(1);
+  return {
+    html,
+    pdf,
+    pages: Number(/Pages: +(\d+)/.exec(info)[1]),
+    sizeMm: points.map((length) => Math.round((length * 25.4) / 72)),
+    text: String(poppler('pdftotext', ['-layout', '-', '-'], pdf)),
+    // 203 dots an inch is what a common label printer makes.
+    picture: ({ page = 1, dpi = 203 } = {}) =>
+      poppler('pdftoppm', ['-png', '-singlefile', '-r', `${dpi}`, '-f', `${page}`, '-'], pdf),
+  };
+}

@@ -1,0 +1,86 @@
+// Stand-ins for native modules, written from their source. Each is built when first imported.
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { phone } from './phone.js';
+
+export function subscribe(listeners, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+export function secureStore() {
+  function checked(key) {
+    if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key provided to SecureStore: ${key}`);
+    return key;
+  }
+  return {
+    getItem: (key) => phone.secureStore.get(checked(key)) ?? null,
+    setItem: (key, value) => void phone.secureStore.set(checked(key), value),
+    deleteItemAsync: async (key) => void phone.secureStore.delete(checked(key)),
+  };
+}
+
+export const network = () => ({
+  getNetworkStateAsync: async () => ({ isConnected: phone.online }),
+  addNetworkStateListener: (listener) => subscribe(phone.networkListeners, listener),
+});
+
+function CameraView(props) {
+  useEffect(() => {
+    const { camera } = phone;
+    camera.view = props;
+    return () => {
+      camera.view = null;
+    };
+  });
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- a camera starts once
+  useEffect(() => void props.onCameraReady?.(), []);
+  return <View testID="camera" />;
+}
+
+export function camera() {
+  const getCameraPermissionsAsync = async () => {
+    const { permission: status, canAskAgain } = phone.camera;
+    return { status, granted: status === 'granted', canAskAgain: status !== 'denied' || canAskAgain };
+  };
+  async function requestCameraPermissionsAsync() {
+    const { canAskAgain, granted } = await getCameraPermissionsAsync();
+    if (canAskAgain && !granted) phone.camera.permission = phone.camera.answer;
+    return getCameraPermissionsAsync();
+  }
+  return { CameraView, Camera: { getCameraPermissionsAsync, requestCameraPermissionsAsync } };
+}
+
+export const haptics = () => ({
+  ImpactFeedbackStyle: { Medium: 'tick' },
+  NotificationFeedbackType: { Success: 'success', Warning: 'warning', Error: 'error' },
+  impactAsync: async (feel) => phone.buzzes.push(feel),
+  notificationAsync: async (feel) => phone.buzzes.push(feel),
+});
+
+const pdfs = new Map();
+const pdfAt = (uri) => ({ ...pdfs.get(uri), uri });
+
+export const print = () => ({
+  async printToFileAsync(options) {
+    const uri = `cache/print-${pdfs.size}.pdf`;
+    pdfs.set(uri, options);
+    return { uri };
+  },
+  printAsync: async ({ uri }) => void phone.printed.push(pdfAt(uri)),
+});
+
+export const sharing = () => ({ shareAsync: async (uri) => void phone.shared.push(pdfAt(uri)) });
+
+export const fileSystem = () => ({
+  Paths: { cache: 'cache' },
+  File: class {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+
+    async move({ uri }) {
+      pdfs.set(uri, pdfs.get(this.uri));
+    }
+  },
+});

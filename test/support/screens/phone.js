@@ -1,0 +1,26 @@
+// The hardware and system of the phone under test. The mocks in setup.js read and write this.
+let serial = 0;
+
+export const phone = {};
+
+export function unboxPhone() {
+  Object.assign(phone, {
+    serial: ++serial,
+    secureStore: new Map(),
+    online: true,
+    networkListeners: new Set(),
+    appStateListeners: new Set(),
+    // Each as "GET /jobs", whether or not it got through.
+    requests: [],
+    // `view` holds the mounted camera's props. `answer` is what the user says when asked.
+    camera: { permission: 'granted', answer: 'granted', canAskAgain: false, view: null },
+    settingsOpened: 0,
+    buzzes: [],
+    clipboard: '',
+    // Each as { html, width, height, uri }.
+    printed: [],
+    shared: [],
+  });
+}
+
+unboxPhone();
