@@ -1,0 +1,139 @@
+// The welding line stage: each run with its coil consumption, and the job's totals.
+import { StyleSheet, View } from 'react-native';
+import { router } from 'expo-router';
+import { RecordForm } from '../../../components/form/RecordForm.js';
+import { ValueList } from '../../../components/form/ValueList.js';
+import { Card, Inline, Notice, Type } from '../../../components/kit/index.js';
+import { machine, welder } from '../../../domain/entities/setup.js';
+import { weldLine } from '../../../domain/entities/weldLine.js';
+import { quantity } from '../../../domain/fields.js';
+import { exactDifference, exactSum, showField, showNumber } from '../../../domain/numbers.js';
+import { weldWords } from '../../../locales/plainStages.js';
+import { stageWords } from '../../../locales/stage.js';
+import { readEntries } from '../basicPart.js';
+
+const FIELDS = [
+  'layer',
+  'location',
+  'machineId',
+  'welderId',
+  'weightKg',
+  ['coilStartKg', 'coilEndKg'],
+];
+const SHOWN_FIELDS = { ...weldLine.fields, consumedKg: quantity(weldWords.consumed, 'kg') };
+
+const total = (entries, name) => showNumber(exactSum(entries.map((entry) => entry[name])));
+const inUse = (records) => records.filter(({ active }) => active);
+
+function Total({ label, amount }) {
+  return (
+    <View style={styles.total}>
+      <Type variant="note" tone="muted">
+        {label}
+      </Type>
+      <Type variant="heading" figures>
+        {weldWords.kg(amount)}
+      </Type>
+    </View>
+  );
+}
+
+function Above({ view: { entries } }) {
+  if (entries.length === 0) return null;
+  return (
+    <Card>
+      <Inline wrap>
+        <Total label={weldWords.deposited} amount={total(entries, 'weightKg')} />
+        <Total label={weldWords.consumed} amount={total(entries, 'consumedKg')} />
+      </Inline>
+    </Card>
+  );
+}
+
+function describe(entry, { extra }) {
+  const named = (list, id) => list.find((record) => record.id === id)?.name;
+  const crew = [named(extra.machine, entry.machineId), named(extra.welder, entry.welderId)];
+  const coil = ['coilStartKg', 'coilEndKg', 'consumedKg'].map((name) => showField(entry, name));
+  return {
+    title: `${weldWords.layer(entry.layer)} · ${entry.location}`,
+    value: weldWords.kg(showField(entry, 'weightKg')),
+    detail: `${crew.filter(Boolean).join(' · ')}\n${weldWords.coil(...coil)}`,
+  };
+}
+
+// The next run is usually the same welder at the same machine, on what is left of the coil.
+function followingOn(last, extra) {
+  const likely = (records, id) => {
+    const usable = inUse(records);
+    return usable.length === 1 ? usable[0].id : usable.find((record) => record.id === id)?.id;
+  };
+  return {
+    machineId: likely(extra.machine, last?.machineId),
+    welderId: likely(extra.welder, last?.welderId),
+    coilStartKg: last?.coilEndKg || null,
+    decimals: { coilStartKg: last?.decimals?.coilEndKg },
+  };
+}
+
+function MissingFromSetup({ view: { extra, user } }) {
+  const missing = [machine, welder].filter(({ name }) => inUse(extra[name]).length === 0);
+  return missing.map(({ name, label, writers }) => {
+    const mayAdd = writers.includes(user.role);
+    const add = {
+      title: weldWords.addOne,
+      label: weldWords.addToSetup(label),
+      onPress: () => router.navigate(`/setup-list/${name}/new`),
+    };
+    return (
+      <Notice
+        key={name}
+        tone="warning"
+        title={weldWords.noneInSetup(label)}
+        {...(mayAdd ? { action: add } : { message: weldWords.askSupervisor })}
+      />
+    );
+  });
+}
+
+function Consumption({ values: { coilStartKg: start, coilEndKg: end } }) {
+  if (typeof start !== 'number' || typeof end !== 'number' || end > start) return null;
+  const amount = weldWords.kg(showNumber(exactDifference(start, end)));
+  return <Notice icon="speedometer-outline" title={`${weldWords.consumed}: ${amount}`} />;
+}
+
+function Form({ form, entry, view }) {
+  const last = view.entries.at(-1);
+  const lastLayer = last && !entry && { aside: weldWords.lastLayer(last.layer) };
+  return (
+    <RecordForm
+      {...form}
+      fields={entry ? [...FIELDS, 'loggedAt'] : FIELDS}
+      initial={followingOn(last, view.extra)}
+      fieldProps={(name) => name === 'layer' && lastLayer}
+      above={!entry && <MissingFromSetup view={view} />}
+      below={(values) => <Consumption values={values} />}
+    />
+  );
+}
+
+export const weldingLinePart = {
+  empty: { icon: 'flame-outline', message: weldWords.emptyHelp },
+  load: async (store) => ({
+    machine: await store.find('machine'),
+    welder: await store.find('welder'),
+  }),
+  describe,
+  Above,
+  Form,
+  Details: ({ entry }) => <ValueList fields={SHOWN_FIELDS} record={entry} />,
+  async summary(store, { job, stage }) {
+    const entries = await readEntries(store, job, stage);
+    if (entries.length === 0) return null;
+    const text = weldWords.summary(stageWords.entries(entries.length), total(entries, 'weightKg'));
+    return { text };
+  },
+};
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, minWidth: '40%' },
+});
