@@ -1,5 +1,6 @@
 // Which stage a person most likely came to a job for.
 import { entriesOfStage } from './entities/index.js';
+import { INSPECTORS } from './roles.js';
 import { entryRefusal } from './rules/guards.js';
 import { WORK_STAGES } from './stages.js';
 import { isClosed } from './status.js';
@@ -8,7 +9,10 @@ import { isClosed } from './status.js';
 export function nextStep(user, job, stages) {
   if (isClosed(job)) return null;
   const entityOf = (name) => entriesOfStage(name)[0].entity;
-  const theirs = (name) => !entryRefusal(user, entityOf(name), { job, stage: stages[name] });
+  const mayMarkReady = INSPECTORS.includes(user.role) && job.status === 'in_progress';
+  const theirs = (name) =>
+    !entryRefusal(user, entityOf(name), { job, stage: stages[name] }) ||
+    (name === 'dispatch' && mayMarkReady);
   const inState = (state) => WORK_STAGES.filter((name) => stages[name].state === state);
 
   // Nobody is steered past an inspection into work that has not begun.

@@ -9,7 +9,6 @@ export const dpWords = {
   found: 'Indications found',
   clear: 'No indications',
   rejectHelp: 'A reject opens a rework entry and sends the job to rework.',
-  raised: 'Rework raised',
   reports: counted('report', 'reports'),
   rejects: counted('reject', 'rejects'),
 };

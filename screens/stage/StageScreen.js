@@ -1,24 +1,16 @@
 // The one screen that every stage uses. What differs between stages comes from the registry.
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from 'expo-router';
-import { Button, EmptyState, Screen, SectionTitle, Type } from '../../components/kit/index.js';
+import { EmptyState, Screen, SectionTitle } from '../../components/kit/index.js';
 import { GAP } from '../../constants/measures.js';
 import { useSyncMarks } from '../../hooks/useShop.js';
 import { stageWords } from '../../locales/stage.js';
 import { stageNames } from '../../locales/workflow.js';
 import { jobPath } from '../job/paths.js';
+import { AddFooter } from './AddFooter.js';
 import { EntryList } from './EntryList.js';
 import { StageLoader } from './StageLoader.js';
 import { StageStanding } from './StageStanding.js';
-
-function AddFooter({ view: { refusal, entity }, part, add }) {
-  if (!refusal) return <Button title={part.addLabel} icon="add" onPress={add} />;
-  return (
-    <Type variant="note" tone="muted" center>
-      {refusal.code === 'forbidden' ? stageWords.recordedByOthers(entity.writers) : refusal.message}
-    </Type>
-  );
-}
 
 function Stage({ part, view }) {
   const { job, stage } = view;

@@ -13,17 +13,23 @@
 // summary(store, card)      { text, tone } for the timeline; card is { job, stage }
 // carryOn(store, card)      where Job Detail's button leads, if not here; card also has `user`
 import { basicPart } from './basicPart.js';
+import { depositionPart } from './plain/deposition.js';
+import { dispatchPart } from './plain/dispatch.js';
+import { dpPart } from './plain/dp.js';
+import { reworkPart } from './plain/rework.js';
+import { weldingLinePart } from './plain/weldingLine.js';
+import { wpsReadingsPart } from './plain/wpsReadings.js';
 
 const PARTS = {
   pre_machining: {},
-  dp: {},
-  welding_line: {},
-  wps_readings: {},
-  deposition: {},
+  dp: dpPart,
+  welding_line: weldingLinePart,
+  wps_readings: wpsReadingsPart,
+  deposition: depositionPart,
   heat_treatment: {},
   post_machining: {},
-  dispatch: {},
-  rework: {},
+  dispatch: dispatchPart,
+  rework: reworkPart,
 };
 
 const WHOLE = new Map(
