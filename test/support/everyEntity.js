@@ -9,7 +9,7 @@ export const WRITTEN = [...ENTITIES.values()]
   .sort((a, b) => rank(a) - rank(b));
 
 const BY_KIND = {
-  text: ({ words }) => words,
+  text: ({ field, words }) => words.slice(0, field.max).trim(),
   lines: ({ words }) => [words],
   number: () => 12.5,
   integer: () => 1,
@@ -31,6 +31,11 @@ const PARTICULAR = {
     supersedesId: null,
   }),
   planFeature: () => ({ callout: '50 H7', finishCallout: null }),
+  heatLoad: () => ({ thermocouples: ['TC1'], abortReason: null }),
+  heatBatch: () => ({
+    struckReason: null,
+    readings: { times: [Date.UTC(2027, 0, 4, 9)], channels: [{ name: 'TC1', values: [412.5] }] },
+  }),
   wpsReading: () => ({ ampsA: 140 }),
   dispatchChecklist: ({ words }) => ({ items: [{ label: words, checked: true }] }),
 };
