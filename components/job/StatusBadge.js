@@ -1,8 +1,7 @@
 // A job's status as a chip, and the mark of a job that is past its due date.
-import { isClosed } from '../../domain/status.js';
+import { daysOverdue } from '../../domain/dueDate.js';
 import { detailWords } from '../../locales/jobDetail.js';
 import { statusNames } from '../../locales/workflow.js';
-import { dayOf } from '../../utils/dates.js';
 import { Badge } from '../kit/index.js';
 
 export const STATUS_LOOKS = {
@@ -19,8 +18,7 @@ export const StatusBadge = ({ status, large }) => (
   <Badge large={large} label={statusNames[status]} {...STATUS_LOOKS[status]} />
 );
 
-// A job is not late on the day that it is due.
 export function DueBadge({ job, large }) {
-  if (!job.dueDate || isClosed(job) || job.dueDate >= dayOf(new Date())) return null;
+  if (!(daysOverdue(job) > 0)) return null;
   return <Badge large={large} label={detailWords.overdue} tone="danger" icon="alarm" />;
 }

@@ -1,0 +1,153 @@
+// What the demo shop holds: Setup, and a job at every stage and in every status.
+import { addDays } from 'date-fns';
+import { WORK_STAGES } from '../../domain/stages.js';
+import { firstChecklist } from '../../locales/fields.js';
+import { dayOf } from '../../utils/dates.js';
+import { openDesk } from './desk.js';
+import { demoHeat } from './heat.js';
+import { measuredRoll } from './measuredRoll.js';
+
+// Part, material, days until due, and the stage that the work has reached.
+const JOBS = {
+  planned: ['Caster roll, segment 4', '42CrMo4', 21, null],
+  measured: ['Caster roll, segment 2', '42CrMo4', 14, 'pre_machining'],
+  testing: ['Pump shaft sleeve', '316L', 10, 'dp'],
+  welding: ['Crane wheel, 630 mm', 'C45', 6, 'welding_line'],
+  reading: ['Pinch roll', '34CrNiMo6', 8, 'wps_readings'],
+  gauging: ['Gate valve seat', 'A216 WCB', -2, 'deposition'],
+  heating: ['Crusher main shaft', '42CrMo4', 4, 'heat_treatment'],
+  finishing: ['Caster roll, segment 1', '42CrMo4', 2, 'post_machining'],
+  ready: ['Hydraulic ram', 'C45', 1, 'dispatch'],
+  reworking: ['Mill housing liner', 'S355', 5, 'dp'],
+  held: ['Screw conveyor flight', 'S355', 18, 'pre_machining'],
+  gone: ['Table roller', 'C45', -1, 'dispatch'],
+  cancelled: ['Bucket pin', '42CrMo4', 30, null],
+};
+const MEASURED_ROLLS = ['measured', 'finishing'];
+
+const WPS = {
+  code: 'WPS-114 GMAW overlay',
+  ...{ ampsMin: 120, ampsMax: 160, voltsMin: 22, voltsMax: 27, travelMin: 250, travelMax: 400 },
+  ...{ preheatMinC: 150, interpassMaxC: 300, gasMin: 14, gasMax: 20 },
+};
+
+function plainWork(desk, crew) {
+  const size = { feature: 'Bearing seat', callout: 'Ø120 ±0.2' };
+  const run = (layer, weightKg, coilStartKg, coilEndKg) => ({
+    ...{ layer, location: 'Wear face', ...crew },
+    ...{ weightKg, coilStartKg, coilEndKg },
+  });
+  const meters = { volts: 24.5, travelMmMin: 320, preheatC: 180, interpassC: 240, gasLMin: 16 };
+  const point = (name, thicknessMm) => ({ point: name, thicknessMm, requiredMinMm: 3 });
+  const clean = { area: 'Wear face', indications: false, result: 'accept' };
+  const work = {
+    pre_machining: ['operator', 'dimension', { ...size, phase: 'pre', measuredMm: 119.86 }],
+    dp: ['inspector', 'dpReport', clean],
+    welding_line: ['operator', 'weldLine', run(1, 3.9, 15, 10.8), run(2, 4.1, 10.8, 6.4)],
+    wps_readings: [
+      'operator',
+      'wpsReading',
+      { ...meters, layer: 1, ampsA: 145 },
+      { ...meters, layer: 2, ampsA: 168 },
+    ],
+    deposition: ['inspector', 'deposition', point('Drive end', 3.4), point('Free end', 3.2)],
+    post_machining: ['operator', 'dimension', { ...size, phase: 'post', measuredMm: 120.04 }],
+  };
+  return (jobId, stage) => {
+    const [role, entity, ...entries] = work[stage];
+    return desk.add(role, entity, ...entries.map((entry) => ({ ...entry, jobId })));
+  };
+}
+
+async function stockSetup(desk) {
+  const add = (entity, ...records) => desk.add('supervisor', entity, ...records);
+  const machine = await add('machine', { name: 'Sub-arc lathe 1' }, { name: 'MIG bay 2' });
+  const welder = await add(
+    'welder',
+    { name: 'Welder 07', qualificationCode: 'ISO 14732' },
+    { name: 'Welder 14', qualificationCode: 'ISO 9606-1 135' },
+  );
+  return {
+    wpsId: (await add('wps', WPS)).id,
+    crew: { machineId: machine.id, welderId: welder.id },
+  };
+}
+
+async function createJobs(desk, wpsId) {
+  const ids = {};
+  for (const [key, [partDescription, material, days]] of Object.entries(JOBS)) {
+    const serial = Object.keys(ids).length;
+    const card = { jobNumber: `J-${1001 + serial}`, customerRef: `PO ${48210 + 17 * serial}` };
+    const rest = { partDescription, material, wpsId, dueDate: dayOf(addDays(new Date(), days)) };
+    ids[key] = (await desk.add('supervisor', 'job', { ...card, ...rest })).id;
+  }
+  return ids;
+}
+
+const NOTES = { wps_readings: 'Layer 2 ran 8 A high. Accepted after a visual check.' };
+
+// Records each of `stages` that a job has reached, and approves those that it has passed.
+async function advance(desk, ids, stages, record) {
+  const order = [...WORK_STAGES, 'dispatch'];
+  for (const [key, [, , , reached]] of Object.entries(JOBS)) {
+    for (const stage of stages.filter((name) => order.indexOf(name) <= order.indexOf(reached))) {
+      const note = await record(key, stage);
+      if (stage !== reached) await desk.approve(ids[key], stage, note ?? NOTES[stage]);
+    }
+  }
+}
+
+async function giveEndings(desk, ids) {
+  const checklist = (key, ticked) =>
+    desk.add('supervisor', 'dispatchChecklist', {
+      jobId: ids[key],
+      items: firstChecklist.items.map((label, n) => ({ label, checked: n < ticked })),
+    });
+  await desk.add('inspector', 'dpReport', {
+    ...{ jobId: ids.reworking, area: 'Corner radius', indications: true, result: 'reject' },
+    description: 'Linear indication, 12 mm long',
+  });
+  await desk.move(ids.held, 'on_hold', 'Waiting for material');
+  await desk.move(ids.cancelled, 'cancelled', 'The customer bought a new part');
+  await desk.move(ids.ready, 'ready_for_dispatch');
+  await checklist('ready', firstChecklist.items.length - 1);
+  await checklist('gone', firstChecklist.items.length);
+  await desk.move(ids.gone, 'dispatched');
+}
+
+/** Fills an empty database, and answers with one user of each role. */
+export async function stockShop(db) {
+  const desk = await openDesk(db);
+  desk.rewind(96);
+  const { wpsId, crew } = await stockSetup(desk);
+  const ids = await createJobs(desk, wpsId);
+  const rollOf = (key) => measuredRoll(ids[key], dayOf(new Date()));
+  const [gauge] = rollOf('measured').gauge;
+  await desk.send('supervisor', [gauge]);
+  for (const key of ['planned', ...MEASURED_ROLLS]) await desk.send('inspector', rollOf(key).plan);
+
+  const recordPlain = plainWork(desk, crew);
+  async function record(key, stage) {
+    const phase = { pre_machining: 'pre', post_machining: 'post' }[stage];
+    if (!phase || !MEASURED_ROLLS.includes(key)) return void (await recordPlain(ids[key], stage));
+    const withGauge = (change) => ({
+      ...change,
+      payload: { ...change.payload, gaugeId: gauge.payload.id },
+    });
+    await desk.send('operator', rollOf(key)[phase].map(withGauge));
+    return 'Worn as expected. Build up to the finish sizes.';
+  }
+  await advance(desk, ids, WORK_STAGES.slice(0, 5), record);
+
+  const finishedJobIds = [ids.finishing, ids.ready, ids.gone];
+  const heat = demoHeat({ finishedJobIds, runningJobIds: [ids.heating] });
+  await desk.send('supervisor', heat.setup);
+  desk.rewind(17);
+  await desk.send('inspector', heat.finished);
+  await advance(desk, ids, ['heat_treatment'], () => undefined);
+  await advance(desk, ids, ['post_machining'], record);
+  await giveEndings(desk, ids);
+  desk.rewind(0);
+  await desk.send('inspector', heat.running);
+  return Object.values(desk.staff);
+}
