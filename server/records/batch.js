@@ -1,16 +1,26 @@
 // Decides one request's changes in order. Single routes and POST /changes both end up here.
 import { entityNamed, withoutBulk } from '../../domain/entities/index.js';
+import { idSchema } from '../../domain/fields.js';
 import { Refusal } from '../../domain/refusal.js';
 import { decideChange, isDecision, laneOf, targetOf } from '../../domain/rules/decide.js';
 import { ruleWords } from '../../locales/workflow.js';
 
 const answerOf = (refusal) => ({ status: refusal.status, ...refusal.body });
 
+// The rules never see this change, so nothing else has checked the parts that name its record.
+async function currentTarget(ledger, change) {
+  const { id, jobId, stage } = change.payload;
+  const isId = (part) => part === undefined || idSchema.safeParse(part).success;
+  if (![id, jobId, stage].every(isId)) return null;
+  const target = targetOf(change);
+  const found =
+    entityNamed(target.entity) && target.id && (await ledger.get(target.entity, target.id));
+  return found ? withoutBulk(target.entity, found) : null;
+}
+
 async function earlierRefused(ledger, change) {
-  const { entity, id } = targetOf(change);
-  const current = entityNamed(entity) && typeof id === 'string' && (await ledger.get(entity, id));
   return new Refusal(409, 'earlier_refused', ruleWords.earlierRefused, {
-    current: current ? withoutBulk(entity, current) : null,
+    current: await currentTarget(ledger, change),
   });
 }
 

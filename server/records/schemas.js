@@ -9,6 +9,14 @@ import { ruleWords } from '../../locales/workflow.js';
 const MOST_AFTER = 4 * LIMITS.entriesPerType;
 
 export const changeId = textSchema().min(1);
+// One verdict for the whole list: an error for each of millions of items would exhaust memory.
+const isIdList = (ids) =>
+  Array.isArray(ids) &&
+  ids.length <= MOST_AFTER &&
+  ids.every((id) => changeId.safeParse(id).success);
+const earlierIds = z
+  .custom(isIdList, ruleWords.badKey)
+  .meta({ type: 'array', items: { type: 'string' }, maxItems: MOST_AFTER });
 export const anyObject = z.record(z.string(), z.unknown());
 export const since = textSchema().refine((text) => !text || readCursor(text), ruleWords.badCursor);
 
@@ -21,7 +29,7 @@ export const batchBody = z.object({
         entity: z.string(),
         op: z.string().describe('create, update or delete'),
         payload: anyObject,
-        after: z.array(changeId).max(MOST_AFTER).optional(),
+        after: earlierIds.optional(),
         at: instantSchema.optional().describe('When it was recorded'),
         resent: z.boolean().optional().describe('Sent again after a restore'),
       }),

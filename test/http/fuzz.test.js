@@ -168,3 +168,14 @@ test('the address of every route', (t) =>
     ];
     return [method, spoilt[part % spoilt.length], body];
   }));
+
+test('every awkward address on a change that builds on a refused one', async (t) => {
+  const boss = await (await openListedShop(t)).signIn('boss@shop.example');
+  for (const entity of ['stage', 'jobStatus', 'job', 'heatBatch']) {
+    const changes = ['id', 'jobId', 'stage', 'loadId'].flatMap((part) =>
+      AWKWARD.map((value) => ({ ...creation(entity, { [part]: value }), after: ['never-sent'] })),
+    );
+    const { body } = await boss.call('POST', '/changes', { changes });
+    assert.deepEqual(new Set(body.results.map(({ status }) => status)), new Set([409]));
+  }
+});
