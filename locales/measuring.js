@@ -24,8 +24,9 @@ export const measuringWords = {
   someLeft: (count) => `${counted(count, 'reading')} still to take`,
   measureRest: 'Measure the rest',
   results: 'See the results',
-  cannot: 'Readings cannot be added',
   conditions: 'Gauge and temperature',
+  gauges: 'Gauges',
+  gaugeOverdue: 'Overdue',
   noGauge: 'No gauge',
   chooseGauge: 'Choose a gauge',
   noGauges: 'A supervisor adds gauges in Setup.',
@@ -37,10 +38,13 @@ export const measuringWords = {
   measure: 'Measure',
   remeasure: 'Measure again',
   before: (readings) => `Before welding: ${readings}`,
-  gone: 'This is no longer on the job',
   report: 'Dimension report',
-  otherReadings: 'Readings outside the plan',
-  readings: 'Readings',
+  features: 'Features',
+  allFeatures: (count) => `Show all ${count} features`,
+  measureFeature: (name) => `Measure ${name}`,
+  empty: 'Nothing measured yet',
+  emptyMessage: 'Log one size with a quick entry, or follow a plan from one reading to the next.',
+  reportHelp: 'The report is made on this device, with or without a connection.',
 };
 
 export const entryWords = {
@@ -64,6 +68,7 @@ export const entryWords = {
 export const planWords = {
   title: 'Measuring plan',
   make: 'Make a plan',
+  makeDetail: 'By hand, from a spreadsheet or from an earlier job',
   empty: 'No plan yet',
   emptyMessage:
     'List the features once. Both machining stages then take one reading after another.',
@@ -73,7 +78,6 @@ export const planWords = {
   edit: 'Edit feature',
   paste: 'Paste rows',
   copy: 'Copy a job',
-  actionsFor: (name) => `Options for ${name}`,
   moveUp: 'Move up',
   moveDown: 'Move down',
   remove: 'Remove from the plan',
@@ -82,7 +86,7 @@ export const planWords = {
   spots: (stations, directions) =>
     `${counted(stations, 'station')} × ${counted(directions, 'direction')}`,
   finish: (callout) => `Finish ${callout}`,
-  allowance: (length) => `allowance ${length}`,
+  allowance: (length) => `Allowance ${length}`,
   directions: { 1: 'One', 2: 'Two' },
   stationsHint: 'Places along the part',
   finishHint: 'Post-machining is judged against this. Left empty, it uses the requirement.',
@@ -103,8 +107,8 @@ export const planWords = {
   badRows: (count) => `${counted(count, 'row')} cannot be read, and will be left out`,
   copyTitle: 'Copy an earlier plan',
   search: 'Search job number or part',
-  noPlans: 'No other job has a plan',
-  noPlansMessage: 'Jobs with a measuring plan are listed here.',
+  noPlans: 'No job with a plan was found',
+  noPlansMessage: 'The newest jobs are listed. Search for an older one.',
   features: (count) => counted(count, 'feature'),
   copyQuestion: (count, number) => `Copy ${counted(count, 'feature')} from ${number}?`,
   copyConfirm: 'Copy',

@@ -13,29 +13,34 @@ export const VERDICT_LOOKS = {
   missing: { tone: 'neutral', icon: 'ellipse-outline' },
 };
 
-export function ResultBadges({ result }) {
-  const { verdict, word } = verdictOf(result);
-  return (
-    <>
-      {result.superseded && <Badge label={verdictWords.superseded} icon="refresh" />}
-      <Badge
-        label={word}
-        {...VERDICT_LOOKS[verdict]}
-        {...(result.superseded && { tone: 'neutral' })}
-      />
-      {cautionsOf(result).map((caution) => (
-        <Badge key={caution.word} label={caution.word} tone="warning" icon="warning" />
-      ))}
-    </>
-  );
+// One failure among a spot's current readings makes it a failure.
+export function standingOf({ current }) {
+  const verdicts = current.map(verdictOf);
+  return (verdicts.find(({ out }) => out) ?? verdicts[0])?.verdict ?? 'missing';
 }
 
-export function TallyBadges({ tally, large }) {
+export function badgesOf(result) {
+  const { verdict, word } = verdictOf(result);
+  const badge = { label: word, ...VERDICT_LOOKS[verdict] };
+  if (result.superseded)
+    return [
+      { label: verdictWords.superseded, icon: 'refresh' },
+      { ...badge, tone: 'neutral' },
+    ];
+  const cautions = cautionsOf(result).map((caution) => ({
+    label: caution.word,
+    tone: 'warning',
+    icon: 'warning',
+  }));
+  return [badge, ...cautions];
+}
+
+export function TallyBadges({ tally, large, style }) {
   const parts = tallyParts(tally);
   const cautions = ['planChanged', 'overdue'].filter((key) => tally[key] > 0);
   return (
     parts.length > 0 && (
-      <Inline wrap gap={6}>
+      <Inline wrap gap={6} style={style}>
         {parts.map(({ key, text }) => (
           <Badge key={key} label={text} large={large} {...VERDICT_LOOKS[key]} />
         ))}

@@ -55,9 +55,10 @@ function faultsOf({ entity, errors, submitted }, shown) {
 }
 
 export function FormScreen(props) {
-  const { state, fields = plainFields(state.entity), fieldProps, above, below, ...rest } = props;
+  const { state, fields: listed, fieldProps, above, below, ...rest } = props;
   const { submitLabel = formWords.save, alert, ...screen } = rest;
   const draw = (part) => (typeof part === 'function' ? part(state.values, state.form) : part);
+  const fields = draw(listed) ?? plainFields(state.entity);
   const failure = state.failure && (
     <Notice tone="danger" title={formWords.notSaved} message={state.failure.message} />
   );

@@ -1,6 +1,5 @@
 // A job's plan and readings for one phase, laid out as a measuring sheet.
 import { inOrder } from '../order.js';
-import { stageId } from '../stages.js';
 import { calloutOptionsOf } from './calloutFields.js';
 import { buildUp, finishSize, formOf } from './form.js';
 import { requirementOf, sameLimits } from './requirement.js';
@@ -75,7 +74,17 @@ export function measuringSheet(plan, allReadings, phase) {
     return result;
   });
   const unplanned = results.filter((result) => !result.spot);
-  return { phase, lines, spots, spotAt, results, unplanned, tally: tallyOf(results, spots) };
+  const resultOf = new Map(results.map((result) => [result.reading.id, result]));
+  return {
+    phase,
+    lines,
+    spots,
+    spotAt,
+    results,
+    resultOf,
+    unplanned,
+    tally: tallyOf(results, spots),
+  };
 }
 
 export const resultsOfLine = (line) => line.spots.flatMap((spot) => spot.results);
@@ -101,12 +110,13 @@ export function resultsAlongside(other, { spot, name }) {
   return other.unplanned.filter((result) => !result.superseded && named(result));
 }
 
-// One phase of a job, from any books. Post-machining comes with the sheet from `before` welding.
-export async function readSheet(books, jobId, phase) {
-  const job = await books.get('job', jobId);
-  const stage = await books.get('stage', stageId(jobId, STAGE_OF_PHASE[phase]));
+// The sheet of a phase. Post-machining comes with the sheet from `before` welding.
+export async function readSheets(books, jobId, phase, entries) {
   const plan = await books.find('planFeature', { jobId });
-  const readings = await books.find('dimension', phase === 'pre' ? { jobId, phase } : { jobId });
-  const before = phase === 'post' ? measuringSheet(plan, readings, 'pre') : null;
-  return { job, stage, sheet: measuringSheet(plan, readings, phase), before };
+  const sheetOf = async (name, readings) =>
+    measuringSheet(plan, readings ?? (await books.find('dimension', { jobId, phase: name })), name);
+  return {
+    sheet: await sheetOf(phase, entries),
+    before: phase === 'post' ? await sheetOf('pre') : null,
+  };
 }

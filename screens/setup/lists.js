@@ -6,6 +6,7 @@
 // form            more props for RecordForm, such as fields, fieldProps, above and below
 import { formWords } from '../../locales/form.js';
 import { setupWords } from '../../locales/setup.js';
+import { gaugeList } from '../dimensions/gaugeList.js';
 import { wpsForm, wpsSummary } from './wpsList.js';
 
 const list = (entity, icon, rest) => ({ entity, icon, title: setupWords.lists[entity], ...rest });
@@ -14,6 +15,7 @@ export const SETUP_LISTS = [
   list('machine', 'flash-outline'),
   list('welder', 'flame-outline', { detail: (welder) => welder.qualificationCode }),
   list('wps', 'reader-outline', { detail: wpsSummary, form: wpsForm }),
+  list('gauge', 'speedometer-outline', gaugeList),
   list('checklistTemplate', 'checkbox-outline', {
     detail: ({ items }) => formWords.items(items.length),
   }),

@@ -12,6 +12,7 @@
 // deletion(entry, view)     { message, changes }, where deleting means more than one record
 // summary(store, card)      { text, tone } for the timeline; card is { job, stage }
 // carryOn(store, card)      where Job Detail's button leads, if not here; card also has `user`
+import { dimensionPart } from '../dimensions/stagePart.js';
 import { basicPart } from './basicPart.js';
 import { depositionPart } from './plain/deposition.js';
 import { dispatchPart } from './plain/dispatch.js';
@@ -21,13 +22,13 @@ import { weldingLinePart } from './plain/weldingLine.js';
 import { wpsReadingsPart } from './plain/wpsReadings.js';
 
 const PARTS = {
-  pre_machining: {},
+  pre_machining: dimensionPart,
   dp: dpPart,
   welding_line: weldingLinePart,
   wps_readings: wpsReadingsPart,
   deposition: depositionPart,
   heat_treatment: {},
-  post_machining: {},
+  post_machining: dimensionPart,
   dispatch: dispatchPart,
   rework: reworkPart,
 };

@@ -1,0 +1,88 @@
+// What the readings of one feature say: verdicts, profile, form and build-up.
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../constants/measures.js';
+import { resultsOfLine, tallyOf } from '../../domain/dimensions/sheet.js';
+import { findingLines, measuredText } from '../../domain/dimensions/wording.js';
+import { verdictWords } from '../../locales/dimensions.js';
+import { measuringWords as words } from '../../locales/measuring.js';
+import { Button, Card, Inline, Type, usePalette } from '../kit/index.js';
+import { FeatureHeading } from './PlanLine.js';
+import { ProfilePlot } from './ProfilePlot.js';
+import { TallyBadges } from './Verdict.js';
+
+// The only reading, or the least and the most.
+function spanOf(line) {
+  const results = line.spots.flatMap((spot) => spot.current);
+  results.sort((a, b) => a.reading.measuredMm - b.reading.measuredMm);
+  const ends = results.length > 0 ? [results[0], results.at(-1)].map(measuredText) : [];
+  return [...new Set(ends)].join(' – ');
+}
+
+function Figure({ label, text, stressed }) {
+  const palette = usePalette();
+  const backgroundColor = stressed ? palette.primary.tint : palette.field;
+  return (
+    <View accessible style={[styles.figure, { backgroundColor }]}>
+      <Type variant="note" tone={stressed ? 'primary' : 'neutral'}>
+        {label}
+      </Type>
+      <Type variant="strong" figures>
+        {text}
+      </Type>
+    </View>
+  );
+}
+
+/** `earlier` is the same feature's line before welding. */
+export function FeatureCard({ line, phase, earlier, onMeasure }) {
+  const tally = tallyOf(resultsOfLine(line), line.spots);
+  const found = findingLines(line, phase);
+  const figures = [
+    !found.some(({ key }) => key === 'least') && {
+      key: 'measured',
+      label: words.reading,
+      text: spanOf(line),
+    },
+    ...found,
+    earlier && { key: 'before', label: verdictWords.before, text: spanOf(earlier) },
+  ].filter((figure) => figure?.text);
+  const measure = onMeasure && tally.missing > 0 && (
+    <Button
+      compact
+      variant="secondary"
+      title={words.measure}
+      label={words.measureFeature(line.feature.name)}
+      onPress={onMeasure}
+    />
+  );
+  return (
+    <Card style={styles.card}>
+      <FeatureHeading {...line} />
+      <Inline spread>
+        <TallyBadges tally={tally} style={styles.tally} />
+        {measure}
+      </Inline>
+      <ProfilePlot line={line} />
+      {figures.length > 0 && (
+        <Inline wrap gap={6} style={styles.figures}>
+          {figures.map(({ key, ...figure }) => (
+            <Figure key={key} {...figure} stressed={key === 'buildUp'} />
+          ))}
+        </Inline>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  tally: { flex: 1 },
+  figures: { alignItems: 'stretch' },
+  figure: {
+    flexGrow: 1,
+    minWidth: '45%',
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+    borderRadius: RADIUS.badge,
+  },
+});

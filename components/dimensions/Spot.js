@@ -1,0 +1,164 @@
+// The parts of the measuring screen above the keypad: where to measure, and the live verdict.
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { RADIUS, TARGET } from '../../constants/measures.js';
+import { spotName, verdictOf } from '../../domain/dimensions/wording.js';
+import { verdictWords } from '../../locales/dimensions.js';
+import { measuringWords as words } from '../../locales/measuring.js';
+import { ReadingDisplay } from '../keypad/ReadingDisplay.js';
+import { FieldMessage, Icon, Inline, Tap, Type, usePalette } from '../kit/index.js';
+import { LimitBar } from './LimitBar.js';
+import { Balloon, standingOf, VERDICT_LOOKS } from './Verdict.js';
+
+const CHIP_WIDTH = 56;
+const CHIP_GAP = 6;
+
+export function SpotHeading({ spot, onPress }) {
+  const Frame = onPress ? Tap : View;
+  const place = spotName(spot);
+  return (
+    <Frame onPress={onPress} accessibilityHint={words.goTo} style={styles.heading}>
+      <Balloon number={spot.feature.balloon} />
+      <View style={styles.grow}>
+        <Inline gap={4}>
+          <Type variant="header" numberOfLines={1} style={styles.shrink}>
+            {spot.feature.name}
+          </Type>
+          {onPress && <Icon name="chevron-down" size={16} tone="muted" />}
+        </Inline>
+        <Type variant="label" tone="muted" figures numberOfLines={1}>
+          {spot.requirement.text}
+        </Type>
+      </View>
+      {place ? (
+        <Type testID="spot" variant="header" tone="primary" figures>
+          {place}
+        </Type>
+      ) : null}
+    </Frame>
+  );
+}
+
+// Each spot of the feature, with how it stands.
+export function SpotStrip({ spot: active, spots, onPress }) {
+  const palette = usePalette();
+  const strip = useRef(null);
+  const index = spots.indexOf(active);
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, index - 2) * (CHIP_WIDTH + CHIP_GAP) });
+  }, [index]);
+  const { stations, directions } = active.feature;
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {spots.length > 1 &&
+        spots.map((spot) => {
+          const standing = standingOf(spot);
+          const { tone, icon } = VERDICT_LOOKS[standing];
+          const name = [
+            stations > 1 && spot.station,
+            directions > 1 && verdictWords.directions[spot.direction - 1],
+          ];
+          const look = {
+            backgroundColor: palette[tone].tint,
+            borderColor: spot === active ? palette.primary.fill : 'transparent',
+          };
+          return (
+            <Tap
+              key={spot.key}
+              label={`${spotName(spot)}: ${verdictWords[standing]}`}
+              onPress={() => onPress(spot)}
+              style={[styles.chip, look]}
+            >
+              <Icon name={icon} size={16} tone={tone} />
+              <Type variant="caption" tone={tone} figures numberOfLines={1}>
+                {name.filter(Boolean).join('·')}
+              </Type>
+            </Tap>
+          );
+        })}
+    </ScrollView>
+  );
+}
+
+export function TypedVerdict({
+  spot: { requirement },
+  text,
+  typed,
+  problem,
+  note,
+  noteVerdict,
+  alongside,
+}) {
+  const judged = typed && verdictOf(typed);
+  const look = VERDICT_LOOKS[judged ? judged.verdict : noteVerdict];
+  const said = judged
+    ? `${judged.word}, ${judged.past ?? verdictWords.deviation(judged.deviation)}`
+    : note;
+  const before = alongside ? (
+    <View style={styles.before}>
+      <Type variant="note" tone="neutral" numberOfLines={1}>
+        {verdictWords.before}
+      </Type>
+      <Type variant="caption" figures numberOfLines={1}>
+        {alongside}
+      </Type>
+    </View>
+  ) : null;
+  return (
+    <>
+      <ReadingDisplay
+        label={words.reading}
+        value={text}
+        unit={requirement.unit}
+        tone={problem ? 'danger' : judged && look.tone}
+        trailing={before}
+      />
+      <View style={styles.said}>
+        {problem ? (
+          <FieldMessage error={problem} />
+        ) : (
+          <Inline gap={5} aria-live="polite">
+            {look && <Icon name={look.icon} size={18} tone={look.tone} />}
+            <Type
+              variant={judged ? 'label' : 'note'}
+              tone={look?.tone ?? 'muted'}
+              figures
+              style={styles.shrink}
+            >
+              {said}
+            </Type>
+          </Inline>
+        )}
+      </View>
+      <LimitBar
+        requirement={requirement}
+        measuredMm={typed?.reading.measuredMm}
+        tone={look?.tone}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  strip: { flexGrow: 0, flexShrink: 0, minHeight: TARGET },
+  chips: { gap: CHIP_GAP },
+  chip: {
+    minWidth: CHIP_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: RADIUS.control,
+  },
+  said: { minHeight: 22, justifyContent: 'center' },
+  before: { maxWidth: '36%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,74 @@
+// Adds a feature to the plan, or edits one.
+import { useMemo, useState } from 'react';
+import { useCalloutInput } from '../../components/dimensions/calloutInput.js';
+import { RecordForm } from '../../components/form/RecordForm.js';
+import { featureForm, readFeature, unitOfFeature } from '../../domain/dimensions/entryForms.js';
+import { planFeature } from '../../domain/entities/planFeature.js';
+import { entryWords, planWords as words } from '../../locales/measuring.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { deviceDecimalMark } from '../../utils/decimalMark.js';
+import { dimensionPath } from './paths.js';
+import { usePlanEdits } from './planEdits.js';
+import { Unavailable, WithSheet } from './WithSheet.js';
+
+const FIELDS = [
+  'name',
+  'callout',
+  ['balloon', 'unit'],
+  'kind',
+  ['stations', 'directions'],
+  'generalTolerance',
+  'finishCallout',
+  'allowanceMm',
+];
+
+// One drawing has one unit and one general tolerance, and numbers its balloons in turn.
+const following = ({ unit, generalTolerance, balloon } = { balloon: '0' }) => ({
+  unit,
+  generalTolerance,
+  balloon: /^\d+$/.test(balloon) ? String(Number(balloon) + 1) : null,
+});
+
+function Form({ job, sheet, header, params }) {
+  const decimalMark = deviceDecimalMark();
+  const entity = useMemo(() => featureForm(decimalMark), [decimalMark]);
+  const calloutInput = useCalloutInput();
+  const { mayChange } = usePlanEdits(job.id);
+  const [record] = useState(
+    () => sheet.lines.find(({ feature }) => feature.id === params.feature)?.feature,
+  );
+  if (params.feature && !record)
+    return <Unavailable header={header} message={ruleWords.gone(planFeature.label)} />;
+
+  function fieldProps(name, values, form) {
+    if (name === 'callout') return calloutInput(name, values, form);
+    if (name === 'finishCallout') {
+      const input = calloutInput(name, values, form);
+      return { ...input, optional: true, hint: input.hint ?? words.finishHint };
+    }
+    return {
+      stations: { optional: false, hint: words.stationsHint },
+      generalTolerance: { hint: entryWords.generalHint },
+      allowanceMm: { inputMode: 'decimal', unit: unitOfFeature(values) },
+    }[name];
+  }
+
+  async function beforeSave(values) {
+    const { payload } = readFeature(values, decimalMark);
+    return (await mayChange(record, { ...values, ...payload })) && payload;
+  }
+
+  return (
+    <RecordForm
+      {...header}
+      {...{ entity, record, fieldProps, beforeSave }}
+      title={record ? words.edit : words.add}
+      backTo={dimensionPath(job.id, 'plan')}
+      fields={FIELDS}
+      fixed={{ jobId: job.id }}
+      initial={following(sheet.lines.at(-1)?.feature)}
+    />
+  );
+}
+
+export const FeatureForm = () => <WithSheet title={words.title} writes={planFeature} Body={Form} />;

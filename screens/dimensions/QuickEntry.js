@@ -1,0 +1,160 @@
+// One reading with its own requirement and no plan. It also edits any reading, or takes it again.
+import { useMemo, useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { LimitBar } from '../../components/dimensions/LimitBar.js';
+import { Limits, useCalloutInput } from '../../components/dimensions/calloutInput.js';
+import { VERDICT_LOOKS } from '../../components/dimensions/Verdict.js';
+import { RecordForm } from '../../components/form/RecordForm.js';
+import { Badge, Button, Card, LoadingState, Screen, Type } from '../../components/kit/index.js';
+import {
+  PLAIN_FIELDS,
+  quickEntryForm,
+  readQuickEntry,
+} from '../../domain/dimensions/entryForms.js';
+import { traceFields } from '../../domain/dimensions/readings.js';
+import {
+  alongsideText,
+  growthWarning,
+  measuredText,
+  placeOf,
+  verdictOf,
+} from '../../domain/dimensions/wording.js';
+import { formValues } from '../../domain/forms.js';
+import { useGauge } from '../../hooks/useGauge.js';
+import { entryWords, measuringWords as words } from '../../locales/measuring.js';
+import { dayOf } from '../../utils/dates.js';
+import { deviceDecimalMark } from '../../utils/decimalMark.js';
+import { overdueWarning } from './Conditions.js';
+import { confirmIfWild } from './useMeasuring.js';
+
+const CARRIED = [
+  'feature',
+  'notation',
+  'callout',
+  'unit',
+  'decimalMark',
+  'generalTolerance',
+  ...PLAIN_FIELDS,
+];
+const NUMBERS = ['nominalMm', ['tolPlusMm', 'tolMinusMm']];
+const AS_DRAWN = ['callout', 'unit', 'generalTolerance'];
+
+function Given({ result, again }) {
+  return (
+    <Card>
+      <Type variant="header">
+        {[result.reading.feature, placeOf(result)].filter(Boolean).join(', ')}
+      </Type>
+      <Type figures>{result.requirement.text}</Type>
+      <Limits requirement={result.requirement} />
+      {again && (
+        <Type variant="note" tone="muted">
+          {words.replaces(measuredText(result))}
+        </Type>
+      )}
+    </Card>
+  );
+}
+
+export function QuickEntry({ view, entry: record, form: shared }) {
+  const { sheet, before } = view.extra;
+  const params = useLocalSearchParams();
+  const decimalMark = deviceDecimalMark();
+  const entity = useMemo(() => quickEntryForm(decimalMark), [decimalMark]);
+  const { gauge, gauges, gaugeWithId, chooseGauge, loading } = useGauge();
+  const calloutInput = useCalloutInput();
+  const [source] = useState(() => sheet.resultOf.get(record?.id ?? params.again));
+  const again = record ? undefined : source?.reading;
+  const title = (record && entryWords.edit) || (again && words.remeasure) || entryWords.title;
+  if (loading)
+    return (
+      <Screen title={title}>
+        <LoadingState />
+      </Screen>
+    );
+
+  // A planned reading has its requirement from the plan, and a repeat from what it repeats.
+  const given = Boolean(again || record?.planFeatureId);
+  const latest = !source && (sheet.unplanned.at(-1) ?? before?.unplanned.at(-1))?.reading;
+  const { planFeatureId, station, direction, balloon } = again || {};
+
+  const fields = (values) => [
+    ...(given
+      ? []
+      : ['feature', 'notation', ...(values.notation === 'callout' ? AS_DRAWN : NUMBERS)]),
+    'measuredMm',
+    ...(gauges.length > 0 || values.gaugeId ? ['gaugeId'] : []),
+    'partTempC',
+  ];
+
+  function fieldProps(name, values, form) {
+    if (name === 'callout') return calloutInput(name, values, form);
+    if (name === 'generalTolerance') return { hint: entryWords.generalHint };
+    if (name === 'gaugeId')
+      return { warning: record ? undefined : overdueWarning(gaugeWithId(values.gaugeId)) };
+    const { requirement, measured } = readQuickEntry(values, decimalMark);
+    const number = { optional: false, inputMode: 'decimal', unit: 'mm' };
+    if (name === 'partTempC')
+      return { warning: requirement && growthWarning(requirement, values.partTempC)?.detail };
+    if (name === 'nominalMm') return { ...number, aside: <Limits requirement={requirement} /> };
+    if (name !== 'measuredMm') return PLAIN_FIELDS.includes(name) ? number : undefined;
+
+    const judged = requirement && measured && verdictOf({ reading: measured, requirement });
+    const look = judged && VERDICT_LOOKS[judged.verdict];
+    const earlier = alongsideText(before, { spot: source?.spot, name: values.feature });
+    return {
+      ...number,
+      unit: requirement?.unit ?? 'mm',
+      autoFocus: given,
+      aside: judged && <Badge label={judged.word} {...look} />,
+      hint: [judged?.past, earlier && words.before(earlier)].filter(Boolean).join('. '),
+      after: requirement && (
+        <LimitBar requirement={requirement} measuredMm={measured?.measuredMm} tone={look?.tone} />
+      ),
+    };
+  }
+
+  const carryOver = (form) => {
+    const typed = formValues(entity, latest);
+    for (const name of CARRIED) form.setValue(name, typed[name]);
+    form.setFocus('measuredMm');
+  };
+
+  async function beforeSave(values) {
+    const { requirement, measured, payload } = readQuickEntry(values, decimalMark);
+    const unchanged = record && record.measuredMm === measured.measuredMm;
+    if (!unchanged && !(await confirmIfWild({ reading: measured, requirement }))) return false;
+    if (!(await shared.beforeSave())) return false;
+    if (record) return payload;
+    await chooseGauge(values.gaugeId);
+    const conditions = { gauge: gaugeWithId(values.gaugeId), partTempC: values.partTempC };
+    return { ...payload, ...traceFields(conditions, dayOf(Date.now())) };
+  }
+
+  return (
+    <RecordForm
+      {...shared}
+      {...{ entity, title, fields, fieldProps, beforeSave }}
+      initial={{ ...again, measuredMm: null, partTempC: null, gaugeId: gauge?.id }}
+      fixed={{
+        ...shared.fixed,
+        ...(again && { supersedesId: again.id, planFeatureId, station, direction, balloon }),
+      }}
+      above={(values, form) =>
+        given ? (
+          <Given result={source} again={Boolean(again)} />
+        ) : (
+          latest && (
+            <Button
+              compact
+              variant="secondary"
+              icon="copy-outline"
+              title={entryWords.sameAs(latest.feature)}
+              onPress={() => carryOver(form)}
+            />
+          )
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,129 @@
+// What a machining stage shows around its readings: tally, plan, features, report and main action.
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { router } from 'expo-router';
+import { FeatureCard } from '../../components/dimensions/FeatureCard.js';
+import { TallyBadges } from '../../components/dimensions/Verdict.js';
+import {
+  Button,
+  Group,
+  IconButton,
+  Inline,
+  openSheet,
+  Row,
+  SectionTitle,
+  Type,
+} from '../../components/kit/index.js';
+import { PrintActions } from '../../components/PrintActions.js';
+import { openSpotAfter } from '../../domain/dimensions/sheet.js';
+import { planFeature } from '../../domain/entities/planFeature.js';
+import { entryRefusal } from '../../domain/rules/guards.js';
+import { useStore } from '../../hooks/useShop.js';
+import { entryWords, measuringWords as words, planWords } from '../../locales/measuring.js';
+import { stageWords } from '../../locales/stage.js';
+import { dimensionReport } from '../../services/print/dimensionReport.js';
+import { dimensionPath } from './paths.js';
+
+// These cards are in the list's header, which is drawn whole.
+const FIRST_FEATURES = 12;
+
+export const measurePath = (job, sheet, params) =>
+  dimensionPath(job.id, 'measure', { phase: sheet.phase, ...params });
+
+export function SheetOverview({ view: { job, user, refusal, extra } }) {
+  const { sheet, before } = extra;
+  const [showAll, setShowAll] = useState(false);
+  const planned = sheet.lines.length > 0;
+  const measure = (line) =>
+    router.navigate(measurePath(job, sheet, { spot: openSpotAfter(line.spots).key }));
+  return (
+    <>
+      <TallyBadges large tally={sheet.tally} />
+      {(planned || !entryRefusal(user, planFeature, { job })) && (
+        <Group>
+          <Row
+            icon="list-outline"
+            title={planned ? planWords.title : planWords.make}
+            detail={
+              planned
+                ? planWords.size(sheet.lines.length, sheet.spots.length)
+                : planWords.makeDetail
+            }
+            onPress={() => router.navigate(dimensionPath(job.id, 'plan'))}
+          />
+        </Group>
+      )}
+      {planned && <SectionTitle>{words.features}</SectionTitle>}
+      {sheet.lines.slice(0, showAll ? undefined : FIRST_FEATURES).map((line, index) => (
+        <FeatureCard
+          key={line.feature.id}
+          line={line}
+          phase={sheet.phase}
+          earlier={before?.lines[index]}
+          onMeasure={refusal ? null : () => measure(line)}
+        />
+      ))}
+      {!showAll && sheet.lines.length > FIRST_FEATURES && (
+        <Button
+          variant="secondary"
+          title={words.allFeatures(sheet.lines.length)}
+          onPress={() => setShowAll(true)}
+        />
+      )}
+    </>
+  );
+}
+
+export function MeasureFooter({ view: { job, refusal, extra }, add }) {
+  const { sheet } = extra;
+  if (refusal)
+    return (
+      <Type variant="note" tone="muted" center>
+        {refusal.message}
+      </Type>
+    );
+  if (sheet.tally.missing === 0)
+    return <Button title={entryWords.title} icon="add" onPress={add} />;
+  const begun = sheet.tally.missing < sheet.spots.length;
+  return (
+    <Inline>
+      <Button
+        compact
+        variant="secondary"
+        title={entryWords.title}
+        onPress={add}
+        style={styles.quick}
+      />
+      <Button
+        title={begun ? words.carryOn : words.start}
+        onPress={() => router.navigate(measurePath(job, sheet))}
+        style={styles.main}
+      />
+    </Inline>
+  );
+}
+
+export function ReportButton({ view: { job, stage, user, entries, extra, nameOf } }) {
+  const store = useStore();
+  async function build(paper) {
+    const marks = await store.marks();
+    const unsent = [stage, ...entries].some(({ id }) => marks.has(id));
+    return dimensionReport(
+      { job, stage, ...extra, nameOf, printedBy: user.name, now: Date.now(), unsent },
+      paper,
+    );
+  }
+  const open = () =>
+    openSheet({
+      title: words.report,
+      message: words.reportHelp,
+      cancelLabel: stageWords.close,
+      render: () => <PrintActions build={build} />,
+    });
+  return <IconButton icon="print-outline" label={words.report} onPress={open} />;
+}
+
+const styles = StyleSheet.create({
+  quick: { alignSelf: 'stretch' },
+  main: { flex: 1, paddingHorizontal: 8 },
+});
