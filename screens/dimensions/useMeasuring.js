@@ -12,6 +12,7 @@ import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { mayReopen } from '../stage/stageActions.js';
 
 const DOUBLE_TAP_MS = 600;
+const now = () => Date.now();
 
 export const confirmIfWild = async (result) =>
   !isWild(result.requirement, result.reading.measuredMm) ||
@@ -55,6 +56,7 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
   // Someone who may no longer write here gets the rules' reason, not a question.
   const reopens = stage.state === 'done' && !refusal;
 
+  const mayWrite = () => !reopens || mayReopen(stage);
   const stepOn = () => setPlace(placeAt(openSpotAfter(sheet.spots, place.key)));
 
   function type(text) {
@@ -67,7 +69,7 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
     const payload = {
       ...spotFields(spot, sheet.phase),
       ...result.reading,
-      ...traceFields(conditions, dayOf(Date.now())),
+      ...traceFields(conditions, dayOf(now())),
       supersedesId: place.supersedesId,
     };
     const step = {
@@ -91,16 +93,16 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
   async function enter(text) {
     // A glove taps twice, and some gauges send Enter twice.
     const { place: last, at } = entered.current;
-    if (last === place || (!text && Date.now() - at < DOUBLE_TAP_MS)) return;
+    if (last === place || (!text && now() - at < DOUBLE_TAP_MS)) return;
     const { result, problem } = typedResult(text, spot);
     if (problem) {
       buzz('warning');
       return setPlace({ ...place, text, problem });
     }
-    entered.current = { place, at: Date.now() };
+    entered.current = { place, at: now() };
     // Only a question may wait: a gauge's next digits can follow within milliseconds.
     const asks = reopens || isWild(spot.requirement, result.reading.measuredMm);
-    if (asks && !((await confirmIfWild(result)) && (await (!reopens || mayReopen(stage))))) {
+    if (asks && !((await confirmIfWild(result)) && (await mayWrite()))) {
       return setPlace({ ...place, text });
     }
     return store(result, text);
@@ -114,7 +116,7 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
 
   async function undo() {
     const step = steps.at(-1);
-    if (step.saving && !(await (!reopens || mayReopen(stage)))) return;
+    if (step.saving && !(await mayWrite())) return;
     setSteps(steps.slice(0, -1));
     try {
       if (step.saving) {
