@@ -54,7 +54,7 @@ test('20 readings taken offline are approved and printed by someone else', async
   await phone.setOnline(false);
 
   await phone.showCamera(await QRCode.toBuffer(job.qrPayload, { width: 400 }));
-  await phone.press('Start pre-machining');
+  await phone.press('Start: Pre-machining');
   for (const reading of READINGS) {
     await keyIn(phone, reading);
     if (reading === '297.22') await phone.shots('measure-out');
@@ -164,8 +164,8 @@ test('a plan is pasted, added to by hand and copied to the next job', async ({
   await phone.press('Add a feature');
   await phone.field('Feature name').fill('Gland');
   await phone.field('Requirement').pressSequentially('1.250');
-  await phone.press('Inch mark');
-  await phone.press('Plus or minus');
+  await phone.control('Inch mark').first().click();
+  await phone.control('Plus or minus').first().click();
   await phone.keyboard.type('.005');
   await expect(phone.text('1.245 to 1.255 in')).toBeVisible();
   await phone.press('Kind: Choose');
