@@ -12,9 +12,9 @@ import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { COMMANDS } from '../../server/commands.js';
 import { VERSION } from '../../server/release.js';
+import { codesIn } from '../support/consoleCodes.js';
 import { newJob, send } from '../support/quickChanges.js';
 import { runCommand, scratchFolder, startServer } from '../support/serverProcess.js';
-import { codeIn } from '../support/shop.js';
 
 const BOSS = 'boss@shop.example';
 
@@ -57,7 +57,7 @@ test('add-site and code work beside a running server, and its files stay private
   const boss = await server.signIn(BOSS);
   await runCommand(['add-site', 'North works', 'North@shop.example'], env);
   const email = 'north@shop.example';
-  const code = codeIn((await runCommand(['code', email], env)).stdout, email);
+  const [code] = codesIn((await runCommand(['code', email], env)).stdout, email);
   const { user } = (await server.call('POST', '/auth/verify', { email, code })).body;
   assert.equal(user.role, 'supervisor');
   assert.notEqual(user.siteId, boss.user.siteId);

@@ -34,7 +34,7 @@ test('codes, guesses and request limits are shared', async (t) => {
   const { servers } = await startPair(t);
   const ask = (n, email = BOSS) => servers[n % 2].call('POST', '/auth/code', { email });
   const verify = (n, code) => servers[n % 2].call('POST', '/auth/verify', { email: BOSS, code });
-  const freshCode = () => servers[0].codeAfter(BOSS, () => ask(0));
+  const freshCode = () => ask(0).then(() => servers[0].codeFor(BOSS));
 
   const code = await freshCode();
   assert.deepEqual(statuses(await times(4, (n) => verify(n, code))), [200, 401, 401, 401]);

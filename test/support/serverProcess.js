@@ -5,7 +5,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { codeIn } from './shop.js';
+import { codesIn } from './consoleCodes.js';
 
 const IN_CHECKOUT = [
   process.execPath,
@@ -25,6 +25,7 @@ function launch(args, env, [program, ...first] = IN_CHECKOUT) {
   const child = spawn(program, [...first, ...args], {
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: env.DATA_DIR ?? scratchFolder(), ...env },
   });
+  child.stdout.setMaxListeners(0);
   const run = { child, stdout: '', stderr: '' };
   for (const stream of ['stdout', 'stderr']) {
     child[stream].setEncoding('utf8').on('data', (text) => (run[stream] += text));
@@ -39,6 +40,7 @@ export const runCommand = (args, env = {}, command) => launch(args, env, command
 /** `t.after` kills the server. `command` is [program, ...arguments], for an installed copy. */
 export async function startServer(t, env = {}, command) {
   const run = launch([], env, command);
+  const codesTaken = {};
   function stop(signal = 'SIGTERM') {
     run.child.kill(signal);
     return run.ended;
@@ -66,11 +68,10 @@ export async function startServer(t, env = {}, command) {
     return { status: reply.status, body: await reply.json() };
   }
 
-  /** Runs `ask`, and answers with the code that the console then shows. */
-  async function codeAfter(email, ask) {
-    const seen = run.stdout.length;
-    await ask();
-    return printed((text) => codeIn(text.slice(seen), email));
+  /** Waits for the next code that the console shows for this address. */
+  function codeFor(email) {
+    const turn = (codesTaken[email] = (codesTaken[email] ?? 0) + 1);
+    return printed((text) => codesIn(text, email)[turn - 1]);
   }
 
   /** The same person's calls, on this server. */
@@ -80,9 +81,10 @@ export async function startServer(t, env = {}, command) {
   });
 
   async function signIn(email) {
-    const code = await codeAfter(email, () => call('POST', '/auth/code', { email }));
+    await call('POST', '/auth/code', { email });
+    const code = await codeFor(email);
     return as((await call('POST', '/auth/verify', { email, code })).body);
   }
 
-  return { url, run, stop, call, codeAfter, signIn, as };
+  return { url, run, stop, call, codeFor, signIn, as };
 }

@@ -3,14 +3,8 @@ import { addSite } from '../../server/accounts/sites.js';
 import { inTurn } from '../../server/accounts/inTurn.js';
 import { buildServer } from '../../server/app.js';
 import { readSettings } from '../../server/settings.js';
+import { codesIn } from './consoleCodes.js';
 import { openTestDatabase } from './database.js';
-
-/** The newest code that a console's text shows for an address. */
-export const codeIn = (text, email) =>
-  text
-    .split('\n')
-    .findLast((line) => line.startsWith(`Sign-in code for ${email.trim().toLowerCase()}: `))
-    ?.slice(-6);
 
 /** `t` is the running test, which closes the shop. Other options go to `buildServer`. */
 export async function openShop(t, { env, ...options } = {}) {
@@ -35,7 +29,7 @@ export async function openShop(t, { env, ...options } = {}) {
 
   async function requestCode(email) {
     await call('POST', '/auth/code', { email });
-    return codeIn(printed.join('\n'), email);
+    return codesIn(printed.join('\n'), email).at(-1);
   }
 
   /** A session, with `call` bound to its token. */

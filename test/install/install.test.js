@@ -1,0 +1,62 @@
+// Both kinds of install, each in an empty folder, with a label scanned in Chromium against each.
+// The git install takes the checkout's last commit.
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
+import { chromium } from '@playwright/test';
+import { ROOT } from '../../scripts/shell.js';
+import { VERSION } from '../../server/release.js';
+import { launchOptions } from '../support/browser/chromium.js';
+import { openPhone } from '../support/browser/phone.js';
+import { openRealShop } from '../support/browser/realShop.js';
+import { runCommand, scratchFolder } from '../support/serverProcess.js';
+
+const NAME = 'welding-job-tracker';
+
+async function npm(cwd, ...words) {
+  const args = [...words, '--no-audit', '--no-fund', '--prefer-offline'];
+  return (await promisify(execFile)('npm', args, { cwd, maxBuffer: 2 ** 26 })).stdout;
+}
+
+const SOURCES = {
+  async 'npm pack'(folder) {
+    const said = await npm(ROOT, 'pack', '--pack-destination', folder);
+    return path.join(folder, said.trim().split('\n').at(-1));
+  },
+  'a git address': () => `git+${pathToFileURL(path.resolve(ROOT))}`,
+};
+
+async function scanLabel(t, command) {
+  const shop = await openRealShop(command);
+  t.after(shop.close);
+  const browser = await chromium.launch(launchOptions());
+  t.after(() => browser.close());
+  const rig = { browser, shop, faults: [] };
+  const job = await shop.addJob({ jobNumber: 'J-1001' });
+
+  const desk = await openPhone(rig, 'supervisor', { at: `/labels?ids=${job.id}` });
+  await desk.press('Print');
+  const label = (await desk.printed()).picture();
+  const phone = await openPhone(rig, 'operator');
+  await phone.showCamera(label);
+  await phone.waitForURL(`**/job/${job.id}*`);
+  await phone.control('J-1001', 'heading').waitFor();
+  assert.deepEqual(rig.faults, []);
+}
+
+for (const [name, sourceIn] of Object.entries(SOURCES)) {
+  test(`installed from ${name}, the command serves the app and a label scans`, async (t) => {
+    const folder = scratchFolder();
+    await npm(folder, 'install', '--global', '--prefix', folder, await sourceIn(folder));
+    const command = [path.join(folder, 'bin', NAME)];
+    assert.equal((await runCommand(['--version'], {}, command)).stdout, `${VERSION}\n`);
+    for (const unwanted of ['test', 'node_modules/expo', 'node_modules/react-native']) {
+      assert.ok(!existsSync(path.join(folder, 'lib/node_modules', NAME, unwanted)), unwanted);
+    }
+    await scanLabel(t, command);
+  });
+}
