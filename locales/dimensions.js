@@ -61,6 +61,7 @@ export const verdictWords = {
   between: (lower, upper, unit) => `${lower} to ${upper} ${unit}`,
   atMost: (upper, unit) => `At most ${upper} ${unit}`,
   atLeast: (lower, unit) => `At least ${lower} ${unit}`,
+  underClass: (size, name) => `${size} (ISO 2768-${name})`,
   noLimits: 'Reference size, no verdict',
   station: (number) => `Station ${number}`,
   directions: ['0°', '90°'],
@@ -72,7 +73,7 @@ export const verdictWords = {
   warm: 'Warm part',
   cold: 'Cold part',
   growth: (tempC, by, larger) =>
-    `At ${tempC} °C steel reads ${by} ${larger ? 'larger' : 'smaller'} than at 20 °C`,
+    `At ${tempC} °C steel reads ${by} too ${larger ? 'large' : 'small'}`,
   least: 'Least',
   most: 'Most',
   ovality: 'Ovality',
@@ -81,7 +82,7 @@ export const verdictWords = {
   buildUpPerSide: 'Build-up per side',
   before: 'Before welding',
   tally: {
-    in: (count) => `${count} in`,
+    in: (count) => `${count} in tolerance`,
     out: (count) => `${count} out`,
     reference: (count) => `${count} reference`,
     missing: (count) => `${count} not measured`,

@@ -2,6 +2,7 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, TARGET } from '../../constants/measures.js';
+import { isWild } from '../../domain/dimensions/requirement.js';
 import { spotName, verdictOf } from '../../domain/dimensions/wording.js';
 import { verdictWords } from '../../locales/dimensions.js';
 import { measuringWords as words } from '../../locales/measuring.js';
@@ -61,10 +62,6 @@ export function SpotStrip({ spot: active, spots, onPress }) {
         spots.map((spot) => {
           const standing = standingOf(spot);
           const { tone, icon } = VERDICT_LOOKS[standing];
-          const name = [
-            stations > 1 && spot.station,
-            directions > 1 && verdictWords.directions[spot.direction - 1],
-          ];
           const look = {
             backgroundColor: palette[tone].tint,
             borderColor: spot === active ? palette.primary.fill : 'transparent',
@@ -76,10 +73,19 @@ export function SpotStrip({ spot: active, spots, onPress }) {
               onPress={() => onPress(spot)}
               style={[styles.chip, look]}
             >
-              <Icon name={icon} size={16} tone={tone} />
-              <Type variant="caption" tone={tone} figures numberOfLines={1}>
-                {name.filter(Boolean).join('·')}
-              </Type>
+              <Inline gap={3}>
+                <Icon name={icon} size={16} tone={tone} />
+                {stations > 1 && (
+                  <Type variant="label" tone={tone} figures>
+                    {spot.station}
+                  </Type>
+                )}
+              </Inline>
+              {directions > 1 && (
+                <Type variant="note" tone={tone} figures>
+                  {verdictWords.directions[spot.direction - 1]}
+                </Type>
+              )}
             </Tap>
           );
         })}
@@ -97,7 +103,10 @@ export function TypedVerdict({
   alongside,
 }) {
   const judged = typed && verdictOf(typed);
-  const look = VERDICT_LOOKS[judged ? judged.verdict : noteVerdict];
+  // Every reading is far too small until its last digits are in, which is no cause for red.
+  const unfinished = judged?.verdict === 'under' && isWild(requirement, typed.reading.measuredMm);
+  const known = VERDICT_LOOKS[judged ? judged.verdict : noteVerdict];
+  const look = unfinished ? { ...known, tone: 'neutral' } : known;
   const said = judged
     ? `${judged.word}, ${judged.past ?? verdictWords.deviation(judged.deviation)}`
     : note;

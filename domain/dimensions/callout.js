@@ -156,7 +156,8 @@ function limitsOf(bracketed, generalClass) {
   if (outline === 'n') {
     const size = tokens[0].mm;
     if (size.lte(0)) fail(words.notPositive);
-    return around(size, generalDeviations(size, generalClass || fail(words.noTolerance)));
+    if (!generalClass) fail(words.noTolerance);
+    return { ...around(size, generalDeviations(size, generalClass)), generalClass };
   }
   return outline.includes('F') ? fitNotation(tokens) : plainNotation(tokens);
 }

@@ -1,5 +1,6 @@
 // What a size must be, and the verdict on a reading. All of it is exact decimal arithmetic.
 import Big from 'big.js';
+import { verdictWords } from '../../locales/dimensions.js';
 import { problemWords } from '../../locales/fields.js';
 import { showNumber } from '../numbers.js';
 import { readCallout } from './callout.js';
@@ -22,7 +23,10 @@ function calloutRequirement(callout, { unit, generalTolerance, decimalMark }) {
   if (!cache.has(key)) {
     if (cache.size >= CACHED_CALLOUTS) cache.clear();
     const read = readCallout(callout, { unit, generalTolerance, decimalMark });
-    cache.set(key, { ...read, text: callout });
+    // A bare size says nothing of its tolerance, so it is shown with its class.
+    const bare = read.generalClass && !callout.includes('2768');
+    const text = bare ? verdictWords.underClass(callout, read.generalClass) : callout;
+    cache.set(key, { ...read, text });
   }
   return cache.get(key);
 }

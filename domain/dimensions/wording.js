@@ -72,12 +72,12 @@ export function findingLines(line, phase) {
   const readings = line.spots.flatMap((spot) => spot.current.map((result) => result.reading));
   const decimals = Math.max(...readings.map((reading) => reading.decimals?.measuredMm ?? 0));
   const keys = [...(readings.length > 1 ? ['least', 'most', 'ovality', 'taper'] : []), 'buildUp'];
-  const perSide = line.feature.kind !== 'length';
+  const round = line.feature.kind !== 'length';
   return keys
-    .filter((key) => findings[key])
+    .filter((key) => findings[key] && (round || key !== 'ovality'))
     .map((key) => ({
       key,
-      label: key === 'buildUp' && perSide ? words.buildUpPerSide : words[key],
+      label: key === 'buildUp' && round ? words.buildUpPerSide : words[key],
       text: showLength(findings[key], line.requirement.unit, decimals),
     }));
 }

@@ -168,7 +168,7 @@ function Measuring({ job, stage, refusal, sheet, before, header, params, draft, 
             {roomy && (
               <Button
                 compact
-                variant={warnings.length ? 'warning' : 'plain'}
+                variant={warnings.length ? 'warning' : 'neutral'}
                 icon="speedometer-outline"
                 title={inUse.filter(Boolean).join(' · ')}
                 accessibilityHint={words.conditions}

@@ -136,7 +136,7 @@ const missingRow = (spot, { beforeCell }) =>
     ${requirementCells(spot.feature.balloon, spot.feature.name, spotName(spot), spot.requirement)}
     ${beforeCell(spot)}
     <td colspan="2"></td>
-    <td class="out">${verdictWords.missing}</td>
+    <td><strong>${verdictWords.missing}</strong></td>
     <td colspan="2"></td>
   </tr>`;
 

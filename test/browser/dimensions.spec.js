@@ -61,14 +61,14 @@ test('20 readings taken offline are approved and printed by someone else', async
     await phone.press('Save and next');
   }
   await expect(phone.text('Every reading is taken')).toBeVisible();
-  await expect(phone.text('16 in')).toBeVisible();
+  await expect(phone.text('16 in tolerance')).toBeVisible();
   await phone.shots('measure-done');
   expect(await readingsOn(shop, job)).toEqual([]);
 
   await phone.setOnline(true);
   await expect.poll(async () => (await readingsOn(shop, job)).length).toBe(20);
   const inspector = await openPhone('inspector', { at: `/job/${job.id}` });
-  await expect(inspector.text('16 in, 4 out')).toBeVisible();
+  await expect(inspector.text('16 in tolerance, 4 out')).toBeVisible();
   await inspector.press('Pre-machining, In progress');
   await expect(inspector.text('2.89 mm')).toBeVisible();
   await inspector.shots('stage');
@@ -107,7 +107,7 @@ test('a gauge that types needs no touch, and a slipped point asks once', async (
   await phone.field('Part temperature').fill('95');
   await phone.shots('conditions');
   await phone.press('Done');
-  await expect(phone.getByText(/At 95 °C steel reads 0.257 mm larger/)).toBeVisible();
+  await expect(phone.getByText(/At 95 °C steel reads 0.257 mm too large/)).toBeVisible();
   await phone.shots('measure-warm');
 
   await phone.keyboard.type('298.62\n298.58\n\n297.91\n2978.4\n');
