@@ -2,7 +2,7 @@
 // The git install takes the checkout's last commit.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
@@ -22,12 +22,19 @@ async function npm(cwd, ...words) {
   return (await promisify(execFile)('npm', args, { cwd, maxBuffer: 2 ** 26 })).stdout;
 }
 
-const SOURCES = {
+// Each answers with the folder that holds the command, and the one that holds the packages.
+const INSTALLS = {
   async 'npm pack'(folder) {
     const said = await npm(ROOT, 'pack', '--pack-destination', folder);
-    return path.join(folder, said.trim().split('\n').at(-1));
+    const tarball = path.join(folder, said.trim().split('\n').at(-1));
+    await npm(folder, 'install', '--global', '--prefix', folder, tarball);
+    return ['bin', `lib/node_modules/${NAME}/node_modules`];
   },
-  'a git address': () => `git+${pathToFileURL(path.resolve(ROOT))}`,
+  async 'a git address'(folder) {
+    await npm(folder, 'init', '--yes');
+    await npm(folder, 'install', `git+${pathToFileURL(path.resolve(ROOT))}`);
+    return ['node_modules/.bin', 'node_modules'];
+  },
 };
 
 async function scanLabel(t, command) {
@@ -48,15 +55,16 @@ async function scanLabel(t, command) {
   assert.deepEqual(rig.faults, []);
 }
 
-for (const [name, sourceIn] of Object.entries(SOURCES)) {
-  test(`installed from ${name}, the command serves the app and a label scans`, async (t) => {
+for (const [source, install] of Object.entries(INSTALLS)) {
+  test(`installed from ${source}, the command serves the app and a label scans`, async (t) => {
     const folder = scratchFolder();
-    await npm(folder, 'install', '--global', '--prefix', folder, await sourceIn(folder));
-    const command = [path.join(folder, 'bin', NAME)];
+    const [commands, packages] = await install(folder);
+    const command = [path.join(folder, commands, NAME)];
     assert.equal((await runCommand(['--version'], {}, command)).stdout, `${VERSION}\n`);
-    for (const unwanted of ['test', 'node_modules/expo', 'node_modules/react-native']) {
-      assert.ok(!existsSync(path.join(folder, 'lib/node_modules', NAME, unwanted)), unwanted);
-    }
+    const has = (name) => existsSync(path.join(folder, packages, name));
+    assert.deepEqual(['fastify', 'expo', 'react-native'].filter(has), ['fastify']);
+    const main = realpathSync(command[0]);
+    assert.ok(!existsSync(path.join(main, '../../test')), 'test support is not shipped');
     await scanLabel(t, command);
   });
 }
