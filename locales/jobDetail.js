@@ -1,5 +1,5 @@
 // Words of Job Detail, its status moves and its history.
-import { stageNames, stageStateNames, statusNames } from './workflow.js';
+import { stageNames, statusNames } from './workflow.js';
 
 export const detailWords = {
   title: 'Job card',
@@ -10,6 +10,7 @@ export const detailWords = {
   stages: 'Stages',
   current: 'Current stage',
   closed: (status) => `This job is ${statusNames[status].toLowerCase()} and read-only`,
+  held: 'This job is on hold',
   closingUnsent: 'The server has not confirmed this yet. It is sent as soon as it can be.',
   start: (stage) => `Start: ${stageNames[stage]}`,
   carryOn: (stage) => `Carry on: ${stageNames[stage]}`,
@@ -34,6 +35,7 @@ export const moveWords = {
   now: (status) => `Now: ${statusNames[status]}`,
   backTo: (status) => `Back to ${statusNames[status].toLowerCase()}`,
   moved: (number, status) => `${number}: ${statusNames[status]}`,
+  leave: 'Leave as it is',
   start: 'Start work',
   hold: 'Put on hold',
   resume: 'Resume',
@@ -60,9 +62,12 @@ export const logWords = {
   status_changed: ({ fromStatus, toStatus }) =>
     `${statusNames[fromStatus]} → ${statusNames[toStatus]}`,
   stage_changed: ({ detail: { stage, fromState, toState } }) => {
-    const verb = fromState === 'done' ? 'reopened' : 'back in progress';
-    const state = toState === 'in_progress' ? verb : stageStateNames[toState].toLowerCase();
-    return `${stageNames[stage]} ${state}`;
+    const verbs = {
+      done: stage === 'dispatch' ? 'completed' : 'approved',
+      rejected: 'rejected',
+      in_progress: fromState === 'done' ? 'reopened' : 'back in progress',
+    };
+    return `${stageNames[stage]} ${verbs[toState]}`;
   },
   entry_edited: (event, what) => `${what} edited`,
   entry_deleted: (event, what) => `${what} deleted`,

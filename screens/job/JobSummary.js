@@ -23,6 +23,19 @@ function Fact({ label, value }) {
   );
 }
 
+// Whoever picks up a held or cancelled part wants to know why.
+function Stopped({ job, mark }) {
+  const where = { jobId: job.id, toStatus: job.status };
+  const { data: events } = useLive((store) => store.find('historyEvent', where), [where]);
+  const reason = events?.at(-1)?.detail?.note;
+  if (!isClosed(job)) {
+    return <Notice tone="warning" icon="pause-circle" title={detailWords.held} message={reason} />;
+  }
+  const message = ['local', 'stuck'].includes(mark) ? detailWords.closingUnsent : reason;
+  const title = detailWords.closed(job.status);
+  return <Notice tone="neutral" icon="lock-closed" {...{ title, message }} />;
+}
+
 export function JobSummary({ job, paused }) {
   const borderColor = usePalette().border;
   const { data: mark = 'synced' } = useLive((store) => store.jobMark(job.id), [job.id], { paused });
@@ -56,14 +69,7 @@ export function JobSummary({ job, paused }) {
           <Fact label={fieldWords.dueDate} value={job.dueDate && showDay(job.dueDate)} />
         </View>
       </Card>
-      {isClosed(job) && (
-        <Notice
-          tone="neutral"
-          icon="lock-closed"
-          title={detailWords.closed(job.status)}
-          message={['local', 'stuck'].includes(mark) ? detailWords.closingUnsent : undefined}
-        />
-      )}
+      {(isClosed(job) || job.status === 'on_hold') && <Stopped {...{ job, mark }} />}
     </>
   );
 }

@@ -56,6 +56,7 @@ export async function changeStatus(store, user, job) {
   const move = await askToChoose({
     title: detailWords.changeStatus,
     message: moveWords.now(job.status),
+    cancelLabel: moveWords.leave,
     options: moves.map((option) => ({
       value: option.to,
       label: moveWords[option.name],

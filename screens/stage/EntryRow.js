@@ -21,6 +21,7 @@ export function EntryRow({ entry, view, part, mark, onPress }) {
   const { title, value, tone, detail, badges = [], struck } = part.describe(entry, view);
   const byline = [view.nameOf(entry.createdBy), showWhen(entry.createdAt)].filter(Boolean);
   const superseded = struck && { tone: 'muted', style: styles.struck };
+  const loneBadge = !value && badges.length === 1;
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.top}>
@@ -32,13 +33,14 @@ export function EntryRow({ entry, view, part, mark, onPress }) {
             {value}
           </Type>
         ) : null}
+        {loneBadge && <Badge {...badges[0]} style={styles.lone} />}
       </View>
       {detail ? (
         <Type numberOfLines={4} tone="neutral" style={styles.detail}>
           {detail}
         </Type>
       ) : null}
-      {badges.length > 0 && (
+      {badges.length > 0 && !loneBadge && (
         <Inline wrap gap={6}>
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
@@ -115,6 +117,7 @@ const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: 12, userSelect: 'none' },
   top: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
   title: { flex: 1 },
+  lone: { alignSelf: 'flex-start', maxWidth: '55%' },
   struck: { textDecorationLine: 'line-through' },
   detail: { fontSize: 15, lineHeight: 20 },
   byline: { minHeight: 26 },

@@ -6,8 +6,9 @@ import { ValueList } from '../../../components/form/ValueList.js';
 import { Card, Inline, Notice, Type } from '../../../components/kit/index.js';
 import { machine, welder } from '../../../domain/entities/setup.js';
 import { weldLine } from '../../../domain/entities/weldLine.js';
-import { quantity } from '../../../domain/fields.js';
-import { exactDifference, exactSum, showField, showNumber } from '../../../domain/numbers.js';
+import { text } from '../../../domain/fields.js';
+import { showField } from '../../../domain/numbers.js';
+import { showConsumed, showDeposited } from '../../../domain/weldTotals.js';
 import { weldWords } from '../../../locales/plainStages.js';
 import { stageWords } from '../../../locales/stage.js';
 import { readEntries } from '../basicPart.js';
@@ -20,9 +21,8 @@ const FIELDS = [
   'weightKg',
   ['coilStartKg', 'coilEndKg'],
 ];
-const SHOWN_FIELDS = { ...weldLine.fields, consumedKg: quantity(weldWords.consumed, 'kg') };
+const SHOWN_FIELDS = { ...weldLine.fields, consumed: text(weldWords.consumed) };
 
-const total = (entries, name) => showNumber(exactSum(entries.map((entry) => entry[name])));
 const inUse = (records) => records.filter(({ active }) => active);
 
 function Total({ label, amount }) {
@@ -43,8 +43,8 @@ function Above({ view: { entries } }) {
   return (
     <Card>
       <Inline wrap>
-        <Total label={weldWords.deposited} amount={total(entries, 'weightKg')} />
-        <Total label={weldWords.consumed} amount={total(entries, 'consumedKg')} />
+        <Total label={weldWords.deposited} amount={showDeposited(entries)} />
+        <Total label={weldWords.consumed} amount={showConsumed(entries)} />
       </Inline>
     </Card>
   );
@@ -53,11 +53,11 @@ function Above({ view: { entries } }) {
 function describe(entry, { extra }) {
   const named = (list, id) => list.find((record) => record.id === id)?.name;
   const crew = [named(extra.machine, entry.machineId), named(extra.welder, entry.welderId)];
-  const coil = ['coilStartKg', 'coilEndKg', 'consumedKg'].map((name) => showField(entry, name));
+  const coil = ['coilStartKg', 'coilEndKg'].map((name) => showField(entry, name));
   return {
     title: `${weldWords.layer(entry.layer)} · ${entry.location}`,
     value: weldWords.kg(showField(entry, 'weightKg')),
-    detail: `${crew.filter(Boolean).join(' · ')}\n${weldWords.coil(...coil)}`,
+    detail: `${crew.filter(Boolean).join(' · ')}\n${weldWords.coil(...coil, showConsumed([entry]))}`,
   };
 }
 
@@ -95,9 +95,10 @@ function MissingFromSetup({ view: { extra, user } }) {
   });
 }
 
-function Consumption({ values: { coilStartKg: start, coilEndKg: end } }) {
+function Consumption({ values }) {
+  const { coilStartKg: start, coilEndKg: end } = values;
   if (typeof start !== 'number' || typeof end !== 'number' || end > start) return null;
-  const amount = weldWords.kg(showNumber(exactDifference(start, end)));
+  const amount = weldWords.kg(showConsumed([values]));
   return <Notice icon="speedometer-outline" title={`${weldWords.consumed}: ${amount}`} />;
 }
 
@@ -125,12 +126,16 @@ export const weldingLinePart = {
   describe,
   Above,
   Form,
-  Details: ({ entry }) => <ValueList fields={SHOWN_FIELDS} record={entry} />,
+  Details: ({ entry }) => (
+    <ValueList
+      fields={SHOWN_FIELDS}
+      record={{ ...entry, consumed: weldWords.kg(showConsumed([entry])) }}
+    />
+  ),
   async summary(store, { job, stage }) {
     const entries = await readEntries(store, job, stage);
     if (entries.length === 0) return null;
-    const text = weldWords.summary(stageWords.entries(entries.length), total(entries, 'weightKg'));
-    return { text };
+    return { text: weldWords.summary(stageWords.entries(entries.length), showDeposited(entries)) };
   },
 };
 

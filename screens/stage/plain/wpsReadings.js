@@ -1,7 +1,15 @@
 // The WPS readings stage: actual parameters beside the procedure's ranges.
 import { StyleSheet, View } from 'react-native';
 import { RecordForm } from '../../../components/form/RecordForm.js';
-import { goBack, Icon, Inline, Notice, showToast, Type, usePalette } from '../../../components/kit/index.js';
+import {
+  goBack,
+  Icon,
+  Inline,
+  Notice,
+  showToast,
+  Type,
+  usePalette,
+} from '../../../components/kit/index.js';
 import { RADIUS } from '../../../constants/measures.js';
 import { showField, showNumber } from '../../../domain/numbers.js';
 import { outOfRange, rangesOf, WPS_PARAMETERS } from '../../../domain/wpsRanges.js';
@@ -23,7 +31,8 @@ function showRange(ranges, { name, unit }) {
 // A reading is in range only if something in it had a limit.
 function verdictOf(entry) {
   if (entry.outOfRange.length > 0) return OUT;
-  const limited = ({ name }) => (entry.ranges?.[name].min ?? entry.ranges?.[name].max ?? null) !== null;
+  const limited = ({ name }) =>
+    (entry.ranges?.[name].min ?? entry.ranges?.[name].max ?? null) !== null;
   return readIn(entry).some(limited) ? IN : UNJUDGED;
 }
 
@@ -97,7 +106,11 @@ function Form({ form, entry, view }) {
   }
 
   const above = ranges ? (
-    <Notice icon="document-text" title={wpsWords.against(ranges.code)} message={wpsWords.leaveBlank} />
+    <Notice
+      icon="document-text"
+      title={wpsWords.against(ranges.code)}
+      message={wpsWords.leaveBlank}
+    />
   ) : (
     <NoWps />
   );
@@ -121,5 +134,12 @@ export const wpsReadingsPart = {
 
 const styles = StyleSheet.create({
   readings: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  reading: { minWidth: '31%', paddingHorizontal: 8, paddingVertical: 6, borderRadius: RADIUS.badge },
+  reading: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '60%',
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+    borderRadius: RADIUS.badge,
+  },
 });
