@@ -1,10 +1,10 @@
 // `npm run phone`: the server and Expo, for a trial on a phone on the same network.
 import { networkInterfaces } from 'node:os';
-import { installIfStale } from './install.js';
+import './build.js';
 import { commandOf, startNode } from './shell.js';
 import { planTrial } from './trial.js';
 
-installIfStale();
+// Imported late, because its packages may only just have been installed.
 const { readSettings } = await import('../server/settings.js');
 const { dataDir } = readSettings();
 const trial = planTrial({ env: process.env, interfaces: networkInterfaces(), dataDir });
