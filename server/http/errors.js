@@ -31,6 +31,8 @@ export function answerError(error, request, reply) {
     request.server.output.error(`${request.method} ${request.routeOptions.url}: ${error.stack}`);
   }
   const { status, body } = refusal ?? asFault(error);
+  // Hanging up on a caller who is still sending would show as a network fault, and be retried.
+  if (status === 413) reply.removeHeader('connection');
   if (body.retryAfter) reply.header('retry-after', body.retryAfter);
   return reply.code(status).send(body);
 }

@@ -6,10 +6,10 @@ import { z } from 'zod';
 const refusal = z
   .looseObject({ code: z.string(), message: z.string() })
   .describe('A refusal or a failure. A 409 also carries `current`, the server’s copy');
-const anyAnswer = z.looseObject({}).describe('Done');
 
-function withRefusals({ schema = {}, ...route }) {
-  const response = { 200: anyAnswer, ...schema.response, default: refusal };
+// A route may give an `answer` in place of a `response`, to be described without being checked.
+function withAnswers({ schema: { answer = z.looseObject({}), ...schema } = {}, ...route }) {
+  const response = { ...(schema.response ?? { '2xx': answer }), default: refusal };
   return jsonSchemaTransform({ ...route, schema: { ...schema, response } });
 }
 
@@ -21,7 +21,7 @@ export async function describeApi(app, version) {
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       security: [{ session: [] }],
     },
-    transform: withRefusals,
+    transform: withAnswers,
   });
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
 }

@@ -10,6 +10,7 @@ import { Refusal } from '../../domain/refusal.js';
 import { stageDecision } from '../../domain/rules/approval.js';
 import { statusMove } from '../../domain/rules/statusMove.js';
 import { ruleWords } from '../../locales/workflow.js';
+import { batchAnswer, pageAnswer, recordAnswer, setupAnswer, wholeJobAnswer } from './answers.js';
 import { readPage, readSetup, readWholeJobs, readWholeLoad } from './pages.js';
 import { anyObject, batchBody, changeId, describedBody, since } from './schemas.js';
 import { createWriter } from './writer.js';
@@ -75,7 +76,7 @@ function addWriteRoutes(app, write) {
         summary: `${VERBS[op]}: ${entity.label}`,
         ...(op === 'delete'
           ? { querystring: z.object({ version: z.int() }) }
-          : { body: describedBody(entity, op) }),
+          : { body: describedBody(entity, op), answer: recordAnswer(entity.name) }),
       });
     }
   }
@@ -88,6 +89,7 @@ function addWriteRoutes(app, write) {
     tags: ['Jobs'],
     summary: "Change a job's status",
     body: describedBody(statusMove),
+    answer: recordAnswer('job'),
   });
   addRoute({
     method: 'PUT',
@@ -98,6 +100,7 @@ function addWriteRoutes(app, write) {
     tags: ['Jobs'],
     summary: 'Approve, reject or reopen a stage',
     body: describedBody(stageDecision, undefined, ['stage']),
+    answer: recordAnswer('stage'),
   });
 }
 
@@ -112,20 +115,30 @@ export async function recordRoutes(app) {
   const write = createWriter(app.db);
   addWriteRoutes(app, write);
 
-  const batch = { tags: ['Sync'], summary: 'Send queued changes', body: batchBody };
+  const batch = {
+    tags: ['Sync'],
+    summary: 'Send queued changes',
+    body: batchBody,
+    answer: batchAnswer,
+  };
   app.post('/changes', { schema: batch, preValidation: refuseLongBatch }, ({ user, body }) =>
     write(user, body.changes, body.since && readCursor(body.since)),
   );
 
   const querystring = z.object({ since: since.optional(), number: textSchema().optional() });
   const summary = 'What changed since a cursor, or the job with a number';
-  app.get('/jobs', { schema: { tags: ['Sync'], summary, querystring } }, async ({ user, query }) =>
+  const page = { tags: ['Sync'], summary, querystring, answer: pageAnswer };
+  app.get('/jobs', { schema: page }, async ({ user, query }) =>
     query.number === undefined
       ? { ...(await readPage(app.db, user.siteId, query.since)), user }
       : readWholeJobs(app.db, user.siteId, { jobKey: jobKeyOf(query.number) }),
   );
 
-  const wholeJob = { tags: ['Jobs'], summary: 'A job with its stages, history and entries' };
+  const wholeJob = {
+    tags: ['Jobs'],
+    summary: 'A job with its stages, history and entries',
+    answer: wholeJobAnswer,
+  };
   app.get('/jobs/:id', { schema: wholeJob }, async ({ user, params }) => {
     const { jobs, cursor } = await readWholeJobs(app.db, user.siteId, { id: jobIdIn(params.id) });
     if (jobs.length === 0) throw noJob();
@@ -143,7 +156,6 @@ export async function recordRoutes(app) {
     throw new Refusal(404, 'gone', ruleWords.gone(entityNamed('heatLoad').label));
   });
 
-  app.get('/setup', { schema: { tags: ['Setup'], summary: 'Every Setup list' } }, ({ user }) =>
-    readSetup(app.db, user.siteId),
-  );
+  const setup = { tags: ['Setup'], summary: 'Every Setup list', answer: setupAnswer };
+  app.get('/setup', { schema: setup }, ({ user }) => readSetup(app.db, user.siteId));
 }

@@ -12,8 +12,9 @@ test('past each limit', async (t) => {
   const before = await head();
   for (const request of requests) {
     await t.test(request.name, async () => {
-      const { status, message } = await sendOversized(server, request);
+      const { status, message, connection } = await sendOversized(server, request);
       assert.equal(status, request.status, message);
+      assert.notEqual(connection, 'close', 'the caller must be able to finish sending');
       assert.ok(message.length < 300);
       assert.equal(await head(), before);
     });

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { z } from 'zod';
 import { ROLES } from '../../domain/roles.js';
 import { fillShop, validPayload, WRITTEN } from '../support/everyEntity.js';
 import { entityOfRoute, openListedShop, requestFor, withJobAndUser } from '../support/routeWalk.js';
@@ -101,4 +102,16 @@ test('the OpenAPI description has every API route, and knows which need no token
   }
   const { properties } = paths['/jobs'].post.requestBody.content['application/json'].schema;
   assert.equal(properties.jobNumber.maxLength, 40);
+});
+
+test('the answers match what the OpenAPI description says of them', async (t) => {
+  const { shop, boss, made } = await openFilledShop(t);
+  const { paths } = (await shop.call('GET', '/openapi.json')).body;
+  for (const route of ['GET /jobs', 'GET /jobs/:id', 'GET /setup', 'POST /changes', 'POST /jobs']) {
+    const [method, pattern] = route.split(' ');
+    const { responses } = paths[pattern.replace(':id', '{id}')][method.toLowerCase()];
+    const described = z.fromJSONSchema(responses['2XX'].content['application/json'].schema);
+    const { body } = await boss.call(...requestFor(route, made));
+    assert.equal(described.safeParse(body).error, undefined, route);
+  }
 });

@@ -1,7 +1,4 @@
 // One request past each stated limit, and some that are as awkward as 10 MB of JSON can be.
-import { once } from 'node:events';
-import { request } from 'node:http';
-import { json } from 'node:stream/consumers';
 import { LIMITS } from '../../domain/limits.js';
 import { fillShop } from './everyEntity.js';
 import { newJob, newPoint, send } from './quickChanges.js';
@@ -77,17 +74,12 @@ export async function oversizedRequests(boss) {
   }));
 }
 
-/** A 413 for size comes before the body is read, so only the length of such a body is sent. */
 export async function sendOversized({ url }, { route, text, token }) {
-  const length = Buffer.byteLength(text);
-  const headers = {
-    authorization: `Bearer ${token}`,
-    'content-type': 'application/json',
-    'content-length': length,
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  const reply = await fetch(url + route, { method: 'POST', headers, body: text });
+  return {
+    status: reply.status,
+    connection: reply.headers.get('connection'),
+    ...(await reply.json()),
   };
-  const sending = request(url + route, { method: 'POST', headers, agent: false });
-  sending.write(length > LIMITS.bodyBytes ? text.slice(0, 100) : text);
-  const [reply] = await once(sending, 'response');
-  const body = await json(reply).finally(() => sending.on('error', () => {}).destroy());
-  return { status: reply.statusCode, ...(body.results?.[0] ?? body) };
 }
