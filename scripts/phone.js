@@ -1,7 +1,7 @@
 // `npm run phone`: the server and Expo, for a trial on a phone on the same network.
 import { networkInterfaces } from 'node:os';
 import './build.js';
-import { commandOf, startNode } from './shell.js';
+import { commandOf, startNode, stopWithNpm } from './shell.js';
 import { planTrial } from './trial.js';
 
 // Imported late, because its packages may only just have been installed.
@@ -20,6 +20,7 @@ const children = [
 ];
 const stopBoth = () => children.forEach((child) => child.kill());
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stopBoth);
+stopWithNpm();
 for (const child of children) {
   child.on('exit', (status) => {
     process.exitCode ||= status ?? 0;

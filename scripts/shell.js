@@ -6,6 +6,8 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
+const PARENT = process.ppid;
+
 // Expo is kept from contacting its own services.
 const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
@@ -35,3 +37,9 @@ export const runNpm = (words, options) =>
   exitOnFailure(spawnSync(`npm ${words}`, { ...optionsFor(options), shell: true }));
 
 export const startNode = (args, options) => spawn(process.execPath, args, optionsFor(options));
+
+/** npm hands SIGTERM to a shell, which may die without passing it on and leave a server running. */
+export function stopWithNpm() {
+  if (!process.env.npm_lifecycle_event) return;
+  setInterval(() => process.ppid !== PARENT && process.kill(process.pid, 'SIGTERM'), 250).unref();
+}
