@@ -1,5 +1,9 @@
 // Runs the screen tests twice, under the iOS and the Android preset.
 const ES_MODULES = ['uuid', 'd3-', 'internmap'];
+// renderRouter turns fake timers on. Clearing a fake immediate with the real function later stops
+// Node's own, and jest never ends. Only hrtime is left to fake, since an empty list means all.
+const REAL = `Date nextTick performance queueMicrotask requestAnimationFrame cancelAnimationFrame
+  setImmediate clearImmediate setInterval clearInterval setTimeout clearTimeout`.split(/\s+/);
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -7,8 +11,10 @@ function project(platform) {
   return {
     ...preset,
     testMatch: ['<rootDir>/test/screens/**/*.test.js'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`), ...tools],
     moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
+    fakeTimers: { doNotFake: REAL },
     setupFilesAfterEnv: ['<rootDir>/test/support/screens/setup.js'],
   };
 }

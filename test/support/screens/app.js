@@ -24,10 +24,7 @@ export async function closeApp() {
 export async function restartApp({ at = '/' } = {}) {
   await closeApp();
   AppState.currentState = 'active';
-  // renderRouter would switch to fake timers, which stop real requests.
-  const fakeTimers = jest.spyOn(jest, 'useFakeTimers').mockImplementation(() => jest);
   running = renderRouter(path.resolve('app'), { initialUrl: at });
-  fakeTimers.mockRestore();
   jest.useRealTimers();
   await waitFor(() => expect(useSession.getState().ready).toBe(true));
 }
