@@ -51,5 +51,8 @@ export default [
     files: ['server/**', 'scripts/**', 'bench/**', 'test/**', '*.js', '*.cjs'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['test/screens/**', 'test/support/screens/**'],
+    languageOptions: { globals: globals.jest },
+  },
 ];

@@ -21,7 +21,8 @@ export async function signInColleague(serverUrl, email, code) {
     ...api,
     user,
     add,
-    addJob: (fields) => add('/jobs', { jobNumber: 'J-1001', partDescription: 'Valve body', ...fields }),
+    addJob: (fields) =>
+      add('/jobs', { jobNumber: 'J-1001', partDescription: 'Valve body', ...fields }),
     // What a phone keeps once this person has signed in on it.
     kept: { server: serverUrl, user, tokens },
   };

@@ -6,6 +6,7 @@ import { openRealShop } from './realShop.js';
 export { expect };
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from here
   shop: async ({}, provide) => {
     const shop = await openRealShop();
     await provide(shop);

@@ -17,7 +17,13 @@ export function fitHardware({ hasCamera }) {
     pictures.forEach((picture, n) => {
       const scale = Math.min(560 / picture.width, (slot * 0.9) / picture.height);
       const [width, height] = [picture.width * scale, picture.height * scale];
-      pen.drawImage(picture, (canvas.width - width) / 2, slot * (n + 0.5) - height / 2, width, height);
+      pen.drawImage(
+        picture,
+        (canvas.width - width) / 2,
+        slot * (n + 0.5) - height / 2,
+        width,
+        height,
+      );
     });
   }
   setInterval(() => isRunning() && draw(), 200);

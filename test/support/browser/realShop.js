@@ -31,7 +31,8 @@ export async function openRealShop() {
 
   // Passkeys need a name, not an address.
   const url = `http://localhost:${await take(/running at \S+:(\d+)\/app/)}`;
-  const codeFor = (email) => take(new RegExp(`code for ${email.replace(/\W/g, '\\$&')}: (\\d+)\\n`));
+  const codeFor = (email) =>
+    take(new RegExp(`code for ${email.replace(/\W/g, '\\$&')}: (\\d+)\\n`));
 
   async function signIn(email) {
     await publicApiAt(url).post('/auth/code', { email });

@@ -64,7 +64,8 @@ export async function tap(name, role = 'button') {
 export async function typeInto(label, text, { enter } = {}) {
   const field = await screen.findByLabelText(label);
   await act(async () => void fireEvent.changeText(field, text));
-  if (enter) await act(async () => void fireEvent(field, 'submitEditing', { nativeEvent: { text } }));
+  if (enter)
+    await act(async () => void fireEvent(field, 'submitEditing', { nativeEvent: { text } }));
 }
 
 export const setOnline = (online) =>

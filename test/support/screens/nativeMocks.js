@@ -41,7 +41,11 @@ function CameraView(props) {
 export function camera() {
   const getCameraPermissionsAsync = async () => {
     const { permission: status, canAskAgain } = phone.camera;
-    return { status, granted: status === 'granted', canAskAgain: status !== 'denied' || canAskAgain };
+    return {
+      status,
+      granted: status === 'granted',
+      canAskAgain: status !== 'denied' || canAskAgain,
+    };
   };
   async function requestCameraPermissionsAsync() {
     const { canAskAgain, granted } = await getCameraPermissionsAsync();
