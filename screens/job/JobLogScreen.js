@@ -20,6 +20,8 @@ function WholeLog({ job }) {
       <FlatList
         {...LIST_PROPS}
         tabIndex={0}
+        role="region"
+        aria-label={logWords.title}
         data={data?.events}
         extraData={nameOf}
         keyExtractor={(event) => event.id}

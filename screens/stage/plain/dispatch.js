@@ -68,13 +68,16 @@ function Above({ view, markOf }) {
   );
 }
 
+// So that an open job is told what is left to do, not that no such move exists.
+const asStarted = (card) => ({ ...card, job: { ...card.job, status: 'in_progress' } });
+
 // A supervisor dispatches. An inspector can only mark the job ready.
 function Footer(props) {
   const { job, stages, entries: checklists, user, refusal } = props.view;
   const card = { job, stages, checklists };
   const move = refusal
     ? movesOpenTo(user.role, card).find(({ name }) => name === 'ready')
-    : planMove(card, 'dispatched');
+    : planMove(job.status === 'open' ? asStarted(card) : card, 'dispatched');
   if (!move || isClosed(job)) return <AddFooter {...props} />;
   return (
     <>

@@ -1,0 +1,29 @@
+// What screen tests of a job's screens do again and again.
+import { screen, waitFor } from 'expo-router/testing-library';
+import { readJob } from '../jobWork.js';
+import { openApp, shop, sync, tap, typeInto } from './app.js';
+
+export const openJob = (who, job) => openApp(who, { at: `/job/${job.id}` });
+
+export const openStage = (who, job, stage) => openApp(who, { at: `/job/${job.id}/stage/${stage}` });
+
+export const see = async (text) => (await screen.findAllByText(text))[0];
+
+export const button = (name) => screen.queryByRole('button', { name });
+
+export const seeGone = (text) => waitFor(() => expect(screen.queryAllByText(text)).toEqual([]));
+
+export async function fillIn(fields) {
+  for (const [label, text] of Object.entries(fields)) await typeInto(label, text);
+}
+
+export async function saveForm(fields) {
+  await fillIn(fields);
+  await tap('Save');
+}
+
+/** The job as the server has it, once the phone has sent what it holds. */
+export async function onServer(job) {
+  await sync();
+  return readJob(shop, job);
+}
