@@ -18,14 +18,41 @@ function stepFor(role, status, states) {
 for (const [why, role, status, states, stage, waitsFor = null] of [
   ['a new job starts at the top', 'operator', 'open', {}, 'pre_machining'],
   ['welding is not begun ahead of DP', 'operator', 'in_progress', MEASURED, 'dp', 'inspector'],
-  ['begun welding goes on', 'operator', 'in_progress', { ...MEASURED, welding_line: 'in_progress' }, 'welding_line'],
-  ['a rejected stage is done again', 'operator', 'rework', { ...REWORK, welding_line: 'rejected' }, 'welding_line'],
-  ['a DP reject is the inspector’s', 'operator', 'rework', { ...REWORK, dp: 'rejected' }, 'rework', 'inspector'],
+  [
+    'begun welding goes on',
+    'operator',
+    'in_progress',
+    { ...MEASURED, welding_line: 'in_progress' },
+    'welding_line',
+  ],
+  [
+    'a rejected stage is done again',
+    'operator',
+    'rework',
+    { ...REWORK, welding_line: 'rejected' },
+    'welding_line',
+  ],
+  [
+    'a DP reject is the inspector’s',
+    'operator',
+    'rework',
+    { ...REWORK, dp: 'rejected' },
+    'rework',
+    'inspector',
+  ],
   ['rework comes first', 'inspector', 'rework', { ...REWORK, dp: 'rejected' }, 'rework'],
   ['a finished job is marked ready', 'inspector', 'in_progress', ALL_DONE, 'dispatch'],
-  ['a ready job is the supervisor’s', 'inspector', 'ready_for_dispatch', ALL_DONE, 'dispatch', 'supervisor'],
+  [
+    'a ready job is the supervisor’s',
+    'inspector',
+    'ready_for_dispatch',
+    ALL_DONE,
+    'dispatch',
+    'supervisor',
+  ],
 ]) {
-  test(`${role}: ${why}`, () => assert.deepEqual(stepFor(role, status, states), { stage, waitsFor }));
+  test(`${role}: ${why}`, () =>
+    assert.deepEqual(stepFor(role, status, states), { stage, waitsFor }));
 }
 
 test('a closed job has no next step', () => {

@@ -10,7 +10,15 @@ import {
   WELD_RUN,
 } from '../support/jobWork.js';
 import { goBack, goTo, setOnline, shop, tap } from '../support/screens/app.js';
-import { button, fillIn, onServer, openJob, openStage, saveForm, see } from '../support/screens/jobCard.js';
+import {
+  button,
+  fillIn,
+  onServer,
+  openJob,
+  openStage,
+  saveForm,
+  see,
+} from '../support/screens/jobCard.js';
 
 test('5. Coil weight check', async () => {
   await addCrew(shop);

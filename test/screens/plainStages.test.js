@@ -9,7 +9,15 @@ import {
   WELD_RUN,
 } from '../support/jobWork.js';
 import { setOnline, shop, sync, tap } from '../support/screens/app.js';
-import { button, fillIn, onServer, openStage, saveForm, see, seeGone } from '../support/screens/jobCard.js';
+import {
+  button,
+  fillIn,
+  onServer,
+  openStage,
+  saveForm,
+  see,
+  seeGone,
+} from '../support/screens/jobCard.js';
 
 test('a weld entry starts from the last one, and the coil is totalled down to zero', async () => {
   const job = await shop.addJob();
@@ -101,7 +109,9 @@ test('a checklist starts once, and ticks that outrun the screen are all kept', a
   await see('Crate 4');
 
   const { dispatchChecklists } = await onServer(job);
-  expect(dispatchChecklists).toMatchObject([{ version: 7, completedBy: supervisor, remarks: 'Crate 4' }]);
+  expect(dispatchChecklists).toMatchObject([
+    { version: 7, completedBy: supervisor, remarks: 'Crate 4' },
+  ]);
   await see(/^Not done yet: Pre-machining/);
   expect(button('Dispatch')).toBeDisabled();
 });

@@ -4,7 +4,15 @@ import { act, screen } from 'expo-router/testing-library';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { addCrew, addEntry, approve, stateOf, WELD_RUN } from '../support/jobWork.js';
 import { openApp, shop, sync, tap } from '../support/screens/app.js';
-import { button, fillIn, onServer, openStage, saveForm, see, seeGone } from '../support/screens/jobCard.js';
+import {
+  button,
+  fillIn,
+  onServer,
+  openStage,
+  saveForm,
+  see,
+  seeGone,
+} from '../support/screens/jobCard.js';
 
 async function jobWithPoint(fields) {
   const job = await shop.addJob();

@@ -44,4 +44,10 @@ export async function addJobAwaitingOneTick(shop) {
   return job;
 }
 
-export const WELD_RUN = { layer: 1, location: 'Bore', weightKg: 2, coilStartKg: 15, coilEndKg: 12.5 };
+export const WELD_RUN = {
+  layer: 1,
+  location: 'Bore',
+  weightKg: 2,
+  coilStartKg: 15,
+  coilEndKg: 12.5,
+};

@@ -23,7 +23,9 @@ async function startChecklist({ job, entity, extra: { templates } }) {
     detail: formWords.items(items.length),
   }));
   const id =
-    templates.length > 1 ? await askToChoose({ title: dispatchWords.which, options }) : templates[0].id;
+    templates.length > 1
+      ? await askToChoose({ title: dispatchWords.which, options })
+      : templates[0].id;
   const template = templates.find((candidate) => candidate.id === id);
   if (!template) return false;
   const items = template.items.map((label) => ({ label, checked: false }));
@@ -42,8 +44,13 @@ function NoChecklist({ view }) {
   const offer =
     view.extra.templates.length > 0
       ? { message: dispatchWords.emptyHelp, action: { title: dispatchWords.start, onPress: start } }
-      : { message: dispatchWords.noTemplate, action: { title: dispatchWords.addTemplate, onPress: toSetup } };
-  return <EmptyState icon="checkbox-outline" title={dispatchWords.empty} {...(!view.refusal && offer)} />;
+      : {
+          message: dispatchWords.noTemplate,
+          action: { title: dispatchWords.addTemplate, onPress: toSetup },
+        };
+  return (
+    <EmptyState icon="checkbox-outline" title={dispatchWords.empty} {...(!view.refusal && offer)} />
+  );
 }
 
 function Dispatched({ view: { stage, nameOf }, mark }) {

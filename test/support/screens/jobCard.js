@@ -1,4 +1,5 @@
 // What screen tests of a job's screens do again and again.
+import { expect } from '@jest/globals';
 import { screen, waitFor } from 'expo-router/testing-library';
 import { readJob } from '../jobWork.js';
 import { openApp, shop, sync, tap, typeInto } from './app.js';
