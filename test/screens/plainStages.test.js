@@ -69,8 +69,9 @@ test('a reading is not shown as in range unless it had a limit', async () => {
   await addEntry(shop, 'operator', limited, 'wps-readings', { layer: 1, gasLMin: 15 });
   await addEntry(shop, 'operator', limited, 'wps-readings', { layer: 2, ampsA: 160 });
   await openStage('operator', limited, 'wps_readings');
-  await screen.findByRole('button', { name: /Layer 1.*Not judged/ });
-  await screen.findByRole('button', { name: /Layer 2.*In range/ });
+  const row = (name) => screen.findByRole('button', { name });
+  expect(await row(/Layer 1/)).toHaveTextContent(/Not judged/);
+  expect(await row(/Layer 2/)).toHaveTextContent(/In range/);
 });
 
 test('with two rework entries open, the job stays in rework until both are closed', async () => {
