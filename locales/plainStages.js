@@ -19,6 +19,7 @@ export const weldWords = {
   kg: (amount) => `${amount} kg`,
   coil: (start, end, used) => `Coil ${start} → ${end} kg, ${used} kg consumed`,
   consumed: 'Coil consumption',
+  used: (amount) => `${amount} kg consumed`,
   deposited: 'Deposited',
   lastLayer: (layer) => `Last: ${layer}`,
   summary: (entries, kg) => `${entries}, ${kg} kg deposited`,

@@ -2,7 +2,7 @@
 import { askForNote, askToChoose, askToConfirm } from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { readCard } from '../../domain/rules/statusMove.js';
-import { movesOpenTo } from '../../domain/status.js';
+import { CLOSED_STATUSES, movesOpenTo } from '../../domain/status.js';
 import { detailWords, moveWords } from '../../locales/jobDetail.js';
 import { attempt } from './attempt.js';
 
@@ -48,7 +48,9 @@ export async function makeMove(job, move) {
   if (note === null) return false;
   const payload = { jobId: job.id, status: move.to, version: job.version, note };
   const change = { entity: 'jobStatus', op: 'update', payload, seen: job };
-  return attempt([change], moveWords.moved(job.jobNumber, move.to));
+  // A closed job has a notice of its own, which also says whether the server has it yet.
+  const closes = CLOSED_STATUSES.includes(move.to);
+  return attempt([change], !closes && moveWords.moved(job.jobNumber, move.to));
 }
 
 export async function changeStatus(store, user, job) {

@@ -30,7 +30,7 @@ test('a weld entry starts from the last one, and the coil is totalled down to ze
   await screen.findByRole('button', { name: 'Machine: MIG 1' });
   await fillIn({ Layer: '2', Location: 'Face', 'Weight deposited': '11.9' });
   await fillIn({ 'Coil weight after': '0' });
-  await see('Coil consumption: 12.5 kg');
+  await see('12.5 kg consumed');
   await tap('Save');
   await see('13.9 kg');
   await see('15.0 kg');

@@ -13,13 +13,13 @@ import { weldWords } from '../../../locales/plainStages.js';
 import { stageWords } from '../../../locales/stage.js';
 import { readEntries } from '../basicPart.js';
 
+// What is typed comes first. The machine and welder are usually filled in already.
 const FIELDS = [
-  'layer',
+  ['layer', 'weightKg'],
   'location',
+  ['coilStartKg', 'coilEndKg'],
   'machineId',
   'welderId',
-  'weightKg',
-  ['coilStartKg', 'coilEndKg'],
 ];
 const SHOWN_FIELDS = { ...weldLine.fields, consumed: text(weldWords.consumed) };
 
@@ -95,11 +95,10 @@ function MissingFromSetup({ view: { extra, user } }) {
   });
 }
 
-function Consumption({ values }) {
+function consumption(values) {
   const { coilStartKg: start, coilEndKg: end } = values;
   if (typeof start !== 'number' || typeof end !== 'number' || end > start) return null;
-  const amount = weldWords.kg(showConsumed([values]));
-  return <Notice icon="speedometer-outline" title={`${weldWords.consumed}: ${amount}`} />;
+  return { hint: weldWords.used(showConsumed([values])) };
 }
 
 function Form({ form, entry, view }) {
@@ -110,9 +109,8 @@ function Form({ form, entry, view }) {
       {...form}
       fields={entry ? [...FIELDS, 'loggedAt'] : FIELDS}
       initial={followingOn(last, view.extra)}
-      fieldProps={(name) => name === 'layer' && lastLayer}
+      fieldProps={(name, values) => ({ layer: lastLayer, coilEndKg: consumption(values) })[name]}
       above={!entry && <MissingFromSetup view={view} />}
-      below={(values) => <Consumption values={values} />}
     />
   );
 }
