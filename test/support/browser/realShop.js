@@ -1,38 +1,15 @@
 // The shipped server in its own process, on an empty data folder, with codes read off its console.
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { setTimeout as pause } from 'node:timers/promises';
-import { ROOT } from '../../../scripts/shell.js';
 import { publicApiAt, signInColleague } from '../colleague.js';
+import { scratchFolder, startServer } from '../serverProcess.js';
 
-export async function openRealShop() {
-  const dataDir = await mkdtemp(path.join(tmpdir(), 'welding-shop-'));
-  const server = spawn(process.execPath, [path.join(ROOT, 'server/main.js')], {
-    env: { PATH: process.env.PATH, DATA_DIR: dataDir, PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(server, 'exit');
-  let unread = '';
-  server.stdout.setEncoding('utf8').on('data', (text) => (unread += text));
-
-  /** Waits for a line on the console, which is then read and gone. */
-  async function take(pattern) {
-    while (!pattern.test(unread)) {
-      if (server.exitCode !== null || server.killed) throw new Error(`No ${pattern} in: ${unread}`);
-      await pause(20);
-    }
-    const [line, wanted] = pattern.exec(unread);
-    unread = unread.replace(line, '');
-    return wanted;
-  }
-
+/** `command` runs an installed copy in place of the checkout. */
+export async function openRealShop(command) {
+  const dataDir = scratchFolder();
+  let close;
+  const owner = { after: (stop) => (close = stop) };
+  const { url: address, codeFor } = await startServer(owner, { DATA_DIR: dataDir }, command);
   // Passkeys need a name, not an address.
-  const url = `http://localhost:${await take(/running at \S+:(\d+)\/app/)}`;
-  const codeFor = (email) =>
-    take(new RegExp(`code for ${email.replace(/\W/g, '\\$&')}: (\\d+)\\n`));
+  const url = address.replace('127.0.0.1', 'localhost');
 
   async function signIn(email) {
     await publicApiAt(url).post('/auth/code', { email });
@@ -57,10 +34,6 @@ export async function openRealShop() {
     signIn,
     as,
     addJob: async (fields) => (await as('supervisor')).addJob(fields),
-    async close() {
-      server.kill('SIGKILL');
-      await exited;
-      await rm(dataDir, { recursive: true, force: true });
-    },
+    close,
   };
 }
