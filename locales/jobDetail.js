@@ -25,7 +25,7 @@ export const detailWords = {
 
 export const markWords = {
   synced: 'Synced',
-  local: 'On this phone only',
+  local: 'On this device only',
   stuck: 'Stuck: see Profile',
   review: 'Needs review: see Profile',
   waiting: 'Waiting for the server',

@@ -109,7 +109,7 @@ test('10. Offline sync', async ({ shop, openPhone }) => {
   await inspector.setOnline(false);
   await inspector.press('Add point');
   await saveForm(inspector, { Point: 'Crown', Thickness: '3.10' });
-  await see(inspector, 'On this phone only');
+  await see(inspector, 'On this device only');
   await inspector.shots('offline-entry');
   await inspector.press('Back');
   await see(inspector, 'Waiting for the server');

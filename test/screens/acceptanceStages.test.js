@@ -119,7 +119,7 @@ test('10. Offline sync', async () => {
   await setOnline(false);
   await tap('Add point');
   await saveForm({ Point: 'Crown', Thickness: '3.10' });
-  await see('On this phone only');
+  await see('On this device only');
   await goTo('/profile');
   await queueShows('1');
   expect((await readJob(shop, job)).depositions).toEqual([]);

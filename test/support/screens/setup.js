@@ -20,6 +20,12 @@ jest.mock('expo-clipboard', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+// On Android its import throws without the native module.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () => require('../nodeSqlite.js').openNodeSqlite(),
 }));
