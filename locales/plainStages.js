@@ -14,7 +14,7 @@ export const dpWords = {
 };
 
 export const weldWords = {
-  emptyHelp: 'Weigh the coil before and after each run.',
+  emptyHelp: 'Weigh the coil before and after a run.',
   layer: (layer) => `Layer ${layer}`,
   kg: (amount) => `${amount} kg`,
   coil: (start, end, used) => `Coil ${start} → ${end} kg, ${used} kg consumed`,

@@ -26,7 +26,7 @@ const JOBS = {
 const MEASURED_ROLLS = ['measured', 'finishing'];
 
 const WPS = {
-  code: 'WPS-114 GMAW overlay',
+  code: 'WPS-114',
   ...{ ampsMin: 120, ampsMax: 160, voltsMin: 22, voltsMax: 27, travelMin: 250, travelMax: 400 },
   ...{ preheatMinC: 150, interpassMaxC: 300, gasMin: 14, gasMax: 20 },
 };

@@ -136,8 +136,8 @@ const styles = StyleSheet.create({
   readings: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   reading: {
     flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '60%',
+    flexBasis: '40%',
+    maxWidth: '50%',
     paddingHorizontal: 8,
     paddingVertical: 6,
     borderRadius: RADIUS.badge,
