@@ -26,3 +26,12 @@ export function tryCallout(callout, options) {
     return { problem: error.message };
   }
 }
+
+// A feature's finish size and allowance are in the unit that its requirement is written in.
+export const unitOfFeature = (values) =>
+  tryCallout(values.callout, values).requirement?.unit ?? values.unit ?? 'mm';
+
+export const finishOptionsOf = (values) => ({
+  ...calloutOptionsOf(values),
+  unit: unitOfFeature(values),
+});

@@ -8,7 +8,7 @@ import { planFeature } from '../entities/planFeature.js';
 import { choice, text } from '../fields.js';
 import { readForm } from '../forms.js';
 import { showField } from '../numbers.js';
-import { tryCallout } from './calloutFields.js';
+import { tryCallout, unitOfFeature } from './calloutFields.js';
 import { readAllowance, readMeasured } from './readings.js';
 import { requirementOf } from './requirement.js';
 import { lengthIn } from './units.js';
@@ -108,10 +108,6 @@ export function quickEntryForm(decimalMark) {
     },
   };
 }
-
-// The allowance is in the unit that the requirement is written in.
-export const unitOfFeature = (values) =>
-  tryCallout(values.callout, values).requirement?.unit ?? values.unit ?? 'mm';
 
 export function readFeature(values, decimalMark) {
   const typed = values.allowanceMm;

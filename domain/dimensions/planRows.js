@@ -117,10 +117,13 @@ function featureIn(cells, columns, defaults) {
     fail(words.longCell(row.balloon, PLAN_LIMITS.balloon));
   const callout = calloutIn(row, options);
   const requirement = readCallout(callout, options);
-  const finishUnit = headed('finish') ?? unit;
+  const finishUnit = headed('finish') ?? requirement.unit;
   const finishCallout =
-    row.finish && finishUnit !== unit ? `${row.finish} ${finishUnit}` : row.finish;
-  if (finishCallout) inColumn(words.finish, () => readCallout(finishCallout, options));
+    row.finish && finishUnit !== requirement.unit ? `${row.finish} ${finishUnit}` : row.finish;
+  if (finishCallout)
+    inColumn(words.finish, () =>
+      readCallout(finishCallout, { ...options, unit: requirement.unit }),
+    );
   const allowance = () =>
     readAllowance(row.allowance, headed('allowance') ?? requirement.unit, options.decimalMark);
   return {

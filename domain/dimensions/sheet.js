@@ -1,6 +1,6 @@
 // A job's plan and readings for one phase, laid out as a measuring sheet.
 import { inOrder } from '../order.js';
-import { calloutOptionsOf } from './calloutFields.js';
+import { calloutOptionsOf, finishOptionsOf } from './calloutFields.js';
 import { buildUp, finishSize, formOf } from './form.js';
 import { requirementOf, sameLimits } from './requirement.js';
 
@@ -11,10 +11,10 @@ export const inPlanOrder = (plan) =>
   inOrder('planFeature', [...plan]).sort((a, b) => a.position - b.position);
 
 // With no finish size of its own, a feature must end up as its requirement says.
-export const calloutFor = (feature, phase) => ({
-  callout: (phase === 'post' && feature.finishCallout) || feature.callout,
-  ...calloutOptionsOf(feature),
-});
+export const calloutFor = (feature, phase) =>
+  phase === 'post' && feature.finishCallout
+    ? { callout: feature.finishCallout, ...finishOptionsOf(feature) }
+    : { callout: feature.callout, ...calloutOptionsOf(feature) };
 
 export const spotKey = ({ planFeatureId, station, direction }) =>
   `${planFeatureId}/${station ?? 1}/${direction ?? 1}`;
@@ -91,7 +91,8 @@ export const resultsOfLine = (line) => line.spots.flatMap((spot) => spot.results
 
 export function findingsOf({ feature, spots }, phase) {
   const form = formOf(spots.flatMap((spot) => spot.current.map((result) => result.reading)));
-  if (!form || phase === 'post' || !feature.finishCallout) return form;
+  const welded = feature.finishCallout || typeof feature.allowanceMm === 'number';
+  if (!form || phase === 'post' || !welded) return form;
   const finish = finishSize(requirementOf(calloutFor(feature, 'post')));
   return { ...form, buildUp: buildUp(feature.kind, form, finish, feature.allowanceMm) };
 }

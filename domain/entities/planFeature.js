@@ -2,7 +2,7 @@
 import { planRowWords } from '../../locales/callouts.js';
 import { dimensionChoices, dimensionLabels as own } from '../../locales/dimensions.js';
 import { fieldWords as label } from '../../locales/fields.js';
-import { CALLOUT_OPTIONS, tryCallout } from '../dimensions/calloutFields.js';
+import { CALLOUT_OPTIONS, finishOptionsOf, tryCallout } from '../dimensions/calloutFields.js';
 import { PLAN_LIMITS } from '../dimensions/planLimits.js';
 import { requirementOf, sameLimits } from '../dimensions/requirement.js';
 import { calloutFor, STAGE_OF_PHASE } from '../dimensions/sheet.js';
@@ -47,7 +47,7 @@ export const planFeature = {
   },
   check: (values) => ({
     callout: tryCallout(values.callout, values).problem,
-    finishCallout: tryCallout(values.finishCallout, values).problem,
+    finishCallout: tryCallout(values.finishCallout, finishOptionsOf(values)).problem,
   }),
 
   async derive(work, record, before) {

@@ -2,7 +2,8 @@
 import { useMemo, useState } from 'react';
 import { useCalloutInput } from '../../components/dimensions/calloutInput.js';
 import { RecordForm } from '../../components/form/RecordForm.js';
-import { featureForm, readFeature, unitOfFeature } from '../../domain/dimensions/entryForms.js';
+import { unitOfFeature } from '../../domain/dimensions/calloutFields.js';
+import { featureForm, readFeature } from '../../domain/dimensions/entryForms.js';
 import { planFeature } from '../../domain/entities/planFeature.js';
 import { entryWords, planWords as words } from '../../locales/measuring.js';
 import { ruleWords } from '../../locales/workflow.js';
@@ -43,7 +44,7 @@ function Form({ job, sheet, header, params }) {
   function fieldProps(name, values, form) {
     if (name === 'callout') return calloutInput(name, values, form);
     if (name === 'finishCallout') {
-      const input = calloutInput(name, values, form);
+      const input = calloutInput(name, { ...values, unit: unitOfFeature(values) }, form);
       return { ...input, optional: true, hint: input.hint ?? words.finishHint };
     }
     return {

@@ -10,6 +10,7 @@ import {
   thermalGrowth,
   toleranceFields,
 } from '../../domain/dimensions/requirement.js';
+import { findingsOf, measuringSheet } from '../../domain/dimensions/sheet.js';
 import { showDeviation, showLength } from '../../domain/dimensions/units.js';
 
 const of = (callout) => requirementOf({ callout });
@@ -88,4 +89,33 @@ test('a slipped point is wild, and wear is not', () => {
   assert.deepEqual(wild('0.05 max', 0.001, 0.08, 0.4), [false, false, true]);
   assert.deepEqual(wild('12 min', 14, 140, 1.4), [false, true, true]);
   assert.deepEqual(wild('(120)', 121, 1210), [false, true]);
+});
+
+test('a finish size is in the unit of its requirement, and is that requirement if left out', () => {
+  const stem = {
+    id: 'stem',
+    kind: 'outside',
+    callout: '1.250" ±.005',
+    unit: 'mm',
+    stations: 1,
+    directions: 1,
+  };
+  const limitsAfter = (feature) =>
+    limitTexts(measuringSheet([feature], [], 'post').lines[0].requirement);
+  assert.deepEqual(limitsAfter({ ...stem, finishCallout: '1.300 ±.001' }), {
+    lower: '1.299',
+    upper: '1.301',
+    unit: 'in',
+  });
+  assert.equal(limitsAfter(stem).upper, '1.255');
+
+  const worn = {
+    id: 'worn',
+    phase: 'pre',
+    planFeatureId: 'stem',
+    callout: stem.callout,
+    measuredMm: 30.75,
+  };
+  const [line] = measuringSheet([{ ...stem, allowanceMm: 1 }], [worn], 'pre').lines;
+  assert.equal(String(findingsOf(line, 'pre').buildUp), '1.5');
 });
