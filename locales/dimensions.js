@@ -1,5 +1,5 @@
 // Fields, verdicts and approval concerns of dimensions, their plan and gauges.
-export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+import { counted } from './counted.js';
 
 export const dimensionLabels = {
   planFeature: 'Plan feature',

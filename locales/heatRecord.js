@@ -1,6 +1,5 @@
 // The words of a cycle's figures and method, on screen and on the printed record.
-const counted = (count, one, many = `${one}s`) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+import { counted } from './counted.js';
 
 export const recordWords = {
   title: 'Heat treatment record',

@@ -1,5 +1,5 @@
 // The screens for measuring, for the plan and for quick entries.
-import { counted } from './dimensions.js';
+import { counted } from './counted.js';
 
 export const measuringWords = {
   start: 'Start measuring',
