@@ -12,7 +12,7 @@ export const measuringWords = {
   undo: 'Undo',
   undone: (reading) => `Removed ${reading}`,
   notSaved: (cause) => `Not saved. ${cause}`,
-  last: (reading, verdict) => `Saved ${reading}, ${verdict.toLowerCase()}`,
+  last: (reading, verdict) => `Last reading ${reading}, ${verdict.toLowerCase()}`,
   replaces: (reading) => `Replaces ${reading}, which stays in the record`,
   prompt: 'Type the reading',
   goTo: 'Go to a feature',
