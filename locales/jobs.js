@@ -35,7 +35,6 @@ export const jobsWords = {
 
   newJob: 'New job card',
   editJob: 'Edit job card',
-  supervisorsOnly: 'Only supervisors can create and edit job cards',
   saved: 'Job card saved',
   created: (jobNumber) => `${jobNumber} is ready`,
   createdHelp: 'Print its label and fix it to the part, so that anyone can scan it.',

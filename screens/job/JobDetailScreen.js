@@ -1,5 +1,4 @@
 // The screen that a scan opens. Its first paint reads only the job and its nine stages.
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { router, useIsFocused } from 'expo-router';
 import {
@@ -19,15 +18,15 @@ import { nextStep } from '../../domain/nextStep.js';
 import { SUPERVISORS } from '../../domain/roles.js';
 import { isClosed } from '../../domain/status.js';
 import { useLive } from '../../hooks/useLive.js';
+import { useJobVisit } from '../../hooks/useRecentJobs.js';
 import { usePeople, useStore, useUser } from '../../hooks/useShop.js';
 import { detailWords, logWords } from '../../locales/jobDetail.js';
-import { refreshJob } from '../../stores/saving.js';
 import { partOf } from '../stage/registry.js';
 import { attempt } from './attempt.js';
 import { JobLoader } from './JobLoader.js';
 import { LogEvent, readLog } from './JobLog.js';
 import { JobSummary } from './JobSummary.js';
-import { jobPath, stagePath } from './paths.js';
+import { jobPath, labelsPath, stagePath } from './paths.js';
 import { changeStatus } from './statusActions.js';
 import { Timeline } from './Timeline.js';
 
@@ -102,7 +101,7 @@ function JobDetail({ job, stages }) {
   const step = nextStep(user, job, stages);
   const chip = { compact: true, variant: 'secondary', style: styles.chip };
 
-  useEffect(() => void refreshJob(job.id), [job.id]);
+  useJobVisit(job.id);
 
   const edit = supervisor && !isClosed(job) && (
     <IconButton
@@ -133,7 +132,7 @@ function JobDetail({ job, stages }) {
               {...chip}
               icon="qr-code-outline"
               title={detailWords.label}
-              onPress={() => router.navigate(`/labels?ids=${job.id}`)}
+              onPress={() => router.navigate(labelsPath([job.id]))}
             />
           )}
         </Inline>

@@ -5,3 +5,5 @@ export const stagePath = (jobId, stage) => `${jobPath(jobId)}/stage/${stage}`;
 
 export const entryPath = (jobId, stage, entryId) =>
   `${jobPath(jobId)}/entry/${stage}${entryId ? `?entry=${encodeURIComponent(entryId)}` : ''}`;
+
+export const labelsPath = (jobIds) => `/labels?ids=${jobIds.join(',')}`;

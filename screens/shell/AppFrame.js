@@ -11,9 +11,11 @@ import { LookProvider, useLook } from '../../contexts/LookContext.js';
 import { useBundledFonts } from '../../hooks/useBundledFonts.js';
 import { useSoleTab } from '../../hooks/useSoleTab';
 import { shellWords } from '../../locales/shell.js';
+import { loadDecoder } from '../../services/camera';
 import { Gate } from './Gate.js';
 
 SplashScreen.preventAutoHideAsync();
+loadDecoder();
 
 function Themed({ children }) {
   const { dark, palette } = useLook();

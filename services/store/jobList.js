@@ -26,11 +26,13 @@ function filtered({ search = '', numbersOnly = false, status, stage, ids }) {
   return [`FROM jobs WHERE ${where}`, ...tests.flatMap(([, ...values]) => values)];
 }
 
-// Jobs in the shop come before closed ones, and newer before older.
+// The very number searched for comes first. Then jobs in the shop before closed ones, newer first.
 export async function listJobs(tx, { limit = 50, ...filters } = {}) {
   const [from, ...values] = filtered(filters);
-  const order = `ORDER BY status IN ('dispatched', 'cancelled'), createdAt DESC`;
-  const rows = await tx.all(`SELECT * ${from} ${order} LIMIT ?`, ...values, limit);
+  const exact = filters.search?.trim() ? [jobKeyOf(filters.search)] : [];
+  const order = [...exact.map(() => 'jobKey <> ?'), `status IN ('dispatched', 'cancelled')`];
+  const sql = `SELECT * ${from} ORDER BY ${order}, createdAt DESC LIMIT ?`;
+  const rows = await tx.all(sql, ...values, ...exact, limit);
   return rows.map(layoutOf('job').toRecord);
 }
 

@@ -46,7 +46,7 @@ async function scanLabel(t, command) {
   const job = await shop.addJob({ jobNumber: 'J-1001' });
 
   const desk = await openPhone(rig, 'supervisor', { at: `/labels?ids=${job.id}` });
-  await desk.press('Print');
+  await desk.press('Print or save as PDF');
   const label = (await desk.printed()).picture();
   const phone = await openPhone(rig, 'operator');
   await phone.showCamera(label);

@@ -1,0 +1,1 @@
+export { ScanTab as default } from '../../screens/scan/ScanTab.js';

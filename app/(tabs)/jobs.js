@@ -1,0 +1,1 @@
+export { JobsTab as default } from '../../screens/jobs/JobsTab.js';

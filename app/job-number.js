@@ -1,0 +1,1 @@
+export { TypeNumber as default } from '../screens/scan/TypeNumber.js';

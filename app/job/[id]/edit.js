@@ -1,0 +1,1 @@
+export { EditJob as default } from '../../../screens/jobs/JobForm.js';

@@ -1,0 +1,1 @@
+export { NewJob as default } from '../../screens/jobs/JobForm.js';

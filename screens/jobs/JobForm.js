@@ -1,0 +1,87 @@
+// Creating and editing a job card. A new one goes straight on to its label.
+import { useState } from 'react';
+import { router } from 'expo-router';
+import { RecordForm } from '../../components/form/RecordForm.js';
+import {
+  Button,
+  goBack,
+  IconDisc,
+  Inline,
+  Screen,
+  showToast,
+  Type,
+} from '../../components/kit/index.js';
+import { jobsWords as words } from '../../locales/jobs.js';
+import { labelWords } from '../../locales/labels.js';
+import { JobLoader } from '../job/JobLoader.js';
+import { jobPath, labelsPath } from '../job/paths.js';
+import { supervisorsOnly } from '../setup/supervisorsOnly.js';
+import { LabelPreview } from './LabelPreview.js';
+
+const fieldProps = (name) =>
+  name === 'jobNumber' ? { autoCapitalize: 'characters', autoCorrect: false } : undefined;
+
+function Created({ job, onAnother }) {
+  const lesser = { variant: 'secondary', compact: true, style: { flexGrow: 1 } };
+  const footer = (
+    <>
+      <Inline wrap>
+        <Button {...lesser} title={words.another} onPress={onAnother} />
+        <Button {...lesser} title={words.openJob} onPress={() => router.replace(jobPath(job.id))} />
+      </Inline>
+      <Button
+        icon="qr-code-outline"
+        title={labelWords.show}
+        onPress={() => router.replace(labelsPath([job.id]))}
+      />
+    </>
+  );
+  const centred = { alignItems: 'center', justifyContent: 'center' };
+  return (
+    <Screen title={words.saved} backTo="/jobs" footer={footer} contentStyle={centred}>
+      <IconDisc name="checkmark" tone="success" size={56} />
+      <Type role="alert" variant="heading" center>
+        {words.created(job.jobNumber)}
+      </Type>
+      <Type tone="muted" center>
+        {words.createdHelp}
+      </Type>
+      <LabelPreview job={job} />
+    </Screen>
+  );
+}
+
+export const NewJob = supervisorsOnly(function NewJobForm() {
+  const [job, setJob] = useState(null);
+  if (job) return <Created job={job} onAnother={() => setJob(null)} />;
+  return (
+    <RecordForm
+      entity="job"
+      title={words.newJob}
+      backTo="/jobs"
+      fieldProps={fieldProps}
+      onSaved={setJob}
+    />
+  );
+});
+
+function afterEdit(job) {
+  const onPress = () => router.navigate(labelsPath([job.id]));
+  goBack(jobPath(job.id));
+  showToast(words.saved, { action: { label: labelWords.show, onPress } });
+}
+
+export const EditJob = supervisorsOnly(() => (
+  <JobLoader title={words.editJob}>
+    {({ job }) => (
+      <RecordForm
+        entity="job"
+        record={job}
+        title={words.editJob}
+        backTo={jobPath(job.id)}
+        fieldProps={fieldProps}
+        onSaved={afterEdit}
+      />
+    )}
+  </JobLoader>
+));

@@ -1,0 +1,141 @@
+// Every job in the shop, with search and filters. A supervisor creates jobs and picks labels here.
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { router, useIsFocused } from 'expo-router';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Inline,
+  LIST_PROPS,
+  LoadingState,
+  ProgressBar,
+  Screen,
+} from '../../components/kit/index.js';
+import { MOST_LABELS } from '../../constants/label.js';
+import { SUPERVISORS } from '../../domain/roles.js';
+import { useLive } from '../../hooks/useLive.js';
+import { useStore, useUser } from '../../hooks/useShop.js';
+import { jobsWords as words } from '../../locales/jobs.js';
+import { useQueue } from '../../stores/queueStore.js';
+import { jobPath } from '../job/paths.js';
+import { JobFilters, NO_FILTERS } from './JobFilters.js';
+import { JobItem } from './JobItem.js';
+import { NoJobs } from './NoJobs.js';
+import { useLabelChoice } from './useLabelChoice.js';
+
+const PAGE = 30;
+
+const open = (id) => router.navigate(jobPath(id));
+const create = () => router.navigate('/job/new');
+
+function FirstSyncBar() {
+  const progress = useQueue((queue) => queue.progress);
+  return progress !== null && <ProgressBar label={words.getting} fraction={progress} />;
+}
+
+function LabelActions({ choice, filters }) {
+  const store = useStore();
+  const selectAll = async () => {
+    // One past the limit, so that too many are refused and not cut short.
+    const jobs = await store.listJobs({ ...filters, limit: MOST_LABELS + 1 });
+    choice.add(jobs.map(({ id }) => id));
+  };
+  return (
+    <Inline>
+      <Button variant="secondary" title={words.selectAll} onPress={selectAll} style={styles.half} />
+      <Button
+        icon="qr-code-outline"
+        title={words.labels(choice.ids.length)}
+        disabled={choice.ids.length === 0}
+        onPress={choice.show}
+        style={styles.half}
+      />
+    </Inline>
+  );
+}
+
+export function JobsTab() {
+  const supervisor = SUPERVISORS.includes(useUser().role);
+  const [{ filters, limit }, setView] = useState({ filters: NO_FILTERS, limit: PAGE });
+  const filter = (wanted) => setView({ filters: wanted, limit: PAGE });
+  const choice = useLabelChoice();
+
+  const paused = !useIsFocused();
+  const list = useLive(
+    async (store) => ({ filters, jobs: await store.listJobs({ ...filters, limit }) }),
+    [filters, limit],
+    { paused },
+  );
+  const counts = useLive((store) => store.countJobs(filters), [filters], { paused });
+  const { jobs = [], filters: shown = NO_FILTERS } = list.data ?? {};
+  const filtered = [filters, shown].some((set) => Object.values(set).some(Boolean));
+  const hasList = Boolean(counts.data) && (filtered || jobs.length > 0);
+
+  const renderItem = ({ item }) => (
+    <JobItem
+      job={item}
+      chosen={choice.ids?.includes(item.id)}
+      onPress={choice.ids ? choice.toggle : open}
+      onLongPress={supervisor ? choice.toggle : undefined}
+    />
+  );
+
+  function body() {
+    const failed = [list, counts].find(({ error }) => error);
+    if (failed) return <ErrorState error={failed.error} onRetry={failed.retry} />;
+    if (!list.data || !counts.data) return <LoadingState />;
+    if (!hasList) return <NoJobs onCreate={supervisor ? create : undefined} />;
+    const action = { title: words.clearFilters, variant: 'secondary' };
+    return (
+      <>
+        <JobFilters filters={filters} counts={counts.data} onChange={filter} />
+        <FirstSyncBar />
+        <FlatList
+          {...LIST_PROPS}
+          // A new filter starts again from the top.
+          key={JSON.stringify(shown)}
+          data={jobs}
+          renderItem={renderItem}
+          initialNumToRender={6}
+          windowSize={7}
+          onEndReached={() => jobs.length === limit && setView({ filters, limit: limit + PAGE })}
+          ListEmptyComponent={
+            <EmptyState
+              icon="search-outline"
+              title={words.noMatch}
+              message={words.noMatchHelp}
+              action={{ ...action, onPress: () => filter(NO_FILTERS) }}
+            />
+          }
+        />
+      </>
+    );
+  }
+
+  const actions = choice.ids ? (
+    <Button compact variant="neutral" title={words.cancel} onPress={choice.cancel} />
+  ) : (
+    <>
+      <IconButton icon="print-outline" label={words.select} onPress={() => choice.add([])} />
+      <Button compact icon="add" title={words.create} onPress={create} />
+    </>
+  );
+
+  return (
+    <Screen
+      tab
+      scroll={false}
+      title={choice.ids ? words.selected(choice.ids.length) : words.title}
+      actions={supervisor && (hasList || choice.ids) && actions}
+      footer={choice.ids && <LabelActions choice={choice} filters={filters} />}
+    >
+      {body()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+});

@@ -1,0 +1,103 @@
+// Finds a job by its typed number, or by a whole code from a keyboard-style scanner.
+import { useRef, useState } from 'react';
+import { StatusBadge } from '../../components/job/StatusBadge.js';
+import { Button, Group, Row, TextField, useHaptics } from '../../components/kit/index.js';
+import { LIMITS } from '../../domain/limits.js';
+import { jobIdInPayload } from '../../domain/qrPayload.js';
+import { useLive } from '../../hooks/useLive.js';
+import { useRecentJobs } from '../../hooks/useRecentJobs.js';
+import { scanWords as words } from '../../locales/scan.js';
+import { findJob } from '../../stores/saving.js';
+
+const SUGGESTIONS = { numbersOnly: true, limit: 6 };
+
+function JobRows({ title, jobs, onOpen }) {
+  if (!jobs?.length) return null;
+  return (
+    <Group title={title}>
+      {jobs.map((job) => (
+        <Row
+          key={job.id}
+          label={`${job.jobNumber}, ${job.partDescription}`}
+          title={job.jobNumber}
+          detail={job.partDescription}
+          trailing={<StatusBadge status={job.status} />}
+          chevron={false}
+          onPress={() => onOpen(job)}
+        />
+      ))}
+    </Group>
+  );
+}
+
+export function NumberEntry({ label, autoFocus, onJob }) {
+  const buzz = useHaptics();
+  const [text, setText] = useState('');
+  const [state, setState] = useState({});
+  const field = useRef(null);
+  // Counts what the user does, so that a slow answer to something earlier opens nothing.
+  const turn = useRef(0);
+  const recent = useRecentJobs();
+  const search = text.trim();
+  const { data: matches } = useLive(
+    (store) => (search ? store.listJobs({ search, ...SUGGESTIONS }) : []),
+    [search],
+  );
+
+  function type(typed) {
+    turn.current++;
+    setText(typed);
+    setState({});
+  }
+
+  function open(job) {
+    type('');
+    field.current?.blur();
+    onJob(job);
+  }
+
+  async function submit(typed) {
+    const mine = ++turn.current;
+    const id = jobIdInPayload(typed);
+    setState(typed.trim() ? { busy: true } : { error: words.typeFirst });
+    if (!typed.trim()) return;
+    try {
+      const job = await findJob(id ? { id } : { number: typed });
+      if (mine === turn.current && field.current) open(job);
+    } catch (error) {
+      if (mine !== turn.current) return;
+      buzz('error');
+      // A scanner's next code must not be added to the end of this one.
+      if (id) setText('');
+      setState({ error: error.message });
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        ref={field}
+        label={label}
+        value={text}
+        error={state.error}
+        onChangeText={type}
+        // A scanner types faster than the screen draws, so the field's own text is the true one.
+        onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        maxLength={LIMITS.shortText}
+        autoFocus={autoFocus}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+      />
+      <Button title={words.open} busy={state.busy} onPress={() => submit(text)} />
+      <JobRows
+        title={search ? words.matches : words.recent}
+        jobs={search ? matches : recent}
+        onOpen={open}
+      />
+    </>
+  );
+}

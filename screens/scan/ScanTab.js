@@ -1,0 +1,68 @@
+// The first tab: point at a job card and its job opens.
+import { StyleSheet, View } from 'react-native';
+import { router } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen, Tap, useBottomClearance } from '../../components/kit/index.js';
+import { CameraOff } from '../../components/scanner/CameraOff.js';
+import { Glass } from '../../components/scanner/Glass.js';
+import { Viewfinder } from '../../components/scanner/Viewfinder.js';
+import { CONTROL_HEIGHT, GAP, GUTTER, RADIUS, READABLE } from '../../constants/measures.js';
+import { useCamera } from '../../hooks/useCamera.js';
+import { scanWords as words } from '../../locales/scan.js';
+import { useQueue } from '../../stores/queueStore.js';
+import { jobPath } from '../job/paths.js';
+import { NumberEntry } from './NumberEntry.js';
+import { RecentStrip } from './RecentStrip.js';
+
+const open = (job) => router.navigate(jobPath(job.id));
+
+function SyncState() {
+  const reachable = useQueue((queue) => queue.reachable);
+  const progress = useQueue((queue) => queue.progress);
+  if (!reachable) return <Glass icon="cloud-offline-outline" text={words.offline} />;
+  if (progress === null) return null;
+  return <Glass icon="cloud-download-outline" text={words.gettingJobs(progress)} />;
+}
+
+export function ScanTab() {
+  const camera = useCamera();
+  const paddingTop = useSafeAreaInsets().top + GUTTER;
+  const paddingBottom = useBottomClearance() + GUTTER;
+
+  if (camera.blocked) {
+    return (
+      <Screen tab title={words.title}>
+        <CameraOff camera={camera} />
+        <NumberEntry label={words.typeNumber} onJob={open} />
+      </Screen>
+    );
+  }
+  return (
+    <Viewfinder
+      once
+      camera={camera}
+      onJob={open}
+      corner={<SyncState />}
+      padding={{ paddingTop, paddingBottom }}
+    >
+      {camera.focused && <StatusBar style="light" />}
+      <View style={[READABLE, styles.foot]}>
+        <RecentStrip onOpen={open} />
+        <Tap
+          label={words.typeNumber}
+          onPress={() => router.navigate('/job-number')}
+          style={styles.gutter}
+        >
+          <Glass icon="keypad-outline" text={words.typeNumber} style={styles.type} />
+        </Tap>
+      </View>
+    </Viewfinder>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { gap: GAP },
+  gutter: { marginHorizontal: GUTTER },
+  type: { minHeight: CONTROL_HEIGHT + 4, borderRadius: RADIUS.toast },
+});
