@@ -97,7 +97,7 @@ export function ChangeCard({ change }) {
   const { payload, op, mark } = change;
   const { label, fields } = describeChange(change);
   const { current, job } = useLive((store) => surroundings(store, change), [change.id]).data ?? {};
-  const names = Object.keys(fields);
+  const names = Object.keys(fields).filter((name) => !fields[name].hidden);
   const filled = (record) => names.filter((name) => (record?.[name] ?? '') !== '');
   const differs = (name) =>
     name in payload &&
