@@ -83,8 +83,12 @@ const PICKED = {
 
 export const isTyped = (field) => !(field.kind in PICKED);
 
-export function FieldInput({ name, field, control, onNext, last, ...props }) {
-  const { value, onChange, ref: inputRef } = useController({ name, control }).field;
+export function FieldInput({ name, field, control, onNext, keepInput, last, ...props }) {
+  const { value, onChange, ref: register } = useController({ name, control }).field;
+  const inputRef = (node) => {
+    register(node);
+    keepInput(node);
+  };
   const Control = PICKED[field.kind] ?? Typed;
   return (
     <Control

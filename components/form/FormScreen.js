@@ -1,4 +1,5 @@
 // A screen of fields, with Save and whatever stopped the last save in its footer.
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/measures.js';
 import { formWords } from '../../locales/form.js';
@@ -13,6 +14,8 @@ export const plainFields = (entity) =>
 /** `state` comes from useEntityForm. A nested array in `fields` puts those fields side by side. */
 export function FormFields({ state, fields = plainFields(state.entity), fieldProps }) {
   const { entity, form, values, errors, submit } = state;
+  // The form's own setFocus waits a tick, by when a wired gauge has typed the next value.
+  const [inputs] = useState(() => new Map());
   const typedNames = fields.flat().filter((name) => isTyped(entity.fields[name]));
 
   const input = (name, style) => {
@@ -26,7 +29,8 @@ export function FormFields({ state, fields = plainFields(state.entity), fieldPro
           control={form.control}
           error={errors[name]}
           last={!next}
-          onNext={() => (next ? form.setFocus(next) : submit())}
+          keepInput={(node) => inputs.set(name, node)}
+          onNext={() => (next ? inputs.get(next)?.focus() : submit())}
           {...props}
         />
         {after}
