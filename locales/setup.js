@@ -22,7 +22,7 @@ export const setupWords = {
   least: (label) => `Min. ${inSentence(label)}`,
   most: (label) => `Max. ${inSentence(label)}`,
   shortNames: { interpass: 'Interpass' },
-  limitsHint: 'Leave blank any limit that the procedure does not set.',
+  limitsHint: 'Leave a limit blank if the procedure sets none.',
 };
 
 export const userWords = {

@@ -50,10 +50,11 @@ export function FormFields({ state, fields = plainFields(state.entity), fieldPro
 }
 
 // The field at fault may be scrolled out of sight, or not be shown at all.
-function faultsOf({ entity, errors, submitted }, shown) {
+function faultsOf({ entity, errors, submitted, values, form }, shown, fieldProps) {
   const labels = Object.keys(submitted ? errors : {}).map((name) => {
     const label = entity.fields[name]?.label ?? name;
-    return shown.includes(name) ? label : `${label} (${errors[name]})`;
+    if (!shown.includes(name)) return `${label} (${errors[name]})`;
+    return fieldProps?.(name, values, form)?.label ?? label;
   });
   return labels.length > 0 ? formWords.check(labels) : null;
 }
@@ -69,7 +70,7 @@ export function FormScreen(props) {
   const footer = (
     <>
       {alert ?? failure}
-      <FieldMessage error={faultsOf(state, fields.flat())} />
+      <FieldMessage error={faultsOf(state, fields.flat(), fieldProps)} />
       <Button title={submitLabel} busy={state.busy} onPress={() => state.submit()} />
     </>
   );

@@ -25,7 +25,9 @@ export function Notice({ tone = 'primary', icon, title, message, action, style, 
           {children}
         </View>
       </View>
-      {action ? <Button compact variant={tone} {...action} /> : null}
+      {action ? (
+        <Button compact variant={tone === 'primary' ? 'secondary' : tone} {...action} />
+      ) : null}
     </View>
   );
 }

@@ -12,7 +12,7 @@ import { Type } from './Type.js';
 
 const BRIEF_MS = 2500;
 const LONG_MS = 6000;
-const BELOW_HEADER = 60;
+const BELOW_HEADER = 72;
 
 export function Toast({ message, detail, tone = 'success', icon, action, style }) {
   const { palette, dark } = useLook();

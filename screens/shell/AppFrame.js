@@ -8,6 +8,7 @@ import { EmptyState, Screen } from '../../components/kit/index.js';
 import { PromptHost } from '../../components/kit/PromptHost.js';
 import { ToastHost } from '../../components/kit/Toast.js';
 import { LookProvider, useLook } from '../../contexts/LookContext.js';
+import { usePrompts } from '../../contexts/prompts.js';
 import { useBundledFonts } from '../../hooks/useBundledFonts.js';
 import { useSoleTab } from '../../hooks/useSoleTab';
 import { shellWords } from '../../locales/shell.js';
@@ -19,13 +20,20 @@ loadDecoder();
 
 function Themed({ children }) {
   const { dark, palette } = useLook();
+  const prompting = usePrompts(({ prompt }) => prompt !== null);
   const base = dark ? DarkTheme : DefaultTheme;
   const { background, border } = palette;
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background, border } }}>
       <View style={[styles.fill, { backgroundColor: background }]}>
         <StatusBar style={dark ? 'light' : 'dark'} />
-        {children}
+        {/* TalkBack would otherwise read what lies under a prompt. */}
+        <View
+          importantForAccessibility={prompting ? 'no-hide-descendants' : 'auto'}
+          style={styles.fill}
+        >
+          {children}
+        </View>
         <PromptHost />
         <ToastHost />
       </View>

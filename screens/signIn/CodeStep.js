@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Screen, showToast, TextField, Type } from '../../components/kit/index.js';
 import { INTER } from '../../constants/typeScale.js';
+import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { kitWords } from '../../locales/kit.js';
 import { signInWords as words } from '../../locales/signIn.js';
@@ -12,6 +13,7 @@ export function CodeStep({ email, delivery: first, onBack }) {
   const [code, setCode] = useState('');
   const [delivery, setDelivery] = useState(first);
   const { attempt, busy, error, clear } = useAttempt();
+  useAndroidBack(onBack);
 
   const verify = () =>
     attempt('verify', async () => {

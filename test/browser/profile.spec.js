@@ -1,5 +1,6 @@
 // Profile: the queue, the review list, and this device's settings.
 import { expect, test } from '../support/browser/fixtures.js';
+import { expectAccessible } from '../support/browser/jobCard.js';
 
 test('an edit that lost a conflict waits with its values, and can be applied again', async ({
   openPhone,
@@ -17,10 +18,12 @@ test('an edit that lost a conflict waits with its values, and can be applied aga
   await page.tab('Profile');
   await expect(page.getByTestId('queue-count')).toHaveText('1');
   await expect(page.text('Server out of reach. Saving on this device.')).toBeVisible();
+  await expectAccessible(page);
   await page.shots('profile-offline');
 
   await page.press('Sign out');
   await expect(page.text('1 change not sent')).toBeVisible();
+  await expectAccessible(page);
   await page.shots('sign-out');
   await page.press('Cancel');
 
@@ -32,6 +35,7 @@ test('an edit that lost a conflict waits with its values, and can be applied aga
   const card = page.getByTestId('unsent-change');
   await expect(card).toContainText('Updated by someone else — review');
   await expect(card).toContainText(/You entered.*Mine.*It now holds.*Theirs/);
+  await expectAccessible(page);
   await page.shots('review');
 
   await page.reload();
@@ -47,6 +51,7 @@ test('the chosen appearance outlasts a reload', async ({ openPhone }) => {
   const page = await openPhone('operator', { at: '/profile' });
   const title = page.getByRole('heading', { name: 'Profile' });
   await expect(title).toHaveCSS('color', 'rgb(0, 0, 0)');
+  await expectAccessible(page);
   await page.shots('profile', ['phone', 'small', 'desk']);
   await page.press('Dark', 'radio');
   await page.reload();

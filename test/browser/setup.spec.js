@@ -1,5 +1,6 @@
 // Setup's lists, and through them the shared record form.
 import { expect, test } from '../support/browser/fixtures.js';
+import { expectAccessible } from '../support/browser/jobCard.js';
 
 const setupOf = async (shop) => (await shop.as('supervisor')).get('/setup');
 
@@ -8,9 +9,12 @@ test('a WPS is refused while a minimum is above its maximum, then saved as typed
   shop,
 }) => {
   const page = await openPhone('supervisor', { at: '/setup' });
+  await expect(page.text('Machines')).toBeVisible();
+  await expectAccessible(page);
   await page.shots('setup');
   await page.text('WPS records').click();
   await expect(page.text('No WPS records yet')).toBeVisible();
+  await expectAccessible(page);
   await page.shots('setup-empty');
   await page.press('Add WPS');
   await page.field('Min. amperage').fill('160');
@@ -18,6 +22,7 @@ test('a WPS is refused while a minimum is above its maximum, then saved as typed
   await expect(page.text('The minimum is above the maximum')).toBeVisible();
   await page.press('Save');
   await expect(page.text('Required')).toBeVisible();
+  await expectAccessible(page);
   await page.shots('wps-form');
 
   await page.field('WPS code').fill('WPS-7');
@@ -27,6 +32,7 @@ test('a WPS is refused while a minimum is above its maximum, then saved as typed
   await page.field('Max. gas flow').fill('12,50');
   await page.control('Save').dblclick();
   await expect(page.getByText('160–180 A · 0–12.50 L/min')).toBeVisible();
+  await expectAccessible(page);
   await page.shots('setup-list');
   await expect
     .poll(async () => (await setupOf(shop)).wps)
@@ -44,6 +50,7 @@ test('a half-typed form survives a reload, and is gone once saved', async ({ ope
   await page.reload();
   await expect(page.text('Restored what you had typed')).toBeVisible();
   await expect(page.field('Items')).toHaveValue('Journals greased\n\nCrated');
+  await expectAccessible(page);
   await page.shots('draft');
   await page.press('Save');
   await expect(page.text('2 items')).toBeVisible();

@@ -1,5 +1,6 @@
 // Getting in and out: codes, waiting for a role, passkeys, and a second tab.
 import { expect, test } from '../support/browser/fixtures.js';
+import { expectAccessible } from '../support/browser/jobCard.js';
 import { publicApiAt } from '../support/colleague.js';
 
 async function signInByCode(page, shop, email) {
@@ -29,6 +30,7 @@ test('the first person in becomes supervisor, after a wrong address and a wrong 
 }) => {
   const page = await openPhone();
   await expect(page.control('Sign in with a passkey')).toBeVisible();
+  await expectAccessible(page);
   await page.shots('sign-in');
   await page.field('E-mail address').fill('owner');
   await page.press('Send code');
@@ -40,6 +42,7 @@ test('the first person in becomes supervisor, after a wrong address and a wrong 
   await page.field('Code').fill(code === '111111' ? '222222' : '111111');
   await page.press('Sign in');
   await expect(page.text('That code is wrong or has expired')).toBeVisible();
+  await expectAccessible(page);
   await page.shots('code');
 
   await page.field('Code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
@@ -57,12 +60,16 @@ test('a newcomer waits for a role, then lands on the page that was asked for', a
   const newcomer = await openPhone(null, { at: '/profile' });
   await signInByCode(newcomer, shop, 'new.hand@shop.test');
   await expect(newcomer.text('Ask your supervisor for access')).toBeVisible();
+  await expectAccessible(newcomer);
   await newcomer.shots('no-role');
 
   const office = await openPhone('supervisor', { at: '/users' });
+  await expect(office.text('New Hand')).toBeVisible();
+  await expectAccessible(office);
   await office.shots('users');
   await office.text('New Hand').click();
   await office.press('Role: No access');
+  await expectAccessible(office);
   await office.shots('role-sheet');
   await office.press('Inspector');
   await office.press('Save');
@@ -81,9 +88,11 @@ test('a code issued in Setup signs in someone with no mailbox', async ({ openPho
   await office.press('Operator');
   await office.press('Save');
   await office.text('Operator · bay2@shop.test').click();
+  await expectAccessible(office);
   await office.shots('user-form');
   await office.press('Issue a sign-in code');
   const code = await office.getByTestId('issued-code').textContent();
+  await expectAccessible(office);
   await office.shots('issued-code');
 
   const page = await openPhone();
@@ -104,6 +113,7 @@ test('a passkey is registered and used, and refused when replayed or removed', a
   await page.press('Add a passkey');
   await expect(page.control('Remove passkey Browser')).toBeVisible();
   await page.control('Sign out').scrollIntoViewIfNeeded();
+  await expectAccessible(page);
   await page.shots('passkeys');
   await page.press('Sign out');
 
@@ -122,7 +132,7 @@ test('a passkey is registered and used, and refused when replayed or removed', a
   await page.press('Sign out');
   await page.press('Sign in with a passkey');
   await expect(
-    page.getByRole('alert').filter({ hasText: /That passkey|This passkey/ }),
+    page.getByRole('alert').filter({ hasText: 'That passkey was not accepted' }),
   ).toBeVisible();
 });
 

@@ -77,7 +77,7 @@ test('signing out warns of unsent changes, which the next person sees only as a 
   await setOnline(false);
   await addMachine('SAW 1');
   await queueShows(1);
-  await screen.findByText('Server out of reach. Saving on this device.');
+  await screen.findAllByText('Server out of reach. Saving on this device.');
   await tap('Sign out');
   await screen.findByText('1 change not sent');
   await tap('Sign out anyway');
