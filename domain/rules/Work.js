@@ -3,9 +3,9 @@ import { derivedId } from '../ids.js';
 import { Ledger } from './Ledger.js';
 
 export class Work extends Ledger {
-  constructor(books, { changeId, actor, at, receivedAt, replaying }) {
+  constructor(books, { changeId, actor, at, receivedAt, seenAt, replaying }) {
     super(books);
-    Object.assign(this, { changeId, actor, at, receivedAt, replaying });
+    Object.assign(this, { changeId, actor, at, receivedAt, seenAt, replaying });
     this.idsMade = new Map();
     // Ids of records that must exist first, and of records whose present state it counts on.
     this.used = new Set();

@@ -48,7 +48,8 @@ function run(work, { entity: name, op, payload }) {
 export async function decideChange(books, change, { actor, receivedAt = null, replaying }) {
   const at = change.at ?? receivedAt;
   const cached = books instanceof Ledger ? books : new Ledger(books);
-  const work = new Work(cached, { changeId: change.id, actor, at, receivedAt, replaying });
+  const { id: changeId, seenAt } = change;
+  const work = new Work(cached, { changeId, actor, at, receivedAt, seenAt, replaying });
   const { entity, id } = await run(work, change);
   for (const jobId of work.jobsToSettle) await settleJob(work, jobId);
   const saved = change.op === 'delete' ? null : await work.get(entity, id);

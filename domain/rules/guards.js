@@ -21,9 +21,11 @@ export async function requireJob(books, jobId) {
   return job;
 }
 
+// A version can match by chance, after a refusal or a restore, so phones also say which edit they saw.
 export function requireVersion(work, current, version) {
   work.reliedOn.add(current.id);
-  if (version !== current.version) throw conflict(current);
+  const sameEdit = !work.seenAt || work.seenAt === current.updatedAt;
+  if (version !== current.version || !sameEdit) throw conflict(current);
 }
 
 // Why this user may not add an entry, or change `entry`; null if they may. Screens ask this too.

@@ -31,6 +31,7 @@ export const batchBody = z.object({
         payload: anyObject,
         after: earlierIds.optional(),
         at: instantSchema.optional().describe('When it was recorded'),
+        seenAt: instantSchema.optional().describe('The `updatedAt` that an edit was made on'),
         resent: z.boolean().optional().describe('Sent again after a restore'),
       }),
     )

@@ -33,9 +33,9 @@ const OWN_SQL = {
     CREATE TABLE pendingChanges (
       position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, state TEXT NOT NULL,
       entity TEXT, op TEXT, "after" TEXT, at TEXT, tries INTEGER NOT NULL DEFAULT 0,
-      lane TEXT, recordId TEXT, authorId TEXT, authorEmail TEXT, authorRole TEXT, size INTEGER,
+      lane TEXT, recordId TEXT, authorId TEXT, authorRole TEXT, size INTEGER,
       code TEXT, message TEXT, visibleAt INTEGER, settledAt INTEGER, resentAt INTEGER,
-      patch TEXT, payload TEXT);
+      seenAt TEXT, patch TEXT, payload TEXT);
     CREATE INDEX pendingChanges_state ON pendingChanges (state, position);
     CREATE TABLE touches (changeId TEXT, lane TEXT, entity TEXT, recordId TEXT, effect TEXT);
     CREATE INDEX touches_recordId ON touches (recordId);

@@ -38,7 +38,7 @@ function pick(queued, authorId, mayGo) {
 export async function nextBatch(tx, authorId, mayGo, now) {
   const ids = pick(await queuedHeads(tx), authorId, mayGo).map(({ id }) => id);
   if (ids.length === 0) return { changes: [] };
-  const columns = 'id, entity, op, payload, "after", at, lane, tries, resentAt';
+  const columns = 'id, entity, op, payload, "after", at, seenAt, lane, tries, resentAt';
   const changes = await readChanges(tx, { columns, where: `id ${IN_LIST}` }, asList(ids));
   for (const change of changes) {
     change.resent = change.resentAt !== null && now - change.resentAt < RESEND_PATIENCE_MS;

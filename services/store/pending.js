@@ -19,6 +19,16 @@ export async function readChanges(tx, { columns = '*', where }, ...values) {
   return changes;
 }
 
+export async function queueChange(tx, row) {
+  const names = Object.keys(row);
+  await tx.run(
+    `INSERT INTO pendingChanges (state, "${names.join('","')}")
+     VALUES ('queued', ${names.map(() => '?')})`,
+    ...Object.values(row),
+  );
+  tx.changed.add(QUEUE_TOPIC);
+}
+
 export async function updateChanges(tx, ids, { set, state }, ...values) {
   if (ids.length === 0) return;
   const sql = `UPDATE pendingChanges SET ${set} WHERE id ${IN_LIST} AND +state = '${state}'`;

@@ -89,6 +89,21 @@ async function lift(tx, lanes) {
   );
 }
 
+// A pull can bring a change's rows before its reply does. They are the server's, and must outlive
+// the prediction, although the rules took them for new.
+async function withStoredRows(books, writes) {
+  const added = writes.filter(({ before }) => !before);
+  const stored = new Map();
+  for (const entity of new Set(added.map((write) => write.entity))) {
+    const id = added.filter((write) => write.entity === entity).map((write) => write.id);
+    for (const row of await books.find(entity, { id }, { bulky: true })) stored.set(row.id, row);
+  }
+  return writes.map((write) => ({
+    ...write,
+    before: write.before ?? stored.get(write.id) ?? null,
+  }));
+}
+
 async function layAgain(tx, lanes) {
   const where = `state IN ('queued', 'sent') AND lane ${IN_LIST}`;
   const ledger = new Ledger(phoneBooks(tx));
@@ -98,7 +113,7 @@ async function layAgain(tx, lanes) {
     for (const write of writes) ledger.note(write);
     touches.push(...touchesOf(change, writes));
   }
-  await storePrediction(tx, ledger.writes, touches);
+  await storePrediction(tx, await withStoredRows(ledger.books, ledger.writes), touches);
 }
 
 // Runs `action` on the server's bare rows, wherever unsent work covers one of `ids()`.

@@ -11,8 +11,9 @@ const idsOf = (changes) => changes.map(({ id }) => id);
 const isRefusal = ({ status, final }) => status >= 400 && status < 500 && final !== false;
 
 async function post(api, { changes, since }) {
-  const wire = changes.map(({ id, entity, op, payload, after, at, resent }) => ({
+  const wire = changes.map(({ id, entity, op, payload, after, at, seenAt, resent }) => ({
     ...{ id, entity, op, payload, after, at },
+    ...(seenAt && { seenAt }),
     ...(resent && { resent }),
   }));
   const answer = await api.post('/changes', { since, changes: wire }, { timeout: PUSH_TIMEOUT_MS });

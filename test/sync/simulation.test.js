@@ -1,0 +1,29 @@
+// The quick set of simulated days. SEEDS and FIRST_SEED choose others.
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { ENTITIES } from '../../domain/entities/index.js';
+import { simulate } from './simulation/simulate.js';
+
+const QUICK = 25;
+const { SEEDS = QUICK, FIRST_SEED = 1 } = process.env;
+
+test(`${SEEDS} simulated days lose nothing and repeat nothing`, async (t) => {
+  const covered = new Set();
+  const totals = { saved: 0, applied: 0 };
+  for (let n = 0; n < Number(SEEDS); n += 1) {
+    const { saved, applied } = await simulate(Number(FIRST_SEED) + n);
+    totals.saved += saved;
+    totals.applied += applied.length;
+    for (const { entity } of applied) covered.add(entity);
+  }
+  t.diagnostic(`${totals.saved} changes saved, ${totals.applied} applied, the rest reviewed`);
+  const writable = [...ENTITIES.values()].filter(({ writers }) => writers).map(({ name }) => name);
+  const missed = [...writable, 'stage', 'jobStatus'].filter((name) => !covered.has(name));
+  if (SEEDS >= QUICK) assert.deepEqual(missed, [], 'every entity takes part');
+});
+
+test('the simulation fails when idempotency is switched off', async () => {
+  await assert.rejects(async () => {
+    for (const seed of [1, 2, 3]) await simulate(seed, { idempotent: false });
+  }, /the fate of/);
+});

@@ -1,0 +1,80 @@
+// The promise, checked at the end of a run against a plain model that shares nothing with the rules.
+import assert from 'node:assert/strict';
+import { ENTITIES } from '../../../domain/entities/index.js';
+import { siteBooks } from '../../../server/records/books.js';
+import { SAMPLES } from './samples.js';
+
+const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+
+// Each saved change was applied, or waits for review, or was taken out of review by its author.
+function auditFates({ phones, saved, applied, reviewed }) {
+  const states = new Map(phones.flatMap((phone) => phone.changes()).map((c) => [c.id, c.state]));
+  for (const [id, { entity, op }] of saved) {
+    const fate = reviewed.has(id) ? 'review' : states.get(id);
+    assert.equal(fate, applied.has(id) ? 'done' : 'review', `the fate of ${op} ${entity} ${id}`);
+  }
+}
+
+// Replays the applied changes in the server's order, keeping only what people typed.
+function modelOf({ saved, applied }) {
+  const model = new Map();
+  for (const changeId of applied) {
+    const { entity, op, payload, authorId, at, seenAt } = saved.get(changeId);
+    const { id = payload.jobId, version, decimals, ...values } = payload;
+    const known = model.get(id);
+    if (entity === 'stage' || !(entity in SAMPLES || entity === 'jobStatus')) continue;
+    if (op === 'create') {
+      assert.equal(known, undefined, `${entity} ${id} was created twice`);
+      const stamp = { createdBy: authorId, createdAt: at, updatedAt: at };
+      model.set(id, { entity, record: { ...values, ...stamp, version: 1 } });
+    } else if (known) {
+      assert.equal(seenAt, known.record.updatedAt, `${op} of ${id} overwrote an edit it never saw`);
+      const stamp = { updatedBy: authorId, updatedAt: at, version: known.record.version + 1 };
+      Object.assign(known.record, entity === 'jobStatus' ? {} : values, stamp);
+      if (op === 'delete') model.set(id, undefined);
+    }
+  }
+  return model;
+}
+
+async function auditRecords(world, books) {
+  const model = modelOf(world);
+  for (const name of Object.keys(SAMPLES)) {
+    for (const { id } of await books.find(name)) {
+      assert.ok(model.get(id) || !model.has(id), `deleted ${name} ${id} came back`);
+    }
+  }
+  for (const [id, { entity, record } = {}] of model) {
+    if (!entity || (record.jobId && !model.get(record.jobId))) continue;
+    const stored = await books.get(entity, id);
+    assert.ok(stored, `${entity} ${id} is missing`);
+    const held = Object.fromEntries(Object.keys(record).map((name) => [name, stored[name]]));
+    assert.deepEqual(held, record, `${entity} ${id}`);
+  }
+}
+
+async function auditHistory({ saved, applied }, books) {
+  const authors = new Map([...applied].map((id) => [saved.get(id).at, saved.get(id).authorId]));
+  for (const event of await books.find('historyEvent')) {
+    assert.equal(event.userId, authors.get(event.at), `the author of ${event.action}`);
+  }
+}
+
+async function auditPhones({ phones }, books) {
+  for (const name of ENTITIES.keys()) {
+    const onServer = byId(await books.find(name));
+    for (const phone of phones)
+      assert.deepEqual(byId(await phone.store.find(name)), onServer, name);
+  }
+  for (const { sqlite } of phones) {
+    assert.deepEqual(sqlite.database.prepare('SELECT * FROM serverCopies').all(), []);
+  }
+}
+
+export async function audit(world) {
+  const books = siteBooks(world.server.db, world.phones[0].user.siteId);
+  auditFates(world);
+  await auditRecords(world, books);
+  await auditHistory(world, books);
+  await auditPhones(world, books);
+}

@@ -1,0 +1,56 @@
+// Plausible values for each entity. `turn` is { dice, store, job }.
+import { WORK_STAGES } from '../../../domain/stages.js';
+
+const word = ({ dice }) => `w${dice.below(1e9)}`;
+const size = ({ dice }, most = 100) => (1 + dice.below(most * 100)) / 100;
+const idOf = async ({ dice, store }, entity) => dice.pick(await store.find(entity))?.id;
+
+export const SAMPLES = {
+  // Few numbers, so that two phones sometimes choose the same one.
+  job: async (turn) => ({
+    jobNumber: `J-${turn.dice.below(12)}`,
+    partDescription: word(turn),
+    wpsId: (await idOf(turn, 'wps')) ?? null,
+  }),
+  machine: (turn) => ({ name: word(turn), active: turn.dice.chance(85) }),
+  welder: (turn) => ({ name: word(turn), active: turn.dice.chance(85) }),
+  wps: (turn) => ({ code: word(turn), ampsMin: 20, ampsMax: 20 + size(turn) }),
+  checklistTemplate: (turn) => ({ name: word(turn), items: [word(turn)] }),
+  dimension: (turn) => ({
+    phase: turn.dice.pick(['pre', 'post']),
+    feature: word(turn),
+    nominalMm: 50,
+    tolPlusMm: 10,
+    tolMinusMm: 0,
+    measuredMm: size(turn),
+  }),
+  dpReport: (turn) => ({
+    area: word(turn),
+    indications: turn.dice.chance(50),
+    result: turn.dice.chance(30) ? 'reject' : 'accept',
+  }),
+  weldLine: async (turn) => ({
+    layer: 1 + turn.dice.below(99),
+    location: word(turn),
+    machineId: await idOf(turn, 'machine'),
+    welderId: await idOf(turn, 'welder'),
+    weightKg: size(turn),
+    coilStartKg: 15,
+    coilEndKg: turn.dice.below(16),
+  }),
+  wpsReading: (turn) => ({ layer: 1, ampsA: size(turn, 200) }),
+  deposition: (turn) => ({ point: word(turn), thicknessMm: size(turn, 6), requiredMinMm: 3 }),
+  heatTreatment: (turn) => ({
+    cycle: 'pwht',
+    setTempC: size(turn, 700),
+    soakMin: 60,
+    startAt: '2027-01-05T20:00:00.000Z',
+    endAt: '2027-01-06T04:00:00.000Z',
+  }),
+  dispatchChecklist: (turn) => ({ items: [{ label: word(turn), checked: turn.dice.chance(80) }] }),
+  rework: (turn) => ({
+    reason: word(turn),
+    stage: turn.dice.pick(WORK_STAGES),
+    closed: turn.dice.chance(60),
+  }),
+};
