@@ -8,6 +8,7 @@ import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { chromium } from '@playwright/test';
+import { printWords } from '../../locales/print.js';
 import { ROOT } from '../../scripts/shell.js';
 import { VERSION } from '../../server/release.js';
 import { launchOptions } from '../support/browser/chromium.js';
