@@ -1,6 +1,6 @@
 // What someone has half typed into a form, kept until it is saved, and the save that drops it.
 import { useEffect, useMemo, useState } from 'react';
-import { save } from '../stores/saving.js';
+import { save, saveAll } from '../stores/saving.js';
 import { useStore, useUser } from './useShop.js';
 
 /** `found` is undefined while loading, then the draft or null. */
@@ -21,6 +21,7 @@ export function useRecordDraft(name) {
       // A disk that refuses a draft refuses the save too, and that is where it is reported.
       keep: (draft) => store?.drafts.set(draftKey, draft).catch(() => {}),
       drop: () => store?.drafts.remove(draftKey).catch(() => {}),
+      saveAll: (changes) => saveAll(changes, draftKey),
       save: (change) => save({ ...change, draftKey }),
     }),
     [store, draftKey, read],

@@ -4,6 +4,7 @@
 // initial         starting values of a new record, as a record would hold them
 // fixed           values that are saved but not asked for, such as jobId
 // beforeSave      (payload) => false to stop, or more values to save
+// changesOf       (payload) => the changes to save, where they are not one record of the entity
 // onSaved         (record) => ...; goes back by default
 // The other props are FormScreen's.
 import { useEffect, useRef, useState } from 'react';
@@ -35,6 +36,7 @@ function OpenForm({
   fixed,
   draft,
   beforeSave,
+  changesOf,
   onSaved,
   above,
   ...screen
@@ -63,6 +65,7 @@ function OpenForm({
   }
 
   async function write(values, base) {
+    if (changesOf) return (await draft.saveAll(changesOf(values))).at(-1);
     const address = base && { id: base.id, jobId: base.jobId, version: base.version };
     const payload = { ...values, ...address };
     try {

@@ -7,6 +7,7 @@
 import { formWords } from '../../locales/form.js';
 import { setupWords } from '../../locales/setup.js';
 import { gaugeList } from '../dimensions/gaugeList.js';
+import { furnaceList, procedureList } from '../heat/setupLists.js';
 import { wpsForm, wpsSummary } from './wpsList.js';
 
 const list = (entity, icon, rest) => ({ entity, icon, title: setupWords.lists[entity], ...rest });
@@ -19,6 +20,8 @@ export const SETUP_LISTS = [
   list('checklistTemplate', 'checkbox-outline', {
     detail: ({ items }) => formWords.items(items.length),
   }),
+  list('furnace', 'cube-outline', furnaceList),
+  list('heatProcedure', 'thermometer-outline', procedureList),
 ];
 
 export const setupListOf = (entity) => SETUP_LISTS.find((each) => each.entity === entity);

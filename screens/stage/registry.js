@@ -13,6 +13,7 @@
 // summary(store, card)      { text, tone } for the timeline; card is { job, stage }
 // carryOn(store, card)      where Job Detail's button leads, if not here; card also has `user`
 import { dimensionPart } from '../dimensions/stagePart.js';
+import { heatPart } from '../heat/heatPart.js';
 import { basicPart } from './basicPart.js';
 import { depositionPart } from './plain/deposition.js';
 import { dispatchPart } from './plain/dispatch.js';
@@ -27,7 +28,7 @@ const PARTS = {
   welding_line: weldingLinePart,
   wps_readings: wpsReadingsPart,
   deposition: depositionPart,
-  heat_treatment: {},
+  heat_treatment: heatPart,
   post_machining: dimensionPart,
   dispatch: dispatchPart,
   rework: reworkPart,

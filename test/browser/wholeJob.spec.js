@@ -77,7 +77,9 @@ test('a job goes through all nine stages, with a reject and its rework, to dispa
 
   const cycle = { 'Set temperature': '620', 'Soak time': '120' };
   const times = { Start: '2027-01-04T08:00', End: '2027-01-04T16:00' };
-  await add(inspector, 'heat_treatment', 'Pending', 'Add entry', { ...cycle, ...times }, ['PWHT']);
+  await add(inspector, 'heat_treatment', 'Pending', 'Quick entry', { ...cycle, ...times }, [
+    'PWHT',
+  ]);
   await approve('heat_treatment', 'PWHT', 'Chart is on paper');
 
   await add(operator, 'post_machining', 'Pending', 'Quick entry', size('80.02'));

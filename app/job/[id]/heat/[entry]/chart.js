@@ -1,0 +1,1 @@
+export { PaperChartForm as default } from '../../../../../screens/heat/PaperChartForm.js';

@@ -1,0 +1,1 @@
+export { AddJobsScreen as default } from '../../../../../screens/heat/AddJobsScreen.js';

@@ -1,0 +1,1 @@
+export { CycleTimesForm as default } from '../../../../../screens/heat/CycleTimesForm.js';

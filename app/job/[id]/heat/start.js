@@ -1,0 +1,1 @@
+export { StartCycle as default } from '../../../../screens/heat/StartCycle.js';

@@ -1,0 +1,109 @@
+// One cycle of a job: how it stands, its curve, its readings, and its record.
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  IconButton,
+  Inline,
+  LoadingState,
+  Notice,
+  Screen,
+} from '../../components/kit/index.js';
+import { PrintActions } from '../../components/PrintActions.js';
+import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
+import { judgeLoad } from '../../domain/heat/outcome.js';
+import { choiceWords } from '../../locales/fields.js';
+import { heatWords as words } from '../../locales/heat.js';
+import { stageNames } from '../../locales/workflow.js';
+import { heatRecord } from '../../services/print/heatRecord.js';
+import { refreshLoad } from '../../stores/saving.js';
+import { stagePath } from '../job/paths.js';
+import { Curve } from './Curve.js';
+import { editCycle, openPage, showMenu } from './cycleActions.js';
+import { Details, Figures, Jobs, Readings, Thermocouples } from './CycleGroups.js';
+import { CycleLoader } from './CycleLoader.js';
+import { Standing } from './Standing.js';
+
+// A closed job's readings stay on the server until someone looks at them.
+function Fetching({ loadId }) {
+  const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    if (!failed) refreshLoad(loadId).catch(() => setFailed(true));
+  }, [loadId, failed]);
+  if (!failed) return <LoadingState />;
+  const action = { title: words.retry, onPress: () => setFailed(false) };
+  return (
+    <Notice tone="warning" title={words.notHere} message={words.notHereHelp} action={action} />
+  );
+}
+
+function Trace({ load, batches }) {
+  const drawn = useMemo(() => judgeLoad(load, batches), [load, batches]);
+  return (
+    drawn.log.times.length > 0 && (
+      <Curve drawn={drawn} procedure={load.procedure} unit={load.unit} />
+    )
+  );
+}
+
+function Footer({ cycle }) {
+  if (cycle.entry.verdict !== 'running' || cycle.refusal) {
+    return <PrintActions build={(paper) => heatRecord(cycle, paper)} disabled={!cycle.complete} />;
+  }
+  if (!cycle.load) return <Button title={words.finish} onPress={() => editCycle(cycle)} />;
+  return (
+    <Inline>
+      <Button
+        variant="secondary"
+        title={words.finish}
+        onPress={() => openPage(cycle, 'times?finish=1')}
+        style={styles.narrow}
+      />
+      <Button
+        icon="keypad-outline"
+        title={words.round}
+        onPress={() => openPage(cycle, 'round')}
+        style={styles.wide}
+      />
+    </Inline>
+  );
+}
+
+function Cycle({ cycle }) {
+  const { job, entry, load, batches, complete, refusal } = cycle;
+  return (
+    <Screen
+      title={choiceWords.cycle[entry.cycle]}
+      subtitle={[job.jobNumber, load?.furnace?.name].filter(Boolean).join(' · ')}
+      backTo={stagePath(job.id, HEAT_STAGE)}
+      actions={
+        !refusal && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={words.more}
+            onPress={() => showMenu(cycle)}
+          />
+        )
+      }
+      footer={<Footer cycle={cycle} />}
+    >
+      <Standing cycle={cycle} />
+      {!complete && <Fetching loadId={entry.loadId} />}
+      {load && complete && <Trace {...{ load, batches }} />}
+      {load && (load.endAt || batches.length > 0) && <Figures load={load} />}
+      {load && complete && <Readings cycle={cycle} />}
+      {load && <Jobs cycle={cycle} />}
+      {load && <Thermocouples cycle={cycle} />}
+      <Details cycle={cycle} />
+    </Screen>
+  );
+}
+
+export const CycleScreen = () => (
+  <CycleLoader title={stageNames[HEAT_STAGE]}>{(cycle) => <Cycle cycle={cycle} />}</CycleLoader>
+);
+
+const styles = StyleSheet.create({
+  narrow: { flex: 1 },
+  wide: { flex: 2 },
+});

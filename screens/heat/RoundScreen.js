@@ -1,0 +1,197 @@
+// Types one round of readings, a thermocouple at a time, on the large keypad.
+import { useRef, useState } from 'react';
+import { Keypad } from '../../components/keypad/Keypad.js';
+import { ReadingDisplay } from '../../components/keypad/ReadingDisplay.js';
+import {
+  askToConfirm,
+  Badge,
+  Button,
+  goBack,
+  InstantField,
+  LoadingState,
+  openSheet,
+  Pills,
+  Screen,
+  showToast,
+  useHaptics,
+} from '../../components/kit/index.js';
+import { roundInto } from '../../domain/heat/changes.js';
+import { bandOf } from '../../domain/heat/comparison.js';
+import { thermocouplesOf } from '../../domain/heat/loadLog.js';
+import { limitsOf } from '../../domain/heat/procedure.js';
+import { inBand } from '../../domain/heat/soak.js';
+import { above, isTemperature, toCelsius } from '../../domain/heat/units.js';
+import { scaleOf } from '../../domain/heat/wording.js';
+import { readNumber } from '../../domain/numbers.js';
+import { useRecordDraft } from '../../hooks/useRecordDraft.js';
+import { heatWords as words } from '../../locales/heat.js';
+import { heatLabels, heatRuleWords } from '../../locales/heatFields.js';
+import { showTime } from '../../utils/dates.js';
+import { deviceDecimalMark } from '../../utils/decimalMark.js';
+import { isWithin, thisMinute } from './clockCheck.js';
+import { CycleLoader } from './CycleLoader.js';
+
+function readingIn(text) {
+  if (!text) return {};
+  try {
+    const { value } = readNumber(text, { decimalMark: deviceDecimalMark() });
+    return isTemperature(value) ? { value } : { problem: heatRuleWords.notATemperature };
+  } catch (error) {
+    return { problem: error.message };
+  }
+}
+
+function TimeSheet({ at, close }) {
+  const [chosen, setChosen] = useState(at);
+  return (
+    <>
+      <InstantField label={words.readAt} value={chosen} onChange={setChosen} />
+      <Button title={words.done} onPress={() => close(chosen)} />
+    </>
+  );
+}
+
+function Round({ cycle, draft }) {
+  const { load, batches, frame } = cycle;
+  const { unit, procedure } = load;
+  const buzz = useHaptics();
+  const every = thermocouplesOf(load, batches);
+  const counted = every.filter((name) => !load.leftOut.some((left) => left.name === name));
+  const names = counted.length > 0 ? counted : every;
+  const [round, setRound] = useState(draft.found ?? { typed: [], at: null });
+  const [index, setIndex] = useState(0);
+  const [error, setError] = useState(null);
+  const saving = useRef(false);
+  const name = names[index] ?? names[0];
+  const typed = new Map(round.typed);
+
+  function keep(next) {
+    setRound(next);
+    setError(null);
+    draft.keep(next);
+    return next;
+  }
+  // The round's time is that of its first key, so a draft finished later does not move it.
+  function type(text) {
+    const texts = [...new Map(typed).set(name, text)].filter(([, each]) => each);
+    return keep({
+      ...round,
+      typed: texts,
+      at: round.picked ? round.at : texts.length > 0 ? (round.at ?? thisMinute()) : null,
+    });
+  }
+
+  async function store({ typed: texts, at }) {
+    const read = names.map((each) => [each, readingIn(new Map(texts).get(each))]);
+    const faulty = read.findIndex(([, { problem }]) => problem);
+    if (faulty >= 0) {
+      setIndex(faulty);
+      throw new Error(read[faulty][1].problem);
+    }
+    const values = read
+      .filter(([, { value }]) => value !== undefined)
+      .map(([each, { value }]) => [each, value]);
+    if (values.length === 0) throw new Error(heatRuleWords.noValues);
+    if (!isWithin(Date.parse(at), load)) throw new Error(words.outsideCycle);
+    const blank = names.filter((each) => !values.some(([known]) => known === each));
+    const question = { title: words.blankTitle(blank), confirmLabel: words.saveAnyway };
+    if ((blank.length > 0 && !(await askToConfirm(question))) || !(await cycle.mayChange()))
+      return false;
+    await draft.save(roundInto(load.id, Date.parse(at), Object.fromEntries(values), unit));
+    buzz('success');
+    showToast(words.roundSaved);
+    goBack(frame.backTo);
+    return true;
+  }
+
+  async function enter(text) {
+    if (saving.current) return;
+    const current = type(text);
+    const { problem } = readingIn(text);
+    if (problem) return setError(problem);
+    if (index < names.length - 1) return setIndex(index + 1);
+    saving.current = true;
+    saving.current = await store(current).catch((failure) => {
+      buzz('error');
+      setError(failure.message);
+    });
+  }
+
+  async function pickTime() {
+    const render = (close) => <TimeSheet at={round.at ?? thisMinute()} close={close} />;
+    const at = await openSheet({ title: words.round, render });
+    if (at) keep({ ...round, at, picked: true });
+  }
+
+  const limits = limitsOf(procedure);
+  const celsius = toCelsius(readingIn(typed.get(name)).value ?? -Infinity, unit);
+  const tone = above(celsius, limits.soakHighC)
+    ? 'danger'
+    : inBand(celsius, limits)
+      ? 'success'
+      : undefined;
+  const last = load.outcome.progress?.latest.find((each) => each.name === name)?.value ?? null;
+  const shownTime = round.at ? showTime(round.at) : words.now;
+  return (
+    <Screen
+      {...frame}
+      actions={
+        <Button
+          compact
+          variant="plain"
+          icon="time-outline"
+          title={shownTime}
+          label={words.changeTime(shownTime)}
+          onPress={pickTime}
+        />
+      }
+      footer={
+        <Keypad
+          minus
+          value={typed.get(name) ?? ''}
+          onChange={type}
+          onEnter={enter}
+          enterLabel={index < names.length - 1 ? words.next : words.saveRound}
+        />
+      }
+    >
+      <Pills
+        label={heatLabels.thermocouples}
+        options={names.map((each, value) => ({ value, label: each, count: typed.get(each) }))}
+        value={index}
+        onChange={setIndex}
+      />
+      <ReadingDisplay
+        label={name}
+        value={typed.get(name) ?? ''}
+        unit={`°${unit}`}
+        {...{ tone, error }}
+        hint={words.bandHint(bandOf(procedure, unit), last !== null && scaleOf(unit).reading(last))}
+        trailing={
+          <Badge
+            large
+            label={tone ? `${name} · ${words.tones[tone]}` : name}
+            tone={tone}
+            style={{ maxWidth: '50%' }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function Drafted({ cycle }) {
+  const draft = useRecordDraft(`round/${cycle.load.id}/${cycle.load.unit}`);
+  if (draft.found !== undefined) return <Round {...{ cycle, draft }} />;
+  return (
+    <Screen {...cycle.frame}>
+      <LoadingState />
+    </Screen>
+  );
+}
+
+export const RoundScreen = () => (
+  <CycleLoader writes title={words.round}>
+    {(cycle) => <Drafted cycle={cycle} />}
+  </CycleLoader>
+);

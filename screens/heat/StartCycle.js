@@ -1,0 +1,165 @@
+// Starts a furnace cycle for a job, now or backdated, or puts the job in one that is running.
+import { router } from 'expo-router';
+import { RecordForm } from '../../components/form/RecordForm.js';
+import {
+  askToConfirm,
+  EmptyState,
+  Group,
+  Row,
+  Screen,
+  showToast,
+} from '../../components/kit/index.js';
+import { entityNamed } from '../../domain/entities/index.js';
+import { reference, whole } from '../../domain/fields.js';
+import { jobIntoLoad, startOfCycle } from '../../domain/heat/changes.js';
+import { soakRequiredBy } from '../../domain/heat/comparison.js';
+import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
+import { LIMITS } from '../../domain/limits.js';
+import { useUser } from '../../hooks/useShop.js';
+import { heatWords as words } from '../../locales/heat.js';
+import { heatLabels, heatNames } from '../../locales/heatFields.js';
+import { calibrationOf } from '../../services/furnaceState.js';
+import { newId, save } from '../../stores/saving.js';
+import { showWhen } from '../../utils/dates.js';
+import { JobLoader } from '../job/JobLoader.js';
+import { stagePath } from '../job/paths.js';
+import { mayReopen } from '../stage/stageActions.js';
+import { futureProblem, thisMinute } from './clockCheck.js';
+import { DeadEnd, heatRefusal } from './CycleLoader.js';
+import { fillIn, inOwnUnit, storedValues, unitProps } from './inUnit.js';
+import { cyclePath } from './looks.js';
+
+const { unit, setTempC, startAt } = entityNamed('heatLoad').fields;
+const START = inOwnUnit({
+  name: 'heatLoad',
+  fields: {
+    procedureId: reference(heatLabels.procedure, 'heatProcedure'),
+    furnaceId: reference(heatNames.furnace, 'furnace', { optional: true }),
+    startAt,
+    count: whole(words.count, 1, LIMITS.cycleChannels),
+    ...{ unit, setTempC },
+  },
+  check: (values) => ({ startAt: futureProblem(values.startAt) }),
+});
+
+const valuesUnder = ({ id, unit: own, soakLowC, soakHighC }) => ({
+  procedureId: id,
+  unit: own,
+  setTempC: Math.round((soakLowC + (soakHighC ?? soakLowC)) / 2),
+});
+
+async function read(store, { job }) {
+  const own = (await store.find('heatTreatment', { jobId: job.id })).map(({ loadId }) => loadId);
+  const running = await store.find('heatLoad', { endAt: null });
+  return {
+    procedures: await store.find('heatProcedure', { active: true }),
+    furnaces: await store.find('furnace', { active: true }),
+    running: running.filter(({ id }) => !own.includes(id)).reverse(),
+  };
+}
+
+function RunningLoads({ job, stage, running }) {
+  const nameOf = (load) => load.furnace?.name ?? load.procedure.name;
+  async function join(load) {
+    const sure = await askToConfirm({
+      title: words.joinTitle(nameOf(load)),
+      confirmLabel: words.add,
+    });
+    if (!sure || !(await mayReopen(stage))) return;
+    await save(jobIntoLoad(job.id, load, load.procedure)).then(
+      (entry) => router.replace(cyclePath(entry)),
+      (error) => showToast(error.message, { tone: 'danger' }),
+    );
+  }
+  return (
+    <Group title={words.join}>
+      {running.map((load) => (
+        <Row
+          key={load.id}
+          icon="flame"
+          title={nameOf(load)}
+          detail={`${load.procedure.name} · ${words.since(showWhen(load.startAt))}`}
+          onPress={() => join(load)}
+        />
+      ))}
+    </Group>
+  );
+}
+
+function Start({ job, stages, procedures, furnaces, running }) {
+  const user = useUser();
+  const stage = stages[HEAT_STAGE];
+  const frame = {
+    title: words.start,
+    subtitle: job.jobNumber,
+    backTo: stagePath(job.id, HEAT_STAGE),
+  };
+  const refusal = heatRefusal(user, job);
+  if (refusal) return <DeadEnd title={words.start} job={job} message={refusal.message} />;
+  if (procedures.length === 0) {
+    const add = {
+      title: words.addProcedure,
+      onPress: () => router.navigate('/setup-list/heatProcedure/new'),
+    };
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="thermometer-outline"
+          title={words.noProcedures}
+          message={words.noProceduresHelp}
+          action={user.role === 'supervisor' ? add : undefined}
+        />
+      </Screen>
+    );
+  }
+  const procedureWith = (id) => procedures.find((procedure) => procedure.id === id);
+
+  function fieldProps(name, values, form) {
+    if (name === 'procedureId') {
+      const chosen = procedureWith(values.procedureId);
+      const onChange = (id) => fillIn(form, START, valuesUnder(procedureWith(id)));
+      return { onChange, hint: chosen && soakRequiredBy(chosen, values.unit) };
+    }
+    if (name !== 'furnaceId') return unitProps(START, name, values, form);
+    const calibration = calibrationOf(
+      furnaces.find(({ id }) => id === values.furnaceId),
+      values.startAt,
+    );
+    return calibration?.overdue
+      ? { warning: calibration.text }
+      : { hint: values.furnaceId ? calibration?.text : words.furnaceHint };
+  }
+
+  function changesOf({ count, jobId, ...typed }) {
+    const procedure = procedureWith(typed.procedureId);
+    if (!procedure) throw new Error(words.procedureGone);
+    const thermocouples = Array.from({ length: count }, (_, index) => `TC${index + 1}`);
+    return startOfCycle({ ...storedValues(START, typed), id: newId(), thermocouples }, procedure, [
+      jobId,
+    ]);
+  }
+
+  return (
+    <RecordForm
+      {...{ ...frame, fieldProps, changesOf }}
+      entity={START}
+      fixed={{ jobId: job.id }}
+      initial={{
+        count: 2,
+        startAt: thisMinute(),
+        furnaceId: furnaces.length === 1 ? furnaces[0].id : null,
+        ...(procedures.length === 1 && valuesUnder(procedures[0])),
+      }}
+      below={running.length > 0 && <RunningLoads {...{ job, stage, running }} />}
+      submitLabel={words.begin}
+      beforeSave={() => mayReopen(stage)}
+      onSaved={(entry) => router.replace(cyclePath(entry))}
+    />
+  );
+}
+
+export const StartCycle = () => (
+  <JobLoader title={words.start} read={read}>
+    {(card) => <Start {...card} />}
+  </JobLoader>
+);
