@@ -1,13 +1,6 @@
 // Acceptance checks 5 to 10, in Chromium against the real server.
 import { expect, test } from '../support/browser/fixtures.js';
-import {
-  fillIn,
-  goWithoutReload,
-  onServer,
-  saveForm,
-  see,
-  stageAt,
-} from '../support/browser/jobCard.js';
+import { fillIn, onServer, saveForm, see, stageAt } from '../support/browser/jobCard.js';
 import {
   addCrew,
   addEntry,
@@ -104,7 +97,8 @@ test('9. Dispatch gate', async ({ shop, openPhone }) => {
 test('10. Offline sync', async ({ shop, openPhone }) => {
   const job = await shop.addJob();
   const second = await openPhone('operator', stageAt(job, 'deposition'));
-  const inspector = await openPhone('inspector', { at: `/job/${job.id}` });
+  const inspector = await openPhone('inspector', { at: '/jobs' });
+  await inspector.text('J-1001').click();
   await inspector.press('Deposition thickness, Pending');
   await inspector.setOnline(false);
   await inspector.press('Add point');
@@ -113,7 +107,8 @@ test('10. Offline sync', async ({ shop, openPhone }) => {
   await inspector.shots('offline-entry');
   await inspector.press('Back');
   await see(inspector, 'Waiting for the server');
-  await goWithoutReload(inspector, '/profile');
+  await inspector.press('Back');
+  await inspector.control(/Profile/, 'tab').click();
   await expect(inspector.getByTestId('queue-count')).toHaveText('1');
   await see(second, 'Nothing recorded yet');
 

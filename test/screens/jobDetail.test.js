@@ -2,8 +2,25 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { addEntry, addJobWithWps, approve, readJob } from '../support/jobWork.js';
-import { arriveAt, goTo, openApp, setOnline, shop, sync, tap } from '../support/screens/app.js';
-import { button, fillIn, onServer, openJob, see, seeGone } from '../support/screens/jobCard.js';
+import {
+  arriveAt,
+  goBack,
+  goTo,
+  openApp,
+  setOnline,
+  shop,
+  sync,
+  tap,
+} from '../support/screens/app.js';
+import {
+  button,
+  fillIn,
+  onServer,
+  openJob,
+  saveForm,
+  see,
+  seeGone,
+} from '../support/screens/jobCard.js';
 
 const POINT = { point: 'Crown', thicknessMm: 2.5, requiredMinMm: 3 };
 
@@ -100,6 +117,17 @@ test('the history keeps old and new values, and reads on as it is scrolled', asy
   fireEvent(list, 'endReached');
   await waitFor(() => expect(loaded()).toHaveLength(63));
   expect(loaded().at(-1).action).toBe('job_created');
+});
+
+test('a supervisor reaches the label and edits the card, and the history keeps the old value', async () => {
+  const job = await shop.addJob();
+  await openJob('supervisor', job);
+  await tap('Show QR label');
+  await see('QR label');
+  await goBack();
+  await tap('Edit job');
+  await saveForm({ 'Part description': 'Pump casing' });
+  await see('Part description: Valve body → Pump casing');
 });
 
 test('a supervisor deletes an empty open job, but only after confirming', async () => {

@@ -5,13 +5,6 @@ import { readJob } from '../jobWork.js';
 
 export const stageAt = (job, stage) => ({ at: `/job/${job.id}/stage/${stage}` });
 
-/** Moves within the running app, as the browser's own history does. It works offline. */
-export const goWithoutReload = (page, route) =>
-  page.evaluate((url) => {
-    window.history.pushState({}, '', url);
-    window.dispatchEvent(new PopStateEvent('popstate'));
-  }, `/app${route}`);
-
 export async function see(page, ...texts) {
   for (const text of texts) await expect(page.text(text)).toBeVisible();
 }
