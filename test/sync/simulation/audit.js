@@ -25,6 +25,8 @@ function modelOf({ saved, applied }) {
     if (entity === 'stage' || !(entity in SAMPLES || entity === 'jobStatus')) continue;
     if (op === 'create') {
       assert.equal(known, undefined, `${entity} ${id} was created twice`);
+      // A re-measurement of a reading that was deleted first stands alone.
+      if (values.supersedesId && !model.get(values.supersedesId)) values.supersedesId = null;
       const stamp = { createdBy: authorId, createdAt: at, updatedAt: at };
       model.set(id, { entity, record: { ...values, ...stamp, version: 1 } });
     } else if (known) {

@@ -1,4 +1,6 @@
 // Plausible values for each entity. `turn` is { dice, store, job }.
+import { spotFields } from '../../../domain/dimensions/readings.js';
+import { readSheets } from '../../../domain/dimensions/sheet.js';
 import { WORK_STAGES } from '../../../domain/stages.js';
 
 const word = ({ dice }) => `w${dice.below(1e9)}`;
@@ -16,14 +18,23 @@ export const SAMPLES = {
   welder: (turn) => ({ name: word(turn), active: turn.dice.chance(85) }),
   wps: (turn) => ({ code: word(turn), ampsMin: 20, ampsMax: 20 + size(turn) }),
   checklistTemplate: (turn) => ({ name: word(turn), items: [word(turn)] }),
-  dimension: (turn) => ({
-    phase: turn.dice.pick(['pre', 'post']),
-    feature: word(turn),
-    nominalMm: 50,
-    tolPlusMm: 10,
-    tolMinusMm: 0,
-    measuredMm: size(turn),
+  gauge: (turn) => ({ name: word(turn), dueOn: turn.dice.pick(['2020-01-31', '2040-01-31']) }),
+  planFeature: (turn) => ({
+    name: word(turn),
+    callout: turn.dice.pick(['50 +10', '50 H7', '2" ±.5']),
+    stations: 1 + turn.dice.below(2),
   }),
+  dimension: async (turn) => {
+    const measuredMm = size(turn);
+    if (turn.record) return { measuredMm };
+    const phase = turn.dice.pick(['pre', 'post']);
+    const { sheet } = await readSheets(turn.store, turn.job.id, phase);
+    const spot = turn.dice.pick(sheet.spots);
+    const requirement = spot
+      ? { ...spotFields(spot, phase), supersedesId: spot.current[0]?.reading.id ?? null }
+      : { phase, feature: word(turn), nominalMm: 50, tolPlusMm: 10, tolMinusMm: 0 };
+    return { ...requirement, measuredMm, gaugeId: (await idOf(turn, 'gauge')) ?? null };
+  },
   dpReport: (turn) => ({
     area: word(turn),
     indications: turn.dice.chance(50),
