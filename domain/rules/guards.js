@@ -9,6 +9,8 @@ export const wrongRole = (user, roles) =>
 export const readOnly = (job) =>
   isClosed(job) ? new Refusal(422, 'job_closed', ruleWords.closed(job.status)) : null;
 
+export const noJob = () => new Refusal(404, 'no_job', ruleWords.noJob);
+
 export const conflict = (current) => new Refusal(409, 'conflict', ruleWords.conflict, { current });
 
 export function refuse(refusal) {
@@ -17,7 +19,7 @@ export function refuse(refusal) {
 
 export async function requireJob(books, jobId) {
   const job = await books.get('job', jobId);
-  if (!job) throw new Refusal(404, 'no_job', ruleWords.noJob);
+  if (!job) throw noJob();
   return job;
 }
 

@@ -51,6 +51,13 @@ export class SiteLedger extends Ledger {
     }
   }
 
+  async wasDeleted(entity, id) {
+    if (this.written.get(entity)?.has(id)) return true;
+    const key = { siteId: this.siteId, entity, id };
+    const query = this.trx.selectFrom('deletions').select('id');
+    return Boolean(await query.where((eb) => eb.and(key)).executeTakeFirst());
+  }
+
   async store() {
     const { trx, siteId } = this;
     const deletions = [];

@@ -3,6 +3,7 @@ import { entityNamed, withoutBulk } from '../../domain/entities/index.js';
 import { idSchema } from '../../domain/fields.js';
 import { Refusal } from '../../domain/refusal.js';
 import { decideChange, isDecision, laneOf, targetOf } from '../../domain/rules/decide.js';
+import { noJob } from '../../domain/rules/guards.js';
 import { ruleWords } from '../../locales/workflow.js';
 
 const answerOf = (refusal) => ({ status: refusal.status, ...refusal.body });
@@ -31,6 +32,9 @@ async function decide({ ledger, outcomes }, user, change) {
   try {
     const receivedAt = new Date().toISOString();
     const { record, writes } = await decideChange(ledger, change, { actor: user, receivedAt });
+    // Deleting what is gone succeeds, but a job that this site never had is not "gone".
+    const deletedNoJob = change.entity === 'job' && writes.length === 0;
+    if (deletedNoJob && !(await ledger.wasDeleted('job', record.id))) throw noJob();
     ledger.accept(writes);
     return { status: change.op === 'create' && !isDecision(change) ? 201 : 200, record };
   } catch (error) {

@@ -8,6 +8,7 @@ import { jobKeyOf } from '../../domain/jobNumber.js';
 import { LIMITS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
 import { stageDecision } from '../../domain/rules/approval.js';
+import { noJob } from '../../domain/rules/guards.js';
 import { statusMove } from '../../domain/rules/statusMove.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { batchAnswer, pageAnswer, recordAnswer, setupAnswer, wholeJobAnswer } from './answers.js';
@@ -17,8 +18,6 @@ import { createWriter } from './writer.js';
 
 const METHODS = { create: 'POST', update: 'PUT', delete: 'DELETE' };
 const VERBS = { create: 'Add', update: 'Edit', delete: 'Delete' };
-
-const noJob = () => new Refusal(404, 'no_job', ruleWords.noJob);
 
 // Anything that is not a uuid names no job.
 function jobIdIn(text) {

@@ -2,13 +2,12 @@
 import { jobKeyOf } from '../../domain/jobNumber.js';
 import { LIMITS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
+import { noJob } from '../../domain/rules/guards.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { takeJobs } from '../store/inbox.js';
 
 // Someone is standing there with the card in their hand.
 const timeout = 5000;
-
-const noJob = () => new Refusal(404, 'no_job', ruleWords.noJob);
 
 async function fromServer(api, { id, number }) {
   if (!id) return api.get('/jobs', { params: { number }, timeout });
