@@ -47,7 +47,7 @@ async function scanLabel(t, command) {
   const job = await shop.addJob({ jobNumber: 'J-1001' });
 
   const desk = await openPhone(rig, 'supervisor', { at: `/labels?ids=${job.id}` });
-  await desk.press('Print or save as PDF');
+  await desk.press(printWords.printOrSave);
   const label = (await desk.printed()).picture();
   const phone = await openPhone(rig, 'operator');
   await phone.showCamera(label);
