@@ -12,7 +12,7 @@ export const see = async (text) => (await screen.findAllByText(text))[0];
 
 export const button = (name) => screen.queryByRole('button', { name });
 
-export const seeGone = (text) => waitFor(() => expect(screen.queryAllByText(text)).toEqual([]));
+export const seeGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 export async function fillIn(fields) {
   for (const [label, text] of Object.entries(fields)) await typeInto(label, text);
