@@ -50,6 +50,8 @@ export default [
   {
     files: ['server/**', 'scripts/**', 'bench/**', 'test/**', '*.js', '*.cjs'],
     languageOptions: { globals: globals.node },
+    // This code is never bundled, so process.env is an ordinary object here.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['test/screens/**', 'test/support/screens/**'],
