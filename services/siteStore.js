@@ -1,6 +1,6 @@
 // Opens a site's store on this device. Everyone who signs in to that site here shares it.
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openSqlite } from './openSqlite';
 import { openStore } from './store/openStore.js';
 
 const opened = new Map();
@@ -10,7 +10,7 @@ export const newId = () => randomUUID();
 // A site's id is random, so it names the server too, and unsent work survives a change of address.
 export function openSiteStore(siteId) {
   if (!opened.has(siteId)) {
-    const opening = openDatabaseAsync(`site-${siteId.replace(/\W/g, '')}.db`).then((sqlite) =>
+    const opening = openSqlite(`site-${siteId.replace(/\W/g, '')}.db`).then((sqlite) =>
       openStore(sqlite, { newId }),
     );
     opening.catch(() => opened.delete(siteId));
