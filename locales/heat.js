@@ -116,7 +116,7 @@ export const heatWords = {
   saveReadings: (count) => `Add ${count.toLocaleString('en-US')} readings`,
   readingsSaved: 'Readings added',
   chartHint: 'Without it the cycle stays not verified',
-  runningFilter: 'In the furnace',
+  runningFilter: 'Cycle running',
   thickness: 'Thickness',
   fillIn: 'Fill in',
   startingValues: 'Starting values for carbon steel',

@@ -17,7 +17,7 @@ import {
   valueCountOf,
 } from '../heat/batchShapes.js';
 import { liveBatches, thermocouplesOf } from '../heat/loadLog.js';
-import { HEAT_STAGE, followLoad, isArchived } from '../heat/loadRules.js';
+import { HEAT_STAGE, followLoad, isArchived, requireRecord } from '../heat/loadRules.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { INSPECTORS } from '../roles.js';
@@ -33,7 +33,9 @@ export const endProblem = ({ startAt, endAt }) =>
   startAt && endAt && !isAfter(endAt, startAt) && problemWords.endBeforeStart;
 
 async function copiesFromSetup(work, { procedureId, procedureVersion, furnaceId }) {
-  const current = await work.get('heatProcedure', procedureId);
+  const current = await requireRecord(work, 'heatProcedure', procedureId);
+  // An unsent edit may be refused, and its version number then belongs to someone else's.
+  work.reliedOn.add(procedureId);
   const procedure = revisionOf(current, procedureVersion ?? current.version);
   if (!procedure) throw invalidField(heatLoad, 'procedureVersion', says.unknownRevision);
   const furnace = furnaceId && (await work.get('furnace', furnaceId));
@@ -99,7 +101,7 @@ export const heatLoad = {
 
 async function refusePastLimits(work, batch) {
   const others = await work.find('heatBatch', { loadId: batch.loadId });
-  const load = await work.get('heatLoad', batch.loadId);
+  const load = await requireRecord(work, 'heatLoad', batch.loadId);
   const live = liveBatches([...others, batch]);
   const problem =
     (others.length >= LIMITS.entriesPerType && says.tooManyBatches(LIMITS.entriesPerType)) ||

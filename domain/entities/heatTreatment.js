@@ -2,7 +2,13 @@
 import { choiceWords, entityNames, fieldWords as label } from '../../locales/fields.js';
 import { heatNames, heatRuleWords as says } from '../../locales/heatFields.js';
 import { choice, instant, quantity, reference, whole } from '../fields.js';
-import { HEAT_STAGE, freezeEntries, isArchived, mirrorOf } from '../heat/loadRules.js';
+import {
+  HEAT_STAGE,
+  freezeEntries,
+  isArchived,
+  mirrorOf,
+  requireRecord,
+} from '../heat/loadRules.js';
 import { minutesOf } from '../heat/outcome.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
@@ -19,7 +25,7 @@ async function joinLoad(work, { jobId, loadId }) {
     for (const { id } of await work.find('heatBatch', { loadId }))
       await work.put('heatBatch', { id });
   }
-  return mirrorOf(await work.get('heatLoad', loadId));
+  return mirrorOf(await requireRecord(work, 'heatLoad', loadId));
 }
 
 export const heatTreatment = {

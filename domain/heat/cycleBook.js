@@ -32,7 +32,3 @@ export async function readCycle(books, entryId) {
     complete: !loadId || batches.length >= load?.outcome.batchCount,
   };
 }
-
-export const runningJobIds = async (books) => [
-  ...new Set((await books.find('heatTreatment', { verdict: 'running' })).map(({ jobId }) => jobId)),
-];

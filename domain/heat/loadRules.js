@@ -1,8 +1,17 @@
 // How a change to a load, or to its readings, reaches each job in it.
+import { ruleWords } from '../../locales/workflow.js';
+import { Refusal } from '../refusal.js';
 import { touchStage } from '../rules/progress.js';
 import { outcomeOf } from './outcome.js';
 
 export const HEAT_STAGE = 'heat_treatment';
+
+/** After a restore, a phone replays changes before the records that they refer to are back. */
+export async function requireRecord(work, entity, id) {
+  const record = await work.get(entity, id);
+  if (!record) throw new Refusal(422, 'invalid', ruleWords.unknownReference);
+  return record;
+}
 
 /** The fields of a job's entry that follow its load. */
 export const mirrorOf = ({ procedure, setTempC, startAt, endAt, finishedBy, outcome }) => ({
@@ -18,7 +27,7 @@ export const mirrorOf = ({ procedure, setTempC, startAt, endAt, finishedBy, outc
 /** Judges the load again. No version but the stages' rises, so two people never conflict. */
 export async function followLoad(work, loadId) {
   const batches = await work.find('heatBatch', { loadId }, { bulky: true });
-  const outcome = outcomeOf(await work.get('heatLoad', loadId), batches);
+  const outcome = outcomeOf(await requireRecord(work, 'heatLoad', loadId), batches);
   const load = await work.put('heatLoad', { id: loadId, outcome });
   const entries = (await work.find('heatTreatment', { loadId })).filter(({ frozen }) => !frozen);
   for (const { id, jobId } of entries) {

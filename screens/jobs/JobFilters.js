@@ -11,18 +11,27 @@ import {
 import { LIMITS } from '../../domain/limits.js';
 import { STAGES } from '../../domain/stages.js';
 import { STATUSES } from '../../domain/status.js';
+import { heatWords } from '../../locales/heat.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { stageNames, statusNames } from '../../locales/workflow.js';
 
-export const NO_FILTERS = { search: '', status: '', stage: '' };
+export const NO_FILTERS = { search: '', status: '', stage: '', running: false };
 
 const sum = (counts) => Object.values(counts).reduce((total, count) => total + count, 0);
 
-export function JobFilters({ filters, counts: { total, byStatus, byStage }, onChange }) {
+export function JobFilters({ filters, counts: { total, byStatus, byStage, running }, onChange }) {
   const change = (part) => onChange({ ...filters, ...part });
   const statuses = STATUSES.filter((status) => byStatus[status] || status === filters.status).map(
     (value) => ({ value, label: statusNames[value], count: byStatus[value] ?? 0 }),
   );
+  if (running > 0 || filters.running) {
+    statuses.unshift({
+      value: 'running',
+      label: heatWords.runningFilter,
+      icon: 'flame',
+      count: running,
+    });
+  }
 
   async function chooseStage() {
     const stages = STAGES.map((value) => ({
@@ -60,8 +69,12 @@ export function JobFilters({ filters, counts: { total, byStatus, byStage }, onCh
       <Pills
         label={words.status}
         options={[{ value: '', label: words.all, count: sum(byStatus) }, ...statuses]}
-        value={filters.status}
-        onChange={(status) => change({ status })}
+        value={filters.running ? 'running' : filters.status}
+        onChange={(value) =>
+          change(
+            value === 'running' ? { status: '', running: true } : { status: value, running: false },
+          )
+        }
       />
       {filters.stage ? (
         <Inline style={styles.summary}>

@@ -5,7 +5,9 @@ import { asList, IN_LIST } from './connection.js';
 
 const contains = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
-function filtered({ search = '', numbersOnly = false, status, stage, ids }) {
+const IN_FURNACE = `id IN (SELECT jobId FROM heatTreatments WHERE verdict = 'running')`;
+
+function filtered({ search = '', numbersOnly = false, status, stage, ids, running }) {
   const tests = [];
   if (search.trim()) {
     const [key, words] = [contains(jobKeyOf(search)), contains(search.trim())];
@@ -21,6 +23,7 @@ function filtered({ search = '', numbersOnly = false, status, stage, ids }) {
   }
   if (status) tests.push(['status = ?', status]);
   if (stage) tests.push(['currentStage = ?', stage]);
+  if (running) tests.push([IN_FURNACE]);
   if (ids) tests.push([`id ${IN_LIST}`, asList(ids)]);
   const where = tests.map(([test]) => test).join(' AND ') || '1';
   return [`FROM jobs WHERE ${where}`, ...tests.flatMap(([, ...values]) => values)];
@@ -37,7 +40,7 @@ export async function listJobs(tx, { limit = 50, ...filters } = {}) {
 }
 
 // Each filter's counts honour the other filter, so a count is what tapping it would show.
-export async function countJobs(tx, { status, stage, ...filters } = {}) {
+export async function countJobs(tx, { status, stage, running, ...filters } = {}) {
   const [from, ...values] = filtered(filters);
   const sql = `SELECT status, currentStage, count(*) AS count ${from} GROUP BY status, currentStage`;
   const counts = { total: 0, byStatus: {}, byStage: {} };
@@ -50,5 +53,7 @@ export async function countJobs(tx, { status, stage, ...filters } = {}) {
     }
     if (inStatus && inStage) counts.total += row.count;
   }
-  return counts;
+  const [heated, ...heatedValues] = filtered({ ...filters, stage, running: true });
+  counts.running = (await tx.all(`SELECT count(*) AS count ${heated}`, ...heatedValues))[0].count;
+  return running ? { ...counts, total: counts.running } : counts;
 }

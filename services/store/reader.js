@@ -22,8 +22,14 @@ export function createReader(connection, onTopic = () => {}) {
       ),
     count: (entity, where) =>
       ask(listTopic(entity, where), (tx) => phoneBooks(tx).count(entity, where)),
-    listJobs: (filters) => ask('job', (tx) => listJobs(tx, filters)),
-    countJobs: (filters) => ask('job', (tx) => countJobs(tx, filters)),
+    listJobs(filters) {
+      if (filters?.running) onTopic('heatTreatment');
+      return ask('job', (tx) => listJobs(tx, filters));
+    },
+    countJobs(filters) {
+      onTopic('heatTreatment');
+      return ask('job', (tx) => countJobs(tx, filters));
+    },
     unsent: () => ask(QUEUE_TOPIC, readUnsent),
     marks: () => ask(QUEUE_TOPIC, readMarks),
     jobMark: (jobId) => ask(QUEUE_TOPIC, (tx) => readJobMark(tx, jobId)),

@@ -4,6 +4,7 @@ import { stagesOf } from '../../../domain/rules/progress.js';
 import { readCard } from '../../../domain/rules/statusMove.js';
 import { stagesLeft, WORK_STAGES } from '../../../domain/stages.js';
 import { movesOpenTo } from '../../../domain/status.js';
+import { tendFurnace } from './furnace.js';
 import { SAMPLES } from './samples.js';
 
 const writable = ({ user }, op) =>
@@ -76,4 +77,5 @@ export const ACTIONS = [
   ],
   [6, onJob((turn) => moveStatus(turn))],
   [3, onJob(finishJob)],
+  [25, onJob(tendFurnace)],
 ];

@@ -2,6 +2,7 @@
 import { spotFields } from '../../../domain/dimensions/readings.js';
 import { readSheets } from '../../../domain/dimensions/sheet.js';
 import { WORK_STAGES } from '../../../domain/stages.js';
+import { heatProcedureSample } from './furnace.js';
 
 const word = ({ dice }) => `w${dice.below(1e9)}`;
 const size = ({ dice }, most = 100) => (1 + dice.below(most * 100)) / 100;
@@ -51,6 +52,8 @@ export const SAMPLES = {
   }),
   wpsReading: (turn) => ({ layer: 1, ampsA: size(turn, 200) }),
   deposition: (turn) => ({ point: word(turn), thicknessMm: size(turn, 6), requiredMinMm: 3 }),
+  furnace: (turn) => ({ name: word(turn), calibrationDue: '2027-06-30' }),
+  heatProcedure: heatProcedureSample,
   heatTreatment: (turn) => ({
     cycle: 'pwht',
     setTempC: size(turn, 700),
