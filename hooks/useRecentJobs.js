@@ -1,14 +1,18 @@
 // The jobs that the signed-in person opened last on this phone.
 import { useEffect } from 'react';
-import { refreshJob, remember } from '../stores/saving.js';
+import { useIsFocused } from 'expo-router';
+import { refreshJob } from '../stores/saving.js';
 import { useLive } from './useLive.js';
 import { useStore, useUser } from './useShop.js';
 
 const MOST_RECENT = 6;
-// Job Detail draws first, since it waits in the same queue for the store.
-const SETTLE_MS = 300;
 
 const keyOf = (userId) => `recent-jobs/${userId}`;
+
+async function putFirst(store, key, jobId) {
+  const others = ((await store.recall(key)) ?? []).filter((id) => id !== jobId);
+  await store.remember(key, [jobId, ...others].slice(0, MOST_RECENT));
+}
 
 export function useRecentJobs() {
   const key = keyOf(useUser().id);
@@ -18,6 +22,7 @@ export function useRecentJobs() {
       return (await Promise.all(ids.map((id) => store.get('job', id)))).filter(Boolean);
     },
     [key],
+    { paused: !useIsFocused() },
   );
   return data ?? [];
 }
@@ -27,16 +32,9 @@ export function useJobVisit(jobId) {
   const store = useStore();
   const key = keyOf(useUser().id);
   useEffect(() => {
-    if (!store || !jobId) return undefined;
-    const timer = setTimeout(async () => {
-      refreshJob(jobId);
-      try {
-        const others = ((await store.recall(key)) ?? []).filter((id) => id !== jobId);
-        await remember(key, [jobId, ...others].slice(0, MOST_RECENT));
-      } catch {
-        // A shortcut that could not be kept is no reason to interrupt the work.
-      }
-    }, SETTLE_MS);
-    return () => clearTimeout(timer);
+    if (!store) return;
+    refreshJob(jobId);
+    // A shortcut that could not be kept is no reason to interrupt the work.
+    putFirst(store, key, jobId).catch(() => {});
   }, [store, key, jobId]);
 }

@@ -22,7 +22,10 @@ export function commandOf(name) {
   const require = createRequire(import.meta.url);
   const manifest = require.resolve(`${name}/package.json`);
   const { bin } = require(manifest);
-  return path.join(path.dirname(manifest), bin[name] ?? bin);
+  return path.join(
+    path.dirname(manifest),
+    typeof bin === 'string' ? bin : (bin[name] ?? Object.values(bin)[0]),
+  );
 }
 
 function exitOnFailure({ status }) {

@@ -14,7 +14,6 @@ export function unboxPhone() {
     requests: [],
     // `view` holds the mounted camera's props. `answer` is what the user says when asked.
     camera: { permission: 'granted', answer: 'granted', canAskAgain: false, view: null },
-    settingsOpened: 0,
     buzzes: [],
     clipboard: '',
     // Each as { html, width, height, uri }.

@@ -1,0 +1,61 @@
+// The Jobs list, the job form, and labels for several jobs.
+import { screen, waitFor } from 'expo-router/testing-library';
+import { arriveAt, openApp, phone, shop, tap, typeInto } from '../support/screens/app.js';
+
+const listed = (numbers) =>
+  waitFor(() => {
+    const rows = screen.queryAllByRole('button', { name: /^J-\d+, / });
+    expect(rows.map((row) => row.props.accessibilityLabel.split(',')[0])).toEqual(numbers);
+  });
+
+test('search and filters narrow the list, with counts and overdue marks', async () => {
+  await shop.addJob({ jobNumber: 'J-10', dueDate: '2020-01-01' });
+  const held = await shop.addJob({ jobNumber: 'J-100' });
+  const supervisor = await shop.as('supervisor');
+  await supervisor.post(`/jobs/${held.id}/status`, { status: 'on_hold', version: 1, note: 'Wire' });
+  await openApp('operator', { at: '/jobs' });
+  await listed(['J-100', 'J-10']);
+  expect(screen.getByText(/days overdue$/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Create' })).toBeNull();
+
+  await typeInto('Search jobs', 'j-10');
+  await listed(['J-10', 'J-100']);
+  await tap('On hold, 1', 'radio');
+  await listed(['J-100']);
+  await tap('Stage');
+  await tap('Rework');
+  await screen.findByText('No jobs match');
+  await tap('Clear search and filters');
+  await listed(['J-100', 'J-10']);
+});
+
+test('an edit refuses a number in use, and offers the label once saved', async () => {
+  await shop.addJob();
+  const job = await shop.addJob({ jobNumber: 'J-1002' });
+  await openApp('supervisor', { at: `/job/${job.id}/edit` });
+  await typeInto('Job number', 'j-1001');
+  await tap('Save');
+  await screen.findAllByText('Job number j-1001 is already in use');
+  await typeInto('Job number', 'J-2000');
+  await tap('Save');
+  await arriveAt(`/job/${job.id}`);
+  expect(await screen.findByRole('heading', { name: 'J-2000' })).toBeVisible();
+  expect(screen.getByText('Job card saved')).toBeVisible();
+});
+
+test('selected jobs print on one sheet, and markup in them stays text', async () => {
+  await shop.addJob({ jobNumber: 'J-1', partDescription: '<img src=x> & "flange"' });
+  await shop.addJob({ jobNumber: 'J-2' });
+  await shop.addJob({ jobNumber: 'J-3' });
+  await openApp('supervisor', { at: '/jobs' });
+  await tap('Select jobs for labels');
+  await tap('Select all');
+  await screen.findByText('3 selected');
+  await tap(/^J-2,/, 'checkbox');
+  await tap('2 labels');
+  await tap('Print');
+  await waitFor(() => expect(phone.printed).toHaveLength(1));
+  const { html } = phone.printed[0];
+  expect(html.match(/>J-\d</g)).toEqual(['>J-1<', '>J-3<']);
+  expect(html).toContain('&lt;img src=x&gt; &amp; &quot;flange&quot;');
+});
