@@ -10,7 +10,6 @@ export const heatWords = {
   emptyHelp: 'Start a cycle to log its readings and get a verdict, or make a quick entry.',
   gone: 'This job is no longer in the cycle',
   earlier: (count) => `${count} earlier`,
-  since: (when) => `Started ${when}`,
   phases: {
     waiting: 'Waiting for readings',
     heating: 'Heating',
@@ -26,6 +25,7 @@ export const heatWords = {
   coolFrom: 'Earliest cooling',
   coolNow: 'Now',
   readBy: (when) => `Next round by ${when}`,
+  readThenCool: (from, by) => `Log a round between ${from} and ${by}, before cooling`,
   overdue: (when) => `A round was due by ${when}. Time without readings is not counted as soak.`,
   raiseRework: 'Raise rework',
   reworkRaised: 'Rework raised',

@@ -22,7 +22,7 @@ export const recordWords = {
   none: '—',
   curve: 'Temperature curve',
   soakCurve: 'The soak, enlarged',
-  key: { band: 'Band', soak: 'Counted soak', fault: 'Deviation', control: 'Control starts' },
+  key: { band: 'Band', soak: 'Counted soak', fault: 'Deviation', control: 'Control line' },
   findings: 'Deviations and gaps in the evidence',
   allMet: 'Every requirement of the procedure was met.',
   fromChart: (number) => `Read from paper chart ${number}`,

@@ -62,7 +62,8 @@ function marksOf(deviations, traces, x, y, plot) {
     while (marks.some(isInTheWay)) labelY += step;
     marks.push({ number: index + 1, ...point, labelY });
   });
-  return marks;
+  // Drawn last to first, so that no stem crosses a nearer number.
+  return marks.reverse();
 }
 
 /** `log` must have a reading. A dashed `gapPath` bridges each gap that is too long to count. */
@@ -85,7 +86,7 @@ export function layOutCurve({ log, judged, procedure, unit, width, height }) {
   const inUnit = scaleLinear(
     range.map((level) => fromCelsius(level, unit)),
     [plot.y + plot.height, plot.y],
-  ).nice(yTickCount);
+  ).nice(yTickCount * 3);
   const y = (celsius) => inUnit(fromCelsius(celsius, unit));
   const [from, last] = [log.times[0], log.times.at(-1)];
   const to = last - from < MINUTE ? from + 30 * MINUTE : last;

@@ -11,7 +11,7 @@ export const byName = (a, b) => nameOf(a).localeCompare(nameOf(b), undefined, { 
 export function showValue(field, name, record, names = {}) {
   const value = record[name];
   if (value === null || value === undefined || value === '') return formWords.blank;
-  if (field.show) return field.show(value);
+  if (field.show) return field.show(value, record);
   switch (field.kind) {
     case 'number':
     case 'integer':

@@ -16,8 +16,10 @@ import {
   readingsSchema,
   valueCountOf,
 } from '../heat/batchShapes.js';
+import { batchText } from '../heat/comparison.js';
 import { liveBatches, thermocouplesOf } from '../heat/loadLog.js';
 import { HEAT_STAGE, followLoad, isArchived, requireRecord } from '../heat/loadRules.js';
+import { dayAndClockOf } from '../heat/wording.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { INSPECTORS } from '../roles.js';
@@ -124,8 +126,15 @@ export const heatBatch = {
     loadId: reference(heatNames.heatLoad, 'heatLoad'),
     kind: choice(label.kind, heatChoices.kind),
     unit: unitField,
-    readings: structured(label.readings, readingsSchema, { optional }),
-    chart: structured(label.chart, chartSchema, { optional }),
+    readings: structured(label.readings, readingsSchema, {
+      optional,
+      show: (readings, { unit }) =>
+        batchText({ readings, unit, valueCount: valueCountOf(readings) }, dayAndClockOf),
+    }),
+    chart: structured(label.chart, chartSchema, {
+      optional,
+      show: (chart, { unit }) => batchText({ chart, unit }),
+    }),
     struckReason: text(label.struckReason, { optional, multiline: true }),
   },
   fixed: ['loadId', 'kind', 'unit', 'readings', 'chart'],

@@ -78,7 +78,7 @@ export const inTimeOrder = (batches) =>
   [...batches].sort((a, b) => timeOfBatch(a) - timeOfBatch(b));
 
 /** What a batch holds, as it was entered. */
-export function batchText({ readings, chart, unit, valueCount }, showTime) {
+export function batchText({ readings, chart, unit = 'C', valueCount }, showTime) {
   if (chart) return chartText(chart, unit);
   const { times, channels } = readings;
   if (times.length === 1) {

@@ -1,4 +1,5 @@
 // Checks figures read from a paper chart against the procedure, and against any readings.
+import { verdictOf } from './cycle.js';
 import { inBand } from './soak.js';
 import { MINUTE, above, below } from './units.js';
 
@@ -49,6 +50,6 @@ export function judgeWithChart(judged, chart, { log, limits, span }) {
     atTemperatureMin: soakMin,
     peakC: Math.max(chart.soakTempC, judged.peakC ?? -Infinity),
     deviations: [...found, ...judged.deviations.filter(stands)],
-    holes: unchecked && judged.verdict !== 'pass' ? [{ kind: 'chart_limits' }] : [],
+    holes: unchecked && verdictOf(judged) !== 'pass' ? [{ kind: 'chart_limits' }] : [],
   };
 }

@@ -95,6 +95,12 @@ export function Curve({ drawn, procedure, unit }) {
       <Inline wrap gap={4}>
         <Key name={recordWords.key.band} swatch={patch('success', 0.25)} />
         <Key name={recordWords.key.soak} swatch={patch('success', 0.6)} />
+        {curve.controlY !== null && (
+          <Key
+            name={recordWords.key.control}
+            swatch={[styles.dash, { backgroundColor: palette.muted }]}
+          />
+        )}
         {drawn.judged.deviations.length > 0 && (
           <Key name={recordWords.key.fault} swatch={patch('danger', 0.8)} />
         )}
@@ -111,6 +117,7 @@ const styles = StyleSheet.create({
   ink: { position: 'absolute', pointerEvents: 'none' },
   cursor: { position: 'absolute', width: 1 },
   key: { marginRight: 10, maxWidth: '100%' },
+  dash: { height: 1.5 },
   name: { flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: 5 },
 });

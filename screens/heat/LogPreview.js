@@ -60,7 +60,8 @@ export function LogPreview({ cycle, log, top }) {
       [{ readings: chosen, unit }],
       chosen.channels.map(({ name }) => name),
     );
-    const judged = judgeCycle(shown, load.procedure);
+    // A part of the readings has no verdict of its own.
+    const judged = { ...judgeCycle(shown, load.procedure), deviations: [] };
     return {
       names: assigned,
       readings: chosen,

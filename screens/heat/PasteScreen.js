@@ -11,9 +11,8 @@ import {
   TextField,
 } from '../../components/kit/index.js';
 import { parseRecorderLog } from '../../domain/heat/recorderLog.js';
-import { dayAndClockOf } from '../../domain/heat/wording.js';
 import { heatWords as words } from '../../locales/heat.js';
-import { dayOf } from '../../utils/dates.js';
+import { dayOf, showInstant } from '../../utils/dates.js';
 import { CycleLoader } from './CycleLoader.js';
 import { LogPreview } from './LogPreview.js';
 
@@ -53,8 +52,8 @@ function Paste({ cycle }) {
           icon="document-text-outline"
           title={words.pasted(
             log.times.length,
-            dayAndClockOf(log.times[0]),
-            dayAndClockOf(log.times.at(-1)),
+            showInstant(log.times[0]),
+            showInstant(log.times.at(-1)),
           )}
           action={clear}
         />

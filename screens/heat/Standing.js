@@ -59,7 +59,14 @@ function Progress({ load: { startAt, procedure, outcome } }) {
       </Inline>
       {overdue && <Notice tone="warning" message={words.overdue(showWhen(readBy))} />}
       {readBy !== null && !overdue && (
-        <Notice icon="alarm-outline" title={words.readBy(showTime(readBy))} />
+        <Notice
+          icon="alarm-outline"
+          title={
+            coolFrom && coolFrom <= readBy
+              ? words.readThenCool(cooling, showTime(readBy))
+              : words.readBy(showTime(readBy))
+          }
+        />
       )}
     </>
   );

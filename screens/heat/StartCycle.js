@@ -78,7 +78,7 @@ function RunningLoads({ job, stage, running }) {
           key={load.id}
           icon="flame"
           title={nameOf(load)}
-          detail={`${load.procedure.name} · ${words.since(showWhen(load.startAt))}`}
+          detail={`${load.procedure.name} · ${showWhen(load.startAt)}`}
           onPress={() => join(load)}
         />
       ))}

@@ -48,7 +48,7 @@ export const heatPart = {
   describe(entry, { extra }) {
     const cycle = extra.find((each) => each.entry.id === entry.id) ?? { entry };
     const { limit, sign } = scaleOf(cycle.load?.unit ?? 'C');
-    const place = [cycle.load?.furnace?.name, words.since(showWhen(entry.startAt))];
+    const place = [cycle.load?.furnace?.name, showWhen(entry.startAt)];
     return {
       title: choiceWords.cycle[entry.cycle],
       value: `${limit(entry.setTempC)} ${sign} · ${recordWords.minutes(entry.soakMin)}`,

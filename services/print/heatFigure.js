@@ -75,6 +75,7 @@ export function heatKey({ channels }) {
     ${channels.map(({ name }, index) => item(html`<path d="M0 5h26" ${stroke(index)} stroke-width="2" />`, name))}
     ${item(patch(success.fill, 0.18), words.key.band)}
     ${item(patch(success.fill, 0.6), words.key.soak)}
+    ${item(html`<path d="M0 5h26" stroke="${muted}" stroke-dasharray="1 4" />`, words.key.control)}
     ${item(patch(danger.fill, 0.2), words.key.fault)}
   </p>`;
 }

@@ -138,6 +138,19 @@ test('a log in °F is judged in °C, and one from another firing proves nothing'
   assert.deepEqual([outcome.verdict, outcome.holes[0].kind], ['unverified', 'soak_outside']);
 });
 
+test("another firing's log does not supply the rates that a paper chart lacks", async (t) => {
+  const shop = await openFurnace(t);
+  const chart = { number: 'C-114', soakTempC: 610, soakMin: 120 };
+  await shop.send([
+    ...shop.start(),
+    ...shop.rounds(),
+    batchInto(shop.loadId, { kind: 'chart', chart }),
+  ]);
+  assert.equal((await shop.finish()).body.outcome.verdict, 'pass');
+  await shop.edit({ startAt: isoAt(1440), endAt: isoAt(1900) });
+  assert.deepEqual(await shop.verdicts(), ['unverified', 'unverified']);
+});
+
 test('a paper chart is checked against the procedure and against any readings', async (t) => {
   const shop = await openFurnace(t);
   await shop.send([...shop.start(), shop.rounds()[0]]);
