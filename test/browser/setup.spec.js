@@ -65,3 +65,16 @@ test('Enter moves to the next field and then saves', async ({ openPhone }) => {
   await expect(page.control('Add welder')).toBeVisible();
   await expect(page.text('ISO 9606-1')).toBeVisible();
 });
+
+test('a date typed key by key is the same day on the server', async ({ openPhone, shop }) => {
+  const at = '/setup-list/gauge/new';
+  const page = await openPhone('supervisor', { at, timezoneId: 'Pacific/Honolulu' });
+  await page.field('Name').fill('Micrometer');
+  await page.locator('input[type=date]').last().focus();
+  // Day and month are alike, since their order is the browser's choice.
+  await page.keyboard.type('03032031', { delay: 30 });
+  await page.press('Save');
+  await expect
+    .poll(async () => (await setupOf(shop)).gauges)
+    .toMatchObject([{ dueOn: '2031-03-03' }]);
+});
