@@ -1,6 +1,25 @@
-// Small values that outlive a restart, kept in the phone's secure store.
+// Small values that outlive a restart: tokens in the phone's secure store, the rest beside the app.
 import * as SecureStore from 'expo-secure-store';
+import Storage from 'expo-sqlite/kv-store';
 
-export const readKept = (key) => JSON.parse(SecureStore.getItem(key) ?? 'null');
-export const keep = (key, value) => SecureStore.setItem(key, JSON.stringify(value));
-export const forget = (key) => SecureStore.deleteItemAsync(key);
+// A refresh can finish after the phone locks, and its token must not be restored to another phone.
+const ACCESS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const SECURE = {
+  read: (key) => SecureStore.getItem(key, ACCESS),
+  write: (key, text) => SecureStore.setItem(key, text, ACCESS),
+  remove: (key) => SecureStore.deleteItemAsync(key, ACCESS),
+};
+
+const PLAIN = {
+  read: (key) => Storage.getItemSync(key),
+  write: (key, text) => Storage.setItemSync(key, text),
+  remove: (key) => Storage.removeItemSync(key),
+};
+
+// iOS keeps the keychain after an uninstall. With the user kept elsewhere, a new install asks again.
+const shelfOf = (key) => (key === 'tokens' ? SECURE : PLAIN);
+
+export const readKept = (key) => JSON.parse(shelfOf(key).read(key) ?? 'null');
+export const keep = (key, value) => shelfOf(key).write(key, JSON.stringify(value));
+export const forget = async (key) => shelfOf(key).remove(key);

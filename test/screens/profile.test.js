@@ -86,7 +86,7 @@ test('signing out warns of unsent changes, which the next person sees only as a 
   await setOnline(true);
   await typeInto('E-mail address', 'operator@shop.test', { enter: true });
   await typeInto('Code', '123456', { enter: true });
-  await waitFor(() => expect(phone.secureStore.has('user')).toBe(true));
+  await waitFor(() => expect(phone.plainStore.has('user')).toBe(true));
   await restartApp({ at: '/profile' });
   await screen.findByText(/^1 change by colleagues/);
   await queueShows(0);

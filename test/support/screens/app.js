@@ -3,6 +3,7 @@ import path from 'node:path';
 import { AppState } from 'react-native';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { keep } from '../../../services/deviceStorage';
 import { useQueue } from '../../../stores/queueStore.js';
 import { useSession } from '../../../stores/sessionStore.js';
 import { phone, unboxPhone } from './phone.js';
@@ -42,7 +43,7 @@ export async function openApp(who, { at = '/', camera } = {}) {
   Object.assign(phone.camera, camera);
   const colleague = who && (await shop.as(who));
   for (const [key, value] of Object.entries(colleague ? colleague.kept : { server: shop.url })) {
-    phone.secureStore.set(key, JSON.stringify(value));
+    keep(key, value);
   }
   await restartApp({ at });
   if (colleague?.user.role) await sync();

@@ -9,16 +9,24 @@ export function subscribe(listeners, listener) {
 }
 
 export function secureStore() {
-  function checked(key) {
+  function checked(key, { keychainAccessible } = {}) {
+    if (phone.locked && !keychainAccessible) throw new Error('User interaction is not allowed');
     if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key provided to SecureStore: ${key}`);
     return key;
   }
   return {
-    getItem: (key) => phone.secureStore.get(checked(key)) ?? null,
-    setItem: (key, value) => void phone.secureStore.set(checked(key), value),
-    deleteItemAsync: async (key) => void phone.secureStore.delete(checked(key)),
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+    getItem: (key, options) => phone.secureStore.get(checked(key, options)) ?? null,
+    setItem: (key, value, options) => void phone.secureStore.set(checked(key, options), value),
+    deleteItemAsync: async (key, options) => void phone.secureStore.delete(checked(key, options)),
   };
 }
+
+export const plainStore = () => ({
+  getItemSync: (key) => phone.plainStore.get(key) ?? null,
+  setItemSync: (key, value) => void phone.plainStore.set(key, value),
+  removeItemSync: (key) => phone.plainStore.delete(key),
+});
 
 export const network = () => ({
   getNetworkStateAsync: async () => ({ isConnected: phone.online }),

@@ -7,6 +7,9 @@ export function unboxPhone() {
   Object.assign(phone, {
     serial: ++serial,
     secureStore: new Map(),
+    // Unlike an iPhone's keychain, this goes with the app.
+    plainStore: new Map(),
+    locked: false,
     online: true,
     networkListeners: new Set(),
     appStateListeners: new Set(),

@@ -14,6 +14,7 @@ jest.mock('expo-haptics', () => require('./nativeMocks.js').haptics());
 jest.mock('expo-network', () => require('./nativeMocks.js').network());
 jest.mock('expo-print', () => require('./nativeMocks.js').print());
 jest.mock('expo-secure-store', () => require('./nativeMocks.js').secureStore());
+jest.mock('expo-sqlite/kv-store', () => require('./nativeMocks.js').plainStore());
 jest.mock('expo-sharing', () => require('./nativeMocks.js').sharing());
 jest.mock('expo-clipboard', () => ({
   getStringAsync: async () => require('./phone.js').phone.clipboard,
