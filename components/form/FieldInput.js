@@ -25,6 +25,9 @@ const numberPad = ({ kind, signed }) =>
     ? { keyboardType: 'numbers-and-punctuation' }
     : { inputMode: kind === 'integer' ? 'numeric' : 'decimal' };
 
+// iOS keeps the caret above the keyboard only if the page scrolls, and not the field.
+const GROWING = { multiline: true, scrollEnabled: false };
+
 function Typed({ field, value, onChange, inputRef, onNext, last, ...props }) {
   const multiline = field.kind === 'lines' || field.multiline;
   const oneLine = {
@@ -40,7 +43,7 @@ function Typed({ field, value, onChange, inputRef, onNext, last, ...props }) {
       unit={field.unit}
       autoComplete="off"
       autoCorrect={Boolean(multiline)}
-      {...(multiline ? { multiline } : oneLine)}
+      {...(multiline ? GROWING : oneLine)}
       {...(field.kind === 'lines' && { hint: formWords.onePerLine, inputStyle: styles.lines })}
       {...(['number', 'integer'].includes(field.kind) && numberPad(field))}
       {...props}

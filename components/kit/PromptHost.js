@@ -1,19 +1,13 @@
 // Draws the open prompt: a sheet within thumb's reach on a phone, a dialog on a wide window.
 import { useEffect } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOAT_SHADOW, GAP, RADIUS, READABLE_WIDTH } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { usePrompts } from '../../contexts/prompts.js';
 import { kitWords } from '../../locales/kit.js';
 import { Button } from './Button.js';
+import { KeyboardRoom } from './KeyboardRoom.js';
 import { Overlay } from './Overlay';
 import { PROMPT_BODIES } from './PromptBodies.js';
 import { Rise } from './Rise.js';
@@ -33,7 +27,7 @@ function Sheet({ prompt }) {
         onStartShouldSetResponder={() => prompt.kind !== 'note'}
         onResponderRelease={cancel}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.centred]}>
+      <KeyboardRoom style={[styles.stage, wide && styles.centred]}>
         <Rise
           style={[
             styles.sheet,
@@ -54,7 +48,7 @@ function Sheet({ prompt }) {
             style={styles.cancel}
           />
         </Rise>
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </Overlay>
   );
 }

@@ -1,10 +1,11 @@
 // The frame of every screen: header, content of a readable width, and a footer for the main action.
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER, READABLE } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { useBottomClearance } from '../../contexts/TabBarContext.js';
 import { Header } from './Header.js';
+import { KeyboardRoom } from './KeyboardRoom.js';
 import { ReachBanner } from './ReachBanner.js';
 
 export function Screen({ scroll = true, scrollRef, footer, contentStyle, children, ...header }) {
@@ -21,7 +22,7 @@ export function Screen({ scroll = true, scrollRef, footer, contentStyle, childre
   return (
     <View style={[styles.fill, frame]}>
       {/* Android draws edge to edge, so it no longer makes room for the keyboard by itself. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardRoom style={styles.fill}>
         <ReachBanner />
         {header.title ? <Header {...header} /> : null}
         {scroll ? (
@@ -40,7 +41,7 @@ export function Screen({ scroll = true, scrollRef, footer, contentStyle, childre
             <View style={[READABLE, styles.actions]}>{footer}</View>
           </View>
         ) : null}
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </View>
   );
 }

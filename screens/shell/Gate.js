@@ -7,6 +7,9 @@ import { resumeSession, useSession } from '../../stores/sessionStore.js';
 import { NoRole } from '../signIn/NoRole.js';
 import { SignIn } from '../signIn/SignIn.js';
 
+// iOS 26 would take any rightward drag as Back: one along a curve, or one that closes a swiped row.
+const STACK = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function Gate() {
   const { ready, fault, user, shift } = useSession();
 
@@ -14,7 +17,7 @@ export function Gate() {
     resumeSession();
   }, []);
 
-  if (shift) return <Stack screenOptions={{ headerShown: false }} />;
+  if (shift) return <Stack screenOptions={STACK} />;
   if (ready && !fault) return user ? <NoRole /> : <SignIn />;
   return (
     <Screen>
