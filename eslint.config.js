@@ -22,6 +22,19 @@ const zones = Object.entries(MAY_IMPORT).map(([dir, allowed]) => ({
   from: FOLDERS.filter((other) => other !== dir && !allowed.includes(other)).map((d) => `./${d}`),
 }));
 
+const LEAKED_NUMBER =
+  'JSXExpressionContainer > LogicalExpression[operator="&&"] > MemberExpression.left[property.name=/^(length|size|count)$/]';
+const unlikeAPhone = (selector, message) => ({ selector, message });
+const NOT_ON_A_PHONE = [
+  unlikeAPhone(LEAKED_NUMBER, 'A 0 outside Text crashes a phone. Compare it.'),
+  ...[
+    'CallExpression > MemberExpression.callee[property.name=/^(toSorted|groupBy|fromAsync|union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/]',
+    'MemberExpression[object.name="Intl"][property.name!=/^(Collator|NumberFormat|DateTimeFormat)$/]',
+    'MemberExpression[object.name=/^(crypto|Iterator|Buffer|document|localStorage)$/]',
+    'Literal[regex.flags=/v/]',
+  ].map((selector) => unlikeAPhone(selector, 'Node or a browser has this, but Hermes may not.')),
+];
+
 export default [
   { ignores: ['dist', '.expo', 'ios', 'android', 'test-results', 'playwright-report'] },
   ...expo,
@@ -37,6 +50,11 @@ export default [
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
     },
+  },
+  {
+    files: Object.keys(MAY_IMPORT).map((dir) => `${dir}/**`),
+    ignores: ['server/**', '**/*.web.js'],
+    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_A_PHONE] },
   },
   {
     files: ['domain/**', 'services/**'],
