@@ -21,6 +21,8 @@ export const calloutWords = {
     `That could be two limits or a deviation. Write ${first} to ${second}, or ${first} +0/-${second}`,
   fractionOrLimits: (top, bottom) =>
     `${top}/${bottom} could be a fraction or two limits. Write ${top} to ${bottom}, or a decimal`,
+  shortened: (limit) =>
+    `The second number may be short for ${limit}. Write both limits in full, or a deviation with +0/-`,
   fractionInMm: 'Fractions are inch sizes. Add " or choose inches',
   minOverMax: 'The minimum is larger than the maximum',
   smallUnit: 'µm and thou are for tolerances. Give the size in mm or inches',

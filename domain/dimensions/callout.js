@@ -12,6 +12,8 @@ const SIGNED_DEVIATION_UP_TO = 0.5;
 const LIMIT_FROM = 0.7;
 const SLASHED_LIMIT_FROM = 0.1;
 const STACKED_LIMIT_FROM = 0.9;
+const SHORTENED_WITHIN = 0.05;
+const SHORTENED_FROM = 0.05;
 const FEWEST_THREADS_PER_INCH = 4;
 
 const ZERO = new Big(0);
@@ -45,11 +47,26 @@ function deviations([size, ...rest]) {
   return around(size.mm, [first, second]);
 }
 
+// "1.250/.249" and "25.40/38" may give only the last digits of the second limit.
+function refuseShortened(first, second) {
+  const digits = second.text.replace(/^[.,]/, '');
+  if (first.value.lt(1) || !/^\d+$/.test(digits) || digits.length !== first.decimals) return;
+  const tail = new Big(`0.${digits}`);
+  const near = first.value.mod(1).minus(tail).abs().lte(SHORTENED_WITHIN);
+  const alike =
+    atLeast(second, STACKED_LIMIT_FROM, first) && atLeast(first, STACKED_LIMIT_FROM, second);
+  if (near && !alike && tail.gt(SHORTENED_FROM)) {
+    fail(words.shortened(`${first.value.round(0, Big.roundDown)}.${digits}`));
+  }
+}
+
 function dashed(tokens) {
   const [first, dash, second] = tokens;
   const written = dash.spaced && !second.spaced ? SIGNED_DEVIATION_UP_TO : DEVIATION_UP_TO;
   const whole = second.decimals === 0 && !second.fraction;
   if (first.fraction && whole && second.value.gte(FEWEST_THREADS_PER_INCH)) fail(words.thread);
+  if (!dash.spaced && !first.value.mod(1).eq(second.value) && second.decimals > 1)
+    refuseShortened(first, second);
   // "2 - 1/4" may be two and a quarter.
   const maybeMixed = !first.fraction && !first.decimals && second.fraction && second.spaced;
   if (!maybeMixed && second.mm.lte(first.mm.times(written))) return deviations(tokens);
@@ -69,6 +86,7 @@ function slashed([first, , second]) {
       first.unit === 'in' ? top < bottom * LIMIT_FROM : odd && isInchFraction(top, bottom);
     if (maybeFraction) fail(words.fractionOrLimits(top, bottom));
   }
+  refuseShortened(first, second);
   if (first.mm.gt(1) && !atLeast(second, SLASHED_LIMIT_FROM, first)) {
     fail(words.limitsOrDeviation(first.text, second.text));
   }

@@ -21,6 +21,7 @@ const RESPELLINGS = [
   [/\.{2,3}|[…~÷]/g, ' to '],
   [/[µμ]m/g, 'um'],
   [/([a-zØ]\.?) ?[:=]/gi, '$1 '],
+  [/(\d[.,]\d+)\.\s*$/, '$1'],
   [/ +/g, ' '],
 ];
 
@@ -36,9 +37,9 @@ const REFUSED = [
 const GENERAL_NOTE = /\(?(?:DIN )?ISO ?2768(?:-1)?[- ]*([a-z]{1,2})\b\)?/i;
 // "4X Ø10" and "4X 10" count features, while "50 x 30" and "50x30" are two sizes.
 const FEATURE_COUNT = /^\d+(?:[x×] | ?[x×] ?(?=[ØR]))|(?:\(| )\d+ ?(?:places|plcs|pl|x)\)?\.?$/i;
-const SHAPE_PREFIX = /^([([] ?)?(?:S?R|SØ|[Dd])(?= ?[\d.])/;
+const SHAPE_PREFIX = /^([([] ?)?(?:S?R|SØ|[DdLl])(?= ?[\d.])/;
 const REMARKS = word(
-  '(?:diameter|diam|dia|radius|rad|typical|typ|thru|o\\.?d|i\\.?d)(?:\\.(?!\\d))?',
+  '(?:diameter|diam|dia|radius|rad|typical|typ|thru|nominal|nom|o\\.?d|i\\.?d)(?:\\.(?!\\d))?',
 );
 const INCH_MARK = /"|(?<![a-z])(?:inches|inch|ins|in)(?![a-z])/i;
 
@@ -61,7 +62,7 @@ const SIGNS = [
   [sticky('[A-Za-z]{1,2} ?\\d{1,2}(?![.,]?\\d)'), 'F'],
   [sticky('[([]'), '('],
   [sticky('[)\\]]'), ')'],
-  [sticky('[/;,|]'), '/'],
+  [sticky(String.raw`[/\\;,|]`), '/'],
   [sticky('[-+±]'), null],
 ];
 
