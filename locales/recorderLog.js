@@ -16,5 +16,8 @@ export const logWords = {
     `Line ${line}: in "${text}" the day and the month cannot be told apart. Choose the date order (dateOrder).`,
   needsStartDate: (line) =>
     `Line ${line} has a time of day but no date. Choose the start date (startDate).`,
+  needsYear: (line) => `Line ${line} has a date but no year. Choose the start date (startDate).`,
+  goesBack: (line, text) =>
+    `Line ${line}: "${text}" is hours before the row above it. If it is the afternoon or the next day, add AM and PM or the dates. Otherwise sort the rows.`,
   column: (number) => `Column ${number}`,
 };

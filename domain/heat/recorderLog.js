@@ -4,6 +4,7 @@ import { isNumber, numberIn } from './log/cells.js';
 import { describeColumns } from './log/headings.js';
 import { cellsOf, findLayout } from './log/layout.js';
 import { LogError } from './log/logError.js';
+import { datedHeadings, splitBySensor } from './log/shapes.js';
 import { instantsOf, timeReader } from './log/timeline.js';
 import { isTemperature } from './units.js';
 
@@ -102,6 +103,7 @@ function mergeByTime(values, groups) {
 /**
  * Returns `{ times, channels: [{ name, unit, values }] }`, with ascending, distinct times and every
  * column that holds readings. Throws a LogError that names the line and the cause.
+ * Options are `dateOrder`, `startDate`, and `nearDate`: a hint that is never taken as the start.
  */
 export function parseRecorderLog(text, options = {}) {
   const lines = linesOf(text);
@@ -116,7 +118,9 @@ export function parseRecorderLog(text, options = {}) {
     [...cells.keys()].filter((at) => isData(at) && isNumber(cells[at]));
   const start = firstDataRow(rows, numbersIn);
   refuseLostReadings(rows, start, numbersIn);
-  const data = rows.slice(start).filter((row) => row.time);
+  const timed = rows.slice(start).filter((row) => row.time);
+  const headings = datedHeadings(timed, numbersIn);
+  const data = timed.filter((row) => !headings.has(row));
   const width = data.reduce((most, row) => Math.max(most, row.cells.length), 0);
   if (width * data.length > MOST.cells) throw new LogError(logWords.tooManyCells);
 
@@ -142,14 +146,19 @@ export function parseRecorderLog(text, options = {}) {
     layout.separator === ' ' && cells.length === width - 1 ? ['', ...cells] : cells;
   const described = describeColumns(
     read.map(({ column }) => column),
-    rows.slice(Math.max(0, start - TITLE_LINES), start).map(aligned),
+    [...rows.slice(Math.max(0, start - TITLE_LINES), start), ...[...headings].slice(0, 1)].map(
+      aligned,
+    ),
     data.slice(0, 20).map((row) => row.cells),
   );
+  const columns = read.map(({ values }, at) => ({ ...described[at], values }));
   return {
     times,
-    channels: read.map(({ values }, at) => ({
-      ...described[at],
-      values: mergeByTime(values, groups),
-    })),
+    channels: splitBySensor(columns, data, { isData, mostCells: MOST.cells }).map(
+      ({ values, ...channel }) => ({
+        ...channel,
+        values: mergeByTime(values, groups),
+      }),
+    ),
   };
 }

@@ -24,7 +24,7 @@ function readLog(text, answers, asked = []) {
   if (!text.trim()) return { asked };
   try {
     const options = Object.fromEntries(asked.map((name) => [name, answers[name]]));
-    return { asked, log: parseRecorderLog(text, options) };
+    return { asked, log: parseRecorderLog(text, { ...options, nearDate: answers.startDate }) };
   } catch (error) {
     const { needs } = error;
     if (needs && !asked.includes(needs)) return readLog(text, answers, [...asked, needs]);

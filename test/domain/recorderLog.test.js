@@ -37,6 +37,16 @@ const SPELLINGS = [
     'HH:mm:ss|yyyy-MM-dd',
     'MM/dd/yyyy|h:mm:ss|a',
     'yyyyMMdd|HH:mm:ss',
+    'MMM d|yyyy h:mm:ss a',
+    'MMM d HH:mm:ss',
+    'MM/dd HH:mm:ss',
+    'dd-MMM|HH:mm:ss',
+    'dd.MM.yyyy|HH.mm.ss',
+    'yyyyMMdd|HHmmss',
+    'yyyy-MM-dd-HH-mm-ss',
+    'yyyy_MM_dd_HH_mm_ss',
+    'yyyy-MM-dd a h:mm:ss',
+    "EEE MMM d yyyy HH:mm:ss 'GMT'xx '(Central European Standard Time)'",
     'HH:mm:ss',
     'h:mm:ss a',
     't',
@@ -169,6 +179,69 @@ test('spaces separate too, and units may stand beside the readings', () => {
   );
   const grouped = read(['2027-01-06 10:00,998,F', '2027-01-06 10:05,"1,150",F']);
   assert.deepEqual(grouped.channels, [{ name: 'Column 2', unit: 'F', values: [998, 1150] }]);
+});
+
+test('a date is not lost to spaces, to another language or to a short year', () => {
+  for (const stamp of [
+    '16 Oct 2027 13:05:00 ',
+    '16 Oct 27 1:05 PM ',
+    'Sat Oct 16 13:05:00 2027 ',
+    'Oct 16 13:05:00 ',
+    '16-Okt-27 13:05;',
+    '2027-10-16 오후 1:05:00,',
+    '2027/10/16,下午 01:05:00,',
+    '27/10/16 13:05,',
+  ]) {
+    const log = read([`${stamp}1050`], { startDate: '2027-10-14' });
+    const found = [isoTimes(log), log.channels.map(({ values }) => values)];
+    assert.deepEqual(found, [['2027-10-16T11:05:00'], [[1050]]], stamp);
+  }
+  assert.equal(
+    isoTimes(read(['27/10/16 13:05,600'], { nearDate: '2027-10-15' }))[0],
+    '2027-10-16T11:05:00',
+  );
+  assert.throws(() => read(['Oct 16 13:05,600']), { needs: 'startDate', message: /no year/ });
+});
+
+test('counters, pressures, stopwatches and labels are not taken for the time', () => {
+  for (const row of [
+    (n) => `${40_000 + n * 1000},10:${n}0,600`,
+    (n) => `10:${n}0,600,5000${n}.5`,
+    (n) => `10:${n}0,600,${1_073_741_824 + n * 4}`,
+    (n) => `2027-01-06,00:${n}0:00,10:${n}0,600`,
+    (n) => `Output 1,10:${n}0,600`,
+  ]) {
+    const log = read([0, 1, 2, 3].map(row), { startDate: '2027-01-06' });
+    assert.deepEqual([isoTimes(log)[0], steps(log)], ['2027-01-06T09:00:00', [10, 10, 10]], row(0));
+  }
+  assert.throws(() => read(['40000.5,600', '40010.5,601', '40020.5,602']), /No column holds/);
+});
+
+test('a 12-hour clock with no AM or PM is refused, not sorted', () => {
+  for (const date of ['', '2027-01-06 ']) {
+    const lines = ['11:30', '12:30', '1:30', '2:30'].map((clock) => `${date}${clock},600`);
+    assert.throws(() => read(lines, { startDate: '2027-01-06' }), /Line 3.*AM and PM/);
+  }
+});
+
+test('one row for each sensor gives one channel for each', () => {
+  const rows = ['00,Top,610', '00,End,540', '10,Top,611', '10,End,541'];
+  const log = read(['Time,Sensor,Value', ...rows.map((row) => `2027-01-06 10:${row}`)]);
+  assert.deepEqual(log.channels, [
+    { name: 'Top Value', unit: null, values: [610, 611] },
+    { name: 'End Value', unit: null, values: [540, 541] },
+  ]);
+});
+
+test('a heading with a time stamp is a heading, and degree signs may be spelled out', () => {
+  const log = read([
+    ...[0, 1, 2].map((n) => `2027-01-06 10:${n}0,600*C,601 degC,602Â°C`),
+    '2010-00-10 05:55,Top,Side,End,1.20',
+  ]);
+  assert.deepEqual(
+    log.channels.map(({ name, unit, values }) => `${name} ${unit} ${values}`),
+    ['Top C 600,600,600', 'Side C 601,601,601', 'End C 602,602,602'],
+  );
 });
 
 test('a log that cannot be read names the line and the cause', () => {

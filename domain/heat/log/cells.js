@@ -1,8 +1,12 @@
 // What one cell of a log holds: a number, a unit, a date, a time of day, or both of those.
 const LONGEST_CELL = 60;
 
-const NUMBER =
-  /^([-+−]?) *(\d[\d.,' \u00a0\u202f]*|[.,]\d+)(e[-+]?\d+)? *(?:[°º]? ?[cf]|[℃℉°%])?$/i;
+// The degree sign as recorders write it, and as a wrong encoding leaves it.
+const DEGREE = String.raw`(?:Â?[°º˚*?\ufffd]|deg(?:rees?)?\.?)`;
+const NUMBER = new RegExp(
+  String.raw`^([-+−]?) *(\d[\d.,' \u00a0\u202f]*|[.,]\d+)(e[-+]?\d+)? *(?:${DEGREE}? ?[cf]|[℃℉°%])?$`,
+  'i',
+);
 const GROUPED = /^\d{1,3}([.,' \u00a0\u202f])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
 
 /** The number in a cell, or NaN. A lone comma is a decimal mark unless `commaGroups`. */
@@ -35,17 +39,32 @@ export function unitIn(cell = '') {
   return UNIT_MARK.exec(cell.slice(0, 200))?.slice(1).find(Boolean).toUpperCase() ?? null;
 }
 
+const UNIT_ALONE = new RegExp(
+  String.raw`^[([]?${DEGREE}? ?(c|f|celsius|fahrenheit|℃|℉)[)\]]?$`,
+  'i',
+);
+
 /** The unit of a cell that holds nothing else, such as "°C", "[degF]" or "C". */
 export function unitAlone(cell = '') {
-  const match =
-    /^[([]?(?:Â?[°º˚*?\ufffd]|deg(?:rees?)?\.?)? ?(c|f|celsius|fahrenheit|℃|℉)[)\]]?$/i.exec(cell);
+  const match = UNIT_ALONE.exec(cell);
   return match ? (unitIn(match[1]) ?? match[1].toUpperCase()) : null;
 }
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+// How each month begins in English and in the languages of western Europe.
+const MONTHS = (
+  'jan|ene|gen feb|f[eé]v m[aä]r|mrz|mrt a[pbv]r ma[yig]|mei jun|juin|giu jul|juil|lug ' +
+  'aug|ago|ao[uû] se[pt] o[cktu]t nov d[eé][cz]|dic'
+)
+  .split(' ')
+  .map((starts) => new RegExp(`^(?:${starts})`, 'i'));
+const monthIn = (word) => MONTHS.findIndex((starts) => starts.test(word)) + 1;
+// Where little else marks a date, "Set 1" and "Output 2" must not pass for one.
+export const ENGLISH_MONTH =
+  /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?\b/i;
+const NUMERIC_DATE = /\d ?([-/._]) ?\d+ ?\1 ?\d|[年년]|^\d+ \d+ \d+$|^\d\d?\/\d\d?$/;
 const WEEKDAY = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 
-/** `{ parts }` as written, with `order` where the spelling itself settles it. */
+/** `{ parts }` as written, with `order` where the spelling settles it. A year may be missing. */
 function dateIn(text) {
   const compact = /^((?:19|20)\d\d)(\d\d)(\d\d)$/.exec(text);
   const tokens =
@@ -53,14 +72,13 @@ function dateIn(text) {
     text
       .replace(WEEKDAY, '')
       .replace(/(\d)(?:st|nd|rd|th)\b|\bat\b/gi, '$1')
-      .match(/\d+|[a-z]+/gi);
-  if (tokens?.length !== 3) return null;
+      .match(/\d+|[a-zäéû]+/gi);
+  if (tokens?.length !== 3 && tokens?.length !== 2) return null;
   const named = tokens.findIndex((token) => /\D/.test(token));
-  if (named < 0 && !compact && !/\d ?([-/.]) ?\d+ ?\1 ?\d|年|^\d+ \d+ \d+$/.test(text)) return null;
-  const parts = tokens.map((token, index) =>
-    index === named ? MONTHS.indexOf(token.slice(0, 3).toLowerCase()) + 1 : Number(token),
-  );
-  const [first, middle, last] = tokens.map((token, index) => (index === named ? 2 : token.length));
+  if (named < 0 && !compact && !NUMERIC_DATE.test(text)) return null;
+  if (named >= 0 && tokens.length === 2 && !ENGLISH_MONTH.test(text)) return null;
+  const parts = tokens.map((token, index) => (index === named ? monthIn(token) : Number(token)));
+  const [first, middle, last = 4] = tokens.map((token, at) => (at === named ? 2 : token.length));
   if (parts.some(Number.isNaN) || parts[named] === 0 || named === 2 || middle > 2) return null;
   if (first === 4) return last <= 2 ? { text, parts, order: 'ymd' } : null;
   if (first > 2 || (last !== 2 && last !== 4)) return null;
@@ -71,7 +89,11 @@ const CLOCK =
   /(\d{1,3}):(\d\d?)(?::(\d\d?)(?:[.,:](\d{1,9}))?)?(?!\d) ?(?:([ap])\.? ?m\b\.?)? ?(?:(z\b|utc|gmt)? ?(?:([-+])(\d\d?):?(\d\d)?)?)(?: ?\(?(?:[a-z]{1,3}[sde]t|uhr|h)\b\)?)?/i;
 // Clocks written without colons, which can be told from a date only when they follow one.
 const COMPACT = /^(\d{8})[T_ -]?(\d\d)(\d\d)(\d\d)?(?=$|Z|[-+]\d)/;
-const DOTTED = /^(\S{6,10}[T_ ])(\d\d?)[.h-](\d\d)(?:[.-](\d\d))?(?=$| ?[ap]m$)/i;
+const DOTTED = /^(\S{6,10}[T_ ]|\S{10}-)(\d\d?)[.h_-](\d\d)(?:[._-](\d\d))?(?=$| ?[ap]m$)/i;
+// East Asian clocks name the half of the day first.
+const HALF_FIRST = /(?:(\bam|上午|午前|오전)|\bpm|下午|午後|오후) ?(\d\d?:[\d:.]+)/i;
+const halfLast = (_, morning, clock) => ` ${clock} ${morning ? 'am' : 'pm'}`;
+const ZONE_NAME = / \([a-z ]{6,}\)$/i;
 
 function clockIn(match) {
   const [, hours, minutes, seconds = 0, fraction = 0, half, utc, sign, zoneH, zoneM = 0] = match;
@@ -88,8 +110,8 @@ export function momentReader() {
   const withColons = (_, date, hour, minute, second = '00') =>
     `${date} ${hour}:${minute}:${second}`;
   return (cell) => {
-    if (!cell || cell.length > LONGEST_CELL) return null;
-    const spaced = cell.replace(/\s+/g, ' ');
+    if (!cell || cell.length > 2 * LONGEST_CELL) return null;
+    const spaced = cell.replace(/\s+/g, ' ').replace(ZONE_NAME, '').replace(HALF_FIRST, halfLast);
     const text = spaced.includes(':')
       ? spaced
       : spaced.replace(COMPACT, withColons).replace(DOTTED, withColons);

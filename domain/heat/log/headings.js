@@ -1,6 +1,6 @@
 // Names a log's columns, and finds their units, from the lines above the readings.
 import { logWords } from '../../../locales/recorderLog.js';
-import { unitAlone, unitIn } from './cells.js';
+import { isNumber, unitAlone, unitIn } from './cells.js';
 
 const LONGEST_NAME = 60;
 
@@ -40,10 +40,11 @@ export function describeColumns(columns, titles, sample) {
   const unitRows = nearestFirst.filter(isUnitRow);
   const headings = nearestFirst.filter((row) => !unitRows.includes(row));
   const names = namesOf(headings, columns);
+  const unitAfter = (cell) => unitAlone(cell) ?? (isNumber(cell) ? null : unitIn(cell));
   const first = (rows, read) => rows.map(read).find(Boolean);
   const units = columns.map(
     (column, index) =>
-      first(sample, (row) => unitIn(row[column]) ?? unitAlone(row[column + 1])) ??
+      first(sample, (row) => unitIn(row[column]) ?? unitAfter(row[column + 1])) ??
       first(unitRows, (row) => unitAlone(row[column])) ??
       unitIn(names[index]) ??
       first(sample, (row) => unitAlone(row[column - 1])) ??

@@ -1,6 +1,7 @@
 // Finds how a log is laid out, from a sample of its lines: the separator and the time columns.
 import Papa from 'papaparse';
 import { dayNumberIn, epochIn, isNumber, momentReader, numberIn } from './cells.js';
+import { keepsTime, splitStamps } from './lookalikes.js';
 
 // In order of preference: commas and spaces also occur inside the cells of the other kinds.
 const SEPARATORS = ['\t', ';', ',', '|', ' '];
@@ -32,7 +33,7 @@ function kindOf(cell, momentIn) {
 }
 
 /** Each way that these rows might tell the time, best first, with how many rows it serves. */
-function candidates(rows) {
+function candidates(rows, linesApart) {
   const momentIn = momentReader();
   const kinds = rows.map((cells) => cells.map((cell) => kindOf(cell, momentIn)));
   const columns = [...Array(Math.max(...rows.map((cells) => cells.length))).keys()];
@@ -52,20 +53,32 @@ function candidates(rows) {
     count(column, 'number') > 0 &&
     rows.every((cells) => !(numberIn(cells[column]) >= 1 || numberIn(cells[column]) < 0));
 
+  // A stopwatch starts from zero, and gives way to a clock on the wall.
+  const clockColumns = columns.filter((column) => served(column, 'clock') >= 1);
+  const startsAtZero = (column) =>
+    momentIn(rows.find((_, row) => kinds[row][column] === 'clock')?.[column])?.clock.ms === 0;
+  const wallClock = clockColumns.find(
+    (column) => !startsAtZero(column) && served(column, 'clock') >= rows.length / 2,
+  );
+  const runs = (column, read) => keepsTime(rows, { column, read, wallClock, linesApart });
+
   const found = { stamp: [], pair: [], epoch: [], dayNumber: [], clock: [] };
   const add = (kind, used, rowCount) => {
     const half = used.at(-1) + 1;
     const withHalf = count(half, 'half') ? [...used, half] : used;
     if (rowCount) found[kind].push({ kind, columns: withHalf, rowCount });
   };
+  for (const span of splitStamps(rows, momentIn)) add('stamp', span.columns, span.rowCount);
   for (const column of columns) {
-    const clocks = served(column, 'clock');
+    const clocks = wallClock !== undefined && startsAtZero(column) ? 0 : served(column, 'clock');
     const dayColumn = [column - 1, column + 1, ...columns].find(
       (other) =>
         clocks &&
         count(other, 'stamp') < clocks / 2 &&
         (count(other, 'date', 'midnight') > (Math.abs(other - column) === 1 ? 0 : clocks / 2) ||
-          (other === column - 1 && count(other, 'wholeDay') >= clocks)),
+          (other === column - 1 &&
+            count(other, 'wholeDay') >= clocks &&
+            keepsTime(rows, { column: other, read: dayNumberIn, linesApart }))),
     );
     if (dayColumn !== undefined) {
       add('pair', [dayColumn, column], clocks);
@@ -75,8 +88,9 @@ function candidates(rows) {
     if (count(column, 'stamp') || count(column, 'midnight') === 1) {
       add('stamp', [column], served(column, 'stamp', 'midnight'));
     }
-    if (varies(column, 'epoch')) add('epoch', [column], served(column, 'epoch'));
-    if (varies(column, 'dayNumber')) {
+    if (varies(column, 'epoch') && runs(column, epochIn))
+      add('epoch', [column], served(column, 'epoch'));
+    if (varies(column, 'dayNumber') && runs(column, dayNumberIn)) {
       add('dayNumber', [column], served(column, 'dayNumber', 'wholeDay'));
     } else if (count(column, 'wholeDay') && isFraction(column + 1)) {
       add('dayNumber', [column, column + 1], served(column, 'wholeDay'));
@@ -92,7 +106,7 @@ export function findLayout(lines) {
   const layouts = SEPARATORS.flatMap((separator) => {
     if (!sample.some(({ text }) => text.includes(separator))) return [];
     const rows = sample.map(({ text }) => cellsOf(text, separator).slice(0, SAMPLED_CELLS));
-    return candidates(rows).map((layout) => ({ ...layout, separator }));
+    return candidates(rows, step).map((layout) => ({ ...layout, separator }));
   });
   const most = Math.max(...layouts.map((layout) => layout.rowCount));
   return layouts.find((layout) => layout.rowCount >= most * NEARLY);

@@ -6,6 +6,7 @@ import { dayNumberIn, epochIn, momentReader, numberIn } from './cells.js';
 import { LogError } from './logError.js';
 
 const DAY = 24 * HOUR;
+const NEAR_START = 31 * DAY;
 
 /**
  * Makes a reader of a row's time: `{ instant }`, or `{ date, ms, zone }` where `ms` counts on a
@@ -49,13 +50,21 @@ export function timeReader({ kind, columns }) {
   }[kind];
 }
 
-function orderOf(rows, dateOrder) {
+function startDayOf(startDate) {
+  const start = parseISO(String(startDate));
+  return isValid(start) ? Date.UTC(start.getFullYear(), start.getMonth(), start.getDate()) : NaN;
+}
+
+function orderOf(rows, dateOrder, startDay) {
   const open = rows.filter(({ time }) => time.date && !time.date.order);
   const dates = [...new Set(open.map(({ time }) => time.date))].map((date) => date.parts);
   const distinct = (index) => new Set(dates.map((parts) => parts[index])).size;
   // No cycle runs for years: where only the last of three short numbers moves, it is the day.
   const short = dates.every((parts) => parts[2] <= 31 && parts[1] <= 12);
   if (short && (dateOrder === 'ymd' || distinct(2) > distinct(0) + distinct(1) - 1)) return 'ymd';
+  // Within one day, only the start date shows that "27/01/06" has its year first.
+  const nearStart = (order) => Math.abs(dayOf({ parts: dates[0] }, order) - startDay) <= NEAR_START;
+  if (short && dates.length && nearStart('ymd') && !['dmy', 'mdy'].some(nearStart)) return 'ymd';
   const telling = dates.find(([first, second]) => first > 12 || second > 12);
   if (telling) return telling[0] > 12 ? 'dmy' : 'mdy';
   if (dateOrder === 'dmy' || dateOrder === 'mdy') return dateOrder;
@@ -64,8 +73,11 @@ function orderOf(rows, dateOrder) {
   throw new LogError(logWords.needsDateOrder(unclear.line, unclear.time.date.text), 'dateOrder');
 }
 
-function dayOf({ parts, order: own }, order) {
-  const [year, month, day] = [...'ymd'].map((part) => parts[(own ?? order).indexOf(part)]);
+function dayOf({ parts, order: own }, order, startDay) {
+  const [written, month, day] = [...'ymd'].map((part) => parts[(own ?? order).indexOf(part)]);
+  // A date with no year takes the one that brings it nearest to the start.
+  const year =
+    written ?? 1970 + Math.round((startDay - Date.UTC(1970, month - 1, day)) / (365.25 * DAY));
   const fullYear = year < 100 ? year + (year < 70 ? 2000 : 1900) : year;
   return isExists(fullYear, month - 1, day) ? Date.UTC(fullYear, month - 1, day) : NaN;
 }
@@ -80,10 +92,8 @@ function runsBackwards(walls, wraps) {
   return balance < 0;
 }
 
-function addDays(walls, rows, startDate) {
-  const start = parseISO(String(startDate));
-  if (!isValid(start)) throw new LogError(logWords.needsStartDate(rows[0].line), 'startDate');
-  let day = Date.UTC(start.getFullYear(), start.getMonth(), start.getDate());
+function addDays(walls, startDay) {
+  let day = startDay;
   return walls.map((wall, index) => {
     const step = wall - walls[index - 1];
     if (step <= -DAY / 2) day += DAY;
@@ -91,6 +101,17 @@ function addDays(walls, rows, startDate) {
     else if (step > DAY - 2 * HOUR && step < DAY) day -= DAY;
     return day + wall;
   });
+}
+
+/** An orderly log that drops from 12:59 to 1:00 lacks its PM or its date. Sorting would scramble it. */
+function refuseHiddenTurn(walls, rows, kind) {
+  const drops = [...walls.keys()].filter((at) => walls[at] < walls[at - 1]);
+  const allLong = drops.every((at) => walls[at - 1] - walls[at] > DAY / 4);
+  const onTheDial = (wall) => wall % DAY >= HOUR && wall % DAY < 13 * HOUR;
+  if (drops.length && allLong && (kind === 'clock' || walls.every(onTheDial))) {
+    const { line, written } = rows[drops[0]];
+    throw new LogError(logWords.goesBack(line, written()));
+  }
 }
 
 const offsetAt = (instant) => -new Date(instant).getTimezoneOffset() * MINUTE;
@@ -122,20 +143,27 @@ function inDeviceZone(walls) {
 }
 
 /** Each row's instant. Rows are `{ line, time, written }`. */
-export function instantsOf(rows, kind, { dateOrder, startDate }) {
+export function instantsOf(rows, kind, { dateOrder, startDate, nearDate }) {
   if (kind === 'epoch') return rows.map(({ time }) => time.instant);
-  const order = orderOf(rows, dateOrder);
+  const startDay = startDayOf(startDate);
+  const undated = kind === 'clock' ? rows[0] : rows.find(({ time }) => time.date?.parts.length < 3);
+  if (undated && Number.isNaN(startDay)) {
+    const words = kind === 'clock' ? logWords.needsStartDate : logWords.needsYear;
+    throw new LogError(words(undated.line), 'startDate');
+  }
+  const order = orderOf(rows, dateOrder, startDayOf(startDate ?? nearDate));
   const days = new Map();
   const written = rows.map(({ line, time, written: text }) => {
     const { date, ms } = time;
-    if (date && !days.has(date)) days.set(date, dayOf(date, order));
+    if (date && !days.has(date)) days.set(date, dayOf(date, order, startDay));
     const wall = date && ms > DAY ? NaN : (date ? days.get(date) : 0) + ms + (time.days ?? 0) * DAY;
     if (Number.isNaN(wall)) throw new LogError(logWords.badTime(line, text()));
     return wall;
   });
   const backwards = runsBackwards(written, kind === 'clock');
   const inOrder = (list) => (backwards ? [...list].reverse() : list);
-  const walls = kind === 'clock' ? addDays(inOrder(written), rows, startDate) : inOrder(written);
+  const walls = kind === 'clock' ? addDays(inOrder(written), startDay) : inOrder(written);
+  refuseHiddenTurn(walls, inOrder(rows), kind);
   const local = inOrder(inDeviceZone(walls));
   return inOrder(walls).map((wall, index) => {
     const { zone } = rows[index].time;

@@ -1,0 +1,55 @@
+// Tables that are not one plain row for each time: dated headings, and one row for each sensor.
+import { logWords } from '../../../locales/recorderLog.js';
+import { isNumber } from './cells.js';
+import { LogError } from './logError.js';
+
+const MOST_SENSORS = 64;
+const SAMPLED_ROWS = 50;
+const IN_TURN = 0.9;
+
+const isWord = (cell) => /[a-z]/i.test(cell ?? '') && !isNumber(cell);
+
+/** Some loggers stamp their heading like a reading. It has a different word over each column. */
+export function datedHeadings(rows, numbersIn) {
+  const usual = rows.length > 2 ? numbersIn(rows[rows.length >> 1]) : [];
+  if (usual.length < 3) return new Set();
+  const isHeading = ({ cells }) =>
+    usual.every((column) => isWord(cells[column])) &&
+    new Set(usual.map((column) => cells[column])).size === usual.length;
+  return new Set(rows.filter(isHeading));
+}
+
+/** The column in which a few names take turns, row after row, or -1. */
+function sensorColumn(rows, isData) {
+  const sample = rows.slice(0, SAMPLED_ROWS + 2 * MOST_SENSORS);
+  return sample[0].cells.findIndex((_, column) => {
+    if (!isData(column) || !sample.every(({ cells }) => isWord(cells[column]))) return false;
+    const names = rows.map(({ cells }) => cells[column]);
+    const turns = names.filter((name, at) => name !== names[at - 1]).length;
+    const count = new Set(names).size;
+    return (
+      count > 1 &&
+      count <= Math.min(MOST_SENSORS, names.length / 2) &&
+      turns >= names.length * IN_TURN
+    );
+  });
+}
+
+/** Read as one channel, several sensors' rows would hide a cold thermocouple behind a hot one. */
+export function splitBySensor(channels, rows, { isData, mostCells }) {
+  const column = sensorColumn(rows, isData);
+  if (column < 0) return channels;
+  const sensors = rows.map(({ cells }) => cells[column] ?? '');
+  const names = [...new Set(sensors)];
+  if (names.length * channels.length * rows.length > mostCells)
+    throw new LogError(logWords.tooManyCells);
+  return names.flatMap((sensor) =>
+    channels
+      .map(({ name, unit, values }) => ({
+        name: `${sensor} ${name}`.trim(),
+        unit,
+        values: values.map((value, row) => (sensors[row] === sensor ? value : null)),
+      }))
+      .filter(({ values }) => values.some((value) => value !== null)),
+  );
+}
