@@ -75,7 +75,10 @@ export function Viewfinder({ camera, onJob, once, hint, corner, padding, style, 
         </View>
         <View style={styles.aim}>
           <Brackets shown={camera.running} />
-          <Glass text={busy ? words.looking : (hint ?? words.hint)}>
+          <Glass
+            text={busy ? words.looking : (hint ?? words.hint)}
+            style={notice.message && styles.unseen}
+          >
             {busy && <ActivityIndicator aria-hidden color={ON_GLASS} />}
           </Glass>
           {notice.message ? <Toast key={notice.message} {...notice} style={styles.notice} /> : null}
@@ -104,5 +107,7 @@ const styles = StyleSheet.create({
     gap: 20,
     marginHorizontal: GUTTER,
   },
+  // On a small phone the notice lies over the hint, which keeps its place so that nothing jumps.
+  unseen: { opacity: 0 },
   notice: { position: 'absolute', bottom: 0 },
 });

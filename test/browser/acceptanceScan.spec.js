@@ -48,6 +48,7 @@ test('3. Scan a known card, online and then offline', async ({ openPhone }) => {
   await phone.press('Back');
   await expect(phone.control('Open again')).toBeVisible();
   await expect(jobDetail).toBeHidden();
+  await expect(phone.control('J-1001, Gate valve body')).toBeVisible();
   await phone.shots('scan-again');
 
   // A fresh start forgets the card in view. The decoder must be at hand when the network goes.
