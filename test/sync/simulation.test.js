@@ -24,6 +24,6 @@ test(`${SEEDS} simulated days lose nothing and repeat nothing`, async (t) => {
 
 test('the simulation fails when idempotency is switched off', async () => {
   await assert.rejects(async () => {
-    for (const seed of [1, 2, 3]) await simulate(seed, { idempotent: false });
+    for (let seed = 1; seed <= QUICK; seed += 1) await simulate(seed, { idempotent: false });
   }, /the fate of/);
 });
