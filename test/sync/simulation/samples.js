@@ -8,6 +8,10 @@ const word = ({ dice }) => `w${dice.below(1e9)}`;
 const size = ({ dice }, most = 100) => (1 + dice.below(most * 100)) / 100;
 const idOf = async ({ dice, store }, entity) => dice.pick(await store.find(entity))?.id;
 
+// Chance alone seldom stocks Setup in time. Only a supervisor's attempt is accepted.
+const stocked = async (turn, entity) =>
+  (await idOf(turn, entity)) ?? (await turn.save(entity, 'create', SAMPLES[entity](turn))).id;
+
 export const SAMPLES = {
   // Few numbers, so that two phones sometimes choose the same one.
   job: async (turn) => ({
@@ -44,8 +48,8 @@ export const SAMPLES = {
   weldLine: async (turn) => ({
     layer: 1 + turn.dice.below(99),
     location: word(turn),
-    machineId: await idOf(turn, 'machine'),
-    welderId: await idOf(turn, 'welder'),
+    machineId: await stocked(turn, 'machine'),
+    welderId: await stocked(turn, 'welder'),
     weightKg: size(turn),
     coilStartKg: 15,
     coilEndKg: turn.dice.below(16),
