@@ -19,8 +19,13 @@ export const textSchema = (most = LIMITS.shortText) =>
 
 export const idSchema = z.string(orMissing(says.id)).regex(/^[\w.:-]{1,100}$/, says.id);
 export const jobIdSchema = z.guid(orMissing(says.uuid)).toLowerCase();
-export const instantSchema = z.iso
-  .datetime({ offset: true, ...orMissing(says.instant) })
+// ISO 8601 also allows no seconds, and an offset with no colon.
+const inFull = (value) =>
+  typeof value === 'string'
+    ? value.replace(/(T\d\d:\d\d)(?=[-+Z])/, '$1:00').replace(/([-+]\d\d)(\d\d)$/, '$1:$2')
+    : value;
+export const instantSchema = z
+  .preprocess(inFull, z.iso.datetime({ offset: true, ...orMissing(says.instant) }))
   .transform((value) => new Date(value).toISOString());
 
 // An optional field that is left out, null or empty takes its `blank` value.

@@ -17,6 +17,12 @@ import { webApp } from './http/webApp.js';
 import { recordRoutes } from './records/routes.js';
 import { readSettings } from './settings.js';
 
+// Many clients declare JSON on every call, a DELETE with no body included.
+async function allowEmptyBody({ headers }) {
+  const empty = !headers['transfer-encoding'] && !Number(headers['content-length']);
+  if (empty) delete headers['content-type'];
+}
+
 async function healthRoute(app) {
   const response = { 200: z.object({ status: z.literal('ok'), product: z.string() }) };
   const schema = { tags: ['Server'], security: [], summary: 'Is the server ready', response };
@@ -70,6 +76,7 @@ export async function buildServer({
   app.decorateRequest('user', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
+  app.addHook('onRequest', allowEmptyBody);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNoSuchRoute);
   app.addHook('onRequest', async (_, reply) => {
