@@ -26,13 +26,13 @@ async function checkAccess(work, entity, jobId, record, before) {
   refuse(entryRefusal(work.actor, entity, { job, stage, entry: before }));
 }
 
-// A record may keep pointing at something that has since been deactivated.
+// A record may point at something that was deactivated after it was recorded, offline or not.
 async function checkReferences(work, entity, values, before) {
   for (const [name, field] of Object.entries(entity.fields)) {
     if (field.kind !== 'reference' || !values[name] || values[name] === before?.[name]) continue;
     const target = await work.get(field.entity, values[name]);
     if (!target) throw invalidField(entity, name, ruleWords.unknownReference);
-    if (target.active === false && !field.inactiveToo) {
+    if (target.active === false && !field.inactiveToo && !(work.at < target.updatedAt)) {
       throw invalidField(entity, name, ruleWords.inactiveReference);
     }
   }

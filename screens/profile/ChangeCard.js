@@ -19,6 +19,7 @@ import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLive } from '../../hooks/useLive.js';
 import { fieldWords } from '../../locales/fields.js';
 import { reviewWords as words } from '../../locales/profile.js';
+import { valuesToApply } from '../../services/store/review.js';
 import { applyAgain, discardChange } from '../../stores/saving.js';
 import { showWhen } from '../../utils/dates.js';
 
@@ -105,6 +106,8 @@ export function ChangeCard({ change }) {
     JSON.stringify(payload[name]) !== JSON.stringify(current[name]);
   const theirs = mark === 'review' && current ? names.filter(differs) : [];
   const yours = names.filter((name) => filled(payload).includes(name) || theirs.includes(name));
+  const merges = mark === 'review' && op === 'update' && current && !isDecision(change);
+  const result = merges ? { ...current, ...valuesToApply(change, current) } : payload;
   const facts = [job?.jobNumber, !isDecision(change) && words.ops[op], showWhen(change.at)];
 
   return (
@@ -123,7 +126,7 @@ export function ChangeCard({ change }) {
         title={change.message}
         message={mark === 'stuck' && words.tried(change.tries)}
       />
-      <Values title={words.yours} fields={fields} record={payload} only={yours} />
+      <Values title={words.yours} fields={fields} record={result} only={yours} />
       <Values
         title={words.theirs}
         fields={fields}

@@ -55,7 +55,7 @@ const markOf = ({ state, tries }) =>
 
 export async function readUnsent(tx) {
   const changes = await readChanges(tx, { where: `state IN ('queued', 'review')` });
-  return changes.map(({ patch, ...change }) => ({ ...change, mark: markOf(change) }));
+  return changes.map((change) => ({ ...change, mark: markOf(change) }));
 }
 
 // By record id. A record with no mark is synced.

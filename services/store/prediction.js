@@ -1,6 +1,5 @@
 // Lays unsent changes over the server's rows, and lifts them off again when those rows change.
 // `serverCopies` holds what each predicted row covers; `touches` says which change wrote it.
-import { Refusal } from '../../domain/refusal.js';
 import { decideChange, isDecision } from '../../domain/rules/decide.js';
 import { Ledger } from '../../domain/rules/Ledger.js';
 import { asList, IN_LIST, insertAll } from './connection.js';
@@ -52,9 +51,10 @@ async function predictAgain(ledger, change) {
   try {
     const actor = { id: change.authorId, role: change.authorRole };
     return (await decideChange(ledger, change, { actor, replaying: true })).writes;
-  } catch (error) {
-    if (error instanceof Refusal) return keepTyped(ledger, change);
-    throw error;
+  } catch {
+    // Between pages a job may lack a stage, or a reading its gauge. Failing here would undo the
+    // page, and the next pull would fail on it again.
+    return keepTyped(ledger, change);
   }
 }
 

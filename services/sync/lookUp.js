@@ -3,6 +3,7 @@ import { jobKeyOf } from '../../domain/jobNumber.js';
 import { LIMITS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
 import { noJob } from '../../domain/rules/guards.js';
+import { STAGES } from '../../domain/stages.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { takeJobs } from '../store/inbox.js';
 
@@ -31,7 +32,13 @@ export async function fetchJob({ store, api, sync }, wanted) {
 export async function lookUpJob(shop, wanted) {
   const where = wanted.id ? { id: wanted.id } : { jobKey: jobKeyOf(wanted.number) };
   if (where.jobKey?.length > LIMITS.shortText) throw noJob();
-  const cached = async () => (await shop.store.find('job', where))[0];
+  async function cached() {
+    const [job] = await shop.store.find('job', where);
+    // A first sync that broke off can leave a job without all of its stages.
+    return job && (await shop.store.count('stage', { jobId: job.id })) === STAGES.length
+      ? job
+      : null;
+  }
   const job = (await cached()) ?? (await fetchJob(shop, wanted).then(cached));
   if (!job) throw noJob();
   return job;
