@@ -209,6 +209,7 @@ test('counters, pressures, stopwatches and labels are not taken for the time', (
     (n) => `10:${n}0,600,5000${n}.5`,
     (n) => `10:${n}0,600,${1_073_741_824 + n * 4}`,
     (n) => `2027-01-06,00:${n}0:00,10:${n}0,600`,
+    (n) => `${Date.parse('2027-01-06T09:00Z') / 1000 + n * 600},01:${5 - n}0:00,600`,
     (n) => `Output 1,10:${n}0,600`,
   ]) {
     const log = read([0, 1, 2, 3].map(row), { startDate: '2027-01-06' });

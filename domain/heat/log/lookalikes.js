@@ -44,11 +44,16 @@ export function keepsTime(rows, { column, read, wallClock, linesApart }) {
   const timed = rows
     .map((cells) => ({ ms: read(cells[column]), clock: momentIn(cells[wallClock])?.clock?.ms }))
     .filter(({ ms }) => ms);
+  // A countdown, a set duration or a timer that restarts is no measure of the time.
+  const ticks = timed
+    .slice(1)
+    .map(({ clock }, before) => (clock - timed[before].clock + DAY) % DAY);
+  const steady = ticks.some(Boolean) && !ticks.some((tick) => tick > DAY / 2);
   const fitting = timed.slice(1).filter(({ ms, clock }, before) => {
     const step = ms - timed[before].ms;
     const drift = Math.abs((ms - timed[0].ms - (clock - timed[0].clock)) % DAY);
     const short = Math.abs(step) < linesApart * DAY;
-    return short && !(Math.min(drift, DAY - drift) > CLOCKS_AGREE_MS);
+    return short && !(steady && Math.min(drift, DAY - drift) > CLOCKS_AGREE_MS);
   });
   return fitting.length >= Math.floor((timed.length - 1) / 2);
 }
