@@ -15,6 +15,14 @@ export const STAGES = [...WORK_STAGES, 'dispatch', 'rework'];
 
 export const stageId = (jobId, stage) => derivedId(jobId, stage);
 
+export const newStage = (jobId, stage) => ({
+  id: stageId(jobId, stage),
+  jobId,
+  version: 1,
+  stage,
+  state: 'pending',
+});
+
 export const inStageOrder = (a, b) => STAGES.indexOf(a.stage) - STAGES.indexOf(b.stage);
 
 // `stages` below is a job's stage records by name.

@@ -7,7 +7,7 @@ import { LIMITS } from '../limits.js';
 import { qrPayloadOf } from '../qrPayload.js';
 import { Refusal } from '../refusal.js';
 import { SUPERVISORS } from '../roles.js';
-import { STAGES, stageId } from '../stages.js';
+import { newStage, STAGES } from '../stages.js';
 
 export const job = {
   name: 'job',
@@ -37,12 +37,8 @@ export const job = {
 
   async afterWrite(work, before, after) {
     if (before) return;
-    const jobId = after.id;
-    for (const name of STAGES) {
-      const id = stageId(jobId, name);
-      work.add('stage', { id, jobId, version: 1, stage: name, state: 'pending' });
-    }
-    await work.log(jobId, 'job_created', { toStatus: 'open' });
+    for (const name of STAGES) work.add('stage', newStage(after.id, name));
+    await work.log(after.id, 'job_created', { toStatus: 'open' });
   },
 };
 

@@ -2,7 +2,6 @@
 import { ruleWords } from '../../locales/workflow.js';
 import { Refusal } from '../refusal.js';
 import { touchStage } from '../rules/progress.js';
-import { STAGES } from '../stages.js';
 import { outcomeOf } from './outcome.js';
 
 export const HEAT_STAGE = 'heat_treatment';
@@ -33,10 +32,7 @@ export async function followLoad(work, loadId) {
   const entries = (await work.find('heatTreatment', { loadId })).filter(({ frozen }) => !frozen);
   for (const { id, jobId } of entries) {
     await work.put('heatTreatment', { id, ...mirrorOf(load) });
-    // On a phone, an entry can be there before its job and stages have been pulled.
-    const whole =
-      (await work.get('job', jobId)) && (await work.count('stage', { jobId })) === STAGES.length;
-    if (whole) await touchStage(work, jobId, HEAT_STAGE);
+    await touchStage(work, jobId, HEAT_STAGE);
   }
   return entries;
 }

@@ -1,19 +1,22 @@
 // How stage states and a job's status follow from what is recorded.
-import { currentStageOf } from '../stages.js';
+import { currentStageOf, newStage, STAGES } from '../stages.js';
 import { driftFrom } from '../status.js';
 
-// A job's nine stage records, by name.
+// A job's nine stage records, by name. Between the pages of a sync a phone can lack some, and
+// work goes on with those taken as new.
 export async function stagesOf(books, jobId) {
-  const stages = await books.find('stage', { jobId });
-  return Object.fromEntries(stages.map((stage) => [stage.stage, stage]));
+  const stored = new Map((await books.find('stage', { jobId })).map((one) => [one.stage, one]));
+  return Object.fromEntries(
+    STAGES.map((name) => [name, stored.get(name) ?? newStage(jobId, name)]),
+  );
 }
 
 // One change raises a stage's version once, however many of its effects land there.
 export async function putStage(work, stage, values) {
-  const stored = await work.books.get('stage', stage.id);
+  const stored = (await work.books.get('stage', stage.id)) ?? { version: 1 };
   const undone = values.state !== stage.state && { approvedBy: null, approvedAt: null, note: null };
   work.jobsToSettle.add(stage.jobId);
-  return work.put('stage', { id: stage.id, ...undone, ...values, version: stored.version + 1 });
+  return work.put('stage', { ...stage, ...undone, ...values, version: stored.version + 1 });
 }
 
 export async function moveStage(work, stage, state, note) {
@@ -46,6 +49,8 @@ export async function walkStatus(work, job, path, note) {
 
 export async function settleJob(work, jobId) {
   const job = await work.get('job', jobId);
+  // On a phone, a furnace load can reach a job that has not been pulled yet.
+  if (!job) return;
   const stages = await stagesOf(work, jobId);
   const status = await walkStatus(work, job, driftFrom(job.status, stages));
   const currentStage = currentStageOf(stages);

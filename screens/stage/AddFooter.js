@@ -11,5 +11,9 @@ export const FooterNote = ({ children }) => (
 export function AddFooter({ view: { refusal, entity }, part, add }) {
   if (!refusal) return <Button title={part.addLabel} icon="add" onPress={add} />;
   const wrongRole = refusal.code === 'forbidden';
-  return <FooterNote>{wrongRole ? stageWords.recordedByOthers(entity.writers) : refusal.message}</FooterNote>;
+  return (
+    <FooterNote>
+      {wrongRole ? stageWords.recordedByOthers(entity.writers) : refusal.message}
+    </FooterNote>
+  );
 }

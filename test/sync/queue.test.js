@@ -211,3 +211,12 @@ test('a cached job needs no request, and a miss says why', async (t) => {
     message: 'No job card matches this code',
   });
 });
+
+test('work goes on with a job whose stages a broken-off sync has not brought yet', async (t) => {
+  const { job, phone, add, onServer } = await openPhone(t);
+  phone.sqlite.database.exec(`DELETE FROM stages WHERE stage IN ('deposition', 'rework')`);
+  await add(3);
+  assert.equal((await phone.store.get('job', job.id)).status, 'in_progress');
+  await phone.sync();
+  assert.deepEqual([await onServer(), await phone.counts()], [[3], NOTHING_WAITS]);
+});

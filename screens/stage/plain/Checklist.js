@@ -1,6 +1,14 @@
 // A dispatch checklist: its ticks, its remarks and who completed it.
 import { SyncMark } from '../../../components/job/SyncMark.js';
-import { Button, Group, Inline, Row, showToast, TickRow, Type } from '../../../components/kit/index.js';
+import {
+  Button,
+  Group,
+  Inline,
+  Row,
+  showToast,
+  TickRow,
+  Type,
+} from '../../../components/kit/index.js';
 import { useStore } from '../../../hooks/useShop.js';
 import { fieldWords } from '../../../locales/fields.js';
 import { dispatchWords } from '../../../locales/plainStages.js';

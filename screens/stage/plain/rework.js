@@ -19,7 +19,8 @@ async function closeOne(open, { entity }) {
     label: reason,
     detail: stageNames[stage],
   }));
-  const id = open.length > 1 ? await askToChoose({ title: reworkWords.which, options }) : open[0].id;
+  const id =
+    open.length > 1 ? await askToChoose({ title: reworkWords.which, options }) : open[0].id;
   const entry = open.find((candidate) => candidate.id === id);
   if (!entry) return;
   const action = await askForNote({
@@ -63,6 +64,9 @@ export const reworkPart = {
     const entries = await store.find('rework', { jobId: job.id });
     const open = stillOpen(entries).length;
     if (entries.length === 0) return null;
-    return { text: reworkWords.summary(open, entries.length), tone: open > 0 ? 'danger' : undefined };
+    return {
+      text: reworkWords.summary(open, entries.length),
+      tone: open > 0 ? 'danger' : undefined,
+    };
   },
 };
