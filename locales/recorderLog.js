@@ -11,6 +11,8 @@ export const logWords = {
     `No column holds a time beside readings. Line ${line} reads "${text}". Each row needs a date and time, or a time of day, and a temperature.`,
   noReadings: (line) => `The log has times from line ${line} on, but no temperatures.`,
   badTime: (line, text) => `Line ${line}: "${text}" is not a date and time that exists.`,
+  splitDecimals: (line) =>
+    `Line ${line} has two numbers for each heading, as if commas both separate cells and mark decimals. Export it with semicolons or tabs.`,
   blankTime: (line) => `Line ${line} has readings but no time.`,
   needsDateOrder: (line, text) =>
     `Line ${line}: in "${text}" the day and the month cannot be told apart. Choose the date order (dateOrder).`,

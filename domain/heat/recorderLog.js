@@ -4,7 +4,7 @@ import { isNumber, numberIn } from './log/cells.js';
 import { describeColumns } from './log/headings.js';
 import { cellsOf, findLayout } from './log/layout.js';
 import { LogError } from './log/logError.js';
-import { datedHeadings, splitBySensor } from './log/shapes.js';
+import { datedHeadings, refuseSplitDecimals, splitBySensor, withoutSummary } from './log/shapes.js';
 import { instantsOf, timeReader } from './log/timeline.js';
 import { isTemperature } from './units.js';
 
@@ -120,7 +120,8 @@ export function parseRecorderLog(text, options = {}) {
   refuseLostReadings(rows, start, numbersIn);
   const timed = rows.slice(start).filter((row) => row.time);
   const headings = datedHeadings(timed, numbersIn);
-  const data = timed.filter((row) => !headings.has(row));
+  const data = withoutSummary(timed.filter((row) => !headings.has(row)));
+  if (layout.separator === ',' && data.length) refuseSplitDecimals(rows[start - 1], data, isData);
   const width = data.reduce((most, row) => Math.max(most, row.cells.length), 0);
   if (width * data.length > MOST.cells) throw new LogError(logWords.tooManyCells);
 

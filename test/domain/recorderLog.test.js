@@ -303,3 +303,20 @@ test('a damaged log is read into a sound shape, or refused in words', () => {
   const options = fc.constantFrom({}, { dateOrder: 'mdy', startDate: '2027-01-06' });
   fc.assert(fc.property(edits, options, property), { ...seeded, numRuns: 1500 });
 });
+
+test('a dated total is no reading, but a last reading with a MAX alarm is', () => {
+  const table = 'Time;TC1;Note\n2027-01-05 22:00;600;\n2027-01-05 22:10;400;\n';
+  const valuesWith = (last) => parseRecorderLog(table + last).channels[0].values;
+  assert.deepEqual(
+    valuesWith('2027-01-05 22:10;500;Average\n2027-01-05 22:00;400;Min'),
+    [600, 400],
+  );
+  assert.deepEqual(valuesWith('2027-01-05 22:20;700;MAX'), [600, 400, 700]);
+});
+
+test('decimal commas among separating commas are refused, not read as more channels', () => {
+  const rows = '2027-01-05 22:00,612,5,610,0\n2027-01-05 22:10,613,1,611,9';
+  assert.throws(() => parseRecorderLog(`Time,TC1,TC2\n${rows}`), /Line 2 has two numbers/);
+  assert.equal(parseRecorderLog(`Time,A,B,C,D\n${rows}`).channels.length, 4);
+  assert.equal(parseRecorderLog(`Furnace 2,Bay A,Night\n${rows}`).channels.length, 4);
+});

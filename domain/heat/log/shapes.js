@@ -19,6 +19,29 @@ export function datedHeadings(rows, numbersIn) {
   return new Set(rows.filter(isHeading));
 }
 
+const TIME_HEADING = /time|dat[eu]|zeit|heure|hora/i;
+const SUMMARY = /^(?:max|min|avg|average|mean|total|sum)(?:imum)?\.?:?$/i;
+
+/** Dated totals under the table. A last reading with a "MAX" alarm has a time of its own. */
+export function withoutSummary(rows) {
+  let end = rows.length;
+  while (end > 1 && rows[end - 1].cells.some((cell) => SUMMARY.test(cell))) end -= 1;
+  if (end === rows.length) return rows;
+  const times = new Set(rows.slice(0, end).map((row) => row.written()));
+  return rows.filter((row, at) => at < end || !times.has(row.written()));
+}
+
+/** With commas between cells too, 612,5 would be read as two thermocouples: 612 and 5. */
+export function refuseSplitDecimals(heading, rows, isData) {
+  const names = heading?.cells.filter((_, column) => isData(column)) ?? [];
+  const namesTime = heading?.cells.some((cell, at) => !isData(at) && TIME_HEADING.test(cell));
+  if (!namesTime || !names.length || !names.every(isWord)) return;
+  const isSplit = ({ cells }) =>
+    cells.length === heading.cells.length + names.length &&
+    cells.every((cell, column) => !isData(column) || /^-?\d+$/.test(cell));
+  if (rows.every(isSplit)) throw new LogError(logWords.splitDecimals(rows[0].line));
+}
+
 /** The column in which a few names take turns, row after row, or -1. */
 function sensorColumn(rows, isData) {
   const sample = rows.slice(0, SAMPLED_ROWS + 2 * MOST_SENSORS);
