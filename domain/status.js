@@ -3,7 +3,7 @@ import { ruleWords } from '../locales/workflow.js';
 import { INSPECTORS, ROLES, SUPERVISORS } from './roles.js';
 import { hasOpenRework, stagesLeft } from './stages.js';
 
-export const ACTIVE_STATUSES = ['open', 'in_progress', 'rework', 'ready_for_dispatch'];
+const ACTIVE_STATUSES = ['open', 'in_progress', 'rework', 'ready_for_dispatch'];
 export const CLOSED_STATUSES = ['dispatched', 'cancelled'];
 export const STATUSES = [
   'open',

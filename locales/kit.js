@@ -21,7 +21,6 @@ export const kitWords = {
 export const dateWords = {
   today: 'Today',
   yesterday: 'Yesterday',
-  justNow: 'Just now',
   now: 'Now',
   notSet: 'Not set',
   setTo: (label, shortcut) => `${shortcut}: ${label}`,

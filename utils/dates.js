@@ -1,8 +1,6 @@
 // Days and instants as people read them, in the device's time zone.
-import { format, formatDistanceStrict, isSameDay, isSameYear, parseISO, subDays } from 'date-fns';
+import { format, isSameDay, isSameYear, parseISO, subDays } from 'date-fns';
 import { dateWords } from '../locales/kit.js';
-
-const MINUTE_MS = 60_000;
 
 // parseISO reads a bare day as local midnight, so a due date never shifts.
 export const toDate = (when) => (typeof when === 'string' ? parseISO(when) : new Date(when));
@@ -19,8 +17,3 @@ export function showWhen(when, now = new Date()) {
   if (isSameDay(date, subDays(now, 1))) return `${dateWords.yesterday}, ${showTime(date)}`;
   return isSameYear(date, now) ? format(date, 'd MMM, HH:mm') : showInstant(date);
 }
-
-export const showAgo = (when, now = new Date()) =>
-  now - toDate(when) < MINUTE_MS
-    ? dateWords.justNow
-    : formatDistanceStrict(toDate(when), now, { addSuffix: true });

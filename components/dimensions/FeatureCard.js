@@ -1,11 +1,11 @@
 // What the readings of one feature say: verdicts, profile, form and build-up.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/measures.js';
 import { resultsOfLine, tallyOf } from '../../domain/dimensions/sheet.js';
 import { findingLines, measuredText } from '../../domain/dimensions/wording.js';
 import { verdictWords } from '../../locales/dimensions.js';
 import { measuringWords as words } from '../../locales/measuring.js';
-import { Button, Card, Inline, Type, usePalette } from '../kit/index.js';
+import { Button, Card, Figure, Inline, usePalette } from '../kit/index.js';
 import { FeatureHeading } from './PlanLine.js';
 import { ProfilePlot } from './ProfilePlot.js';
 import { TallyBadges } from './Verdict.js';
@@ -18,18 +18,19 @@ function spanOf(line) {
   return [...new Set(ends)].join(' – ');
 }
 
-function Figure({ label, text, stressed }) {
+function Tile({ label, text, stressed }) {
   const palette = usePalette();
   const backgroundColor = stressed ? palette.primary.tint : palette.field;
   return (
-    <View accessible style={[styles.figure, { backgroundColor }]}>
-      <Type variant="note" tone={stressed ? 'primary' : 'neutral'}>
-        {label}
-      </Type>
-      <Type variant="strong" figures>
-        {text}
-      </Type>
-    </View>
+    <Figure
+      accessible
+      label={label}
+      labelTone={stressed ? 'primary' : 'neutral'}
+      look={{ variant: 'strong' }}
+      style={[styles.figure, { backgroundColor }]}
+    >
+      {text}
+    </Figure>
   );
 }
 
@@ -66,7 +67,7 @@ export function FeatureCard({ line, phase, earlier, onMeasure }) {
       {figures.length > 0 && (
         <Inline wrap gap={6} style={styles.figures}>
           {figures.map(({ key, ...figure }) => (
-            <Figure key={key} {...figure} stressed={key === 'buildUp'} />
+            <Tile key={key} {...figure} stressed={key === 'buildUp'} />
           ))}
         </Inline>
       )}

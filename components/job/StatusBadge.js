@@ -4,7 +4,7 @@ import { detailWords } from '../../locales/jobDetail.js';
 import { statusNames } from '../../locales/workflow.js';
 import { Badge } from '../kit/index.js';
 
-export const STATUS_LOOKS = {
+const STATUS_LOOKS = {
   open: { tone: 'neutral', icon: 'ellipse-outline' },
   in_progress: { tone: 'primary', icon: 'time' },
   on_hold: { tone: 'warning', icon: 'pause-circle' },

@@ -14,6 +14,7 @@ export { Button, IconButton } from './Button.js';
 export { Card, Inline } from './Card.js';
 export { ChoiceField, Segments } from './ChoiceField.js';
 export { Field, FieldMessage } from './Field.js';
+export { Figure } from './Figure.js';
 export { goBack } from './Header.js';
 export { Icon, IconDisc } from './Icon.js';
 export { Notice } from './Notice.js';

@@ -1,7 +1,7 @@
 // Yellow corners round the place to aim at. They ease in when the camera starts.
-import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { VIEWFINDER_YELLOW } from '../../constants/palette.js';
+import { useEaseIn } from '../../hooks/useEaseIn.js';
 
 const EASE_IN_MS = 450;
 
@@ -14,19 +14,7 @@ const PLACES = [
 ].map((place, n) => ({ ...place, transform: [{ rotate: `${n * 90}deg` }] }));
 
 export function Brackets({ shown }) {
-  const [opacity] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    opacity.setValue(0);
-    if (!shown) return undefined;
-    const motion = Animated.timing(opacity, {
-      toValue: 1,
-      duration: EASE_IN_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    motion.start();
-    return motion.stop;
-  }, [opacity, shown]);
+  const opacity = useEaseIn(EASE_IN_MS, shown);
   const scale = opacity.interpolate({ inputRange: [0, 1], outputRange: [1.2, 1] });
   return (
     <Animated.View style={[styles.square, { opacity, transform: [{ scale }] }]}>

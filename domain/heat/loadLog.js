@@ -4,7 +4,7 @@ import { toCelsius } from './units.js';
 const compare = (a, b) => (a < b ? -1 : Number(a > b));
 
 /** The same order on every device, whichever batch arrived first. */
-export const inRecordedOrder = (batches) =>
+const inRecordedOrder = (batches) =>
   [...batches].sort((a, b) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id));
 
 export const liveBatches = (batches) => inRecordedOrder(batches.filter((b) => !b.struckReason));

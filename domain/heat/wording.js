@@ -32,7 +32,7 @@ export function scaleOf(unit) {
   };
 }
 
-export const clockOf = (time) => format(time, 'HH:mm');
+const clockOf = (time) => format(time, 'HH:mm');
 
 export const dayAndClockOf = (time) => format(time, 'd MMM HH:mm');
 

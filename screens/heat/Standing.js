@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
+  Figure,
   IconDisc,
   Inline,
   Notice,
@@ -24,15 +25,17 @@ const TICK_MS = 15_000;
 // A time to wait for is rounded up, so that acting on it is never too early.
 const wholeMinuteAfter = (time) => Math.ceil((time - 1000) / MINUTE) * MINUTE;
 
-const Figure = ({ label, value }) => (
-  <View accessible aria-label={`${label}: ${value}`} role="group" style={styles.figure}>
-    <Type variant="note" tone="muted">
-      {label}
-    </Type>
-    <Type variant="heading" figures style={styles.value}>
-      {value}
-    </Type>
-  </View>
+const Span = ({ label, value }) => (
+  <Figure
+    accessible
+    role="group"
+    aria-label={`${label}: ${value}`}
+    label={label}
+    look={{ style: styles.value }}
+    style={styles.figure}
+  >
+    {value}
+  </Figure>
 );
 
 function Progress({ load: { startAt, procedure, outcome } }) {
@@ -52,10 +55,10 @@ function Progress({ load: { startAt, procedure, outcome } }) {
         tone={remainingMin ? 'primary' : 'success'}
       />
       <Inline wrap gap={0}>
-        <Figure label={words.soaked} value={durationOf(soakedMin)} />
-        <Figure label={words.remaining} value={durationOf(Math.ceil(remainingMin - 1e-3))} />
-        <Figure label={words.elapsed} value={durationOf((now - Date.parse(startAt)) / MINUTE)} />
-        <Figure label={words.coolFrom} value={remainingMin ? cooling : words.coolNow} />
+        <Span label={words.soaked} value={durationOf(soakedMin)} />
+        <Span label={words.remaining} value={durationOf(Math.ceil(remainingMin - 1e-3))} />
+        <Span label={words.elapsed} value={durationOf((now - Date.parse(startAt)) / MINUTE)} />
+        <Span label={words.coolFrom} value={remainingMin ? cooling : words.coolNow} />
       </Inline>
       {overdue && <Notice tone="warning" message={words.overdue(showWhen(readBy))} />}
       {readBy !== null && !overdue && (

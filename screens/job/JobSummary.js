@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { DueBadge, StatusBadge } from '../../components/job/StatusBadge.js';
 import { SyncMark } from '../../components/job/SyncMark.js';
-import { Card, Inline, Notice, Type, usePalette } from '../../components/kit/index.js';
+import { Card, Figure, Inline, Notice, Type, usePalette } from '../../components/kit/index.js';
 import { isClosed } from '../../domain/status.js';
 import { useLive } from '../../hooks/useLive.js';
 import { fieldWords } from '../../locales/fields.js';
@@ -10,18 +10,13 @@ import { formWords } from '../../locales/form.js';
 import { detailWords } from '../../locales/jobDetail.js';
 import { showDay } from '../../utils/dates.js';
 
-function Fact({ label, value }) {
-  return (
-    <View style={styles.fact}>
-      <Type variant="note" tone="muted">
-        {label}
-      </Type>
-      <Type variant="label" selectable>
-        {value || formWords.blank}
-      </Type>
-    </View>
-  );
-}
+const FACT = { variant: 'label', figures: false, selectable: true };
+
+const Fact = ({ label, value }) => (
+  <Figure label={label} look={FACT} style={styles.fact}>
+    {value || formWords.blank}
+  </Figure>
+);
 
 // Whoever picks up a held or cancelled part wants to know why.
 function Stopped({ job, mark }) {

@@ -1,7 +1,7 @@
 // The shell of every printout: paper size, margins and plain black-on-white type.
 import { css, html } from './html.js';
 
-export const PAPERS = {
+const PAPERS = {
   a4: { widthMm: 210, heightMm: 297 },
   letter: { widthMm: 215.9, heightMm: 279.4 },
   label: { widthMm: 100, heightMm: 50 },

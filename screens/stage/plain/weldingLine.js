@@ -1,9 +1,9 @@
 // The welding line stage: each run with its coil consumption, and the job's totals.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { router } from 'expo-router';
 import { RecordForm } from '../../../components/form/RecordForm.js';
 import { ValueList } from '../../../components/form/ValueList.js';
-import { Card, Inline, Notice, Type } from '../../../components/kit/index.js';
+import { Card, Figure, Inline, Notice } from '../../../components/kit/index.js';
 import { machine, welder } from '../../../domain/entities/setup.js';
 import { weldLine } from '../../../domain/entities/weldLine.js';
 import { text } from '../../../domain/fields.js';
@@ -25,18 +25,11 @@ const SHOWN_FIELDS = { ...weldLine.fields, consumed: text(weldWords.consumed) };
 
 const inUse = (records) => records.filter(({ active }) => active);
 
-function Total({ label, amount }) {
-  return (
-    <View style={styles.total}>
-      <Type variant="note" tone="muted">
-        {label}
-      </Type>
-      <Type variant="heading" figures>
-        {weldWords.kg(amount)}
-      </Type>
-    </View>
-  );
-}
+const Total = ({ label, amount }) => (
+  <Figure label={label} style={styles.total}>
+    {weldWords.kg(amount)}
+  </Figure>
+);
 
 function Above({ view: { entries } }) {
   if (entries.length === 0) return null;

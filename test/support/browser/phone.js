@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { fitHardware } from './inPage.js';
 import { putOnPaper } from './paper.js';
 
-export const SIZES = {
+const SIZES = {
   phone: { width: 390, height: 844 },
   small: { width: 360, height: 640 },
   desk: { width: 1280, height: 800 },
