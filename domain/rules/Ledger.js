@@ -6,11 +6,16 @@
 import { ENTITIES } from '../entities/index.js';
 import { layoutOf } from '../tables/rows.js';
 
-const matches = (record, conditions) =>
-  Boolean(record) &&
-  conditions.every(([name, wanted]) =>
-    Array.isArray(wanted) ? wanted.includes(record[name]) : record[name] === wanted,
-  );
+function matches(record, where) {
+  if (!record) return false;
+  for (const name in where) {
+    const wanted = where[name];
+    if (Array.isArray(wanted) ? !wanted.includes(record[name]) : record[name] !== wanted) {
+      return false;
+    }
+  }
+  return true;
+}
 
 function inner(maps, entity) {
   if (!maps.has(entity)) maps.set(entity, new Map());
@@ -23,6 +28,16 @@ export class Ledger {
     this.read = new Map();
     this.answers = new Map();
     this.written = new Map();
+    this.writtenByJob = new Map();
+  }
+
+  // The writes that `where` could match. Without this, a long batch costs its length squared.
+  writesNear(entity, { jobId }) {
+    const writes =
+      typeof jobId === 'string'
+        ? this.writtenByJob.get(entity)?.get(jobId)
+        : this.written.get(entity);
+    return writes?.values() ?? [];
   }
 
   async get(entity, id) {
@@ -36,28 +51,30 @@ export class Ledger {
   async ask(question, entity, where, options) {
     const answers = inner(this.answers, entity);
     const key = question + JSON.stringify([where, options]);
-    if (!answers.has(key)) answers.set(key, await this.books[question](entity, where, options));
-    return answers.get(key);
+    if (answers.has(key)) return answers.get(key);
+    const answer = await this.books[question](entity, where, options);
+    answers.set(key, answer);
+    if (question === 'find' && !ENTITIES.get(entity).bulky) {
+      const read = inner(this.read, entity);
+      for (const record of answer) read.set(record.id, record);
+    }
+    return answer;
   }
 
   async find(entity, where = {}, options) {
     const stored = await this.ask('find', entity, where, options);
-    if (!ENTITIES.get(entity).bulky) {
-      const read = inner(this.read, entity);
-      for (const record of stored) read.set(record.id, record);
+    const writes = this.written.get(entity);
+    const found = stored.filter(({ id }) => !writes?.has(id));
+    for (const { after } of this.writesNear(entity, where)) {
+      if (matches(after, where)) found.push(after);
     }
-    const writes = inner(this.written, entity);
-    const conditions = Object.entries(where);
-    const found = stored.filter(({ id }) => !writes.has(id));
-    for (const { after } of writes.values()) if (matches(after, conditions)) found.push(after);
     return found;
   }
 
   async count(entity, where = {}) {
     let count = await this.ask('count', entity, where);
-    const conditions = Object.entries(where);
-    for (const { before, after } of inner(this.written, entity).values()) {
-      count += matches(after, conditions) - matches(before, conditions);
+    for (const { before, after } of this.writesNear(entity, where)) {
+      count += matches(after, where) - matches(before, where);
     }
     return count;
   }
@@ -65,14 +82,21 @@ export class Ledger {
   // Keeps the first `before`, so that each record has one write however often it changed.
   note({ entity, id, before, after }) {
     const writes = inner(this.written, entity);
-    writes.set(id, { entity, id, before: writes.has(id) ? writes.get(id).before : before, after });
+    const earlier = writes.get(id);
+    const write = Object.assign(earlier ?? { entity, id, before }, { after });
+    writes.set(id, write);
+    // An id that is deleted and used again on another job is listed under both.
+    for (const record of [before, after]) {
+      if (record?.jobId) inner(inner(this.writtenByJob, entity), record.jobId).set(id, write);
+    }
     return after;
   }
 
   // For a record known to be new. It takes the table's shape, so it equals what is read back.
   add(entity, values, before = null) {
-    const after = {};
-    for (const name of layoutOf(entity).columns) after[name] = values[name] ?? null;
+    const { columns, blank } = layoutOf(entity);
+    const after = { ...blank };
+    for (const name of columns) after[name] = values[name] ?? null;
     return this.note({ entity, id: after.id, before, after });
   }
 

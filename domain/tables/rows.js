@@ -16,6 +16,8 @@ function layOut({ table, bulky = [] }) {
   return {
     table,
     columns,
+    // Engines keep a copy of this compact, unlike an object that gains its fields one by one.
+    blank: Object.fromEntries(columns.map((name) => [name, null])),
     lightColumns: columns.filter((name) => !bulky.includes(name)),
     // Changes the row in place: a first sync reads hundreds of thousands.
     toRecord(row) {

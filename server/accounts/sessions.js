@@ -2,6 +2,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { Refusal } from '../../domain/refusal.js';
 import { accountWords } from '../../locales/accounts.js';
+import { runCompiled } from '../database/compiled.js';
 import { digest } from './digest.js';
 
 const HOUR = 3_600_000;
@@ -29,19 +30,27 @@ export async function startSession(trx, user, sessionId = randomUUID()) {
   return { token, refreshToken, user };
 }
 
-const holderOf = (db, kind, secret) =>
+const holderOf = (db, [hash, kind, now]) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .select(['id', 'email', 'name', 'role', 'siteId'])
-    .where('hash', '=', digest(secret))
+    .where('hash', '=', hash)
     .where('kind', '=', kind)
-    .where('expiresAt', '>', Date.now());
+    .where('expiresAt', '>', now);
 
-export const userOfToken = (db, token) => holderOf(db, 'access', token).executeTakeFirst();
+const presented = (kind, secret) => [digest(secret), kind, Date.now()];
+
+export async function userOfToken(db, token) {
+  const values = presented('access', token);
+  const [user] = await runCompiled(db, 'user of token', values, () => holderOf(db, values));
+  return user;
+}
 
 export async function refreshSession(trx, refreshToken) {
-  const found = await holderOf(trx, 'refresh', refreshToken).select('sessionId').executeTakeFirst();
+  const found = await holderOf(trx, presented('refresh', refreshToken))
+    .select('sessionId')
+    .executeTakeFirst();
   if (!found) throw sessionEnded();
   const { sessionId, ...user } = found;
   const graceEnds = Date.now() + GRACE;

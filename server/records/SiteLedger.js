@@ -3,24 +3,16 @@ import { entityNamed } from '../../domain/entities/index.js';
 import { Ledger } from '../../domain/rules/Ledger.js';
 import { layoutOf, toCell } from '../../domain/tables/rows.js';
 import { siteBooks } from './books.js';
+import { insertRows } from './insertRows.js';
 
-// Both databases limit the values in one statement.
-const ROWS_PER_INSERT = 200;
 // A page of the pull is a span of the sequence, so long traces take up more of it.
 const BYTES_PER_STEP = 400;
 
-export async function insertRows(trx, table, rows, key) {
-  for (let at = 0; at < rows.length; at += ROWS_PER_INSERT) {
-    let insert = trx.insertInto(table).values(rows.slice(at, at + ROWS_PER_INSERT));
-    if (key) {
-      const fresh = Object.keys(rows[0])
-        .filter((name) => !key.includes(name))
-        .map((name) => [name, (eb) => eb.ref(`excluded.${name}`)]);
-      insert = insert.onConflict((on) => on.columns(key).doUpdateSet(Object.fromEntries(fresh)));
-    }
-    await insert.execute();
-  }
-}
+const DELETIONS = {
+  table: 'deletions',
+  columns: ['siteId', 'seq', 'entity', 'id', 'jobId'],
+  key: ['siteId', 'entity', 'id'],
+};
 
 function stepsFor({ entity, after }) {
   const bulk = (after && entityNamed(entity).bulky) ?? [];
@@ -66,19 +58,20 @@ export class SiteLedger extends Ledger {
       const rows = { added: [], changed: [] };
       for (const write of writes.values()) {
         const { id, before, after } = write;
-        const row = { siteId, id, seq: this.seqOf.get(write) };
+        const row = [siteId, this.seqOf.get(write)];
         if (after) {
-          for (const name of columns) row[name] = toCell(after[name]);
+          for (const name of columns) row.push(toCell(after[name]));
           (before ? rows.changed : rows.added).push(row);
         } else {
-          deletions.push({ ...row, entity, jobId: before?.jobId ?? null });
+          deletions.push([...row, entity, id, before?.jobId ?? null]);
           await trx.deleteFrom(table).where('siteId', '=', siteId).where('id', '=', id).execute();
         }
       }
-      await insertRows(trx, table, rows.added);
-      await insertRows(trx, table, rows.changed, ['siteId', 'id']);
+      const into = { table, columns: ['siteId', 'seq', ...columns] };
+      await insertRows(trx, into, rows.added);
+      await insertRows(trx, { ...into, key: ['siteId', 'id'] }, rows.changed);
     }
-    await insertRows(trx, 'deletions', deletions, ['siteId', 'entity', 'id']);
+    await insertRows(trx, DELETIONS, deletions);
     await trx.updateTable('sites').set({ seq: this.site.seq }).where('id', '=', siteId).execute();
   }
 }

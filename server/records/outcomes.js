@@ -1,7 +1,8 @@
 // What became of each change, kept so that one sent twice is answered twice and applied once.
-import { insertRows } from './SiteLedger.js';
+import { insertRows } from './insertRows.js';
 
 const IDS_PER_QUERY = 5000;
+const OUTCOMES = { table: 'outcomes', columns: ['siteId', 'id', 'userId', 'status', 'body'] };
 
 export async function openOutcomes(trx, siteId, changes) {
   const ids = [...new Set(changes.flatMap((change) => [change.id, ...(change.after ?? [])]))];
@@ -18,11 +19,11 @@ export async function openOutcomes(trx, siteId, changes) {
   const fresh = [];
   return {
     get: (id) => known.get(id),
-    keep(id, userId, { status, ...body }) {
-      const row = { siteId, id, userId, status, body: JSON.stringify(body) };
-      known.set(id, row);
-      fresh.push(row);
+    keep(id, userId, { status, ...answer }) {
+      const body = JSON.stringify(answer);
+      known.set(id, { userId, status, body });
+      fresh.push([siteId, id, userId, status, body]);
     },
-    store: () => insertRows(trx, 'outcomes', fresh),
+    store: () => insertRows(trx, OUTCOMES, fresh),
   };
 }
