@@ -19,6 +19,7 @@ function layOut({ table, bulky = [] }) {
     // Engines keep a copy of this compact, unlike an object that gains its fields one by one.
     blank: Object.fromEntries(columns.map((name) => [name, null])),
     lightColumns: columns.filter((name) => !bulky.includes(name)),
+    toRow: (record) => columns.map((name) => toCell(record[name])),
     // Changes the row in place: a first sync reads hundreds of thousands.
     toRecord(row) {
       for (const name of booleans) if (row[name] !== null) row[name] = row[name] === 1;

@@ -54,16 +54,15 @@ export class SiteLedger extends Ledger {
     const { trx, siteId } = this;
     const deletions = [];
     for (const [entity, writes] of this.written) {
-      const { table, columns } = layoutOf(entity);
+      const { table, columns, toRow } = layoutOf(entity);
       const rows = { added: [], changed: [] };
       for (const write of writes.values()) {
         const { id, before, after } = write;
-        const row = [siteId, this.seqOf.get(write)];
+        const place = [siteId, this.seqOf.get(write)];
         if (after) {
-          for (const name of columns) row.push(toCell(after[name]));
-          (before ? rows.changed : rows.added).push(row);
+          (before ? rows.changed : rows.added).push(place.concat(toRow(after)));
         } else {
-          deletions.push([...row, entity, id, before?.jobId ?? null]);
+          deletions.push([...place, entity, id, before?.jobId ?? null]);
           await trx.deleteFrom(table).where('siteId', '=', siteId).where('id', '=', id).execute();
         }
       }

@@ -40,12 +40,19 @@ export const pageAnswer = z
       z.object({ entity: z.string(), id: z.string(), jobId: z.string().nullable() }),
     ),
     ...listsOf(SITE_ENTITIES),
+    tables: z.array(
+      z.object({
+        entity: z.string(),
+        columns: z.array(z.string()),
+        rows: z.array(z.array(z.union([z.string(), z.number(), z.null()]))),
+      }),
+    ),
     cursor,
     more: z.boolean(),
     reset,
   })
   .partial()
-  .required({ jobs: true, cursor: true });
+  .required({ cursor: true });
 
 const result = z.looseObject({
   id: z.string(),

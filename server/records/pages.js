@@ -2,14 +2,18 @@
 import { readCursor, writeCursor } from '../../domain/cursor.js';
 import { JOB_ENTITIES, SETUP_ENTITIES, SITE_ENTITIES } from '../../domain/entities/index.js';
 import { inOrder } from '../../domain/order.js';
+import { runCompiled } from '../database/compiled.js';
 import { siteBooks } from './books.js';
 
 // About one step for each row written, so this bounds the size of a page.
 const PAGE_SPAN = 10_000;
+const SHORT_SPAN = 500;
 const IDS_PER_QUERY = 5000;
 
-const readSite = (db, siteId) =>
-  db.selectFrom('sites').select(['epoch', 'seq']).where('id', '=', siteId).executeTakeFirst();
+async function readSite(db, siteId) {
+  const build = () => db.selectFrom('sites').select(['epoch', 'seq']).where('id', '=', siteId);
+  return (await runCompiled(db, 'site', [siteId], build))[0];
+}
 
 // A cursor from the future means that the database was replaced by hand with an older copy.
 export const isFromLostEpoch = (since, site) =>
@@ -26,7 +30,7 @@ function withArrays(job) {
   return job;
 }
 
-async function changedJobs(books, from, to) {
+async function changedJobs({ books, from, to }) {
   const jobs = new Map((await books.changed('job', from, to)).map((job) => [job.id, job]));
   const changed = [];
   for (const { name, table } of JOB_ENTITIES)
@@ -43,39 +47,61 @@ async function changedJobs(books, from, to) {
   return [...jobs.values()];
 }
 
-const emptyPage = (site, seq) => ({
-  jobs: [],
-  deleted: [],
-  ...Object.fromEntries(SITE_ENTITIES.map(({ table }) => [table, []])),
+export async function changedRecords({ books, from, to }, { name, inPull }) {
+  const records = await books.changed(name, from, to);
+  return inPull && records.length > 0 ? inPull(books, records) : records;
+}
+
+function startOf(sinceText, site) {
+  const since = sinceText ? readCursor(sinceText) : null;
+  const reset = isFromLostEpoch(since, site);
+  return { reset, from: since && !reset ? since.seq : 0 };
+}
+
+export async function isFarBehind(db, siteId, sinceText) {
+  const site = await readSite(db, siteId);
+  return site.seq - startOf(sinceText, site).from > SHORT_SPAN;
+}
+
+const placeOf = (site, seq) => ({
   cursor: writeCursor({ ...site, seq }),
   more: seq < site.seq,
   head: writeCursor(site),
 });
 
-export async function readPage(db, siteId, sinceText) {
-  const since = sinceText ? readCursor(sinceText) : null;
+// What both forms of a page share. `rows` is what `readRows(span)` gives, unless nothing is new.
+export async function readSpan(db, siteId, sinceText, readRows) {
   const head = await readSite(db, siteId);
-  if (sinceText === writeCursor(head)) return emptyPage(head, head.seq);
+  if (sinceText === writeCursor(head)) return { deleted: [], ...placeOf(head, head.seq) };
 
   return inSnapshot(db, siteId, async (books, site, trx) => {
-    const reset = isFromLostEpoch(since, site);
-    const from = since && !reset ? since.seq : 0;
+    const { reset, from } = startOf(sinceText, site);
     const to = Math.min(from + PAGE_SPAN, site.seq);
-    const page = { ...emptyPage(site, to), ...(reset && { reset }) };
-    page.jobs = await changedJobs(books, from, to);
-    for (const { name, table, inPull } of SITE_ENTITIES) {
-      const rows = await books.changed(name, from, to);
-      page[table] = inPull && rows.length > 0 ? await inPull(books, rows) : rows;
-    }
-    page.deleted = await trx
+    const place = placeOf(site, to);
+    const rows = await readRows({ books, trx, siteId, from, to, more: place.more });
+    const deleted = await trx
       .selectFrom('deletions')
       .select(['entity', 'id', 'jobId'])
       .where('siteId', '=', siteId)
       .where('seq', '>', from)
       .where('seq', '<=', to)
       .execute();
-    return page;
+    return { rows, deleted, ...place, ...(reset && { reset }) };
   });
+}
+
+const NO_RECORDS = {
+  jobs: [],
+  ...Object.fromEntries(SITE_ENTITIES.map(({ table }) => [table, []])),
+};
+
+export async function readPage(db, siteId, sinceText) {
+  const { rows, ...page } = await readSpan(db, siteId, sinceText, async (span) => {
+    const lists = { jobs: await changedJobs(span) };
+    for (const entity of SITE_ENTITIES) lists[entity.table] = await changedRecords(span, entity);
+    return lists;
+  });
+  return { ...NO_RECORDS, ...rows, ...page };
 }
 
 // `cursor` says how fresh the answer is, so that a phone never lays it over newer rows.

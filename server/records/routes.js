@@ -14,6 +14,7 @@ import { ruleWords } from '../../locales/workflow.js';
 import { batchAnswer, pageAnswer, recordAnswer, setupAnswer, wholeJobAnswer } from './answers.js';
 import { readPage, readSetup, readWholeJobs, readWholeLoad } from './pages.js';
 import { anyObject, batchBody, changeId, describedBody, since } from './schemas.js';
+import { createTablePager } from './tablePages.js';
 import { createWriter } from './writer.js';
 
 const METHODS = { create: 'POST', update: 'PUT', delete: 'DELETE' };
@@ -124,14 +125,22 @@ export async function recordRoutes(app) {
     write(user, body.changes, body.since && readCursor(body.since)),
   );
 
-  const querystring = z.object({ since: since.optional(), number: textSchema().optional() });
+  const querystring = z.object({
+    since: since.optional(),
+    number: textSchema().optional(),
+    form: z.literal('tables').optional().describe('Answer with `tables` in place of the lists'),
+  });
   const summary = 'What changed since a cursor, or the job with a number';
   const page = { tags: ['Sync'], summary, querystring, answer: pageAnswer };
-  app.get('/jobs', { schema: page }, async ({ user, query }) =>
-    query.number === undefined
-      ? { ...(await readPage(app.db, user.siteId, query.since)), user }
-      : readWholeJobs(app.db, user.siteId, { jobKey: jobKeyOf(query.number) }),
-  );
+  const answerInTables = createTablePager(app.db);
+  app.get('/jobs', { schema: page }, async (request, reply) => {
+    const { user, query } = request;
+    if (query.number !== undefined) {
+      return readWholeJobs(app.db, user.siteId, { jobKey: jobKeyOf(query.number) });
+    }
+    if (query.form) return answerInTables(request, reply);
+    return { ...(await readPage(app.db, user.siteId, query.since)), user };
+  });
 
   const wholeJob = {
     tags: ['Jobs'],

@@ -48,10 +48,11 @@ export function connect(sqlite) {
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 export const asList = (values) => JSON.stringify([...values]);
 
-// Row by row is thirty times slower in a browser.
+// Row by row is thirty times slower in a browser. Without jsonb, each cell would reread its row.
 export async function insertAll(tx, verb, table, columns, rows) {
   if (rows.length === 0) return;
   const cells = columns.map((_, n) => `value->>${n}`);
   const into = `${verb} INTO "${table}" ("${columns.join('","')}")`;
-  await tx.run(`${into} SELECT ${cells} FROM json_each(?)`, JSON.stringify(rows));
+  const given = 'WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))';
+  await tx.run(`${given} ${into} SELECT ${cells} FROM given`, JSON.stringify(rows));
 }

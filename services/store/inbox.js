@@ -5,7 +5,7 @@ import { EVERYTHING } from './connection.js';
 import { readNote, writeNote } from './notes.js';
 import { QUEUE_TOPIC } from './pending.js';
 import { underPredictions } from './prediction.js';
-import { writeRows } from './tables.js';
+import { cellsUnder, writeRows, writeTable } from './tables.js';
 
 const KEPT_FOR_RESEND_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -19,21 +19,33 @@ export async function adoptEpoch(tx, cursor) {
 }
 
 // A newer server may send entities that this release has no table for.
+const known = (list = []) => list.filter(({ entity }) => ENTITIES.has(entity));
+
+// A pull brings `tables`. A job or a load that is fetched ahead of it comes as records.
 function writesIn(page) {
-  const writes = (page.deleted ?? []).filter(({ entity }) => ENTITIES.has(entity));
+  const writes = known(page.deleted);
   const add = (entity, records = []) => {
     for (const after of records) writes.push({ entity, id: after.id, after });
   };
   add('job', page.jobs);
-  for (const job of page.jobs) for (const { name, table } of JOB_ENTITIES) add(name, job[table]);
+  for (const job of page.jobs ?? []) {
+    for (const { name, table } of JOB_ENTITIES) add(name, job[table]);
+  }
   for (const { name, table } of SITE_ENTITIES) add(name, page[table]);
   return writes;
 }
 
 function takeRows(tx, page, lanes = []) {
-  const writes = writesIn(page);
-  const ids = () => [...lanes, ...writes.flatMap(({ id, jobId }) => (jobId ? [id, jobId] : id))];
-  return underPredictions(tx, ids, () => writeRows(tx, writes));
+  const [writes, tables] = [writesIn(page), known(page.tables)];
+  const ids = () => [
+    ...lanes,
+    ...writes.flatMap(({ id, jobId }) => (jobId ? [id, jobId] : id)),
+    ...tables.flatMap((table) => cellsUnder('id', table).concat(cellsUnder('jobId', table))),
+  ];
+  return underPredictions(tx, ids, async () => {
+    await writeRows(tx, writes);
+    for (const table of tables) await writeTable(tx, table);
+  });
 }
 
 export async function takePage(tx, page, now) {

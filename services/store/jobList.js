@@ -32,19 +32,29 @@ function filtered({ search = '', numbersOnly = false, status, stage, ids, runnin
 // The very number searched for comes first. Then jobs in the shop before closed ones, newer first.
 export async function listJobs(tx, { limit = 50, ...filters } = {}) {
   const [from, ...values] = filtered(filters);
-  const exact = filters.search?.trim() ? [jobKeyOf(filters.search)] : [];
-  const order = [...exact.map(() => 'jobKey <> ?'), `status IN ('dispatched', 'cancelled')`];
-  const sql = `SELECT * ${from} ORDER BY ${order}, createdAt DESC LIMIT ?`;
-  const rows = await tx.all(sql, ...values, ...exact, limit);
-  return rows.map(layoutOf('job').toRecord);
+  const key = filters.search?.trim() ? jobKeyOf(filters.search) : '';
+  const order = `${filters.status ? '' : `status IN ('dispatched', 'cancelled'),`} createdAt DESC`;
+  // Apart, each is read off an index and stops at the limit, with no sorting.
+  const listed = (test) =>
+    tx.all(`SELECT * ${from} AND ${test} ORDER BY ${order} LIMIT ?`, ...values, key, limit);
+  const exact = key ? await listed('jobKey = ?') : [];
+  const rest = await listed('jobKey IS NOT ?');
+  return [...exact, ...rest].slice(0, limit).map(layoutOf('job').toRecord);
+}
+
+// Triggers keep the counts of all jobs. Only a search has to count its matches.
+function countsOf(tx, filters) {
+  const [from, ...values] = filtered(filters);
+  const counted =
+    values.length > 0 ? `count(*) AS count ${from}` : 'sum(count) AS count FROM jobCounts';
+  return tx.all(`SELECT status, currentStage, ${counted} GROUP BY 1, 2`, ...values);
 }
 
 // Each filter's counts honour the other filter, so a count is what tapping it would show.
 export async function countJobs(tx, { status, stage, running, ...filters } = {}) {
-  const [from, ...values] = filtered(filters);
-  const sql = `SELECT status, currentStage, count(*) AS count ${from} GROUP BY status, currentStage`;
   const counts = { total: 0, byStatus: {}, byStage: {} };
-  for (const row of await tx.all(sql, ...values)) {
+  for (const row of await countsOf(tx, filters)) {
+    if (row.count === 0) continue;
     const inStatus = !status || row.status === status;
     const inStage = !stage || row.currentStage === stage;
     if (inStage) counts.byStatus[row.status] = (counts.byStatus[row.status] ?? 0) + row.count;

@@ -41,7 +41,17 @@ const OWN_SQL = {
     CREATE INDEX touches_recordId ON touches (recordId);
     CREATE TABLE serverCopies (entity TEXT, recordId TEXT, copy TEXT, PRIMARY KEY (recordId, entity));
     CREATE TABLE notes (key TEXT PRIMARY KEY, value TEXT);
-    CREATE INDEX jobs_counts ON jobs (status, currentStage);
+    CREATE TABLE jobCounts (
+      status TEXT, currentStage TEXT, count INTEGER, PRIMARY KEY (status, currentStage));
+    CREATE TRIGGER jobs_added AFTER INSERT ON jobs BEGIN
+      INSERT INTO jobCounts VALUES (new.status, new.currentStage, 1)
+      ON CONFLICT DO UPDATE SET count = count + 1; END;
+    CREATE TRIGGER jobs_removed AFTER DELETE ON jobs BEGIN
+      INSERT INTO jobCounts VALUES (old.status, old.currentStage, -1)
+      ON CONFLICT DO UPDATE SET count = count - 1; END;
+    CREATE INDEX jobs_status ON jobs (status, createdAt DESC);
+    CREATE INDEX jobs_stage
+      ON jobs (currentStage, status IN ('dispatched', 'cancelled'), createdAt DESC);
     CREATE INDEX jobs_listed ON jobs (status IN ('dispatched', 'cancelled'), createdAt DESC)`,
 };
 

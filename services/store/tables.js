@@ -32,17 +32,35 @@ export function phoneBooks(tx) {
 // What a live query listens for: an entity, one job's records of it, or one record.
 export const topicOf = (entity, jobId) => (jobId ? `${entity}@${jobId}` : entity);
 
+// `rows` are arrays of cells. A newer server may send columns that this release lacks.
+export async function writeTable(tx, { entity, columns, rows }) {
+  const layout = layoutOf(entity);
+  const isKnown = (_, n) => layout.columns.includes(columns[n]);
+  const known = columns.every(isKnown) ? rows : rows.map((row) => row.filter(isKnown));
+  await insertAll(tx, 'REPLACE', layout.table, columns.filter(isKnown), known);
+  for (const id of cellsUnder('id', { columns, rows })) tx.changed.add(id);
+  for (const jobId of new Set(cellsUnder('jobId', { columns, rows }))) {
+    tx.changed.add(topicOf(entity, jobId));
+  }
+  tx.changed.add(entity);
+}
+
+export function cellsUnder(name, { columns, rows }) {
+  const n = columns.indexOf(name);
+  return n < 0 ? [] : rows.map((row) => row[n]);
+}
+
 // `writes` are { entity, id, after }, with no `after` for a removal. Removals go first.
 export async function writeRows(tx, writes) {
   const byEntity = new Map();
-  for (const { entity, id, before, after } of writes) {
+  for (const { entity, id, after } of writes) {
     if (!byEntity.has(entity)) byEntity.set(entity, { kept: [], gone: [] });
     if (after) byEntity.get(entity).kept.push(after);
     else byEntity.get(entity).gone.push(id);
-    tx.changed.add(id).add(topicOf(entity, (after ?? before)?.jobId));
+    tx.changed.add(id);
   }
   for (const [entity, { kept, gone }] of byEntity) {
-    const { table, columns } = layoutOf(entity);
+    const { table, columns, toRow } = layoutOf(entity);
     if (gone.length > 0) {
       const sql = `DELETE FROM "${table}" WHERE id ${IN_LIST}`;
       const returned = columns.includes('jobId') ? 'jobId' : 'id';
@@ -50,8 +68,6 @@ export async function writeRows(tx, writes) {
         tx.changed.add(topicOf(entity, jobId));
       }
     }
-    const rows = kept.map((record) => columns.map((name) => toCell(record[name])));
-    await insertAll(tx, 'REPLACE', table, columns, rows);
-    tx.changed.add(entity);
+    await writeTable(tx, { entity, columns, rows: kept.map(toRow) });
   }
 }
