@@ -21,7 +21,7 @@ export async function insertRows(trx, into, rows) {
     // Powers of two keep the kinds of statement few.
     const count = Math.min(MOST_ROWS, 2 ** Math.floor(Math.log2(rows.length - at)));
     const part = rows.slice(at, (at += count));
-    const shape = `insert ${count} ${into.table} ${into.columns.length} ${into.key}`;
+    const shape = `insert ${count} ${into.table} ${into.columns} ${into.key}`;
     await runCompiled(trx, shape, [].concat(...part), () => insertOf(trx, into, part));
   }
 }

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { Refusal } from '../../../domain/refusal.js';
 import { renewEpochs } from '../../../server/accounts/sites.js';
-import { insertRows } from '../../../server/records/SiteLedger.js';
+import { insertRows } from '../../../server/records/insertRows.js';
 import { openStandIn, STAFF } from '../../support/standIn.js';
 import { ACTIONS } from './actions.js';
 import { audit } from './audit.js';
@@ -90,7 +90,9 @@ async function restore(world) {
       await db
         .deleteFrom(table)
         .execute()
-        .then(() => insertRows(db, table, rows));
+        .then(() =>
+          insertRows(db, { table, columns: Object.keys(rows[0] ?? {}) }, rows.map(Object.values)),
+        );
   }
   await renewEpochs(db);
   Object.assign(world, { applied: new Set(world.backup.applied), stragglers: [] });

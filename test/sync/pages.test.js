@@ -1,0 +1,49 @@
+// A pull of several pages, in the form that phones ask for.
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { openDevice } from '../support/device.js';
+import { newJob, newPoint, send } from '../support/quickChanges.js';
+import { openShopFloor } from '../support/shopFloor.js';
+
+test('a first sync in pages brings every row, and a save made on the way', async (t) => {
+  const floor = await openShopFloor(t);
+  const early = await floor.newJob({ jobNumber: 'J-0' });
+  await send(floor.supervisor, newPoint(early.id, 'A'));
+  const [{ version }] = await send(floor.supervisor, newJob('J-1'));
+  for (const batch of [1, 2, 3]) {
+    const jobs = Array.from({ length: 400 }, (_, n) => newJob(`J-${batch}-${n}`));
+    await send(floor.supervisor, ...jobs);
+  }
+  // This moves the job's own row to the last page, and leaves its entry on the first.
+  const hold = { status: 'on_hold', version, note: 'No wire' };
+  assert.equal((await floor.supervisor.call('POST', `/jobs/${early.id}/status`, hold)).status, 200);
+
+  const phone = await (
+    await openDevice(floor, { serverUrl: await floor.listen() })
+  ).signIn('inspector');
+  const first = await phone.api.get('/jobs', { params: { since: '', form: 'tables' } });
+  assert.equal(first.more, true);
+  assert.ok(
+    first.tables.find(({ entity }) => entity === 'job').rows.some(([id]) => id === early.id),
+  );
+
+  let saving;
+  const stop = phone.store.watch(
+    (store) => store.get('job', early.id),
+    ({ data }) => {
+      const point = { jobId: early.id, point: 'B', thicknessMm: 0.1 + 0.2 };
+      if (data) saving ??= phone.save('deposition', 'create', point).then(() => phone.sync());
+    },
+  );
+  t.after(stop);
+  await phone.sync();
+  await saving;
+
+  const byPoint = (a, b) => a.point.localeCompare(b.point);
+  const onServer = (await early.read()).depositions.sort(byPoint);
+  assert.equal(onServer.length, 2);
+  assert.deepEqual((await phone.store.find('deposition')).sort(byPoint), onServer);
+  assert.equal(await phone.store.count('stage'), 9 * 1202);
+  assert.deepEqual((await phone.store.countJobs()).byStatus, { open: 1201, on_hold: 1 });
+  assert.equal(phone.state.progress, null);
+});
