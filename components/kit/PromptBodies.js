@@ -27,7 +27,7 @@ function NoteBody({ label = kitWords.note, initial = '', optional, suggestions, 
         onSubmitEditing={finish}
         maxLength={prompt.maxLength}
         autoFocus={!suggestions && !optional}
-        error={tried && missing ? kitWords.required : undefined}
+        error={tried && missing ? kitWords.required : prompt.error}
       />
       {suggestions ? (
         <Inline wrap>

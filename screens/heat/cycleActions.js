@@ -1,6 +1,6 @@
 // The changes to a cycle that need only a question.
 import { router } from 'expo-router';
-import { askForNote, askToChoose, askToConfirm, goBack } from '../../components/kit/index.js';
+import { askToChoose, askToConfirm, goBack } from '../../components/kit/index.js';
 import { entityNamed } from '../../domain/entities/index.js';
 import { editOfLoad, strikeOut } from '../../domain/heat/changes.js';
 import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
@@ -9,64 +9,68 @@ import { LIMITS } from '../../domain/limits.js';
 import { fieldWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { attempt } from '../job/attempt.js';
+import { attemptWithNote } from '../job/attemptWithNote.js';
 import { entryPath, stagePath } from '../job/paths.js';
 import { deleteEntry } from '../stage/stageActions.js';
 import { cyclePath } from './looks.js';
 
-const askWhy = (title, question) =>
-  askForNote({
+const withReason = (cycle, title, question) =>
+  attemptWithNote({
     title,
     confirmLabel: title,
     label: fieldWords.reason,
     maxLength: LIMITS.shortText,
+    about: cycle.entry.id,
+    beforeSave: cycle.mayChange,
     ...question,
   });
 
-const change = async (cycle, one) => (await cycle.mayChange()) && attempt([one]);
-
-export async function strike(cycle, batch, text) {
-  const question = {
+export const strike = (cycle, batch, text) =>
+  withReason(cycle, words.strike, {
+    about: batch.id,
     message: words.strikeHelp(text),
     suggestions: words.strikeReasons,
     danger: true,
-  };
-  const reason = await askWhy(words.strike, question);
-  if (reason) await change(cycle, strikeOut(batch, reason));
-}
+    changesOf: (reason) => [strikeOut(batch, reason)],
+  });
 
 export async function flipThermocouple(cycle, name) {
   const { load } = cycle;
   const leftOut = load.leftOut.filter((left) => left.name !== name);
   if (leftOut.length === load.leftOut.length) {
-    const question = { message: words.leaveOutHelp, suggestions: words.leaveOutReasons };
-    const reason = await askWhy(words.leaveOut(name), question);
-    if (!reason) return;
-    leftOut.push({ name, reason });
-  } else {
-    const title = words.countAgain(name);
-    if (!(await askToConfirm({ title, confirmLabel: title }))) return;
+    return withReason(cycle, words.leaveOut(name), {
+      message: words.leaveOutHelp,
+      suggestions: words.leaveOutReasons,
+      changesOf: (reason) => [editOfLoad(load, { leftOut: [...leftOut, { name, reason }] })],
+    });
   }
-  await change(cycle, editOfLoad(load, { leftOut }));
+  const title = words.countAgain(name);
+  const sure = (await askToConfirm({ title, confirmLabel: title })) && (await cycle.mayChange());
+  return sure && attempt([editOfLoad(load, { leftOut })]);
 }
 
-export async function offerRework(cycle) {
+export function offerRework(cycle) {
   const found = findingsOfCycle(cycle).filter(({ isDeviation }) => isDeviation);
-  const initial = cycle.load.abortReason || found.map(({ text }) => text).join('\n');
-  const reason = await askWhy(words.raiseRework, {
-    initial,
+  const payload = { jobId: cycle.job.id, stage: HEAT_STAGE };
+  return withReason(cycle, words.raiseRework, {
+    initial: cycle.load.abortReason || found.map(({ text }) => text).join('\n'),
     maxLength: LIMITS.remarks,
     danger: true,
+    beforeSave: null,
+    changesOf: (reason) => [{ entity: 'rework', op: 'create', payload: { ...payload, reason } }],
+    success: words.reworkRaised,
   });
-  const payload = { jobId: cycle.job.id, stage: HEAT_STAGE, reason };
-  if (reason) await attempt([{ entity: 'rework', op: 'create', payload }], words.reworkRaised);
 }
 
-async function abort(cycle) {
-  const question = { message: words.abortHelp, suggestions: words.abortReasons, danger: true };
-  const abortReason = await askWhy(words.abort, question);
-  const endAt = new Date().toISOString();
-  if (abortReason) await change(cycle, editOfLoad(cycle.load, { abortReason, endAt }));
-}
+const abort = (cycle) =>
+  withReason(cycle, words.abort, {
+    message: words.abortHelp,
+    suggestions: words.abortReasons,
+    danger: true,
+    changesOf: (abortReason) => [
+      editOfLoad(cycle.load, { abortReason, endAt: new Date().toISOString() }),
+    ],
+  });
 
 async function remove({ entry, stage, job }) {
   const deletion = entry.loadId ? { message: words.removeHelp } : undefined;

@@ -1,10 +1,11 @@
 // Asking for a status move, with the question that each one needs first.
-import { askForNote, askToChoose, askToConfirm } from '../../components/kit/index.js';
+import { askToChoose, askToConfirm } from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { readCard } from '../../domain/rules/statusMove.js';
 import { CLOSED_STATUSES, movesOpenTo } from '../../domain/status.js';
 import { detailWords, moveWords } from '../../locales/jobDetail.js';
 import { attempt } from './attempt.js';
+import { attemptWithNote } from './attemptWithNote.js';
 
 const LOOKS = {
   start: { icon: 'play' },
@@ -15,42 +16,42 @@ const LOOKS = {
   cancel: { icon: 'close', danger: true },
 };
 
-const anyNote = { optional: true, maxLength: LIMITS.remarks };
-
-// Each resolves to the note, or to null if the person thinks better of it.
-const QUESTIONS = {
-  hold: ({ jobNumber }) =>
-    askForNote({
-      ...anyNote,
-      title: moveWords.holdTitle(jobNumber),
-      suggestions: moveWords.holdReasons,
-      confirmLabel: moveWords.hold,
-    }),
-  cancel: ({ jobNumber }) =>
-    askForNote({
-      ...anyNote,
-      title: moveWords.cancelTitle(jobNumber),
-      message: moveWords.final,
-      confirmLabel: moveWords.cancel,
-      cancelLabel: moveWords.keep,
-      danger: true,
-    }),
-  async dispatch({ jobNumber }) {
-    const title = moveWords.dispatchTitle(jobNumber);
-    const question = { title, message: moveWords.final, confirmLabel: moveWords.dispatchNow };
-    return (await askToConfirm(question)) ? '' : null;
-  },
+const NOTES = {
+  hold: (jobNumber) => ({
+    title: moveWords.holdTitle(jobNumber),
+    suggestions: moveWords.holdReasons,
+    confirmLabel: moveWords.hold,
+  }),
+  cancel: (jobNumber) => ({
+    title: moveWords.cancelTitle(jobNumber),
+    message: moveWords.final,
+    confirmLabel: moveWords.cancel,
+    cancelLabel: moveWords.keep,
+    danger: true,
+  }),
 };
+
+const mayDispatch = ({ jobNumber }) =>
+  askToConfirm({
+    title: moveWords.dispatchTitle(jobNumber),
+    message: moveWords.final,
+    confirmLabel: moveWords.dispatchNow,
+  });
 
 /** `move` comes from planMove or movesOpenTo. */
 export async function makeMove(job, move) {
-  const note = move.name in QUESTIONS ? await QUESTIONS[move.name](job) : '';
-  if (note === null) return false;
-  const payload = { jobId: job.id, status: move.to, version: job.version, note };
-  const change = { entity: 'jobStatus', op: 'update', payload, seen: job };
+  const payload = { jobId: job.id, status: move.to, version: job.version };
+  const changesOf = (note) => [
+    { entity: 'jobStatus', op: 'update', payload: { ...payload, note }, seen: job },
+  ];
   // A closed job has a notice of its own, which also says whether the server has it yet.
-  const closes = CLOSED_STATUSES.includes(move.to);
-  return attempt([change], !closes && moveWords.moved(job.jobNumber, move.to));
+  const success = !CLOSED_STATUSES.includes(move.to) && moveWords.moved(job.jobNumber, move.to);
+  if (move.name in NOTES) {
+    const note = { ...NOTES[move.name](job.jobNumber), optional: true, maxLength: LIMITS.remarks };
+    return attemptWithNote({ ...note, about: job.id, changesOf, success });
+  }
+  if (move.name === 'dispatch' && !(await mayDispatch(job))) return false;
+  return attempt(changesOf(''), success);
 }
 
 export async function changeStatus(store, user, job) {

@@ -1,10 +1,11 @@
 // Deleting an entry and deciding a stage, each with the question that comes first.
-import { askForNote, askToConfirm } from '../../components/kit/index.js';
+import { askToConfirm } from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { WORK_STAGES } from '../../domain/stages.js';
 import { decisionWords, stageWords } from '../../locales/stage.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { attempt } from '../job/attempt.js';
+import { attemptWithNote } from '../job/attemptWithNote.js';
 
 const isApproved = ({ stage, state }) => state === 'done' && WORK_STAGES.includes(stage);
 
@@ -36,32 +37,32 @@ export async function deleteEntry(entry, { entity, stage }, deletion) {
   return sure && attempt(changes, stageWords.removed(entity.label));
 }
 
-async function noteFor(state, stage, concerns) {
-  const verb = decisionWords[state];
-  const question = {
-    title: decisionWords.title(verb, stage.stage),
-    confirmLabel: decisionWords.confirm(verb),
-    maxLength: LIMITS.remarks,
-  };
-  if (state === 'rejected') {
-    return askForNote({ ...question, message: decisionWords.rejectHelp, danger: true });
-  }
-  if (state === 'in_progress') {
-    return askForNote({ ...question, message: decisionWords.reopenHelp, optional: true });
-  }
-  if (concerns.length === 0) {
-    return (await askToConfirm({ ...question, message: decisionWords.approveHelp })) ? '' : null;
-  }
+/** What to ask about the note, or null if the decision needs none. */
+function noteFor(state, concerns) {
+  if (state === 'rejected') return { message: decisionWords.rejectHelp, danger: true };
+  if (state === 'in_progress') return { message: decisionWords.reopenHelp, optional: true };
+  if (concerns.length === 0) return null;
   const empty = concerns.includes(ruleWords.noEntries);
   const suggestions = empty ? decisionWords.emptyNotes : decisionWords.flaggedNotes;
-  return askForNote({ ...question, message: ruleWords.noteNeeded(concerns), suggestions });
+  return { message: ruleWords.noteNeeded(concerns), suggestions };
 }
 
 // The version is the one on screen at the tap, so entries that arrive meanwhile refuse it.
-export async function decide(stage, state, concerns) {
-  const note = await noteFor(state, stage, concerns);
-  if (note === null) return false;
-  const payload = { jobId: stage.jobId, stage: stage.stage, state, version: stage.version, note };
-  const change = { entity: 'stage', op: 'update', payload };
-  return attempt([change], decisionWords.decided[state](stage.stage));
+export async function decide({ id, jobId, stage, version }, state, concerns) {
+  const verb = decisionWords[state];
+  const question = {
+    title: decisionWords.title(verb, stage),
+    confirmLabel: decisionWords.confirm(verb),
+  };
+  const changesOf = (note) => [
+    { entity: 'stage', op: 'update', payload: { jobId, stage, state, version, note } },
+  ];
+  const success = decisionWords.decided[state](stage);
+  const note = noteFor(state, concerns);
+  if (note) {
+    const saving = { about: id, changesOf, success, maxLength: LIMITS.remarks };
+    return attemptWithNote({ ...question, ...note, ...saving });
+  }
+  const sure = await askToConfirm({ ...question, message: decisionWords.approveHelp });
+  return sure && attempt(changesOf(''), success);
 }

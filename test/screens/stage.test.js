@@ -125,6 +125,24 @@ test('an approval does not cover an entry that arrived while it was being confir
   expect(stateOf(await onServer(job), 'deposition')).toBe('in_progress');
 });
 
+test('a note outlives a refused save, in the open sheet and in the next', async () => {
+  const { job } = await jobWithPoint();
+  await openStage('inspector', job, 'deposition');
+  await tap('Reject');
+  await fillIn({ Note: 'Porous at the crown' });
+  await addEntry(shop, 'inspector2', job, 'depositions', { point: 'Edge', thicknessMm: 1 });
+  await sync();
+  await tap('Reject stage');
+  await see('Updated by someone else — review');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Porous at the crown');
+  await tap('Cancel');
+  await see('Edge');
+  await tap('Reject');
+  await tap('Reject stage');
+  await see('Rejected');
+  expect((await onServer(job)).reworks).toMatchObject([{ reason: 'Porous at the crown' }]);
+});
+
 test('a done stage is reopened, or rejected with a reason that becomes its rework', async () => {
   const { job } = await jobWithPoint();
   await approve(shop, job, ['deposition']);

@@ -1,10 +1,10 @@
 // The rework stage: what has to be done again, and closing it once it has been.
-import { askForNote, askToChoose, Button } from '../../../components/kit/index.js';
+import { askToChoose, Button } from '../../../components/kit/index.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { fieldWords } from '../../../locales/fields.js';
 import { reworkWords } from '../../../locales/plainStages.js';
 import { stageNames } from '../../../locales/workflow.js';
-import { attempt } from '../../job/attempt.js';
+import { attemptWithNote } from '../../job/attemptWithNote.js';
 import { AddFooter } from '../AddFooter.js';
 import { changeTo } from '../stageActions.js';
 
@@ -23,7 +23,8 @@ async function closeOne(open, { entity }) {
     open.length > 1 ? await askToChoose({ title: reworkWords.which, options }) : open[0].id;
   const entry = open.find((candidate) => candidate.id === id);
   if (!entry) return;
-  const action = await askForNote({
+  await attemptWithNote({
+    about: entry.id,
     title: reworkWords.close,
     message: entry.reason,
     label: fieldWords.action,
@@ -32,9 +33,9 @@ async function closeOne(open, { entity }) {
     suggestions: reworkWords.actions,
     maxLength: LIMITS.remarks,
     confirmLabel: reworkWords.closeNow,
+    changesOf: (action) => [changeTo(entity, 'update', entry, { action, closed: true })],
+    success: reworkWords.closed,
   });
-  if (action === null) return;
-  await attempt([changeTo(entity, 'update', entry, { action, closed: true })], reworkWords.closed);
 }
 
 function Footer(props) {
