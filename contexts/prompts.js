@@ -20,7 +20,10 @@ function ask(kind, options) {
 /** `{ title, message, confirmLabel, cancelLabel, danger }`; resolves to true or false. */
 export const askToConfirm = async (options) => (await ask('confirm', options)) === true;
 
-/** As askToConfirm, and `{ label, initial, optional, suggestions, maxLength, error }`; text or null. */
+/**
+ * As askToConfirm, with `{ label, initial, optional, suggestions, maxLength, multiline, error }`.
+ * Resolves to the text, or null.
+ */
 export const askForNote = (options) => ask('note', options);
 
 /** `{ title, message, options: [{ value, label, detail, icon, danger, disabled }], selected }`. */

@@ -85,6 +85,7 @@ export const reworkWords = {
 export const dispatchWords = {
   empty: 'No checklist yet',
   emptyHelp: 'It starts as a copy of a template from Setup.',
+  notYours: 'A supervisor fills it in before the job is dispatched.',
   start: 'Start checklist',
   which: 'Which checklist?',
   noTemplate: 'Setup has no checklist template in use.',

@@ -14,12 +14,14 @@ export function FeatureHeading({ feature, requirement, trailing }) {
       <Balloon number={feature.balloon} />
       <View style={styles.words}>
         <Type variant="header">{feature.name}</Type>
-        <Type variant="note" tone="muted" figures>
+        <Inline wrap style={styles.limits}>
           <Type variant="caption" figures>
             {requirement.text}
           </Type>
-          {`  ${limitsLine(requirement)}`}
-        </Type>
+          <Type variant="note" tone="muted" figures>
+            {limitsLine(requirement)}
+          </Type>
+        </Inline>
       </View>
       {trailing}
     </Inline>
@@ -49,4 +51,5 @@ export function PlanLine({ feature, trailing }) {
 
 const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
+  limits: { rowGap: 0 },
 });

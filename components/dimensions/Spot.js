@@ -27,12 +27,12 @@ export function SpotHeading({ spot, onPress }) {
           </Type>
           {onPress && <Icon name="chevron-down" size={16} tone="muted" />}
         </Inline>
-        <Type variant="label" tone="muted" figures numberOfLines={1}>
+        <Type variant="label" tone="neutral" figures>
           {spot.requirement.text}
         </Type>
       </View>
       {place ? (
-        <Type testID="spot" variant="header" tone="primary" figures>
+        <Type testID="spot" variant="header" tone="primary" figures style={styles.place}>
           {place}
         </Type>
       ) : null}
@@ -158,6 +158,7 @@ export function TypedVerdict({
 const styles = StyleSheet.create({
   heading: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
   grow: { flex: 1 },
+  place: { maxWidth: '36%', textAlign: 'right' },
   shrink: { flexShrink: 1 },
   strip: { flexGrow: 0, flexShrink: 0, minHeight: TARGET },
   chips: { gap: CHIP_GAP },

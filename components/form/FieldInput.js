@@ -52,7 +52,7 @@ function Typed({ field, value, onChange, inputRef, onNext, last, ...props }) {
 }
 
 function Reference({ field, ...props }) {
-  const { data = [] } = useLive((store) => store.find(field.entity, {}), [field.entity]);
+  const { data = [], error } = useLive((store) => store.find(field.entity, {}), [field.entity]);
   const options = data
     .filter(({ id, active }) => active !== false || field.inactiveToo || id === props.value)
     .sort(byName)
@@ -61,7 +61,8 @@ function Reference({ field, ...props }) {
       label: nameOf(record),
       detail: record.qualificationCode,
     }));
-  return <ChoiceField sheet options={options} emptyMessage={formWords.noneInSetup} {...props} />;
+  const emptyMessage = error?.message ?? formWords.noneInSetup;
+  return <ChoiceField sheet options={options} emptyMessage={emptyMessage} {...props} />;
 }
 
 // A question with no default needs an answer, and a switch would answer it by itself.

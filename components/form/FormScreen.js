@@ -1,10 +1,13 @@
 // A screen of fields, with Save and whatever stopped the last save in its footer.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GAP } from '../../constants/measures.js';
 import { formWords } from '../../locales/form.js';
 import { Button, FieldMessage, Notice, Screen } from '../kit/index.js';
 import { FieldInput, isTyped } from './FieldInput.js';
+
+// Above this text size, two labels no longer fit side by side on a phone.
+const MOST_PAIRED_SCALE = 1.25;
 
 export const plainFields = (entity) =>
   Object.keys(entity.fields).filter(
@@ -14,6 +17,7 @@ export const plainFields = (entity) =>
 /** `state` comes from useEntityForm. A nested array in `fields` puts those fields side by side. */
 export function FormFields({ state, fields = plainFields(state.entity), fieldProps }) {
   const { entity, form, values, errors, submit } = state;
+  const rows = useWindowDimensions().fontScale > MOST_PAIRED_SCALE ? fields.flat() : fields;
   // The form's own setFocus waits a tick, by when a wired gauge has typed the next value.
   const [inputs] = useState(() => new Map());
   const typedNames = fields.flat().filter((name) => isTyped(entity.fields[name]));
@@ -38,7 +42,7 @@ export function FormFields({ state, fields = plainFields(state.entity), fieldPro
     );
   };
 
-  return fields.map((names) =>
+  return rows.map((names) =>
     Array.isArray(names) ? (
       <View key={names[0]} style={styles.pair}>
         {names.map((name) => input(name, styles.half))}

@@ -10,10 +10,17 @@ export function Card({ style, ...rest }) {
   return <Surface style={[styles.card, { backgroundColor }, style]} {...rest} />;
 }
 
-export function Inline({ gap = 8, wrap, spread, style, ...rest }) {
+export function Inline({ gap = 8, wrap, spread, stretch, style, ...rest }) {
   return (
     <View
-      style={[styles.inline, { gap }, wrap && styles.wrap, spread && styles.spread, style]}
+      style={[
+        styles.inline,
+        { gap },
+        wrap && styles.wrap,
+        spread && styles.spread,
+        stretch && styles.stretch,
+        style,
+      ]}
       {...rest}
     />
   );
@@ -23,5 +30,6 @@ const styles = StyleSheet.create({
   card: { padding: GUTTER, gap: 8, borderRadius: RADIUS.card, boxShadow: CARD_SHADOW },
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  stretch: { alignItems: 'stretch' },
   spread: { justifyContent: 'space-between' },
 });

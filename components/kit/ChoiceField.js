@@ -20,8 +20,10 @@ export function Segments({ label, options, value, onChange }) {
       aria-label={label}
       style={[styles.track, { backgroundColor: palette.neutral.tint }]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const selected = option.value === value;
+        // With nothing chosen, the options would otherwise read as one button.
+        const ruled = index > 0 && !selected && options[index - 1].value !== value;
         return (
           <Tap
             key={String(option.value)}
@@ -31,6 +33,7 @@ export function Segments({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && { backgroundColor: palette.action }]}
           >
+            {ruled && <View style={[styles.rule, { backgroundColor: palette.outline }]} />}
             <Type variant="label" center tone={selected ? 'onAction' : undefined}>
               {option.label}
             </Type>
@@ -77,6 +80,7 @@ export function ChoiceField({ options, value, onChange, sheet, emptyMessage, ...
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.control },
+  rule: { position: 'absolute', left: 0, top: 12, bottom: 12, width: 1 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

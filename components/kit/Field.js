@@ -26,12 +26,17 @@ export function Field({ label, optional, aside, error, warning, hint, style, chi
   return (
     <View style={[styles.field, style]}>
       {label ? (
-        <Inline spread>
+        <Inline wrap spread={Boolean(aside)} style={styles.heading}>
           <Type variant="label" style={styles.shrink}>
             {label}
           </Type>
           {typeof remark === 'string' ? (
-            <Type variant="note" tone="muted" figures style={styles.shrink}>
+            <Type
+              variant={aside ? 'caption' : 'note'}
+              tone={aside ? 'neutral' : 'muted'}
+              figures
+              style={styles.shrink}
+            >
               {remark}
             </Type>
           ) : (
@@ -60,6 +65,7 @@ export function useFieldBox({ error, warning, focused } = {}) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  heading: { rowGap: 0 },
   shrink: { flexShrink: 1 },
   message: { flexDirection: 'row', gap: 5 },
   box: {

@@ -10,6 +10,9 @@ import { Type } from './Type.js';
 export const goBack = (fallback = '/') =>
   router.canGoBack() ? router.back() : router.replace(fallback);
 
+// A header has one line for each text, and room for little more than this.
+const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.25 };
+
 export function Header({ title, subtitle, tab, actions, backTo, onBack }) {
   return (
     <View style={[READABLE, styles.header, tab && styles.tabHeader]}>
@@ -23,11 +26,11 @@ export function Header({ title, subtitle, tab, actions, backTo, onBack }) {
         />
       )}
       <View style={styles.titles}>
-        <Type role="heading" variant={tab ? 'title' : 'header'} center={!tab} numberOfLines={1}>
+        <Type role="heading" variant={tab ? 'title' : 'header'} center={!tab} {...oneLine}>
           {title}
         </Type>
         {subtitle ? (
-          <Type variant="note" tone="muted" center={!tab} numberOfLines={1}>
+          <Type variant="note" tone="muted" center={!tab} {...oneLine}>
             {subtitle}
           </Type>
         ) : null}
@@ -40,6 +43,6 @@ export function Header({ title, subtitle, tab, actions, backTo, onBack }) {
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
   tabHeader: { minHeight: 72, paddingTop: 12, paddingHorizontal: GUTTER },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 4 },
   actions: { minWidth: TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -5,13 +5,13 @@ import { kitWords } from '../../locales/kit.js';
 import { Button } from './Button.js';
 import { Inline } from './Card.js';
 import { Icon } from './Icon.js';
+import { PromptLayout } from './PromptLayout.js';
 import { Row } from './Rows.js';
 import { TextField } from './TextField.js';
 
-function ConfirmBody({ confirmLabel = kitWords.confirm, danger, close }) {
-  const variant = danger ? 'danger' : 'primary';
-  return <Button title={confirmLabel} variant={variant} onPress={() => close(true)} />;
-}
+const ConfirmBody = (prompt) => (
+  <PromptLayout prompt={prompt} onConfirm={() => prompt.close(true)} />
+);
 
 function NoteBody({ label = kitWords.note, initial = '', optional, suggestions, ...prompt }) {
   const [text, setText] = useState(initial);
@@ -19,13 +19,14 @@ function NoteBody({ label = kitWords.note, initial = '', optional, suggestions, 
   const missing = !optional && !text.trim();
   const finish = () => (missing ? setTried(true) : prompt.close(text.trim()));
   return (
-    <>
+    <PromptLayout inRow prompt={prompt} onConfirm={finish}>
       <TextField
         {...{ label, optional }}
         value={text}
         onChangeText={setText}
         onSubmitEditing={finish}
         maxLength={prompt.maxLength}
+        multiline={prompt.multiline}
         autoFocus={!suggestions && !optional}
         error={tried && missing ? kitWords.required : prompt.error}
       />
@@ -35,34 +36,35 @@ function NoteBody({ label = kitWords.note, initial = '', optional, suggestions, 
             <Button
               key={words}
               compact
-              variant="neutral"
+              variant="secondary"
               title={words}
               onPress={() => setText(words)}
             />
           ))}
         </Inline>
       ) : null}
-      <ConfirmBody {...prompt} close={finish} />
-    </>
+    </PromptLayout>
   );
 }
 
-function ChoiceBody({ options, selected, close }) {
+function ChoiceBody({ options, selected, ...prompt }) {
   return (
-    <View>
-      {options.map(({ value, label, detail, icon, tone, danger, disabled }) => (
-        <Row
-          key={String(value)}
-          {...{ label, detail, icon, disabled }}
-          title={label}
-          accessibilityHint={detail}
-          tone={danger ? 'danger' : tone}
-          chevron={false}
-          trailing={value === selected ? <Icon name="checkmark" tone="primary" /> : null}
-          onPress={() => close(value)}
-        />
-      ))}
-    </View>
+    <PromptLayout prompt={prompt}>
+      <View>
+        {options.map(({ value, label, detail, icon, tone, danger, disabled }) => (
+          <Row
+            key={String(value)}
+            {...{ label, detail, icon, disabled }}
+            title={label}
+            accessibilityHint={detail}
+            tone={danger ? 'danger' : tone}
+            chevron={false}
+            trailing={value === selected ? <Icon name="checkmark" tone="primary" /> : null}
+            onPress={() => prompt.close(value)}
+          />
+        ))}
+      </View>
+    </PromptLayout>
   );
 }
 
@@ -70,5 +72,5 @@ export const PROMPT_BODIES = {
   confirm: ConfirmBody,
   note: NoteBody,
   choice: ChoiceBody,
-  sheet: ({ render, close }) => render(close),
+  sheet: (prompt) => <PromptLayout prompt={prompt}>{prompt.render(prompt.close)}</PromptLayout>,
 };

@@ -1,17 +1,14 @@
 // Draws the open prompt: a sheet within thumb's reach on a phone, a dialog on a wide window.
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOAT_SHADOW, GAP, RADIUS, READABLE_WIDTH } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { usePrompts } from '../../contexts/prompts.js';
-import { kitWords } from '../../locales/kit.js';
-import { Button } from './Button.js';
 import { KeyboardRoom } from './KeyboardRoom.js';
 import { Overlay } from './Overlay';
 import { PROMPT_BODIES } from './PromptBodies.js';
 import { Rise } from './Rise.js';
-import { Type } from './Type.js';
 
 function Sheet({ prompt }) {
   const palette = usePalette();
@@ -34,19 +31,7 @@ function Sheet({ prompt }) {
             { backgroundColor: palette.surface, marginTop: top + GAP, marginBottom: bottom + 8 },
           ]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Type role="heading" variant="heading" style={styles.title}>
-              {prompt.title}
-            </Type>
-            {prompt.message ? <Type tone="muted">{prompt.message}</Type> : null}
-            <Body {...prompt} />
-          </ScrollView>
-          <Button
-            variant="neutral"
-            title={prompt.cancelLabel ?? kitWords.cancel}
-            onPress={cancel}
-            style={styles.cancel}
-          />
+          <Body {...prompt} />
         </Rise>
       </KeyboardRoom>
     </Overlay>
@@ -78,7 +63,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     boxShadow: FLOAT_SHADOW,
   },
-  content: { gap: GAP, padding: 20, paddingBottom: 8 },
-  title: { fontSize: 20, lineHeight: 26 },
-  cancel: { marginHorizontal: 20, marginBottom: 20 },
 });

@@ -6,9 +6,11 @@ import { Icon, Type } from '../kit/index.js';
 export const ON_GLASS = '#FFFFFF';
 
 export function Glass({ icon, iconColor = ON_GLASS, text, style, children }) {
+  // A browser does not clip a blur to its parent's corners inside another rounded frame.
+  const { borderRadius } = StyleSheet.flatten([styles.glass, style]);
   return (
     <View style={[styles.glass, style]}>
-      <BlurView intensity={40} tint="dark" style={styles.blur} />
+      <BlurView intensity={40} tint="dark" style={[styles.blur, { borderRadius }]} />
       {icon ? <Icon name={icon} size={22} color={iconColor} /> : null}
       {children}
       {text ? (

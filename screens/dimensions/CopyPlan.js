@@ -63,8 +63,7 @@ function Copy({ job, header }) {
           <Card style={styles.card}>
             <Row
               title={item.jobNumber}
-              detail={item.partDescription}
-              value={words.features(item.plan.length)}
+              detail={`${item.partDescription} · ${words.features(item.plan.length)}`}
               onPress={() => copy(item)}
             />
           </Card>

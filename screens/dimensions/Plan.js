@@ -47,7 +47,7 @@ function PlanList({ job, sheet, header }) {
 
   const footer = editable && (
     <>
-      <Inline>
+      <Inline stretch>
         <Button
           compact
           variant="secondary"

@@ -86,14 +86,8 @@ export function MeasureFooter({ view: { job, refusal, extra }, add }) {
     return <Button title={entryWords.title} icon="add" onPress={add} />;
   const begun = sheet.tally.missing < sheet.spots.length;
   return (
-    <Inline>
-      <Button
-        compact
-        variant="secondary"
-        title={entryWords.title}
-        onPress={add}
-        style={styles.quick}
-      />
+    <Inline stretch>
+      <Button compact variant="secondary" title={entryWords.title} onPress={add} />
       <Button
         title={begun ? words.carryOn : words.start}
         onPress={() => router.navigate(measurePath(job, sheet))}
@@ -124,6 +118,5 @@ export function ReportButton({ view: { job, stage, user, entries, extra, nameOf 
 }
 
 const styles = StyleSheet.create({
-  quick: { alignSelf: 'stretch' },
   main: { flex: 1, paddingHorizontal: 8 },
 });

@@ -50,7 +50,7 @@ function AddJobs({ cycle: { load, jobs, frame } }) {
   }
 
   const footer = (
-    <Inline>
+    <Inline stretch>
       <Button
         variant="secondary"
         title={words.typeNumber}

@@ -52,19 +52,14 @@ function Footer({ cycle }) {
   }
   if (!cycle.load) return <Button title={words.finish} onPress={() => editCycle(cycle)} />;
   return (
-    <Inline>
+    <Inline stretch>
       <Button
         variant="secondary"
         title={words.finish}
         onPress={() => openPage(cycle, 'times?finish=1')}
         style={styles.narrow}
       />
-      <Button
-        icon="keypad-outline"
-        title={words.round}
-        onPress={() => openPage(cycle, 'round')}
-        style={styles.wide}
-      />
+      <Button title={words.round} onPress={() => openPage(cycle, 'round')} style={styles.wide} />
     </Inline>
   );
 }

@@ -132,6 +132,6 @@ const styles = StyleSheet.create({
   card: { gap: 12 },
   words: { flex: 1 },
   finding: { alignItems: 'flex-start' },
-  figure: { width: '50%', paddingVertical: 4 },
+  figure: { minWidth: '50%', paddingVertical: 4, paddingRight: 8 },
   value: { fontSize: 21 },
 });

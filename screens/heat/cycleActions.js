@@ -56,6 +56,7 @@ export function offerRework(cycle) {
     initial: cycle.load.abortReason || found.map(({ text }) => text).join('\n'),
     maxLength: LIMITS.remarks,
     danger: true,
+    multiline: true,
     beforeSave: null,
     changesOf: (reason) => [{ entity: 'rework', op: 'create', payload: { ...payload, reason } }],
     success: words.reworkRaised,

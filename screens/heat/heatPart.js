@@ -28,7 +28,7 @@ function Above({ view }) {
 function Footer({ view, part, add }) {
   if (view.refusal) return <AddFooter {...{ view, part, add }} />;
   return (
-    <Inline>
+    <Inline stretch>
       <Button variant="secondary" title={words.quick} onPress={add} style={styles.half} />
       <Button
         title={words.start}

@@ -4,6 +4,7 @@ import { router, useIsFocused } from 'expo-router';
 import {
   askToConfirm,
   Button,
+  ErrorState,
   goBack,
   Group,
   IconButton,
@@ -56,7 +57,9 @@ function CarryOn({ job, stages, step: { stage: name, waitsFor } }) {
 
 function RecentLog({ job, paused }) {
   const nameOf = usePeople();
-  const { data } = useLive((store) => readLog(store, job.id, RECENT_EVENTS), [job.id], { paused });
+  const read = (store) => readLog(store, job.id, RECENT_EVENTS);
+  const { data, error, retry } = useLive(read, [job.id], { paused });
+  if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!data?.total) return null;
   const showAll = () => router.navigate(`${jobPath(job.id)}/history`);
   return (

@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  fact: { width: '50%', paddingRight: 8 },
+  // A long value takes a row of its own, so that a grade or an order number is not split.
+  fact: { minWidth: '50%', maxWidth: '100%', paddingRight: 8 },
 });

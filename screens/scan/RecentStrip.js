@@ -41,6 +41,6 @@ export function RecentStrip({ onOpen }) {
 
 const styles = StyleSheet.create({
   row: { gap: 8, paddingHorizontal: GUTTER },
-  chip: { maxWidth: 160, paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADIUS.toast },
+  chip: { maxWidth: 220, paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADIUS.toast },
   words: { flexShrink: 1 },
 });

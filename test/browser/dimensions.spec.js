@@ -180,7 +180,7 @@ test('a plan is pasted, added to by hand and copied to the next job', async ({
   await phone.shots('plan');
 
   await phone.open(`/job/${next.id}/dimensions/copy`);
-  await expect(phone.text('3 features')).toBeVisible();
+  await expect(phone.text(/· 3 features$/)).toBeVisible();
   await phone.shots('copy');
   await phone.text('J-1001').click();
   await phone.press('Copy');

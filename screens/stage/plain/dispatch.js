@@ -49,7 +49,11 @@ function NoChecklist({ view }) {
           action: { title: dispatchWords.addTemplate, onPress: toSetup },
         };
   return (
-    <EmptyState icon="checkbox-outline" title={dispatchWords.empty} {...(!view.refusal && offer)} />
+    <EmptyState
+      icon="checkbox-outline"
+      title={dispatchWords.empty}
+      {...(view.refusal ? { message: dispatchWords.notYours } : offer)}
+    />
   );
 }
 
