@@ -1,6 +1,6 @@
 // Profile: the queue, the review list, and this device's settings.
 import { expect, test } from '../support/browser/fixtures.js';
-import { expectAccessible } from '../support/browser/jobCard.js';
+import { expectAccessible } from '../support/browser/audit.js';
 
 test('an edit that lost a conflict waits with its values, and can be applied again', async ({
   openPhone,

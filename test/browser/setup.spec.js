@@ -1,6 +1,6 @@
 // Setup's lists, and through them the shared record form.
 import { expect, test } from '../support/browser/fixtures.js';
-import { expectAccessible } from '../support/browser/jobCard.js';
+import { expectAccessible } from '../support/browser/audit.js';
 
 const setupOf = async (shop) => (await shop.as('supervisor')).get('/setup');
 

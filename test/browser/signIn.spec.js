@@ -1,6 +1,6 @@
 // Getting in and out: codes, waiting for a role, passkeys, and a second tab.
 import { expect, test } from '../support/browser/fixtures.js';
-import { expectAccessible } from '../support/browser/jobCard.js';
+import { expectAccessible } from '../support/browser/audit.js';
 import { publicApiAt } from '../support/colleague.js';
 
 async function signInByCode(page, shop, email) {

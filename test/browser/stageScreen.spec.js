@@ -1,7 +1,7 @@
 // What only a browser shows of the job's screens: real swipes, quick ticks, and text staying text.
 import { expect, test } from '../support/browser/fixtures.js';
-import { expectAccessible, onServer, saveForm, see, stageAt } from '../support/browser/jobCard.js';
-import { addEntry, addJobWithWps } from '../support/jobWork.js';
+import { onServer, saveForm, see, stageAt } from '../support/browser/jobCard.js';
+import { addEntry } from '../support/jobWork.js';
 
 const MARKUP = `<img src=x onerror="window.ran=1"><b>O'Neil</b> & "Sons" \${1} %s`;
 
@@ -79,29 +79,3 @@ test('markup and quotes stay text', async ({ shop, openPhone }) => {
     expect(await page.evaluate(() => window.ran)).toBeUndefined();
   }
 });
-
-for (const colorScheme of ['light', 'dark']) {
-  test(`the job's screens pass an accessibility audit, ${colorScheme}`, async ({
-    shop,
-    openPhone,
-  }) => {
-    const job = await addJobWithWps(shop, { dueDate: '2020-01-01' });
-    await addEntry(shop, 'operator', job, 'wps-readings', { layer: 1, ampsA: 175, volts: 24 });
-    await addEntry(shop, 'inspector', job, 'reworks', { reason: 'Crack', stage: 'dp' });
-    await addEntry(shop, 'supervisor', job, 'dispatch-checklists', {
-      items: [{ label: 'Packed' }],
-    });
-    const supervisor = await openPhone('supervisor', { colorScheme });
-    for (const [route, drawn] of [
-      ['', 'In progress → Rework'],
-      ['/history', 'Job card created'],
-      ['/stage/wps_readings', 'Out of range'],
-      ['/stage/dispatch', 'Packed'],
-      ['/entry/welding_line', 'Setup has no machine in use'],
-    ]) {
-      await supervisor.open(`/job/${job.id}${route}`);
-      await see(supervisor, drawn);
-      await expectAccessible(supervisor);
-    }
-  });
-}

@@ -1,5 +1,4 @@
 // What browser tests of a job's screens do again and again.
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { readJob } from '../jobWork.js';
 
@@ -21,8 +20,3 @@ export async function saveForm(page, fields) {
 /** Waits until the server's copy of the job matches. */
 export const onServer = (shop, job, wanted) =>
   expect.poll(() => readJob(shop, job)).toMatchObject(wanted);
-
-export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
