@@ -177,6 +177,11 @@ test('a plan is pasted, added to by hand and copied to the next job', async ({
   await expect(phone.text('Bore · Allowance 0.05 in')).toBeVisible();
   await phone.text('Gland').click();
   await phone.press('Move up');
+  const namesOn = async ({ id }) => {
+    const { planFeatures } = await (await shop.as('supervisor')).get(`/jobs/${id}`);
+    return planFeatures.sort((a, b) => a.position - b.position).map(({ name }) => name);
+  };
+  await expect.poll(() => namesOn(job)).toEqual(['Stem', 'Gland', 'Face']);
   await phone.shots('plan');
 
   await phone.open(`/job/${next.id}/dimensions/copy`);
@@ -184,13 +189,7 @@ test('a plan is pasted, added to by hand and copied to the next job', async ({
   await phone.shots('copy');
   await phone.text('J-1001').click();
   await phone.press('Copy');
-  const planned = async () =>
-    (await (await shop.as('supervisor')).get(`/jobs/${next.id}`)).planFeatures;
-  await expect
-    .poll(async () =>
-      (await planned()).sort((a, b) => a.position - b.position).map(({ name }) => name),
-    )
-    .toEqual(['Stem', 'Gland', 'Face']);
+  await expect.poll(() => namesOn(next)).toEqual(['Stem', 'Gland', 'Face']);
 });
 
 test('post-machining shows the size before welding, and takes a quick entry', async ({
