@@ -1,5 +1,5 @@
 // What the signed-in person does to the records. Each write is local first, then starts a sync.
-import { fetchJob, fetchLoad, lookUpJob } from '../services/sync/lookUp.js';
+import { fetchJob, fetchLoad, lookUpCard } from '../services/sync/lookUp.js';
 import { useQueue } from './queueStore.js';
 import { useSession } from './sessionStore.js';
 
@@ -34,8 +34,19 @@ export const remember = (key, value) => currentShift().store.remember(key, value
 
 export const syncNow = () => currentShift().sync.run({ force: true });
 
+const FRESH_MS = 1000;
+let found = null;
+
 // `wanted` is { id } or { number }. A cached job is answered at once.
-export const findJob = (wanted) => lookUpJob(currentShift(), wanted);
+export async function findJob(wanted) {
+  const card = await lookUpCard(currentShift(), wanted);
+  found = { card, at: performance.now() };
+  return card.job;
+}
+
+// What a scan has just read, so that the screen it opens can draw without reading it again.
+export const cardJustFound = (id) =>
+  found?.card.job.id === id && performance.now() - found.at < FRESH_MS ? found.card : null;
 
 // Until the first sync ends, a cached job may lack entries, so it is fetched whole.
 export function refreshJob(id) {

@@ -3,12 +3,11 @@ import { useEffect, useState } from 'react';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { EmptyState, ErrorState, LoadingState, Screen } from '../../components/kit/index.js';
 import { jobIdInPayload, qrPayloadOf } from '../../domain/qrPayload.js';
-import { stagesOf } from '../../domain/rules/progress.js';
-import { STAGES } from '../../domain/stages.js';
 import { useLive } from '../../hooks/useLive.js';
 import { detailWords } from '../../locales/jobDetail.js';
 import { ruleWords } from '../../locales/workflow.js';
-import { findJob } from '../../stores/saving.js';
+import { readWholeCard } from '../../services/sync/lookUp.js';
+import { cardJustFound, findJob } from '../../stores/saving.js';
 
 // A link can name a job that this phone has not been sent yet.
 function NotOnPhone({ id }) {
@@ -33,19 +32,17 @@ export function JobLoader({ title = detailWords.title, read, deps = [], children
   const id = jobIdInPayload(qrPayloadOf(useLocalSearchParams().id));
   const { data, error, loading, retry } = useLive(
     async (store) => {
-      const [job, stages] = id
-        ? await Promise.all([store.get('job', id), stagesOf(store, id)])
-        : [];
-      if (!job) return null;
-      // During a first sync, a job can arrive a page ahead of its stages.
-      if (!STAGES.every((name) => stages[name])) return null;
-      return { job, stages, ...(await read?.(store, { job, stages })) };
+      const card = id && (await readWholeCard(store, { id }));
+      return card && { ...card, ...(await read?.(store, card)) };
     },
     [id, ...deps],
     { paused: !useIsFocused() },
   );
 
+  const [scanned] = useState(() => !read && cardJustFound(id));
+
   if (data && !loading) return children(data);
+  if (loading && scanned && scanned.job.id === id) return children(scanned);
   return (
     <Screen title={title}>
       {loading && <LoadingState />}

@@ -28,20 +28,22 @@ export async function fetchJob({ store, api, sync }, wanted) {
   if (!(await store.connection.write((tx) => takeJobs(tx, answer)))) await sync.run();
 }
 
-// `wanted` is { id } or { number }. Throws a Refusal whose message is the one to show.
-export async function lookUpJob(shop, wanted) {
+// { job, stages }, or null. A sync that broke off can leave a job without all of its stages.
+export async function readWholeCard(store, where) {
+  const job = where.id ? await store.get('job', where.id) : (await store.find('job', where))[0];
+  const stages = job ? await store.find('stage', { jobId: job.id }) : [];
+  if (stages.length < STAGES.length) return null;
+  return { job, stages: Object.fromEntries(stages.map((stage) => [stage.stage, stage])) };
+}
+
+// `wanted` is { id } or { number }. Answers its card, or throws a Refusal whose message is the one to show.
+export async function lookUpCard(shop, wanted) {
   const where = wanted.id ? { id: wanted.id } : { jobKey: jobKeyOf(wanted.number) };
   if (where.jobKey?.length > LIMITS.shortText) throw noJob();
-  async function cached() {
-    const [job] = await shop.store.find('job', where);
-    // A first sync that broke off can leave a job without all of its stages.
-    return job && (await shop.store.count('stage', { jobId: job.id })) === STAGES.length
-      ? job
-      : null;
-  }
-  const job = (await cached()) ?? (await fetchJob(shop, wanted).then(cached));
-  if (!job) throw noJob();
-  return job;
+  const cached = () => readWholeCard(shop.store, where);
+  const card = (await cached()) ?? (await fetchJob(shop, wanted).then(cached));
+  if (!card) throw noJob();
+  return card;
 }
 
 // Brings a load's readings to the phone. An answer that the pull overtook is asked for again.

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '../../services/api/client.js';
 import { openStore } from '../../services/store/openStore.js';
-import { lookUpJob } from '../../services/sync/lookUp.js';
+import { lookUpCard } from '../../services/sync/lookUp.js';
 import { createSync } from '../../services/sync/worker.js';
 import { openNodeSqlite } from './nodeSqlite.js';
 import { emailOf } from './standIn.js';
@@ -62,7 +62,8 @@ export async function openDevice(server, options = {}) {
     },
     sync: (how = { force: true }) => worker.run(how),
     save: (entity, op, payload) => device.store.save(device.user, { entity, op, payload }),
-    findJob: (wanted) => lookUpJob({ store: device.store, api: device.api, sync: worker }, wanted),
+    findJob: async (wanted) =>
+      (await lookUpCard({ store: device.store, api: device.api, sync: worker }, wanted)).job,
     counts: () => device.store.countUnsent(device.user.id),
   });
 }
