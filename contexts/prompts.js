@@ -37,3 +37,14 @@ export const showToast = (message, options) =>
   usePrompts.setState({ toast: { tone: 'success', ...options, message, id: ++serial } });
 
 export const hideToast = () => usePrompts.setState({ toast: null });
+
+/** Asks as askForNote does, and again with the text and the reason for as long as `act` throws. */
+export async function askUntilDone(question, act) {
+  const text = await askForNote(question);
+  if (text === null) return false;
+  try {
+    return (await act(text)) !== false;
+  } catch (refusal) {
+    return askUntilDone({ ...question, initial: text, error: refusal.message }, act);
+  }
+}

@@ -2,6 +2,7 @@
 export { usePalette } from '../../contexts/LookContext.js';
 export {
   askForNote,
+  askUntilDone,
   askToChoose,
   askToConfirm,
   openSheet,

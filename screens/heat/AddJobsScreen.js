@@ -1,7 +1,7 @@
 // Puts more jobs in a furnace load, by scanning their cards one after another.
 import { StyleSheet } from 'react-native';
 import {
-  askForNote,
+  askUntilDone,
   Badge,
   Button,
   goBack,
@@ -44,9 +44,9 @@ function AddJobs({ cycle: { load, jobs, frame } }) {
       label: fieldWords.jobNumber,
       confirmLabel: words.add,
     };
-    const number = await askForNote({ ...question, maxLength: LIMITS.jobNumber });
-    if (number)
-      await findJob({ number }).then(add, (error) => showToast(error.message, { tone: 'danger' }));
+    await askUntilDone({ ...question, maxLength: LIMITS.jobNumber }, async (number) => {
+      await add(await findJob({ number }));
+    });
   }
 
   const footer = (

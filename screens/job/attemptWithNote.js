@@ -1,5 +1,5 @@
 // Asks for a note and saves with it. A refused save brings the note back, with the reason.
-import { askForNote, showToast } from '../../components/kit/index.js';
+import { askUntilDone, showToast } from '../../contexts/prompts.js';
 import { saveAll } from '../../stores/saving.js';
 import { useSession } from '../../stores/sessionStore.js';
 
@@ -12,18 +12,13 @@ const unsavedNotes = new Map();
  */
 export async function attemptWithNote({ about, changesOf, success, beforeSave, ...question }) {
   const key = [useSession.getState().user.id, about, question.title].join('/');
-  let error;
-  do {
-    const initial = unsavedNotes.get(key) ?? question.initial;
-    const note = await askForNote({ ...question, initial, error });
-    if (note === null) return false;
+  const initial = unsavedNotes.get(key) ?? question.initial;
+  const saved = await askUntilDone({ ...question, initial }, async (note) => {
     unsavedNotes.set(key, note);
     if (beforeSave && !(await beforeSave())) return false;
-    error = await saveAll(changesOf(note)).then(
-      () => undefined,
-      (refusal) => refusal.message,
-    );
-  } while (error !== undefined);
+    return saveAll(changesOf(note));
+  });
+  if (!saved) return false;
   unsavedNotes.delete(key);
   if (success) showToast(success);
   return true;

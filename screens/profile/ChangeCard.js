@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ValueList } from '../../components/form/ValueList.js';
 import {
-  askForNote,
+  askUntilDone,
   askToConfirm,
   Badge,
   Button,
@@ -31,21 +31,19 @@ async function surroundings(store, change) {
 }
 
 async function reapply({ id, code, payload }) {
-  let edits;
-  if (code === 'duplicate_job_number') {
-    const jobNumber = await askForNote({
-      title: words.renumberTitle,
-      message: words.renumberHelp,
-      label: fieldWords.jobNumber,
-      initial: payload.jobNumber,
-      maxLength: LIMITS.jobNumber,
-      confirmLabel: words.renumber,
-    });
-    if (jobNumber === null) return;
-    edits = { jobNumber };
-  }
-  await applyAgain(id, edits);
-  showToast(words.applied);
+  const question = {
+    title: words.renumberTitle,
+    message: words.renumberHelp,
+    label: fieldWords.jobNumber,
+    initial: payload.jobNumber,
+    maxLength: LIMITS.jobNumber,
+    confirmLabel: words.renumber,
+  };
+  const applied =
+    code === 'duplicate_job_number'
+      ? await askUntilDone(question, (jobNumber) => applyAgain(id, { jobNumber }))
+      : await applyAgain(id);
+  if (applied) showToast(words.applied);
 }
 
 async function discard({ id }) {

@@ -66,6 +66,9 @@ test('a job whose number was taken meanwhile is renumbered, and keeps its id and
   await screen.findByText('3.1 mm');
 
   await tap('Renumber');
+  await typeInto('Job number', 'J -1001', { enter: true });
+  await screen.findByText('Job number J -1001 is already in use');
+  expect(screen.getByDisplayValue('J -1001')).toBeTruthy();
   await typeInto('Job number', 'J-1002', { enter: true });
   await noCards();
   await sync();
