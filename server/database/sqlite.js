@@ -80,6 +80,8 @@ export function openSqlite(file = IN_MEMORY) {
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
     database.pragma('fullfsync = ON');
+    // A longer log copies a busy page to the main file once, not every few commits.
+    database.pragma('wal_autocheckpoint = 8000');
   } catch (error) {
     database.close();
     throw error;
