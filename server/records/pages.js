@@ -70,13 +70,13 @@ const placeOf = (site, seq) => ({
 });
 
 // What both forms of a page share. `rows` is what `readRows(span)` gives, unless nothing is new.
-export async function readSpan(db, siteId, sinceText, readRows) {
+export async function readSpan(db, siteId, sinceText, readRows, longest = PAGE_SPAN) {
   const head = await readSite(db, siteId);
   if (sinceText === writeCursor(head)) return { deleted: [], ...placeOf(head, head.seq) };
 
   return inSnapshot(db, siteId, async (books, site, trx) => {
     const { reset, from } = startOf(sinceText, site);
-    const to = Math.min(from + PAGE_SPAN, site.seq);
+    const to = Math.min(from + longest, site.seq);
     const place = placeOf(site, to);
     const rows = await readRows({ books, trx, siteId, from, to, more: place.more });
     const deleted = await trx

@@ -8,6 +8,8 @@ import { jsonRows } from '../database/jsonRows.js';
 import { changedRecords, isFarBehind, readSpan } from './pages.js';
 
 const gzip = promisify(zlib.gzip);
+// Pages are shorter while phones wait in line, which shortens the wait and leaves less garbage.
+const CROWDED_SPAN = 2000;
 
 const inSpan = (query, [siteId, from, to]) =>
   query.where('siteId', '=', siteId).where('seq', '>', from).where('seq', '<=', to);
@@ -51,27 +53,27 @@ async function tablesText(span) {
   return tables.join();
 }
 
-async function pageText(db, user, since) {
-  const { rows = '', ...page } = await readSpan(db, user.siteId, since, tablesText);
+async function pageText(db, user, since, longest) {
+  const { rows = '', ...page } = await readSpan(db, user.siteId, since, tablesText, longest);
   return `{"tables":[${rows}],${JSON.stringify({ ...page, user }).slice(1)}`;
 }
 
 /** Answers a route's handler. */
 export function createTablePager(db) {
   let line = Promise.resolve();
+  let waiting = 0;
 
   return async ({ user, query, headers }, reply) => {
     reply.type('application/json');
-    const read = () => pageText(db, user, query.since);
+    const read = () => pageText(db, user, query.since, waiting > 1 ? CROWDED_SPAN : undefined);
     if (!(await isFarBehind(db, user.siteId, query.since))) return read();
     // Long pages are made and shrunk one at a time, which bounds the memory that a crowd of new
     // phones can take, and lets saves through in between.
     const shrink = /\bgzip\b(?!;q=0)/.test(headers['accept-encoding']);
     const turn = line.then(async () => (shrink ? gzip(await read(), { level: 1 }) : read()));
-    line = turn.then(
-      () => {},
-      () => {},
-    );
+    waiting += 1;
+    const leave = () => void (waiting -= 1);
+    line = turn.then(leave, leave);
     const body = await turn;
     if (shrink) reply.header('content-encoding', 'gzip');
     return body;
