@@ -10,6 +10,8 @@ import { takeJobs } from '../store/inbox.js';
 // Someone is standing there with the card in their hand.
 const timeout = 5000;
 
+const offline = () => new Refusal(503, 'offline', ruleWords.jobOffline);
+
 async function fromServer(api, { id, number }) {
   if (!id) return api.get('/jobs', { params: { number }, timeout });
   const { cursor, ...job } = await api.get(`/jobs/${id}`, { timeout });
@@ -22,7 +24,7 @@ export async function fetchJob({ store, api, sync }, wanted) {
   try {
     answer = await fromServer(api, wanted);
   } catch (error) {
-    throw error.status === 404 ? noJob() : new Refusal(503, 'offline', ruleWords.jobOffline);
+    throw error.status === 404 ? noJob() : offline();
   }
   if (answer.jobs.length === 0) return;
   if (!(await store.connection.write((tx) => takeJobs(tx, answer)))) await sync.run();
@@ -50,6 +52,6 @@ export async function lookUpCard(shop, wanted) {
 export async function fetchLoad({ store, api }, id, triesLeft = 3) {
   const answer = await api.get(`/heat-loads/${id}`);
   if (await store.connection.write((tx) => takeJobs(tx, answer))) return;
-  if (triesLeft <= 1) throw new Refusal(503, 'offline', ruleWords.jobOffline);
+  if (triesLeft <= 1) throw offline();
   await fetchLoad({ store, api }, id, triesLeft - 1);
 }

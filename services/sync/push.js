@@ -9,6 +9,7 @@ const PUSH_TIMEOUT_MS = 60_000;
 
 const idsOf = (changes) => changes.map(({ id }) => id);
 const isRefusal = ({ status, final }) => status >= 400 && status < 500 && final !== false;
+const isUndecided = (result) => result.status >= 300 && !isRefusal(result);
 
 async function post(api, { changes, since }) {
   const wire = changes.map(({ id, entity, op, payload, after, at, seenAt, resent }) => ({
@@ -34,7 +35,7 @@ async function noteFailure({ store, backOff, isOnline }, changes, error) {
 async function noteResults({ store, backOff, onRefused }, changes, { results, cursor }) {
   const accepted = idsOf(results.filter(({ status }) => status < 300));
   const refused = results.filter(isRefusal);
-  const waiting = changes.filter((_, n) => results[n].status >= 300 && !isRefusal(results[n]));
+  const waiting = changes.filter((_, n) => isUndecided(results[n]));
   await store.connection.write(async (tx) => {
     await settleBatch(tx, { accepted, refused, cursor, now: store.now() });
     await countTry(tx, idsOf(waiting), ruleWords.awaitingResend);
@@ -66,7 +67,7 @@ export async function push(link) {
     if (answer) await noteResults(link, changes, answer);
     changes.forEach(({ lane }, n) => {
       const result = answer?.results[n];
-      if (!result || (result.status >= 300 && !isRefusal(result))) tried.add(lane);
+      if (!result || isUndecided(result)) tried.add(lane);
     });
   }
 }
