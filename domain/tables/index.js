@@ -4,8 +4,9 @@
 import { jobCardTables } from './001-jobCard.js';
 import { dimensionTables } from './002-dimensions.js';
 import { heatTables } from './003-heat.js';
+import { jobSearchStep } from './004-jobSearch.js';
 
-export const TABLE_STEPS = [jobCardTables, dimensionTables, heatTables];
+export const TABLE_STEPS = [jobCardTables, dimensionTables, heatTables, jobSearchStep];
 
 const columns = {};
 for (const step of TABLE_STEPS) {

@@ -53,6 +53,12 @@ const OWN_SQL = {
     CREATE INDEX jobs_stage
       ON jobs (currentStage, status IN ('dispatched', 'cancelled'), createdAt DESC);
     CREATE INDEX jobs_listed ON jobs (status IN ('dispatched', 'cancelled'), createdAt DESC)`,
+  // A search reads this narrow index from end to end, in the list's order, and not the table.
+  'job-search': `
+    DROP INDEX jobs_listed;
+    CREATE INDEX jobs_listed ON jobs (
+      status IN ('dispatched', 'cancelled'), createdAt DESC, status, currentStage, jobKey,
+      partDescription || char(10) || coalesce(customerRef, ''))`,
 };
 
 export async function migrateStore(db) {

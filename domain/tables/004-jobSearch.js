@@ -1,0 +1,2 @@
+// The phone's index for searching jobs. It changes no shared table. Frozen once released.
+export const jobSearchStep = { name: 'job-search' };
