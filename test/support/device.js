@@ -1,5 +1,5 @@
 // A phone with no screen: the real store, API client and sync worker, on Node's SQLite.
-import { randomUUID } from 'node:crypto';
+import { v7 } from 'uuid';
 import { createApi } from '../../services/api/client.js';
 import { openStore } from '../../services/store/openStore.js';
 import { lookUpCard } from '../../services/sync/lookUp.js';
@@ -10,7 +10,7 @@ import { emailOf } from './standIn.js';
 // Requests go into `device.server.app`, or over HTTP to `serverUrl`. Set `device.wire` to
 // (deliver, request) => reply to lose, repeat or forge them, and `device.online` for airplane mode.
 export async function openDevice(server, options = {}) {
-  const { sqlite = openNodeSqlite(), newId = randomUUID, now, ticks, serverUrl } = options;
+  const { sqlite = openNodeSqlite(), newId = v7, now, ticks, serverUrl } = options;
   const device = { server, sqlite, online: true, wire: null, state: {}, refusals: [], user: null };
   let worker;
 

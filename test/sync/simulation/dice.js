@@ -1,6 +1,6 @@
 // Seeded chance, so that a failing run can be repeated.
 import { createHash } from 'node:crypto';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 
 export function createDice(seed) {
   let throws = 0;
@@ -10,7 +10,7 @@ export function createDice(seed) {
     below,
     chance: (percent) => below(100) < percent,
     pick: (list) => list[below(list.length || 1)],
-    id: () => v4({ random: bytes() }),
+    id: (msecs = throws) => v7({ msecs, random: bytes() }),
     // `table` is a list of [weight, value].
     weighted(table) {
       let left = below(table.reduce((sum, [weight]) => sum + weight, 0));
