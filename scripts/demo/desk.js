@@ -11,19 +11,20 @@ const MINUTES_A_STEP = 7;
 
 const personIn = (role) => ({ email: `${role}@demo.test`, name: `Demo ${role}` });
 
-function hire(db) {
+function hire(db, siteId) {
   return inTurn(db, async (trx) => {
-    const supervisor = await addSite(trx, 'Demo shop', personIn('supervisor'));
-    const staff = { supervisor };
+    const staff = {};
+    if (!siteId) staff.supervisor = await addSite(trx, 'Demo shop', personIn('supervisor'));
+    const site = { siteId: siteId ?? staff.supervisor.siteId };
     for (const role of ROLES) {
-      staff[role] ??= await addUser(trx, { ...personIn(role), role, siteId: supervisor.siteId });
+      staff[role] ??= await addUser(trx, { ...personIn(role), role, ...site });
     }
     return staff;
   });
 }
 
-export async function openDesk(db) {
-  const staff = await hire(db);
+export async function openDesk(db, siteId) {
+  const staff = await hire(db, siteId);
   const write = createWriter(db);
   let clock = Date.now();
 

@@ -115,9 +115,9 @@ async function giveEndings(desk, ids) {
   await desk.move(ids.gone, 'dispatched');
 }
 
-/** Fills an empty database, and answers with one user of each role. */
-export async function stockShop(db) {
-  const desk = await openDesk(db);
+/** Fills a new site, or adds to the one given, and answers with one user of each role. */
+export async function stockShop(db, siteId) {
+  const desk = await openDesk(db, siteId);
   desk.rewind(96);
   const { wpsId, crew } = await stockSetup(desk);
   const ids = await createJobs(desk, wpsId);

@@ -15,12 +15,12 @@ export function launchOptions() {
 }
 
 /** A browser for openPhone with its profile on disk, as users have. A private one commits slowly. */
-export function browserOnDisk() {
+export function browserOnDisk(folder) {
   const contexts = [];
   return {
     async newContext({ storageState, ...options }) {
       const settings = { ...launchOptions(), ...options };
-      const context = await chromium.launchPersistentContext(scratchFolder(), settings);
+      const context = await chromium.launchPersistentContext(folder ?? scratchFolder(), settings);
       contexts.push(context);
       await context.addInitScript(({ origin, localStorage: kept }) => {
         if (window.location.origin !== origin || window.localStorage.length > 0) return;
