@@ -8,7 +8,8 @@ const isBlank = (value) =>
 export function validate({ fields, check }, input) {
   const values = {};
   const fieldProblems = {};
-  for (const [name, field] of Object.entries(fields)) {
+  for (const name in fields) {
+    const field = fields[name];
     const given = isBlank(input[name]) ? undefined : input[name];
     if (given === undefined && field.optional) {
       values[name] = field.blank;
@@ -18,10 +19,12 @@ export function validate({ fields, check }, input) {
     if (parsed.success) values[name] = parsed.data;
     else fieldProblems[name] = parsed.error.issues[0].message;
   }
-  const crossProblems = Object.entries(check?.(values) ?? {}).filter(
-    ([name, message]) => message && !fieldProblems[name],
-  );
-  return { values, fieldProblems, crossProblems: Object.fromEntries(crossProblems) };
+  const crossProblems = {};
+  const found = check?.(values);
+  for (const name in found) {
+    if (found[name] && !fieldProblems[name]) crossProblems[name] = found[name];
+  }
+  return { values, fieldProblems, crossProblems };
 }
 
 export const invalidField = ({ fields }, name, message) =>

@@ -121,12 +121,10 @@ export const dimension = {
       const edited = ![undefined, null, value, before[name]].includes(payload[name]);
       if (edited) throw invalidField(dimension, name, dimensionProblems.fromCallout);
     }
-    return {
-      ...tolerances,
+    return Object.assign(tolerances, await gaugeFacts(work, record, before), {
       inTolerance: inToleranceOf(judge(requirement, record.measuredMm)),
       supersedesId: before ? before.supersedesId : await supersededBy(work, record),
-      ...(await gaugeFacts(work, record, before)),
-    };
+    });
   },
 
   async review(books, job, stage, entries) {

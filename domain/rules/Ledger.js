@@ -22,11 +22,35 @@ function inner(maps, entity) {
   return maps.get(entity);
 }
 
+// The same books, asked each question once.
+function remembering(books) {
+  const [records, answers] = [new Map(), new Map()];
+  function once(maps, entity, key, ask) {
+    const known = inner(maps, entity);
+    if (!known.has(key)) known.set(key, ask());
+    return known.get(key);
+  }
+  async function findAndNote(entity, where, options) {
+    const found = await books.find(entity, where, options);
+    if (!ENTITIES.get(entity).bulky) {
+      for (const record of found) inner(records, entity).set(record.id, record);
+    }
+    return found;
+  }
+  return {
+    get: (entity, id) => once(records, entity, id, () => books.get(entity, id)),
+    find: (entity, where, options) =>
+      once(answers, entity, JSON.stringify([where, options]), () =>
+        findAndNote(entity, where, options),
+      ),
+    count: (entity, where) =>
+      once(answers, entity, JSON.stringify(where), () => books.count(entity, where)),
+  };
+}
+
 export class Ledger {
   constructor(books) {
-    this.books = books;
-    this.read = new Map();
-    this.answers = new Map();
+    this.books = books instanceof Ledger ? books : remembering(books);
     this.written = new Map();
     this.writtenByJob = new Map();
   }
@@ -42,29 +66,14 @@ export class Ledger {
 
   async get(entity, id) {
     const write = this.written.get(entity)?.get(id);
-    if (write) return write.after;
-    const read = inner(this.read, entity);
-    if (!read.has(id)) read.set(id, await this.books.get(entity, id));
-    return read.get(id);
-  }
-
-  async ask(question, entity, where, options) {
-    const answers = inner(this.answers, entity);
-    const key = question + JSON.stringify([where, options]);
-    if (answers.has(key)) return answers.get(key);
-    const answer = await this.books[question](entity, where, options);
-    answers.set(key, answer);
-    if (question === 'find' && !ENTITIES.get(entity).bulky) {
-      const read = inner(this.read, entity);
-      for (const record of answer) read.set(record.id, record);
-    }
-    return answer;
+    return write ? write.after : await this.books.get(entity, id);
   }
 
   async find(entity, where = {}, options) {
-    const stored = await this.ask('find', entity, where, options);
+    const stored = await this.books.find(entity, where, options);
     const writes = this.written.get(entity);
-    const found = stored.filter(({ id }) => !writes?.has(id));
+    if (!writes) return stored.slice();
+    const found = stored.filter(({ id }) => !writes.has(id));
     for (const { after } of this.writesNear(entity, where)) {
       if (matches(after, where)) found.push(after);
     }
@@ -72,7 +81,7 @@ export class Ledger {
   }
 
   async count(entity, where = {}) {
-    let count = await this.ask('count', entity, where);
+    let count = await this.books.count(entity, where);
     for (const { before, after } of this.writesNear(entity, where)) {
       count += matches(after, where) - matches(before, where);
     }
@@ -96,14 +105,13 @@ export class Ledger {
   add(entity, values, before = null) {
     const { columns, blank } = layoutOf(entity);
     const after = { ...blank };
-    for (const name of columns) after[name] = values[name] ?? null;
+    for (const name of columns) after[name] = (name in values ? values : before)?.[name] ?? null;
     return this.note({ entity, id: after.id, before, after });
   }
 
   // Adds the record, or changes the given fields of the one with its id.
   async put(entity, values) {
-    const before = await this.get(entity, values.id);
-    return this.add(entity, { ...before, ...values }, before);
+    return this.add(entity, values, await this.get(entity, values.id));
   }
 
   async remove(entity, id) {
@@ -112,6 +120,9 @@ export class Ledger {
   }
 
   get writes() {
-    return [...this.written.values()].flatMap((writes) => [...writes.values()]);
+    const all = [];
+    for (const writes of this.written.values())
+      for (const write of writes.values()) all.push(write);
+    return all;
   }
 }

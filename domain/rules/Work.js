@@ -27,10 +27,9 @@ export class Work extends Ledger {
 
   // The fields that every create or edit sets, whatever the payload says.
   stamp(before) {
-    const edit = { updatedBy: this.actor.id, updatedAt: this.at };
-    if (before) return { ...edit, version: before.version + 1 };
     const { actor, at, receivedAt } = this;
-    return { ...edit, version: 1, createdBy: actor.id, createdAt: at, receivedAt };
+    const edit = { updatedBy: actor.id, updatedAt: at, version: (before?.version ?? 0) + 1 };
+    return before ? edit : Object.assign(edit, { createdBy: actor.id, createdAt: at, receivedAt });
   }
 
   // `position` orders the history, because phones' clocks cannot.

@@ -4,7 +4,6 @@ import { entityNamed, opsOf, withoutBulk } from '../entities/index.js';
 import { Refusal } from '../refusal.js';
 import { stageId } from '../stages.js';
 import { decideStage, stageDecision } from './approval.js';
-import { Ledger } from './Ledger.js';
 import { settleJob } from './progress.js';
 import { changeRecord } from './records.js';
 import { moveStatus, statusMove } from './statusMove.js';
@@ -47,9 +46,8 @@ function run(work, { entity: name, op, payload }) {
 // left for the server to find, so that the work stays on screen until then.
 export async function decideChange(books, change, { actor, receivedAt = null, replaying }) {
   const at = change.at ?? receivedAt;
-  const cached = books instanceof Ledger ? books : new Ledger(books);
   const { id: changeId, seenAt } = change;
-  const work = new Work(cached, { changeId, actor, at, receivedAt, seenAt, replaying });
+  const work = new Work(books, { changeId, actor, at, receivedAt, seenAt, replaying });
   const { entity, id } = await run(work, change);
   for (const jobId of work.jobsToSettle) await settleJob(work, jobId);
   const saved = change.op === 'delete' ? null : await work.get(entity, id);

@@ -5,10 +5,12 @@ import { driftFrom } from '../status.js';
 // A job's nine stage records, by name. Between the pages of a sync a phone can lack some, and
 // work goes on with those taken as new.
 export async function stagesOf(books, jobId) {
-  const stored = new Map((await books.find('stage', { jobId })).map((one) => [one.stage, one]));
-  return Object.fromEntries(
-    STAGES.map((name) => [name, stored.get(name) ?? newStage(jobId, name)]),
-  );
+  const stored = await books.find('stage', { jobId });
+  const stages = {};
+  for (const name of STAGES) {
+    stages[name] = stored.findLast(({ stage }) => stage === name) ?? newStage(jobId, name);
+  }
+  return stages;
 }
 
 // One change raises a stage's version once, however many of its effects land there.

@@ -3,6 +3,7 @@ import { ruleWords } from '../../locales/workflow.js';
 import { ENTRY_ENTITIES, JOB_ENTITIES, stageOfEntry, withoutBulk } from '../entities/index.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
+import { layoutOf } from '../tables/rows.js';
 import { invalidField, validValues } from '../validation.js';
 import { CARD_ID, decimalsSchema, JOB_ID, RECORD_ID, VERSION } from './address.js';
 import {
@@ -28,7 +29,8 @@ async function checkAccess(work, entity, jobId, record, before) {
 
 // A record may point at something that was deactivated after it was recorded, offline or not.
 async function checkReferences(work, entity, values, before) {
-  for (const [name, field] of Object.entries(entity.fields)) {
+  for (const name in entity.fields) {
+    const field = entity.fields[name];
     if (field.kind !== 'reference' || !values[name] || values[name] === before?.[name]) continue;
     const target = await work.get(field.entity, values[name]);
     if (!target) throw invalidField(entity, name, ruleWords.unknownReference);
@@ -40,6 +42,7 @@ async function checkReferences(work, entity, values, before) {
 
 // Typed trailing zeros. A payload that says nothing of them keeps those of unchanged numbers.
 function decimalsOf(values, payload, before) {
+  if (!payload.decimals && !before?.decimals) return null;
   const kept = Object.keys(values)
     .filter((name) => typeof values[name] === 'number')
     .filter((name) => payload.decimals || values[name] === before?.[name])
@@ -77,17 +80,22 @@ async function followWrite(work, entity, before, after) {
 }
 
 // An edit that leaves a field out keeps its value.
-async function write(work, entity, address, payload, before) {
+function editOf(before, payload) {
   const given = Object.entries(payload).filter(([, value]) => value !== undefined);
-  const values = validValues(entity, { ...before, ...Object.fromEntries(given) });
+  return { ...before, ...Object.fromEntries(given) };
+}
+
+async function write(work, entity, address, payload, before) {
+  const values = validValues(entity, before ? editOf(before, payload) : payload);
   for (const name of (before && entity.fixed) ?? []) {
     if (!same(values[name], before[name])) throw invalidField(entity, name, ruleWords.fixedField);
   }
   if (!work.replaying) await checkReferences(work, entity, values, before);
   const decimals = decimalsOf(values, payload, before);
-  const record = { ...before, ...values, ...address, decimals, ...work.stamp(before) };
-  const derived = await entity.derive?.(work, record, before, payload);
-  await followWrite(work, entity, before, await work.put(entity.name, { ...record, ...derived }));
+  const start = before ?? layoutOf(entity.name).blank;
+  const record = Object.assign({ ...start }, values, address, { decimals }, work.stamp(before));
+  Object.assign(record, await entity.derive?.(work, record, before, payload));
+  await followWrite(work, entity, before, await work.put(entity.name, record));
 }
 
 async function create(work, entity, address, payload, existing) {
@@ -126,10 +134,8 @@ async function remove(work, entity, before) {
 export async function changeRecord(work, entity, op, payload) {
   refuse(wrongRole(work.actor, entity.writers));
   const id = payload.id ?? (op === 'create' ? work.newId('record') : undefined);
-  const address = {
-    ...validValues(entity.scope === 'card' ? CARD_ID : RECORD_ID, { id }),
-    ...(entity.scope === 'job' && validValues(JOB_ID, payload)),
-  };
+  const address = validValues(entity.scope === 'card' ? CARD_ID : RECORD_ID, { id });
+  if (entity.scope === 'job') address.jobId = validValues(JOB_ID, payload).jobId;
   const stored = await work.get(entity.name, address.id);
   const before = stored?.jobId === address.jobId || entity.scope !== 'job' ? stored : null;
 
