@@ -1,6 +1,5 @@
 // The HTTP server: who may reach which routes. It neither listens nor opens a database.
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -11,7 +10,7 @@ import { requireRole, requireSession } from './accounts/guards.js';
 import { profileRoutes } from './accounts/profileRoutes.js';
 import { userRoutes } from './accounts/userRoutes.js';
 import { answerError, answerNoSuchRoute } from './http/errors.js';
-import { helmetOptions } from './http/headers.js';
+import { setHeaders } from './http/headers.js';
 import { describeApi } from './http/openApi.js';
 import { webApp } from './http/webApp.js';
 import { recordRoutes } from './records/routes.js';
@@ -79,13 +78,10 @@ export async function buildServer({
   app.addHook('onRequest', allowEmptyBody);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNoSuchRoute);
-  app.addHook('onRequest', async (_, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
+  app.addHook('onRequest', setHeaders(settings));
   await extend?.(app);
 
   await describeApi(app, version);
-  app.register(helmet, helmetOptions(settings));
   app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
   app.register(healthRoute);
   app.register(webApp, { webDir });

@@ -82,6 +82,8 @@ export function openSqlite(file = IN_MEMORY) {
     database.pragma('fullfsync = ON');
     // A longer log copies a busy page to the main file once, not every few commits.
     database.pragma('wal_autocheckpoint = 8000');
+    // An insert of many rows keeps a journal of its own, which would otherwise go to a file.
+    database.pragma('temp_store = MEMORY');
   } catch (error) {
     database.close();
     throw error;

@@ -1,7 +1,9 @@
 // Security headers. The content policy lets the web app talk to this server and to nothing else.
+import helmet from 'helmet';
+
 const SELF = "'self'";
 
-export const helmetOptions = (settings) => ({
+const helmetOptions = (settings) => ({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -24,3 +26,12 @@ export const helmetOptions = (settings) => ({
     includeSubDomains: false,
   },
 });
+
+/** A hook. Fastify's own plugin for helmet would work the policy out again for each request. */
+export function setHeaders(settings) {
+  const secure = helmet(helmetOptions(settings));
+  return (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    secure(request.raw, reply.raw, done);
+  };
+}

@@ -1,5 +1,5 @@
 // The routes for jobs, entries and Setup. Every write is a thin door to one handler.
-import { randomUUID } from 'node:crypto';
+import { v7 } from 'uuid';
 import { z } from 'zod';
 import { readCursor } from '../../domain/cursor.js';
 import { ENTITIES, entityNamed, opsOf } from '../../domain/entities/index.js';
@@ -49,7 +49,7 @@ function addWriteRoutes(app, write) {
       schema,
       validatorCompiler: () => (value) => ({ value }),
       async handler(request, reply) {
-        const key = changeId.safeParse(request.headers['idempotency-key'] ?? randomUUID());
+        const key = changeId.safeParse(request.headers['idempotency-key'] ?? v7());
         if (!key.success) throw new Refusal(422, 'invalid', ruleWords.badKey);
         const { version } = request.query;
         const payload = {
