@@ -14,17 +14,18 @@ async function putFirst(store, key, jobId) {
   await store.remember(key, [jobId, ...others].slice(0, MOST_RECENT));
 }
 
+/** As useLive, with the jobs as `data`. */
 export function useRecentJobs() {
   const key = keyOf(useUser().id);
-  const { data } = useLive(
+  return useLive(
     async (store) => {
       const ids = (await store.recall(key)) ?? [];
-      return (await Promise.all(ids.map((id) => store.get('job', id)))).filter(Boolean);
+      const jobs = await store.find('job', { id: ids });
+      return ids.flatMap((id) => jobs.filter((job) => job.id === id));
     },
     [key],
     { paused: !useIsFocused() },
   );
-  return data ?? [];
 }
 
 /** For Job Detail: lists the job as recent, and asks the server what is new. */

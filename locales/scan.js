@@ -21,6 +21,8 @@ export const scanWords = {
   typeFirst: 'Type the number printed on the job card',
   matches: 'Matching jobs',
   recent: 'Recently opened',
+  recentFailed: 'Recent jobs could not be read',
+  matchesFailed: 'Matching jobs could not be read',
 
   blocked: { denied: 'Camera access is off', missing: 'The camera is not available' },
   why: 'The camera is needed to read the QR code on a job card. Nothing is recorded.',

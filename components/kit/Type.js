@@ -8,14 +8,19 @@ const MOST_GROWTH = { reading: 1.2, title: 1.3, heading: 1.5 };
 
 export const inkOf = (palette, tone) => palette[tone]?.ink ?? palette[tone] ?? palette.text;
 
+// A browser draws a registered style as a class, and must convert and parse any other each time.
+const variants = StyleSheet.create(TYPE_SCALE);
+const inks = {};
+const inked = (color) => (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
+
 export function Type({ variant = 'body', tone, color, center, figures, style, ...rest }) {
   const palette = usePalette();
   return (
     <Text
       maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
       style={[
-        TYPE_SCALE[variant],
-        { color: color ?? inkOf(palette, tone) },
+        variants[variant],
+        inked(color ?? inkOf(palette, tone)),
         center && styles.center,
         figures && styles.figures,
         style,

@@ -1,5 +1,5 @@
 // The camera with its brackets, hint and torch. It calls `onJob` once for each card that comes into view.
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CameraView } from 'expo-camera';
 import { GAP, GUTTER } from '../../constants/measures.js';
@@ -39,7 +39,7 @@ function Lens({ camera, reader, torch }) {
   );
 }
 
-function Torch({ on, onChange }) {
+const Torch = memo(function Torch({ on, onChange }) {
   return (
     <Tap role="switch" aria-checked={on} label={words.torch} onPress={() => onChange(!on)}>
       <Glass
@@ -49,7 +49,7 @@ function Torch({ on, onChange }) {
       />
     </Tap>
   );
-}
+});
 
 /**
  * `camera` is from useCamera. With `once`, reading stops at the first job. `corner` lies across from

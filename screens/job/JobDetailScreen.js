@@ -1,4 +1,5 @@
-// The screen that a scan opens. Its first paint reads only the job and its nine stages.
+// The screen that a scan opens. Its first frame holds the card's head and the main action.
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { router, useIsFocused } from 'expo-router';
 import {
@@ -19,6 +20,7 @@ import { nextStep } from '../../domain/nextStep.js';
 import { SUPERVISORS } from '../../domain/roles.js';
 import { isClosed } from '../../domain/status.js';
 import { useLive } from '../../hooks/useLive.js';
+import { usePainted } from '../../hooks/usePainted.js';
 import { useJobVisit } from '../../hooks/useRecentJobs.js';
 import { usePeople, useStore, useUser } from '../../hooks/useShop.js';
 import { detailWords, logWords } from '../../locales/jobDetail.js';
@@ -29,7 +31,7 @@ import { LogEvent, readLog } from './JobLog.js';
 import { JobSummary } from './JobSummary.js';
 import { jobPath, labelsPath, stagePath } from './paths.js';
 import { changeStatus } from './statusActions.js';
-import { Timeline } from './Timeline.js';
+import { Timeline, TimelineFrame } from './Timeline.js';
 
 const RECENT_EVENTS = 4;
 
@@ -96,15 +98,27 @@ function DeleteJob({ job }) {
   );
 }
 
-function JobDetail({ job, stages }) {
+function Progress({ job, stages, supervisor }) {
+  const paused = !useIsFocused();
+  useJobVisit(job.id);
+  return (
+    <>
+      <Timeline {...{ job, stages, paused }} />
+      <RecentLog {...{ job, paused }} />
+      {supervisor && job.status === 'open' && <DeleteJob job={job} />}
+    </>
+  );
+}
+
+// Over half of the screen's views, and all of its further reading and writing.
+const ProgressAfterHead = (props) => (usePainted() ? <Progress {...props} /> : <TimelineFrame />);
+
+const JobDetail = memo(function JobDetail({ job, stages, wpsCode }) {
   const store = useStore();
   const user = useUser();
-  const paused = !useIsFocused();
   const supervisor = SUPERVISORS.includes(user.role);
   const step = nextStep(user, job, stages);
   const chip = { compact: true, variant: 'secondary', style: styles.chip };
-
-  useJobVisit(job.id);
 
   const edit = supervisor && !isClosed(job) && (
     <IconButton
@@ -119,7 +133,7 @@ function JobDetail({ job, stages }) {
       actions={edit}
       footer={step && <CarryOn {...{ job, stages, step }} />}
     >
-      <JobSummary {...{ job, paused }} />
+      <JobSummary {...{ job, wpsCode }} />
       {(supervisor || !isClosed(job)) && (
         <Inline wrap>
           {!isClosed(job) && (
@@ -141,12 +155,10 @@ function JobDetail({ job, stages }) {
         </Inline>
       )}
       <SectionTitle>{detailWords.stages}</SectionTitle>
-      <Timeline {...{ job, stages, paused }} />
-      <RecentLog {...{ job, paused }} />
-      {supervisor && job.status === 'open' && <DeleteJob job={job} />}
+      <ProgressAfterHead {...{ job, stages, supervisor }} />
     </Screen>
   );
-}
+});
 
 export const JobDetailScreen = () => <JobLoader>{(card) => <JobDetail {...card} />}</JobLoader>;
 

@@ -1,10 +1,12 @@
 // The head of the job card: what the part is, and how the job stands.
 import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
 import { DueBadge, StatusBadge } from '../../components/job/StatusBadge.js';
 import { SyncMark } from '../../components/job/SyncMark.js';
 import { Card, Figure, Inline, Notice, Type, usePalette } from '../../components/kit/index.js';
 import { isClosed } from '../../domain/status.js';
 import { useLive } from '../../hooks/useLive.js';
+import { usePainted } from '../../hooks/usePainted.js';
 import { fieldWords } from '../../locales/fields.js';
 import { formWords } from '../../locales/form.js';
 import { detailWords } from '../../locales/jobDetail.js';
@@ -18,8 +20,19 @@ const Fact = ({ label, value }) => (
   </Figure>
 );
 
+function useMark({ id }) {
+  const paused = [useIsFocused(), usePainted()].includes(false);
+  return useLive((store) => store.jobMark(id), [id], { paused }).data ?? 'synced';
+}
+
+function UnsentMark({ job }) {
+  const mark = useMark(job);
+  return mark !== 'synced' && <SyncMark mark={mark === 'local' ? 'waiting' : mark} />;
+}
+
 // Whoever picks up a held or cancelled part wants to know why.
-function Stopped({ job, mark }) {
+function Stopped({ job }) {
+  const mark = useMark(job);
   const where = { jobId: job.id, toStatus: job.status };
   const { data: events } = useLive((store) => store.find('historyEvent', where), [where]);
   const reason = events?.at(-1)?.detail?.note;
@@ -31,13 +44,8 @@ function Stopped({ job, mark }) {
   return <Notice tone="neutral" icon="lock-closed" {...{ title, message }} />;
 }
 
-export function JobSummary({ job, paused }) {
+export function JobSummary({ job, wpsCode }) {
   const borderColor = usePalette().border;
-  const { data: mark = 'synced' } = useLive((store) => store.jobMark(job.id), [job.id], { paused });
-  const { data: wps } = useLive(
-    async (store) => job.wpsId && store.get('wps', job.wpsId),
-    [job.wpsId],
-  );
   return (
     <>
       <Card>
@@ -55,16 +63,16 @@ export function JobSummary({ job, paused }) {
         <Inline wrap>
           <StatusBadge status={job.status} />
           <DueBadge job={job} />
-          {mark !== 'synced' && <SyncMark mark={mark === 'local' ? 'waiting' : mark} />}
+          <UnsentMark job={job} />
         </Inline>
         <View style={[styles.facts, { borderColor }]}>
           <Fact label={fieldWords.customerRef} value={job.customerRef} />
           <Fact label={fieldWords.material} value={job.material} />
-          <Fact label={fieldWords.wps} value={wps?.code} />
+          <Fact label={fieldWords.wps} value={wpsCode} />
           <Fact label={fieldWords.dueDate} value={job.dueDate && showDay(job.dueDate)} />
         </View>
       </Card>
-      {(isClosed(job) || job.status === 'on_hold') && <Stopped {...{ job, mark }} />}
+      {(isClosed(job) || job.status === 'on_hold') && <Stopped job={job} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 // The nine stages down a rail, each with its state and a line on what it holds.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { router } from 'expo-router';
 import { STATE_LOOKS } from '../../components/job/StageState.js';
@@ -14,8 +15,11 @@ import { stagePath } from './paths.js';
 
 const MARKS = { done: 'checkmark', rejected: 'close' };
 const DISC = 30;
+const STEP_HEIGHT = 58;
+const INSET = 6;
+const STEP_INSET = 10;
 
-function Disc({ number, state }) {
+const Track = memo(function Track({ index, state }) {
   const palette = usePalette();
   const { ink } = palette[STATE_LOOKS[state].tone];
   const begun = state !== 'pending';
@@ -23,26 +27,30 @@ function Disc({ number, state }) {
   const face = begun
     ? { backgroundColor: ink, borderColor: ink }
     : { backgroundColor: palette.surface, borderColor: palette.outline };
+  const [first, last] = [index === 0, index === STAGES.length - 1];
+  const rail = { top: first ? '50%' : 0, bottom: last ? '50%' : 0 };
   return (
-    <View style={[styles.disc, face]}>
-      {MARKS[state] ? (
-        <Icon name={MARKS[state]} size={20} color={color} />
-      ) : (
-        <Type variant="caption" color={color} maxFontSizeMultiplier={1.2}>
-          {number}
-        </Type>
-      )}
-    </View>
+    <>
+      <View style={[styles.rail, rail, { backgroundColor: palette.border }]} />
+      <View style={[styles.disc, face]}>
+        {MARKS[state] ? (
+          <Icon name={MARKS[state]} size={20} color={color} />
+        ) : (
+          <Type variant="caption" color={color} maxFontSizeMultiplier={1.2}>
+            {index + 1}
+          </Type>
+        )}
+      </View>
+    </>
   );
-}
+});
+
+const CHEVRON = <Icon name="chevron-forward" size={20} tone="muted" />;
 
 function Step({ job, stage, index, summary }) {
   const palette = usePalette();
   const { stage: name, state } = stage;
   const current = name === job.currentStage && !isClosed(job);
-  const rail = (shown) => (
-    <View style={[styles.rail, shown && { backgroundColor: palette.border }]} />
-  );
   return (
     <Tap
       label={`${stageNames[name]}, ${stageStateNames[state]}`}
@@ -51,11 +59,7 @@ function Step({ job, stage, index, summary }) {
       onPress={() => router.navigate(stagePath(job.id, name))}
       style={[styles.step, current && { backgroundColor: palette.primary.tint }]}
     >
-      <View style={styles.track}>
-        {rail(index > 0)}
-        <Disc number={index + 1} state={state} />
-        {rail(index < STAGES.length - 1)}
-      </View>
+      <Track {...{ index, state }} />
       <View style={styles.words}>
         <Type variant="strong">{stageNames[name]}</Type>
         <Type variant="note" tone="neutral">
@@ -70,7 +74,7 @@ function Step({ job, stage, index, summary }) {
           ) : null}
         </Type>
       </View>
-      <Icon name="chevron-forward" size={20} tone="muted" />
+      {CHEVRON}
     </Tap>
   );
 }
@@ -83,32 +87,34 @@ async function readSummaries(store, job, stages) {
   return summaries;
 }
 
-// The summaries read entries, so they follow the first paint and never hold it up.
+/** The timeline's card without its steps, which keeps their place for a frame. */
+export const TimelineFrame = (props) => <Card style={styles.card} {...props} />;
+
+// The summaries read entries, so they follow the steps and never hold them up.
 export function Timeline({ job, stages, paused }) {
   const { data: summaries } = useLive((store) => readSummaries(store, job, stages), [job, stages], {
     paused,
   });
   return (
-    <Card style={styles.card}>
+    <TimelineFrame>
       {STAGES.map((name, index) => (
         <Step key={name} {...{ job, index }} stage={stages[name]} summary={summaries?.[name]} />
       ))}
-    </Card>
+    </TimelineFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 6, gap: 0 },
+  card: { minHeight: STAGES.length * STEP_HEIGHT + 2 * INSET, padding: INSET, gap: 0 },
   step: {
-    minHeight: 58,
+    minHeight: STEP_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
-    paddingHorizontal: 10,
+    paddingHorizontal: STEP_INSET,
     borderRadius: RADIUS.control,
   },
-  track: { alignSelf: 'stretch', alignItems: 'center' },
-  rail: { flex: 1, width: 2 },
+  rail: { position: 'absolute', left: STEP_INSET + DISC / 2 - 1, width: 2 },
   disc: {
     width: DISC,
     height: DISC,

@@ -1,7 +1,7 @@
 // Finds a job by its typed number, or by a whole code from a keyboard-style scanner.
 import { useRef, useState } from 'react';
 import { StatusBadge } from '../../components/job/StatusBadge.js';
-import { Button, Group, Row, TextField, useHaptics } from '../../components/kit/index.js';
+import { Button, Group, Notice, Row, TextField, useHaptics } from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { jobIdInPayload } from '../../domain/qrPayload.js';
 import { useLive } from '../../hooks/useLive.js';
@@ -11,7 +11,11 @@ import { findJob } from '../../stores/saving.js';
 
 const SUGGESTIONS = { numbersOnly: true, limit: 6 };
 
-function JobRows({ title, jobs, onOpen }) {
+function JobRows({ title, failed, query: { data: jobs, error, retry }, onOpen }) {
+  if (error) {
+    const action = { title: words.retry, onPress: retry };
+    return <Notice tone="danger" title={failed} message={error.message} action={action} />;
+  }
   if (!jobs?.length) return null;
   return (
     <Group title={title}>
@@ -39,7 +43,7 @@ export function NumberEntry({ label, autoFocus, onJob }) {
   const turn = useRef(0);
   const recent = useRecentJobs();
   const search = text.trim();
-  const { data: matches } = useLive(
+  const matches = useLive(
     (store) => (search ? store.listJobs({ search, ...SUGGESTIONS }) : []),
     [search],
   );
@@ -95,7 +99,8 @@ export function NumberEntry({ label, autoFocus, onJob }) {
       <Button title={words.open} busy={state.busy} onPress={() => submit(text)} />
       <JobRows
         title={search ? words.matches : words.recent}
-        jobs={search ? matches : recent}
+        failed={search ? words.matchesFailed : words.recentFailed}
+        query={search ? matches : recent}
         onOpen={open}
       />
     </>

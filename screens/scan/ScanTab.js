@@ -1,4 +1,5 @@
 // The first tab: point at a job card and its job opens.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -25,6 +26,21 @@ function SyncState() {
   return <Glass icon="cloud-download-outline" text={words.gettingJobs(progress)} />;
 }
 
+const OtherWaysIn = memo(function OtherWaysIn() {
+  return (
+    <View style={[READABLE, styles.foot]}>
+      <RecentStrip onOpen={open} />
+      <Tap
+        label={words.typeNumber}
+        onPress={() => router.navigate('/job-number')}
+        style={styles.gutter}
+      >
+        <Glass icon="keypad-outline" text={words.typeNumber} style={styles.type} />
+      </Tap>
+    </View>
+  );
+});
+
 export function ScanTab() {
   const camera = useCamera();
   const paddingTop = useSafeAreaInsets().top + GUTTER;
@@ -47,16 +63,7 @@ export function ScanTab() {
       padding={{ paddingTop, paddingBottom }}
     >
       {camera.focused && <StatusBar style="light" />}
-      <View style={[READABLE, styles.foot]}>
-        <RecentStrip onOpen={open} />
-        <Tap
-          label={words.typeNumber}
-          onPress={() => router.navigate('/job-number')}
-          style={styles.gutter}
-        >
-          <Glass icon="keypad-outline" text={words.typeNumber} style={styles.type} />
-        </Tap>
-      </View>
+      <OtherWaysIn />
     </Viewfinder>
   );
 }

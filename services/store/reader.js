@@ -1,5 +1,6 @@
 // What screens read. It reports each topic that it touches, so a live query knows when to run again.
 import { inOrder } from '../../domain/order.js';
+import { readCard } from './card.js';
 import { EVERYTHING } from './connection.js';
 import { countJobs, listJobs } from './jobList.js';
 import { readNote, rememberedNote } from './notes.js';
@@ -22,6 +23,10 @@ export function createReader(connection, onTopic = () => {}) {
       ),
     count: (entity, where) =>
       ask(listTopic(entity, where), (tx) => phoneBooks(tx).count(entity, where)),
+    card(where) {
+      [topicOf('stage', where.id), 'wps'].forEach((topic) => onTopic(topic));
+      return ask(where.id ?? 'job', (tx) => readCard(tx, where));
+    },
     listJobs(filters) {
       if (filters?.running) onTopic('heatTreatment');
       return ask('job', (tx) => listJobs(tx, filters));

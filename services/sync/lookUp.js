@@ -3,7 +3,6 @@ import { jobKeyOf } from '../../domain/jobNumber.js';
 import { LIMITS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
 import { noJob } from '../../domain/rules/guards.js';
-import { STAGES } from '../../domain/stages.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { takeJobs } from '../store/inbox.js';
 
@@ -30,19 +29,11 @@ export async function fetchJob({ store, api, sync }, wanted) {
   if (!(await store.connection.write((tx) => takeJobs(tx, answer)))) await sync.run();
 }
 
-// { job, stages }, or null. A sync that broke off can leave a job without all of its stages.
-export async function readWholeCard(store, where) {
-  const job = where.id ? await store.get('job', where.id) : (await store.find('job', where))[0];
-  const stages = job ? await store.find('stage', { jobId: job.id }) : [];
-  if (stages.length < STAGES.length) return null;
-  return { job, stages: Object.fromEntries(stages.map((stage) => [stage.stage, stage])) };
-}
-
 // `wanted` is { id } or { number }. Answers its card, or throws a Refusal whose message is the one to show.
 export async function lookUpCard(shop, wanted) {
   const where = wanted.id ? { id: wanted.id } : { jobKey: jobKeyOf(wanted.number) };
   if (where.jobKey?.length > LIMITS.shortText) throw noJob();
-  const cached = () => readWholeCard(shop.store, where);
+  const cached = () => shop.store.card(where);
   const card = (await cached()) ?? (await fetchJob(shop, wanted).then(cached));
   if (!card) throw noJob();
   return card;

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { screen, waitFor } from 'expo-router/testing-library';
 import { FOREIGN_WAIT_MS } from '../../hooks/useCardReader.js';
+import { useSession } from '../../stores/sessionStore.js';
 import {
   arriveAt,
   goBack,
@@ -14,6 +15,7 @@ import {
   setAppState,
   setOnline,
   shop,
+  sync,
   tap,
   typeInto,
 } from '../support/screens/app.js';
@@ -134,4 +136,66 @@ test('a job opened before is one tap away', async () => {
   await goBack();
   await tap('J-1001, Valve body');
   await arriveAt(`/job/${job.id}`);
+});
+
+// Takes a table away for a while, as a failing disk might.
+async function withoutTable(table, work) {
+  const { write } = useSession.getState().shift.store.connection;
+  await write((tx) => tx.run(`ALTER TABLE ${table} RENAME TO away`));
+  await work();
+  await write((tx) => tx.run(`ALTER TABLE away RENAME TO ${table}`));
+}
+
+test('recent jobs that cannot be read say so, and come back on another try', async () => {
+  const job = await shop.addJob();
+  await openApp('operator');
+  await scanCodes(job.qrPayload);
+  await screen.findByText('Job card created');
+  await withoutTable('jobs', async () => {
+    await goBack();
+    await screen.findByText('Recent jobs could not be read');
+  });
+  await tap('Recent jobs could not be read. Try again');
+  await screen.findByRole('button', { name: 'J-1001, Valve body' });
+
+  await withoutTable('jobs', async () => {
+    await tap('Type job number');
+    await screen.findByText(/no such table/);
+    expect(screen.getByText('Recent jobs could not be read')).toBeVisible();
+  });
+  await tap('Try again');
+  await screen.findByText('Recently opened');
+});
+
+test('suggestions that cannot be read say so, and keep what was typed', async () => {
+  const job = await shop.addJob();
+  await openApp('operator', { at: '/job-number' });
+  await withoutTable('jobs', async () => {
+    await typeInto('Job number', '100');
+    await screen.findByText('Matching jobs could not be read');
+  });
+  await tap('Try again');
+  await screen.findByText('Matching jobs');
+  expect(screen.getByLabelText('Job number').props.value).toBe('100');
+  await tap('J-1001, Valve body');
+  await arriveAt(`/job/${job.id}`);
+});
+
+test('a scanned card shows its WPS at once, and follows later changes', async () => {
+  const supervisor = await shop.as('supervisor');
+  const wps = await supervisor.add('/setup/wps', { code: 'WPS-114', ampsMin: 120, ampsMax: 160 });
+  const job = await shop.addJob({ wpsId: wps.id });
+  await openApp('operator');
+  await scanCodes(job.qrPayload);
+  await screen.findByRole('heading', { name: 'J-1001' });
+  expect(screen.getByText('WPS-114')).toBeVisible();
+  await screen.findByRole('button', { name: 'Deposition thickness, Pending' });
+
+  await supervisor.put(`/setup/wps/${wps.id}`, { version: wps.version, code: 'WPS-115' });
+  await sync();
+  await screen.findByText('WPS-115');
+  const point = { point: 'Crown', thicknessMm: 3.1, requiredMinMm: 3 };
+  await supervisor.add(`/jobs/${job.id}/depositions`, point);
+  await sync();
+  await screen.findByRole('button', { name: 'Deposition thickness, In progress' });
 });
