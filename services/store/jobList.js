@@ -3,42 +3,57 @@ import { jobKeyOf } from '../../domain/jobNumber.js';
 import { layoutOf } from '../../domain/tables/rows.js';
 import { asList, IN_LIST } from './connection.js';
 
-const contains = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-
+// As the index jobs_listed has it, so that a search never opens the rows that it passes over.
+const WORDS = `partDescription || char(10) || coalesce(customerRef, '')`;
 const IN_FURNACE = `id IN (SELECT jobId FROM heatTreatments WHERE verdict = 'running')`;
 
-function filtered({ search = '', numbersOnly = false, status, stage, ids, running }) {
-  const tests = [];
-  if (search.trim()) {
-    const [key, words] = [contains(jobKeyOf(search)), contains(search.trim())];
-    const like = `LIKE ? ESCAPE '\\'`;
-    if (numbersOnly) tests.push([`jobKey ${like}`, key]);
-    else
-      tests.push([
-        `(jobKey ${like} OR partDescription ${like} OR customerRef ${like})`,
-        key,
-        words,
-        words,
-      ]);
-  }
-  if (status) tests.push(['status = ?', status]);
-  if (stage) tests.push(['currentStage = ?', stage]);
+function inEitherCase(letter) {
+  const cases = [letter.toLowerCase(), letter.toUpperCase()].filter((one) => one.length === 1);
+  return /[\p{L}*?[]/u.test(letter) ? `[${letter}${cases.join('')}]` : letter;
+}
+
+// LIKE is the quicker, but ignores case only from A to Z.
+function containing(column, text) {
+  return /^[ -~]*$/.test(text)
+    ? [`${column} LIKE ? ESCAPE '\\'`, `%${text.replace(/[\\%_]/g, '\\$&')}%`]
+    : [`${column} GLOB ?`, `*${[...text].map(inEitherCase).join('')}*`];
+}
+
+function searchTest(search, numbersOnly) {
+  const [inNumber, key] = containing('jobKey', jobKeyOf(search));
+  const [inWords, words] = containing(WORDS, search.trim());
+  return numbersOnly ? [inNumber, key] : [`(${inNumber} OR ${inWords})`, key, words];
+}
+
+function filtered({ search = '', numbersOnly = false, key, status, stage, ids, running }) {
+  const tests = search.trim() ? [searchTest(search, numbersOnly)] : [];
+  const index = tests.length > 0 && !ids && !running ? 'INDEXED BY jobs_listed' : '';
+  if (key) tests.push(['jobKey = ?', key]);
+  // The plus has SQLite start from the one number or the furnace's few jobs, not a whole stage.
+  const last = key || running ? '+' : '';
+  if (status) tests.push([`${last}status = ?`, status]);
+  if (stage) tests.push([`${last}currentStage = ?`, stage]);
   if (running) tests.push([IN_FURNACE]);
   if (ids) tests.push([`id ${IN_LIST}`, asList(ids)]);
   const where = tests.map(([test]) => test).join(' AND ') || '1';
-  return [`FROM jobs WHERE ${where}`, ...tests.flatMap(([, ...values]) => values)];
+  return [`FROM jobs ${index} WHERE ${where}`, ...tests.flatMap(([, ...values]) => values)];
 }
 
 // The very number searched for comes first. Then jobs in the shop before closed ones, newer first.
 export async function listJobs(tx, { limit = 50, ...filters } = {}) {
-  const [from, ...values] = filtered(filters);
-  const key = filters.search?.trim() ? jobKeyOf(filters.search) : '';
-  const order = `${filters.status ? '' : `status IN ('dispatched', 'cancelled'),`} createdAt DESC`;
-  // Apart, each is read off an index and stops at the limit, with no sorting.
-  const listed = (test) =>
-    tx.all(`SELECT * ${from} AND ${test} ORDER BY ${order} LIMIT ?`, ...values, key, limit);
-  const exact = key ? await listed('jobKey = ?') : [];
-  const rest = await listed('jobKey IS NOT ?');
+  const key = jobKeyOf(filters.search ?? '');
+  // Each order is that of an index, so a list stops at the limit with no sorting.
+  const closedLast = key || !filters.status ? `status IN ('dispatched', 'cancelled'),` : '';
+  function listed(wanted) {
+    const [from, ...values] = filtered(wanted);
+    return tx.all(
+      `SELECT * ${from} ORDER BY ${closedLast} createdAt DESC LIMIT ?`,
+      ...values,
+      limit,
+    );
+  }
+  const exact = key ? await listed({ ...filters, search: '', key }) : [];
+  const rest = (await listed(filters)).filter(({ jobKey }) => jobKey !== key);
   return [...exact, ...rest].slice(0, limit).map(layoutOf('job').toRecord);
 }
 
