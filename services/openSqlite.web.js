@@ -5,6 +5,6 @@ export async function openSqlite(name) {
   const sqlite = await openDatabaseAsync(name);
   // There is no shared memory here, so the write-ahead log works only under an exclusive lock.
   // The app runs in one tab at a time anyway.
-  await sqlite.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
+  await sqlite.execAsync('PRAGMA locking_mode = EXCLUSIVE');
   return sqlite;
 }

@@ -2,6 +2,7 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { ENTITIES, JOB_ENTITIES } from '../../domain/entities/index.js';
+import { writeTablePage } from '../../domain/tablePage.js';
 import { layoutOf } from '../../domain/tables/rows.js';
 import { runCompiled } from '../database/compiled.js';
 import { jsonRows } from '../database/jsonRows.js';
@@ -42,20 +43,19 @@ async function rowsText(span, entity) {
   return rows;
 }
 
-async function tablesText(span) {
+async function readTables(span) {
   const tables = [];
   for (const entity of ENTITIES.values()) {
     const rows = await rowsText(span, entity);
-    const columns = JSON.stringify(layoutOf(entity.name).columns);
-    if (rows !== '[]')
-      tables.push(`{"entity":"${entity.name}","columns":${columns},"rows":${rows}}`);
+    const { columns } = layoutOf(entity.name);
+    if (rows !== '[]') tables.push({ entity: entity.name, columns, rows });
   }
-  return tables.join();
+  return tables;
 }
 
 async function pageText(db, user, since, longest) {
-  const { rows = '', ...page } = await readSpan(db, user.siteId, since, tablesText, longest);
-  return `{"tables":[${rows}],${JSON.stringify({ ...page, user }).slice(1)}`;
+  const { rows = [], ...page } = await readSpan(db, user.siteId, since, readTables, longest);
+  return writeTablePage(rows, { ...page, user });
 }
 
 /** Answers a route's handler. */

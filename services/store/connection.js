@@ -48,11 +48,17 @@ export function connect(sqlite) {
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 export const asList = (values) => JSON.stringify([...values]);
 
-// Row by row is thirty times slower in a browser. Without jsonb, each cell would reread its row.
+/**
+ * `rows` is the JSON text of arrays of cells, and a null in `columns` skips its cell. Row by row is
+ * thirty times slower in a browser. The OFFSET makes SQLite read each row once, not for each cell.
+ */
+export function insertJson(tx, verb, table, columns, rows) {
+  const cells = columns.flatMap((name, n) => (name ? `json_extract(cells, '$[${n}]')` : []));
+  const into = `${verb} INTO "${table}" ("${columns.filter(Boolean).join('","')}")`;
+  const given = 'SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0';
+  return tx.run(`${into} SELECT ${cells} FROM (${given})`, rows);
+}
+
 export async function insertAll(tx, verb, table, columns, rows) {
-  if (rows.length === 0) return;
-  const cells = columns.map((_, n) => `value->>${n}`);
-  const into = `${verb} INTO "${table}" ("${columns.join('","')}")`;
-  const given = 'WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))';
-  await tx.run(`${given} ${into} SELECT ${cells} FROM given`, JSON.stringify(rows));
+  if (rows.length > 0) await insertJson(tx, verb, table, columns, JSON.stringify(rows));
 }

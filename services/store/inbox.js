@@ -5,7 +5,7 @@ import { EVERYTHING } from './connection.js';
 import { readNote, writeNote } from './notes.js';
 import { QUEUE_TOPIC } from './pending.js';
 import { underPredictions } from './prediction.js';
-import { cellsUnder, writeRows, writeTable } from './tables.js';
+import { keysIn, writeRows, writeTable } from './tables.js';
 
 const KEPT_FOR_RESEND_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -39,8 +39,7 @@ function takeRows(tx, page, lanes = []) {
   const [writes, tables] = [writesIn(page), known(page.tables)];
   const ids = () => [
     ...lanes,
-    ...writes.flatMap(({ id, jobId }) => (jobId ? [id, jobId] : id)),
-    ...tables.flatMap((table) => cellsUnder('id', table).concat(cellsUnder('jobId', table))),
+    ...writes.concat(tables.flatMap(keysIn)).flatMap(({ id, jobId }) => (jobId ? [id, jobId] : id)),
   ];
   return underPredictions(tx, ids, async () => {
     await writeRows(tx, writes);

@@ -10,6 +10,8 @@ import { saveChange } from './saving.js';
 
 export async function openStore(sqlite, { newId, now = Date.now }) {
   await sqlite.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // A long insert would otherwise keep its undo log in a temporary file.
+  await sqlite.execAsync('PRAGMA temp_store = MEMORY');
   // Without this, a row that REPLACE removes would stay in the counts of jobs.
   await sqlite.execAsync('PRAGMA recursive_triggers = ON');
   const connection = connect(sqlite);

@@ -1,6 +1,9 @@
 // The entity tables: the server's rows, with this phone's unsent changes laid over them.
 import { layoutOf, toCell } from '../../domain/tables/rows.js';
-import { asList, IN_LIST, insertAll } from './connection.js';
+import { asList, EVERYTHING, IN_LIST, insertAll, insertJson } from './connection.js';
+
+// Past this, running every live query again costs less than finding those that the rows concern.
+const MOST_TEXT_READ = 50_000;
 
 function filtered(entity, where) {
   const conditions = Object.entries(where);
@@ -32,22 +35,24 @@ export function phoneBooks(tx) {
 // What a live query listens for: an entity, one job's records of it, or one record.
 export const topicOf = (entity, jobId) => (jobId ? `${entity}@${jobId}` : entity);
 
-// `rows` are arrays of cells. A newer server may send columns that this release lacks.
-export async function writeTable(tx, { entity, columns, rows }) {
-  const layout = layoutOf(entity);
-  const isKnown = (_, n) => layout.columns.includes(columns[n]);
-  const known = columns.every(isKnown) ? rows : rows.map((row) => row.filter(isKnown));
-  await insertAll(tx, 'REPLACE', layout.table, columns.filter(isKnown), known);
-  for (const id of cellsUnder('id', { columns, rows })) tx.changed.add(id);
-  for (const jobId of new Set(cellsUnder('jobId', { columns, rows }))) {
-    tx.changed.add(topicOf(entity, jobId));
-  }
+function announce(tx, entity, records) {
   tx.changed.add(entity);
+  for (const { id, jobId } of records) tx.changed.add(id).add(topicOf(entity, jobId));
 }
 
-export function cellsUnder(name, { columns, rows }) {
-  const n = columns.indexOf(name);
-  return n < 0 ? [] : rows.map((row) => row[n]);
+/** The { id, jobId } of each row in a table of a page. */
+export function keysIn({ columns, rows }) {
+  const [id, jobId] = [columns.indexOf('id'), columns.indexOf('jobId')];
+  return JSON.parse(rows).map((row) => ({ id: row[id], jobId: row[jobId] }));
+}
+
+// A newer server may send columns that this release lacks.
+export async function writeTable(tx, table) {
+  const layout = layoutOf(table.entity);
+  const known = table.columns.map((name) => (layout.columns.includes(name) ? name : null));
+  await insertJson(tx, 'REPLACE', layout.table, known, table.rows);
+  if (table.rows.length > MOST_TEXT_READ) tx.changed.add(EVERYTHING);
+  else announce(tx, table.entity, keysIn(table));
 }
 
 // `writes` are { entity, id, after }, with no `after` for a removal. Removals go first.
@@ -68,6 +73,7 @@ export async function writeRows(tx, writes) {
         tx.changed.add(topicOf(entity, jobId));
       }
     }
-    await writeTable(tx, { entity, columns, rows: kept.map(toRow) });
+    await insertAll(tx, 'REPLACE', table, columns, kept.map(toRow));
+    announce(tx, entity, kept);
   }
 }

@@ -1,5 +1,6 @@
 // Fetches one page of what changed on the server.
 import { readCursor } from '../../domain/cursor.js';
+import { readTablePage } from '../../domain/tablePage.js';
 import { Unreachable } from '../api/client.js';
 import { hasSent, readSince, startOver, takePage } from '../store/inbox.js';
 
@@ -7,7 +8,8 @@ import { hasSent, readSince, startOver, takePage } from '../store/inbox.js';
 const NEARLY_DONE = 0.99;
 
 async function fetchPage({ api, onUser }, since) {
-  const page = await api.get('/jobs', { params: { since, form: 'tables' } });
+  const params = { since, form: 'tables' };
+  const page = await api.get('/jobs', { params, transformResponse: readTablePage });
   if (!Array.isArray(page.tables) || !readCursor(page.cursor)) throw new Unreachable();
   onUser?.(page.user);
   return { since, page };

@@ -1,6 +1,7 @@
 // A pull of several pages, in the form that phones ask for.
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import { readTablePage, writeTablePage } from '../../domain/tablePage.js';
 import { openDevice } from '../support/device.js';
 import { newJob, newPoint, send } from '../support/quickChanges.js';
 import { openShopFloor } from '../support/shopFloor.js';
@@ -46,4 +47,35 @@ test('a first sync in pages brings every row, and a save made on the way', async
   assert.equal(await phone.store.count('stage'), 9 * 1202);
   assert.deepEqual((await phone.store.countJobs()).byStatus, { open: 1201, on_hold: 1 });
   assert.equal(phone.state.progress, null);
+});
+
+test('line breaks and quotes in what people typed come through a page as they were', async (t) => {
+  const floor = await openShopFloor(t);
+  const job = await floor.newJob();
+  const description = 'Crack "A"\r\n]]\n},\\n\u2028Ø 5 🔥';
+  const report = { area: 'Bore', indications: true, description, result: 'accept' };
+  await floor.supervisor.call('POST', `/jobs/${job.id}/dp-reports`, report);
+
+  const phone = await (await openDevice(floor)).signIn('inspector');
+  await phone.sync();
+  assert.equal((await phone.store.find('dpReport'))[0].description, description);
+});
+
+test("a newer server's extra columns and entities are passed over", async (t) => {
+  const floor = await openShopFloor(t);
+  await floor.newJob({ jobNumber: 'J-7' });
+  const phone = await (await openDevice(floor)).signIn('inspector');
+  const widened = ({ entity, columns, rows }) => ({
+    entity,
+    columns: ['colour', ...columns],
+    rows: JSON.stringify(JSON.parse(rows).map((row) => ['red', ...row])),
+  });
+  phone.wire = async (deliver) => {
+    const reply = await deliver();
+    const { tables, ...rest } = readTablePage(reply.data);
+    const pallets = { entity: 'pallet', columns: ['id'], rows: '[["P1"]]' };
+    return { ...reply, data: writeTablePage([pallets, ...tables.map(widened)], rest) };
+  };
+  await phone.sync();
+  assert.equal((await phone.store.listJobs())[0].jobNumber, 'J-7');
 });
