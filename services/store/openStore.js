@@ -12,6 +12,8 @@ export async function openStore(sqlite, { newId, now = Date.now }) {
   await sqlite.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   // A long insert would otherwise keep its undo log in a temporary file.
   await sqlite.execAsync('PRAGMA temp_store = MEMORY');
+  // The default of 2 MB is less than the index that a large shop's search reads.
+  await sqlite.execAsync('PRAGMA cache_size = -16000');
   // Without this, a row that REPLACE removes would stay in the counts of jobs.
   await sqlite.execAsync('PRAGMA recursive_triggers = ON');
   const connection = connect(sqlite);
