@@ -60,7 +60,7 @@ function gentleStop(app) {
 
 export async function serve(settings, output = console) {
   const https = settings.tls && readCertificate(settings.tls);
-  await withDatabase(settings, async (db) => {
+  await withDatabase({ ...settings, flushAside: true }, async (db) => {
     const app = await buildServer({
       db,
       settings,

@@ -2,8 +2,9 @@
 import { closeSync, existsSync, mkdirSync, openSync, statSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { SetupError } from '../SetupError.js';
+import { createLogFlusher } from './logFlusher.js';
 
 const IN_MEMORY = ':memory:';
 const STATEMENTS_KEPT = 500;
@@ -27,13 +28,15 @@ function watchFile(file) {
 }
 
 // Preparing a statement costs more than running most of ours.
-function withStatementCache(database) {
+function withStatementCache(database, onWrite) {
   const statements = new Map();
   return {
     prepare(sql) {
       if (statements.size >= STATEMENTS_KEPT) statements.clear();
       if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
-      return statements.get(sql);
+      const statement = statements.get(sql);
+      if (!statement.readonly) onWrite();
+      return statement;
     },
     close: () => database.close(),
     get inTransaction() {
@@ -43,9 +46,10 @@ function withStatementCache(database) {
 }
 
 class DurableDriver extends SqliteDriver {
-  constructor(database, checkFile) {
-    super({ database: withStatementCache(database) });
-    this.checkFile = checkFile;
+  constructor(database, { checkFile, log }) {
+    super({ database: withStatementCache(database, () => log?.noteWrite()) });
+    // A deferred transaction fails, rather than waits, if a command writes while the server reads.
+    Object.assign(this, { begin: database.prepare('begin immediate'), checkFile, log });
   }
 
   async acquireConnection() {
@@ -53,9 +57,19 @@ class DurableDriver extends SqliteDriver {
     return super.acquireConnection();
   }
 
-  // A deferred transaction fails, rather than waits, if a command writes while the server reads.
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  // Kysely hands a result over only after this, so nobody learns of a write that could be lost.
+  async releaseConnection() {
+    const flushed = this.log?.flushed();
+    await Promise.all([super.releaseConnection(), flushed]);
+  }
+
+  async destroy() {
+    await this.log?.close();
+    await super.destroy();
+  }
+
+  async beginTransaction() {
+    this.begin.run();
   }
 
   async commitTransaction(connection) {
@@ -71,14 +85,18 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-export function openSqlite(file = IN_MEMORY) {
+/**
+ * With `flushAside`, a commit is flushed on another thread. Other processes can see it before then,
+ * so commands, whose writes a running server would pass on, go without.
+ */
+export function openSqlite(file = IN_MEMORY, { flushAside = false } = {}) {
   const onDisk = file !== IN_MEMORY;
   // Closing a second descriptor would drop this process's locks on a file that is already open.
   if (onDisk && !existsSync(file)) makePrivateFile(file);
   const database = new Database(file);
   try {
     database.pragma('journal_mode = WAL');
-    database.pragma('synchronous = FULL');
+    database.pragma(`synchronous = ${flushAside ? 'NORMAL' : 'FULL'}`);
     database.pragma('fullfsync = ON');
     // A longer log copies a busy page to the main file once, not every few commits.
     database.pragma('wal_autocheckpoint = 8000');
@@ -88,8 +106,10 @@ export function openSqlite(file = IN_MEMORY) {
     database.close();
     throw error;
   }
+  const checkFile = onDisk ? watchFile(file) : () => {};
+  const log = flushAside ? createLogFlusher(file) : null;
   const dialect = Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new DurableDriver(database, onDisk ? watchFile(file) : () => {}),
+    createDriver: () => new DurableDriver(database, { checkFile, log }),
     createAdapter: () => new AtomicMigrationAdapter(),
   });
   return new Kysely({ dialect });
