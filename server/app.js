@@ -10,7 +10,7 @@ import { requireRole, requireSession } from './accounts/guards.js';
 import { profileRoutes } from './accounts/profileRoutes.js';
 import { userRoutes } from './accounts/userRoutes.js';
 import { answerError, answerNoSuchRoute } from './http/errors.js';
-import { setHeaders } from './http/headers.js';
+import { setCommonHeaders } from './http/headers.js';
 import { describeApi } from './http/openApi.js';
 import { webApp } from './http/webApp.js';
 import { recordRoutes } from './records/routes.js';
@@ -78,7 +78,7 @@ export async function buildServer({
   app.addHook('onRequest', allowEmptyBody);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNoSuchRoute);
-  app.addHook('onRequest', setHeaders(settings));
+  app.addHook('onRequest', setCommonHeaders(settings));
   await extend?.(app);
 
   await describeApi(app, version);

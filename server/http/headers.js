@@ -3,7 +3,7 @@ import helmet from 'helmet';
 
 const SELF = "'self'";
 
-const helmetOptions = (settings) => ({
+const securePage = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -22,16 +22,26 @@ const helmetOptions = (settings) => ({
       frameAncestors: [SELF],
     },
   },
-  strictTransportSecurity: Boolean(settings.tls || settings.plainHttp === 'proxy') && {
-    includeSubDomains: false,
-  },
+  strictTransportSecurity: false,
 });
 
-/** A hook. Fastify's own plugin for helmet would work the policy out again for each request. */
-export function setHeaders(settings) {
-  const secure = helmet(helmetOptions(settings));
-  return (request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    secure(request.raw, reply.raw, done);
+/** A hook for every route. These are all that JSON needs, and a phone gets them at each poll. */
+export function setCommonHeaders(settings) {
+  const isSecure = settings.tls || settings.plainHttp === 'proxy';
+  const headers = {
+    'cache-control': 'no-store',
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+    ...(isSecure && { 'strict-transport-security': 'max-age=31536000' }),
   };
+  return (_, reply, done) => {
+    reply.headers(headers);
+    done();
+  };
+}
+
+/** A hook for the web app's routes. */
+export function setPageHeaders(request, reply, done) {
+  reply.removeHeader('content-security-policy');
+  securePage(request.raw, reply.raw, done);
 }

@@ -5,6 +5,7 @@ import fastifyStatic from '@fastify/static';
 import { Refusal } from '../../domain/refusal.js';
 import { serverWords } from '../../locales/server.js';
 import { answerNoSuchRoute } from './errors.js';
+import { setPageHeaders } from './headers.js';
 
 const hidden = { schema: { hide: true } };
 // The bundler names everything in these folders after its contents.
@@ -27,6 +28,7 @@ async function serveBuild(app, { webDir }) {
 }
 
 export async function webApp(app, { webDir }) {
+  app.addHook('onRequest', setPageHeaders);
   for (const url of ['/', '/app']) app.get(url, hidden, (_, reply) => reply.redirect('/app/'));
   if (webDir && existsSync(path.join(webDir, 'index.html'))) {
     return app.register(serveBuild, { prefix: '/app/', webDir });

@@ -60,6 +60,9 @@ test('the content policy allows only this server, and API answers are not stored
     [headers['cache-control'], headers['x-content-type-options']],
     ['no-store', 'nosniff'],
   );
+  assert.match(headers['content-security-policy'], /^default-src 'none'/);
+  const { headers: screen } = await call('GET', '/app/jobs');
+  assert.equal(screen['content-security-policy'], policy);
 });
 
 test('with no build, the app’s address says how to make one', async (t) => {
