@@ -14,7 +14,8 @@ export async function runCompiled(db, shape, values, build) {
   const known = sqlByDialect.get(adapter);
   if (!known.has(shape)) {
     if (known.size >= SHAPES_KEPT) known.clear();
-    known.set(shape, build().compile().sql);
+    known.set(shape, CompiledQuery.raw(build().compile().sql));
   }
-  return (await db.executeQuery(CompiledQuery.raw(known.get(shape), values))).rows;
+  const { sql, query, queryId } = known.get(shape);
+  return (await db.executeQuery({ sql, query, queryId, parameters: values })).rows;
 }

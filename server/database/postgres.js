@@ -1,7 +1,9 @@
 // Kysely over a PostgreSQL pool, for shops that run several server processes.
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresAdapter, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../SetupError.js';
+
+export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
 export function openPostgres(url) {
   // Counts and sequences arrive as numbers, as they do from SQLite.

@@ -2,8 +2,10 @@
 import { entityNamed } from '../../domain/entities/index.js';
 import { Ledger } from '../../domain/rules/Ledger.js';
 import { layoutOf, toCell } from '../../domain/tables/rows.js';
+import { runCompiled } from '../database/compiled.js';
 import { siteBooks } from './books.js';
 import { insertRows } from './insertRows.js';
+import { withSharedReads } from './sharedReads.js';
 
 // A page of the pull is a span of the sequence, so long traces take up more of it.
 const BYTES_PER_STEP = 400;
@@ -20,16 +22,21 @@ function stepsFor({ entity, after }) {
   return 1 + Math.floor(bytes / BYTES_PER_STEP);
 }
 
+const advanceSite = (trx, siteId, steps) =>
+  runCompiled(trx, 'advance site', [steps, siteId], () =>
+    trx
+      .updateTable('sites')
+      .set((eb) => ({ seq: eb('seq', '+', steps) }))
+      .where('id', '=', siteId)
+      .returning(['epoch', 'seq']),
+  );
+
 export class SiteLedger extends Ledger {
   // Locks the site's row first, so that writers take turns and sequence order is commit order.
-  static async open(trx, siteId) {
-    const site = await trx
-      .updateTable('sites')
-      .set((eb) => ({ seq: eb.ref('seq') }))
-      .where('id', '=', siteId)
-      .returning(['epoch', 'seq'])
-      .executeTakeFirstOrThrow();
-    return Object.assign(new SiteLedger(siteBooks(trx, siteId)), { trx, siteId, site });
+  static async open(trx, siteId, changes = []) {
+    const [site] = await advanceSite(trx, siteId, 0);
+    const ledger = new SiteLedger(withSharedReads(siteBooks(trx, siteId), changes));
+    return Object.assign(ledger, { trx, siteId, site, firstSeq: site.seq });
   }
 
   seqOf = new WeakMap();
@@ -56,11 +63,14 @@ export class SiteLedger extends Ledger {
     for (const [entity, writes] of this.written) {
       const { table, columns, toRow } = layoutOf(entity);
       const rows = { added: [], changed: [] };
+      // Setting a column rewrites its index, even to the same value.
+      let unchanged = ['jobId'];
       for (const write of writes.values()) {
         const { id, before, after } = write;
         const place = [siteId, this.seqOf.get(write)];
         if (after) {
           (before ? rows.changed : rows.added).push(place.concat(toRow(after)));
+          if (before && before.jobId !== after.jobId) unchanged = [];
         } else {
           deletions.push([...place, entity, id, before?.jobId ?? null]);
           await trx.deleteFrom(table).where('siteId', '=', siteId).where('id', '=', id).execute();
@@ -68,9 +78,9 @@ export class SiteLedger extends Ledger {
       }
       const into = { table, columns: ['siteId', 'seq', ...columns] };
       await insertRows(trx, into, rows.added);
-      await insertRows(trx, { ...into, key: ['siteId', 'id'] }, rows.changed);
+      await insertRows(trx, { ...into, key: ['siteId', 'id'], unchanged }, rows.changed);
     }
     await insertRows(trx, DELETIONS, deletions);
-    await trx.updateTable('sites').set({ seq: this.site.seq }).where('id', '=', siteId).execute();
+    await advanceSite(trx, siteId, this.site.seq - this.firstSeq);
   }
 }

@@ -1,21 +1,21 @@
 // What became of each change, kept so that one sent twice is answered twice and applied once.
+import { runCompiled } from '../database/compiled.js';
+import { inList, listParameter } from '../database/lists.js';
 import { insertRows } from './insertRows.js';
 
-const IDS_PER_QUERY = 5000;
 const OUTCOMES = { table: 'outcomes', columns: ['siteId', 'id', 'userId', 'status', 'body'] };
 
 export async function openOutcomes(trx, siteId, changes) {
-  const ids = [...new Set(changes.flatMap((change) => [change.id, ...(change.after ?? [])]))];
-  const known = new Map();
-  for (let at = 0; at < ids.length; at += IDS_PER_QUERY) {
-    const rows = await trx
+  const ids = new Set(changes.flatMap(({ id, after = [] }) => after.concat(id)));
+  const list = listParameter(trx, [...ids]);
+  const rows = await runCompiled(trx, 'outcomes', [siteId, list], () =>
+    trx
       .selectFrom('outcomes')
       .select(['id', 'userId', 'status', 'body'])
       .where('siteId', '=', siteId)
-      .where('id', 'in', ids.slice(at, at + IDS_PER_QUERY))
-      .execute();
-    for (const row of rows) known.set(row.id, row);
-  }
+      .where(inList(trx, 'id', list)),
+  );
+  const known = new Map(rows.map((row) => [row.id, row]));
   const fresh = [];
   return {
     get: (id) => known.get(id),

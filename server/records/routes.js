@@ -111,6 +111,8 @@ async function refuseLongBatch({ body }) {
   }
 }
 
+const withoutRecord = ({ record, ...result }) => result;
+
 export async function recordRoutes(app) {
   const write = createWriter(app.db);
   addWriteRoutes(app, write);
@@ -121,8 +123,13 @@ export async function recordRoutes(app) {
     body: batchBody,
     answer: batchAnswer,
   };
-  app.post('/changes', { schema: batch, preValidation: refuseLongBatch }, ({ user, body }) =>
-    write(user, body.changes, body.since && readCursor(body.since)),
+  app.post(
+    '/changes',
+    { schema: batch, preValidation: refuseLongBatch },
+    async ({ user, body }) => {
+      const answer = await write(user, body.changes, body.since && readCursor(body.since));
+      return body.brief ? { ...answer, results: answer.results.map(withoutRecord) } : answer;
+    },
   );
 
   const querystring = z.object({

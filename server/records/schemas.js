@@ -22,6 +22,7 @@ export const since = textSchema().refine((text) => !text || readCursor(text), ru
 
 export const batchBody = z.object({
   since: since.optional().describe('The last cursor, so that a restore is noticed before writing'),
+  brief: z.boolean().optional().describe('Leave `record` out of the results'),
   changes: z
     .array(
       z.object({

@@ -10,9 +10,9 @@ const CHANGES_PER_COMMIT = 1000;
 
 const commit = (db, siteId, requests) =>
   db.transaction().execute(async (trx) => {
-    const ledger = await SiteLedger.open(trx, siteId);
-    const head = { ...ledger.site };
     const all = requests.flatMap(({ changes }) => changes);
+    const ledger = await SiteLedger.open(trx, siteId, all);
+    const head = { ...ledger.site };
     const desk = { ledger, outcomes: await openOutcomes(trx, siteId, all) };
     const answers = [];
     for (const { user, changes, since } of requests) {

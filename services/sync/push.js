@@ -17,7 +17,9 @@ async function post(api, { changes, since }) {
     ...(seenAt && { seenAt }),
     ...(resent && { resent }),
   }));
-  const answer = await api.post('/changes', { since, changes: wire }, { timeout: PUSH_TIMEOUT_MS });
+  // The next pull brings the saved records.
+  const body = { since, brief: true, changes: wire };
+  const answer = await api.post('/changes', body, { timeout: PUSH_TIMEOUT_MS });
   const whole = answer.reset || changes.every(({ id }, n) => answer.results?.[n]?.id === id);
   if (!whole || !readCursor(answer.cursor)) throw new Unreachable();
   return answer;

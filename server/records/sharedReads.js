@@ -1,0 +1,58 @@
+// Books for a group of changes. What the rules ask for each change, they ask for all at once.
+import { entityNamed } from '../../domain/entities/index.js';
+import { idSchema } from '../../domain/fields.js';
+
+// The records that the changes name, by entity. The rules have not checked these ids yet.
+function namedIn(changes) {
+  const named = new Map();
+  function note(entity, id) {
+    if (!named.has(entity)) named.set(entity, new Set());
+    if (id && !named.get(entity).has(id) && idSchema.safeParse(id).success) {
+      named.get(entity).add(id);
+    }
+  }
+  for (const { entity, payload } of changes) {
+    note('job', payload.jobId);
+    if (!entityNamed(entity)?.bulky) note(entity, payload.id);
+  }
+  return named;
+}
+
+function groupedBy(name, records) {
+  const groups = new Map();
+  for (const record of records) {
+    if (!groups.has(record[name])) groups.set(record[name], []);
+    groups.get(record[name]).push(record);
+  }
+  return groups;
+}
+
+export function withSharedReads(books, changes) {
+  const named = namedIn(changes);
+  const isNamed = (entity, id) => named.get(entity)?.has(id);
+  const isWholeJob = (where) => isNamed('job', where.jobId) && Object.keys(where).length === 1;
+  const jobId = [...(named.get('job') ?? [])];
+  const [records, counts] = [new Map(), new Map()];
+  let stages;
+
+  return {
+    async get(entity, id) {
+      if (!isNamed(entity, id)) return books.get(entity, id);
+      if (!records.has(entity)) {
+        const found = await books.find(entity, { id: [...named.get(entity)] });
+        records.set(entity, new Map(found.map((record) => [record.id, record])));
+      }
+      return records.get(entity).get(id) ?? null;
+    },
+    async find(entity, where, options) {
+      if (entity !== 'stage' || !isWholeJob(where)) return books.find(entity, where, options);
+      stages ??= groupedBy('jobId', await books.find(entity, { jobId }));
+      return stages.get(where.jobId) ?? [];
+    },
+    async count(entity, where) {
+      if (!isWholeJob(where)) return books.count(entity, where);
+      if (!counts.has(entity)) counts.set(entity, await books.countByJob(entity, jobId));
+      return counts.get(entity).get(where.jobId) ?? 0;
+    },
+  };
+}
