@@ -1,10 +1,17 @@
 // Covers the page for a prompt. The modal traps focus and closes on Escape.
-import { Modal } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 
 export function Overlay({ label, onClose, children }) {
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
-      {children}
+      {/* The focus starts here and not on a button, which a gauge's next Enter would press. */}
+      <View tabIndex={-1} style={styles.cover}>
+        {children}
+      </View>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { flex: 1, outlineStyle: 'none' },
+});

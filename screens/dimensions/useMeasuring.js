@@ -102,6 +102,7 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
     entered.current = { place, at: now() };
     // Only a question may wait: a gauge's next digits can follow within milliseconds.
     const asks = reopens || isWild(spot.requirement, result.reading.measuredMm);
+    if (asks) buzz('warning');
     if (asks && !((await confirmIfWild(result)) && (await mayWrite()))) {
       return setPlace({ ...place, text });
     }
@@ -118,14 +119,16 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
     const step = steps.at(-1);
     if (step.saving && !(await mayWrite())) return;
     setSteps(steps.slice(0, -1));
+    // Moving only after the deletion would wipe the digits that were typed meanwhile.
+    const note = step.result && words.undone(measuredText(step.result));
+    setPlace({ key: step.place.key, supersedesId: step.place.supersedesId, text: '', note });
+    if (!step.saving) return;
     try {
-      if (step.saving) {
-        const { id, jobId, version } = await step.saving;
-        await save({ entity: 'dimension', op: 'delete', payload: { id, jobId, version } });
-      }
-      const note = step.result && words.undone(measuredText(step.result));
-      setPlace({ key: step.place.key, supersedesId: step.place.supersedesId, text: '', note });
+      const { id, jobId, version } = await step.saving;
+      await save({ entity: 'dimension', op: 'delete', payload: { id, jobId, version } });
     } catch (error) {
+      setSteps(steps);
+      setPlace({ ...place });
       showToast(error.message, { tone: 'danger' });
     }
   }
