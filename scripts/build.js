@@ -31,8 +31,8 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
   runNode([commandOf('expo'), 'export', '--platform', 'web', '--output-dir', 'dist'], {
     // The web app talks to the server that serves it, whatever address phones are given.
     env: { EXPO_PUBLIC_SERVER_URL: undefined },
-    // `npm pack` keeps standard output for the name of the package.
-    stdio: ['ignore', 2, 2],
+    // Its list of assets would bury the server's address. Faults go to standard error.
+    stdio: ['ignore', 'ignore', 2],
   });
   writeFileSync(STAMP, fingerprint);
 }
