@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Type, usePalette } from './kit/index.js';
 
 function initialsOf(name) {
-  const [first, ...rest] = name.trim().split(/\s+/);
+  // A remark such as "(agency)" is no part of the name.
+  const [first = '', ...rest] = name.replace(/\(.*?\)/g, ' ').match(/[\p{L}\p{N}]\S*/gu) ?? [];
   return [first, ...rest.slice(-1)].map((word) => [...word][0]?.toUpperCase()).join('');
 }
 

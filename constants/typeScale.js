@@ -6,6 +6,9 @@ export const INTER = {
   bold: 'Inter_700Bold',
 };
 
+// The most that text grows where the height is fixed: in a header, a strip or above a keypad.
+export const TIGHT_GROWTH = 1.25;
+
 const face = (weight, fontSize, lineHeight, rest) => ({
   fontFamily: INTER[weight],
   fontSize,

@@ -6,7 +6,7 @@ import { useUser } from './useShop.js';
 
 export function useGauge() {
   const key = `gauge/${useUser().id}`;
-  const { data, loading } = useLive(
+  const { data, error, loading } = useLive(
     async (store) => ({ gauges: await store.find('gauge'), chosen: await store.recall(key) }),
     [key],
   );
@@ -17,6 +17,7 @@ export function useGauge() {
   const gauges = all.filter((gauge) => gauge.active);
   return {
     loading,
+    error,
     gauges,
     gauge: gauges.find(({ id }) => id === chosen) ?? null,
     gaugeWithId: (id) => all.find((gauge) => gauge.id === id) ?? null,

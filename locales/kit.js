@@ -22,6 +22,7 @@ export const dateWords = {
   today: 'Today',
   yesterday: 'Yesterday',
   now: 'Now',
+  unfinished: (withTime) => `Fill in the whole ${withTime ? 'date and time' : 'date'}`,
   notSet: 'Not set',
   setTo: (label, shortcut) => `${shortcut}: ${label}`,
 };
@@ -30,6 +31,5 @@ export const keypadWords = {
   mark: 'Decimal mark',
   minus: 'Minus',
   erase: 'Erase',
-  enter: 'Enter',
   empty: 'empty',
 };

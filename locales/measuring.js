@@ -43,7 +43,8 @@ export const measuringWords = {
   allFeatures: (count) => `Show all ${count} features`,
   measureFeature: (name) => `Measure ${name}`,
   empty: 'Nothing measured yet',
-  emptyMessage: 'Log one size with a quick entry, or follow a plan from one reading to the next.',
+  emptyMessage:
+    'Log one size with a quick entry, or work through a plan that an inspector has made.',
   reportHelp: 'The report is made on this device, with or without a connection.',
 };
 

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, TARGET } from '../../constants/measures.js';
 import { isWild } from '../../domain/dimensions/requirement.js';
 import { spotName, verdictOf } from '../../domain/dimensions/wording.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { verdictWords } from '../../locales/dimensions.js';
 import { measuringWords as words } from '../../locales/measuring.js';
 import { ReadingDisplay } from '../keypad/ReadingDisplay.js';
@@ -27,15 +28,17 @@ export function SpotHeading({ spot, onPress }) {
           </Type>
           {onPress && <Icon name="chevron-down" size={16} tone="muted" />}
         </Inline>
-        <Type variant="label" tone="neutral" figures>
-          {spot.requirement.text}
-        </Type>
+        <Inline wrap spread style={styles.second}>
+          <Type variant="label" tone="neutral" figures style={styles.shrink}>
+            {spot.requirement.text}
+          </Type>
+          {place ? (
+            <Type testID="spot" variant="header" tone="primary" figures>
+              {place}
+            </Type>
+          ) : null}
+        </Inline>
       </View>
-      {place ? (
-        <Type testID="spot" variant="header" tone="primary" figures style={styles.place}>
-          {place}
-        </Type>
-      ) : null}
     </Frame>
   );
 }
@@ -43,6 +46,7 @@ export function SpotHeading({ spot, onPress }) {
 // Each spot of the feature, with how it stands.
 export function SpotStrip({ spot: active, spots, onPress }) {
   const palette = usePalette();
+  const { wide } = useRoom();
   const strip = useRef(null);
   const index = spots.indexOf(active);
   useEffect(() => {
@@ -53,7 +57,7 @@ export function SpotStrip({ spot: active, spots, onPress }) {
     <ScrollView
       ref={strip}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={wide}
       keyboardShouldPersistTaps="always"
       style={styles.strip}
       contentContainerStyle={styles.chips}
@@ -158,7 +162,7 @@ export function TypedVerdict({
 const styles = StyleSheet.create({
   heading: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
   grow: { flex: 1 },
-  place: { maxWidth: '36%', textAlign: 'right' },
+  second: { rowGap: 0 },
   shrink: { flexShrink: 1 },
   strip: { flexGrow: 0, flexShrink: 0, minHeight: TARGET },
   chips: { gap: CHIP_GAP },

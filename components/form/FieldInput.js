@@ -1,8 +1,12 @@
 // The control for one field of an entity, chosen by the field's kind.
 import { StyleSheet } from 'react-native';
+import { router } from 'expo-router';
 import { useController } from 'react-hook-form';
 import { useLive } from '../../hooks/useLive.js';
+import { useUser } from '../../hooks/useShop.js';
 import { formWords } from '../../locales/form.js';
+import { kitWords } from '../../locales/kit.js';
+import { setupWords } from '../../locales/setup.js';
 import {
   Card,
   ChoiceField,
@@ -52,8 +56,8 @@ function Typed({ field, value, onChange, inputRef, onNext, last, ...props }) {
 }
 
 function Reference({ field, ...props }) {
-  const { data = [], error } = useLive((store) => store.find(field.entity, {}), [field.entity]);
-  const options = data
+  const { data, error } = useLive((store) => store.find(field.entity, {}), [field.entity]);
+  const options = (data ?? [])
     .filter(({ id, active }) => active !== false || field.inactiveToo || id === props.value)
     .sort(byName)
     .map((record) => ({
@@ -61,8 +65,14 @@ function Reference({ field, ...props }) {
       label: nameOf(record),
       detail: record.qualificationCode,
     }));
-  const emptyMessage = error?.message ?? formWords.noneInSetup;
-  return <ChoiceField sheet options={options} emptyMessage={emptyMessage} {...props} />;
+  // A supervisor need not leave the form for what Setup lacks.
+  const add = useUser().role === 'supervisor' && {
+    title: setupWords.add(field.label),
+    onPress: () => router.push(`/setup-list/${field.entity}/new`),
+  };
+  const none = add ? formWords.noneYet : formWords.noneInSetup;
+  const emptyMessage = error?.message ?? (data ? none : kitWords.loading);
+  return <ChoiceField sheet {...{ options, emptyMessage, add }} {...props} />;
 }
 
 // A question with no default needs an answer, and a switch would answer it by itself.
@@ -81,8 +91,8 @@ const PICKED = {
   boolean: YesOrNo,
   reference: Reference,
   choice: ({ field, ...props }) => <ChoiceField options={field.options} {...props} />,
-  day: ({ field, ...props }) => <DayField {...props} />,
-  instant: ({ field, ...props }) => <InstantField {...props} />,
+  day: ({ field, ...props }) => <DayField checked {...props} />,
+  instant: ({ field, ...props }) => <InstantField checked {...props} />,
 };
 
 export const isTyped = (field) => !(field.kind in PICKED);

@@ -1,13 +1,11 @@
 // A screen of fields, with Save and whatever stopped the last save in its footer.
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/measures.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { formWords } from '../../locales/form.js';
 import { Button, FieldMessage, Notice, Screen } from '../kit/index.js';
 import { FieldInput, isTyped } from './FieldInput.js';
-
-// Above this text size, two labels no longer fit side by side on a phone.
-const MOST_PAIRED_SCALE = 1.25;
 
 export const plainFields = (entity) =>
   Object.keys(entity.fields).filter(
@@ -17,7 +15,7 @@ export const plainFields = (entity) =>
 /** `state` comes from useEntityForm. A nested array in `fields` puts those fields side by side. */
 export function FormFields({ state, fields = plainFields(state.entity), fieldProps }) {
   const { entity, form, values, errors, submit } = state;
-  const rows = useWindowDimensions().fontScale > MOST_PAIRED_SCALE ? fields.flat() : fields;
+  const rows = useRoom().largeText ? fields.flat() : fields;
   // The form's own setFocus waits a tick, by when a wired gauge has typed the next value.
   const [inputs] = useState(() => new Map());
   const typedNames = fields.flat().filter((name) => isTyped(entity.fields[name]));
@@ -53,14 +51,17 @@ export function FormFields({ state, fields = plainFields(state.entity), fieldPro
   );
 }
 
-// The field at fault may be scrolled out of sight, or not be shown at all.
+// The field at fault, or the reason under it, may be behind the keyboard or not be shown at all.
 function faultsOf({ entity, errors, submitted, values, form }, shown, fieldProps) {
-  const labels = Object.keys(submitted ? errors : {}).map((name) => {
-    const label = entity.fields[name]?.label ?? name;
-    if (!shown.includes(name)) return `${label} (${errors[name]})`;
-    return fieldProps?.(name, values, form)?.label ?? label;
-  });
-  return labels.length > 0 ? formWords.check(labels) : null;
+  const names = Object.keys(submitted ? errors : {});
+  const labelOf = (name) =>
+    (shown.includes(name) && fieldProps?.(name, values, form)?.label) ||
+    (entity.fields[name]?.label ?? name);
+  if (names.length === 0) return null;
+  if (names.length === 1) return formWords.onlyFault(labelOf(names[0]), errors[names[0]]);
+  return formWords.check(
+    names.map((name) => `${labelOf(name)}${shown.includes(name) ? '' : ` (${errors[name]})`}`),
+  );
 }
 
 export function FormScreen(props) {

@@ -1,6 +1,7 @@
 // Labelled values of a record, read-only.
 import { StyleSheet, View } from 'react-native';
 import { useLive } from '../../hooks/useLive.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { Type } from '../kit/index.js';
 import { nameOf, showValue } from './showValue.js';
 
@@ -13,7 +14,9 @@ async function referencedNames(store, fields, record) {
   return names;
 }
 
-export function ValueList({ fields, record, only = Object.keys(fields) }) {
+/** The fields in `marked` stand out. Large text puts each value under its label. */
+export function ValueList({ fields, record, only = Object.keys(fields), marked = [] }) {
+  const side = useRoom().largeText ? {} : styles;
   const { data: names } = useLive(
     (store) => referencedNames(store, fields, record),
     [fields, record],
@@ -21,11 +24,17 @@ export function ValueList({ fields, record, only = Object.keys(fields) }) {
   return (
     <View style={styles.list}>
       {only.map((name) => (
-        <View key={name} style={styles.line}>
-          <Type variant="note" tone="neutral" style={styles.label}>
+        <View key={name} style={side.line}>
+          <Type variant="note" tone="neutral" style={side.label}>
             {fields[name].label}
           </Type>
-          <Type variant="label" figures selectable style={styles.value}>
+          <Type
+            variant="label"
+            tone={marked.includes(name) ? 'warning' : undefined}
+            figures
+            selectable
+            style={side.value}
+          >
             {showValue(fields[name], name, record, names ?? {})}
           </Type>
         </View>

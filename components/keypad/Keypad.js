@@ -1,10 +1,11 @@
-// A three-column number pad for gloves. A hardware keyboard or a wired gauge types into it too.
+// A number pad for gloves. A hardware keyboard or a wired gauge types into it too.
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useIsFocused } from 'expo-router';
 import { KEY_HEIGHT, RADIUS } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { usePrompts } from '../../contexts/prompts.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { keypadWords } from '../../locales/kit.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { Button } from '../kit/Button.js';
@@ -44,13 +45,15 @@ function Key({ name, face, ...handlers }) {
   );
 }
 
-export function Keypad({ value, onChange, onEnter, enterLabel, busy, minus, extraKey }) {
+export function Keypad({ value, onChange, onEnter, enterLabel, minus, extraKey }) {
   const buzz = useHaptics();
+  const { tall, largeText } = useRoom();
+  // Beside the digits, the actions leave one more row for the reading and its verdict.
+  const beside = !tall || largeText;
   const focused = useIsFocused();
   const prompting = usePrompts((state) => state.prompt !== null);
   const mark = deviceDecimalMark();
   const faces = { mark, minus: '+/−' };
-  const enter = (text) => !busy && onEnter?.(text);
   const key = (name) => (
     <Key
       key={name}
@@ -64,33 +67,32 @@ export function Keypad({ value, onChange, onEnter, enterLabel, busy, minus, extr
     />
   );
   return (
-    <View testID="keypad" style={styles.pad}>
-      {ROWS.map((names) => (
-        <View key={names[0]} style={styles.row}>
-          {names.map(key)}
-        </View>
-      ))}
-      {minus || extraKey || onEnter ? (
-        <View style={styles.row}>
-          {minus ? key('minus') : null}
-          {extraKey ? <Button compact variant="neutral" {...extraKey} style={styles.side} /> : null}
-          {onEnter ? (
-            <Button
-              title={enterLabel ?? keypadWords.enter}
-              busy={busy}
-              onPress={() => enter(value)}
-              style={styles.enter}
-            />
-          ) : null}
-        </View>
-      ) : null}
-      {focused && !prompting && <KeyCatcher value={value} onChange={onChange} onEnter={enter} />}
+    <View testID="keypad" style={beside ? styles.row : styles.pad}>
+      <View style={[styles.pad, beside && styles.digits]}>
+        {ROWS.map((names) => (
+          <View key={names[0]} style={styles.row}>
+            {names.map(key)}
+          </View>
+        ))}
+      </View>
+      <View style={beside ? styles.column : styles.row}>
+        {minus ? key('minus') : null}
+        {extraKey ? <Button compact variant="neutral" {...extraKey} style={styles.side} /> : null}
+        <Button
+          title={enterLabel}
+          onPress={() => onEnter(value)}
+          style={[styles.enter, beside && styles.tallEnter]}
+        />
+      </View>
+      {focused && !prompting && <KeyCatcher value={value} onChange={onChange} onEnter={onEnter} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pad: { gap: 6 },
+  digits: { flex: 3, flexBasis: 12 },
+  column: { flex: 1, gap: 6 },
   row: { flexDirection: 'row', gap: 6 },
   key: {
     flex: 1,
@@ -102,5 +104,6 @@ const styles = StyleSheet.create({
   },
   face: { fontSize: 28, lineHeight: 34 },
   side: { flex: 1, minHeight: KEY_HEIGHT, paddingHorizontal: 0 },
-  enter: { flex: 2, flexBasis: 10, minHeight: KEY_HEIGHT, paddingHorizontal: 0 },
+  enter: { flex: 2, flexBasis: 10, minHeight: KEY_HEIGHT, paddingHorizontal: 7 },
+  tallEnter: { minHeight: 3 * KEY_HEIGHT + 12 },
 });

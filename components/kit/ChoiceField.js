@@ -1,6 +1,7 @@
 // One of several options: side by side when they are few and short, otherwise in a sheet.
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/measures.js';
+import { TIGHT_GROWTH } from '../../constants/typeScale.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { askToChoose } from '../../contexts/prompts.js';
 import { kitWords } from '../../locales/kit.js';
@@ -11,6 +12,7 @@ import { Type } from './Type.js';
 
 const MOST_SEGMENTS = 3;
 const LONGEST_SEGMENT = 14;
+const ADD = Symbol('add');
 
 export function Segments({ label, options, value, onChange }) {
   const palette = usePalette();
@@ -34,7 +36,12 @@ export function Segments({ label, options, value, onChange }) {
             style={[styles.segment, selected && { backgroundColor: palette.action }]}
           >
             {ruled && <View style={[styles.rule, { backgroundColor: palette.outline }]} />}
-            <Type variant="label" center tone={selected ? 'onAction' : undefined}>
+            <Type
+              variant="label"
+              center
+              maxFontSizeMultiplier={TIGHT_GROWTH}
+              tone={selected ? 'onAction' : undefined}
+            >
               {option.label}
             </Type>
           </Tap>
@@ -49,16 +56,22 @@ const fitSideBySide = (options) =>
   options.length <= MOST_SEGMENTS &&
   options.every(({ label }) => label.length <= LONGEST_SEGMENT);
 
-export function ChoiceField({ options, value, onChange, sheet, emptyMessage, ...field }) {
+/** `add` is `{ title, onPress }`, offered after the options. */
+export function ChoiceField({ options, value, onChange, sheet, emptyMessage, add, ...field }) {
   const { label, optional, error } = field;
   const choose = async () => {
     const chosen = await askToChoose({
       title: label,
       message: options.length === 0 ? (emptyMessage ?? kitWords.nothingToChoose) : undefined,
-      options: optional && value ? [...options, { value: '', label: kitWords.none }] : options,
+      options: [
+        ...options,
+        optional && value && { value: '', label: kitWords.none },
+        add && { value: ADD, label: add.title, icon: 'add' },
+      ].filter(Boolean),
       selected: value,
     });
-    if (chosen !== null) onChange(chosen);
+    if (chosen === ADD) add.onPress();
+    else if (chosen !== null) onChange(chosen);
   };
   return (
     <Field {...field}>
@@ -79,7 +92,7 @@ export function ChoiceField({ options, value, onChange, sheet, emptyMessage, ...
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.control },
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: RADIUS.control },
   rule: { position: 'absolute', left: 0, top: 12, bottom: 12, width: 1 },
   segment: {
     flexGrow: 1,

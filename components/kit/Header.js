@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { router } from 'expo-router';
 import { GUTTER, READABLE, TARGET } from '../../constants/measures.js';
+import { TIGHT_GROWTH } from '../../constants/typeScale.js';
 import { kitWords } from '../../locales/kit.js';
 import { IconButton } from './Button.js';
 import { Type } from './Type.js';
@@ -11,7 +12,7 @@ export const goBack = (fallback = '/') =>
   router.canGoBack() ? router.back() : router.replace(fallback);
 
 // A header has one line for each text, and room for little more than this.
-const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.25 };
+const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_GROWTH };
 
 export function Header({ title, subtitle, tab, actions, backTo, onBack }) {
   return (

@@ -2,11 +2,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER, TARGET } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { Icon } from './Icon.js';
 import { Tap } from './Tap.js';
 import { Type } from './Type.js';
 
-function Pill({ option: { label, count, icon }, selected, onPress }) {
+function Pill({ option: { label, count, icon }, selected, onPress, snug }) {
   const palette = usePalette();
   const color = selected ? palette.onAction : palette.text;
   const counted = count !== undefined;
@@ -16,7 +17,11 @@ function Pill({ option: { label, count, icon }, selected, onPress }) {
       aria-checked={selected}
       label={counted ? `${label}, ${count}` : label}
       onPress={onPress}
-      style={[styles.pill, { backgroundColor: selected ? palette.action : palette.neutral.tint }]}
+      style={[
+        styles.pill,
+        snug && styles.snug,
+        { backgroundColor: selected ? palette.action : palette.neutral.tint },
+      ]}
     >
       {icon ? <Icon name={icon} size={18} color={color} /> : null}
       <Type variant="label" color={color}>
@@ -34,6 +39,22 @@ function Pill({ option: { label, count, icon }, selected, onPress }) {
 }
 
 export function Pills({ label, options, value, onChange, style }) {
+  const { wide } = useRoom();
+  const pills = (
+    <View role="radiogroup" aria-label={label} style={[styles.row, wide && styles.wrapped]}>
+      {options.map((option) => (
+        <Pill
+          key={String(option.value)}
+          option={option}
+          snug={wide}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  // A mouse cannot drag a strip sideways.
+  if (wide) return <View style={[styles.strip, style]}>{pills}</View>;
   return (
     <ScrollView
       horizontal
@@ -41,16 +62,7 @@ export function Pills({ label, options, value, onChange, style }) {
       keyboardShouldPersistTaps="handled"
       style={[styles.strip, style]}
     >
-      <View role="radiogroup" aria-label={label} style={styles.row}>
-        {options.map((option) => (
-          <Pill
-            key={String(option.value)}
-            option={option}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      {pills}
     </ScrollView>
   );
 }
@@ -59,6 +71,7 @@ const styles = StyleSheet.create({
   // The strip runs to the screen's edges, past the gutter of its parent.
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
   row: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER },
+  wrapped: { flexWrap: 'wrap' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -67,5 +80,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: TARGET / 2,
   },
+  snug: { paddingHorizontal: 12 },
   count: { minWidth: 22, paddingHorizontal: 6, paddingVertical: 2, borderRadius: 11 },
 });

@@ -1,19 +1,32 @@
 // Draws the open prompt: a sheet within thumb's reach on a phone, a dialog on a wide window.
-import { useEffect } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FLOAT_SHADOW, GAP, RADIUS, READABLE_WIDTH } from '../../constants/measures.js';
+import { FLOAT_SHADOW, GAP, RADIUS } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { usePrompts } from '../../contexts/prompts.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { KeyboardRoom } from './KeyboardRoom.js';
 import { Overlay } from './Overlay';
 import { PROMPT_BODIES } from './PromptBodies.js';
 import { Rise } from './Rise.js';
 
+const DOUBLE_TAP_MS = 400;
+
+// A glove often taps twice, and the second tap would answer a question that nobody has read.
+function DoubleTapShield() {
+  const [up, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return up && <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />;
+}
+
 function Sheet({ prompt }) {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
-  const wide = useWindowDimensions().width > READABLE_WIDTH;
+  const { wide } = useRoom();
   const Body = PROMPT_BODIES[prompt.kind];
   const cancel = () => prompt.close();
   return (
@@ -34,6 +47,7 @@ function Sheet({ prompt }) {
           <Body {...prompt} />
         </Rise>
       </KeyboardRoom>
+      {prompt.kind === 'confirm' && <DoubleTapShield />}
     </Overlay>
   );
 }

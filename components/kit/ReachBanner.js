@@ -8,13 +8,16 @@ import { Inline } from './Card.js';
 import { Icon } from './Icon.js';
 import { Type } from './Type.js';
 
+// Any larger, and it takes a second line from every screen of a small phone.
+const MOST_GROWTH = 1.1;
+
 export function ReachBanner({ style }) {
   const backgroundColor = usePalette().neutral.tint;
   if (!useOutOfReach()) return null;
   return (
     <Inline role="status" gap={6} style={[styles.strip, { backgroundColor }, style]}>
       <Icon name="cloud-offline-outline" size={16} tone="neutral" />
-      <Type variant="note" tone="neutral" style={styles.words}>
+      <Type variant="note" tone="neutral" maxFontSizeMultiplier={MOST_GROWTH} style={styles.words}>
         {profileWords.outOfReach}
       </Type>
     </Inline>

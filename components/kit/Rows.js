@@ -40,7 +40,8 @@ export function Group({ title, footnote, children }) {
 }
 
 export function Row(props) {
-  const { title, detail, value, icon, tone, leading, trailing, chevron, style, ...rest } = props;
+  const { title, detail, value, icon, tone, leading, trailing, below, ...frame } = props;
+  const { chevron, style, ...rest } = frame;
   const Frame = rest.onPress ? Tap : View;
   const titleTone = (rest.disabled && 'muted') || (tone === 'danger' ? tone : undefined);
   return (
@@ -55,6 +56,7 @@ export function Row(props) {
             {detail}
           </Type>
         ) : null}
+        {below ? <View style={styles.below}>{below}</View> : null}
       </View>
       {value !== undefined && (
         <Type tone="muted" figures style={styles.value}>
@@ -111,6 +113,7 @@ const styles = StyleSheet.create({
   footnote: { marginHorizontal: 4 },
   row: { minHeight: 58, flexDirection: 'row', alignItems: 'center', gap: GAP, paddingVertical: 10 },
   words: { flex: 1, gap: 2 },
+  below: { alignItems: 'flex-start', marginTop: 2 },
   value: { maxWidth: '55%', textAlign: 'right' },
   track: { width: 52, padding: 2, borderRadius: 16 },
   thumb: { width: 28, height: 28, borderRadius: 14 },

@@ -1,5 +1,5 @@
 // The frame of every screen: header, content of a readable width, and a footer for the main action.
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER, READABLE } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
@@ -49,8 +49,9 @@ export function Screen({ scroll = true, scrollRef, footer, contentStyle, childre
 /** Props for a FlatList in a Screen with scroll={false}, so that card shadows are not clipped. */
 export const LIST_PROPS = {
   keyboardShouldPersistTaps: 'handled',
-  style: { flex: 1, marginHorizontal: -GUTTER },
-  contentContainerStyle: { flexGrow: 1, gap: GAP, padding: GUTTER, paddingTop: 4 },
+  // In a browser it reaches the window's edges, so that a wheel turned beside it scrolls it.
+  style: { flex: 1, marginHorizontal: Platform.OS === 'web' ? 'calc(50% - 50vw)' : -GUTTER },
+  contentContainerStyle: { ...READABLE, flexGrow: 1, gap: GAP, padding: GUTTER, paddingTop: 4 },
 };
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-// A floating message. It sits below the header, clear of Back, the keypad and the main action.
+// A floating message, clear of Back, the keypad and the main action.
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { Type } from './Type.js';
 const BRIEF_MS = 2500;
 const LONG_MS = 6000;
 const BELOW_HEADER = 72;
+const ON_TITLE = 6;
 
 export function Toast({ message, detail, tone = 'success', icon, action, style }) {
   const { palette, dark } = useLook();
@@ -39,27 +40,35 @@ export function Toast({ message, detail, tone = 'success', icon, action, style }
   );
 }
 
+// A plain success covers only the title, since the result that it announces is just beneath.
+const isBrief = ({ tone, action, detail }) => tone === 'success' && !action && !detail;
+
 export function ToastHost() {
   const toast = usePrompts((state) => state.toast);
-  const top = useSafeAreaInsets().top + BELOW_HEADER;
+  const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const brief = toast.tone === 'success' && !toast.action;
-    const timer = setTimeout(hideToast, brief ? BRIEF_MS : LONG_MS);
+    const timer = setTimeout(hideToast, isBrief(toast) ? BRIEF_MS : LONG_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   useEffect(() => hideToast, []);
 
   if (!toast) return null;
+  const brief = isBrief(toast);
   const act = () => {
     hideToast();
     toast.action.onPress();
   };
   return (
-    <View style={[styles.host, { top }]}>
-      <Toast key={toast.id} {...toast} action={toast.action && { ...toast.action, onPress: act }} />
+    <View style={[styles.host, { top: top + (brief ? ON_TITLE : BELOW_HEADER) }]}>
+      <Toast
+        key={toast.id}
+        {...toast}
+        style={brief && styles.brief}
+        action={toast.action && { ...toast.action, onPress: act }}
+      />
     </View>
   );
 }
@@ -77,6 +86,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.toast,
     boxShadow: FLOAT_SHADOW,
   },
+  brief: {
+    width: 'auto',
+    minWidth: 200,
+    maxWidth: '80%',
+    padding: 6,
+    paddingRight: 18,
+    borderRadius: 24,
+  },
   passive: { pointerEvents: 'none' },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

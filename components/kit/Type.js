@@ -1,10 +1,14 @@
 // Text in one of the app's variants. `tone` is "muted" or one of the palette's tones.
+import { createContext, use } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { TYPE_SCALE } from '../../constants/typeScale.js';
 import { usePalette } from '../../contexts/LookContext.js';
 
 // Large variants are legible already, and would push the content off a small phone.
 const MOST_GROWTH = { reading: 1.2, title: 1.3, heading: 1.5 };
+
+/** How far the system's text size may enlarge the text inside. */
+export const GrowthLimit = createContext(2);
 
 export const inkOf = (palette, tone) => palette[tone]?.ink ?? palette[tone] ?? palette.text;
 
@@ -15,9 +19,10 @@ const inked = (color) => (inks[color] ??= StyleSheet.create({ ink: { color } }).
 
 export function Type({ variant = 'body', tone, color, center, figures, style, ...rest }) {
   const palette = usePalette();
+  const limit = use(GrowthLimit);
   return (
     <Text
-      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(limit, MOST_GROWTH[variant] ?? limit)}
       style={[
         variants[variant],
         inked(color ?? inkOf(palette, tone)),

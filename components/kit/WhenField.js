@@ -1,6 +1,7 @@
 // Fields for a calendar day ("2027-01-06") and an instant (ISO 8601). Blank is "".
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { startOfMinute } from 'date-fns';
+import { isValid, startOfMinute } from 'date-fns';
 import { dateWords, kitWords } from '../../locales/kit.js';
 import { dayOf, toDate } from '../../utils/dates.js';
 import { Button, IconButton } from './Button.js';
@@ -8,28 +9,40 @@ import { Inline } from './Card.js';
 import { Field } from './Field.js';
 import { WhenPicker } from './WhenPicker';
 
-function WhenField({ withTime, value, onChange, ...field }) {
-  const { label, optional, error } = field;
+// A half-typed date must fail its field's check. As a blank, an optional one would be dropped.
+const UNFINISHED = 'unfinished';
+
+/** Only a field that is `checked` afterwards gives that value. */
+function WhenField({ withTime, checked, value, onChange, ...field }) {
+  const { label, optional } = field;
+  // Only a new picker forgets what was half typed into it.
+  const [cleared, setCleared] = useState(0);
+  const unfinished = value === UNFINISHED;
+  const error = field.error && unfinished ? dateWords.unfinished(withTime) : field.error;
   const shortcut = withTime ? dateWords.now : dateWords.today;
   const set = (date) => {
     if (!date) onChange('');
+    else if (!isValid(date)) onChange(checked ? UNFINISHED : '');
     else onChange(withTime ? startOfMinute(date).toISOString() : dayOf(date));
   };
   return (
-    <Field {...field}>
-      <Inline>
+    <Field {...field} error={error}>
+      <Inline wrap>
         <WhenPicker
+          key={cleared}
           {...{ label, error, withTime }}
-          date={value ? toDate(value) : null}
+          date={value && !unfinished ? toDate(value) : null}
           onChange={set}
-          style={styles.picker}
         />
         {optional && value ? (
           <IconButton
             icon="close-circle"
             tone="muted"
             label={kitWords.clear(label)}
-            onPress={() => set(null)}
+            onPress={() => {
+              setCleared(cleared + 1);
+              set(null);
+            }}
           />
         ) : (
           <Button
@@ -37,6 +50,7 @@ function WhenField({ withTime, value, onChange, ...field }) {
             title={shortcut}
             label={dateWords.setTo(label, shortcut)}
             onPress={() => set(new Date())}
+            style={styles.shortcut}
           />
         )}
       </Inline>
@@ -48,5 +62,6 @@ export const DayField = (props) => <WhenField {...props} />;
 export const InstantField = (props) => <WhenField withTime {...props} />;
 
 const styles = StyleSheet.create({
-  picker: { flex: 1 },
+  // It fills a line of its own, and beside the picker gives way to it.
+  shortcut: { flexGrow: 1 },
 });

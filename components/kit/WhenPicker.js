@@ -1,4 +1,5 @@
 // A box that opens the phone's own date and time picker.
+import { StyleSheet } from 'react-native';
 import { dateWords } from '../../locales/kit.js';
 import { showDay, showInstant } from '../../utils/dates.js';
 import { PickerBox } from './PickerBox.js';
@@ -16,6 +17,11 @@ export function WhenPicker({ date, withTime, onChange, ...box }) {
       placeholder={dateWords.notSet}
       icon={withTime ? 'time-outline' : 'calendar-outline'}
       onPress={pick}
+      style={styles.box}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  box: { flex: 1000 },
+});

@@ -1,23 +1,22 @@
 // The browser's own date input, since the native picker draws nothing on the web.
 import { useState } from 'react';
 import { View } from 'react-native';
-import { format, isValid } from 'date-fns';
+import { format } from 'date-fns';
 import { CONTROL_HEIGHT } from '../../constants/measures.js';
 import { INTER } from '../../constants/typeScale.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { toDate } from '../../utils/dates.js';
 import { useFieldBox } from './Field.js';
 
-export function WhenPicker({ label, error, date, withTime, onChange, style }) {
+export function WhenPicker({ label, error, date, withTime, onChange }) {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox({ error, focused });
   const read = ({ target }) => {
-    const typed = toDate(target.value);
-    onChange(isValid(typed) ? typed : null);
+    onChange(target.value || target.validity.badInput ? toDate(target.value) : null);
   };
   return (
-    <View style={[box, style]}>
+    <View style={[box, BOX]}>
       <input
         type={withTime ? 'datetime-local' : 'date'}
         aria-label={label}
@@ -25,6 +24,8 @@ export function WhenPicker({ label, error, date, withTime, onChange, style }) {
         max={withTime ? '9999-12-31T23:59' : '9999-12-31'}
         value={date ? format(date, withTime ? "yyyy-MM-dd'T'HH:mm" : 'yyyy-MM-dd') : ''}
         onChange={read}
+        // The browser reports no change while a date is half typed.
+        onKeyUp={(event) => event.target.value || read(event)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={{ ...INPUT, color: date ? palette.text : palette.muted }}
@@ -33,14 +34,17 @@ export function WhenPicker({ label, error, date, withTime, onChange, style }) {
   );
 }
 
+// As wide as its text at least, so that the button beside it wraps before the time is cut off.
+const BOX = { flexGrow: 1000, flexShrink: 1 };
+
 const INPUT = {
-  flex: 1,
+  flex: 'auto',
   minWidth: 0,
   height: CONTROL_HEIGHT - 2,
-  padding: '0 12px 0 14px',
+  padding: '0 8px 0 14px',
   border: 0,
   outline: 0,
   background: 'none',
   fontFamily: INTER.regular,
-  fontSize: 16,
+  fontSize: 'min(16px, 5vw)',
 };

@@ -27,5 +27,5 @@ export { EmptyState, ErrorState, LoadingState, ProgressBar } from './States.js';
 export { Tap } from './Tap.js';
 export { SearchField, TextField } from './TextField.js';
 export { Toast } from './Toast.js';
-export { Type } from './Type.js';
+export { GrowthLimit, Type } from './Type.js';
 export { DayField, InstantField } from './WhenField.js';

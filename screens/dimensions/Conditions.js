@@ -16,7 +16,7 @@ export const overdueWarning = (gauge) =>
     ? words.overdue(showDay(gauge.dueOn))
     : undefined;
 
-function ConditionsSheet({ start, gauges, close }) {
+function ConditionsSheet({ start, gauges, error, close }) {
   const [gaugeId, setGaugeId] = useState(start.gauge?.id ?? null);
   const [typed, setTyped] = useState(showNumber(start.partTempC));
   const [tried, setTried] = useState(false);
@@ -68,7 +68,7 @@ function ConditionsSheet({ start, gauges, close }) {
       {gauges.length > 0 ? (
         [...[...gauges].sort(byName), null].map(option)
       ) : (
-        <Type tone="muted">{words.noGauges}</Type>
+        <Type tone="muted">{error?.message ?? words.noGauges}</Type>
       )}
       <Button title={words.done} onPress={finish} />
     </>
@@ -77,12 +77,14 @@ function ConditionsSheet({ start, gauges, close }) {
 
 // The temperature is not remembered: tomorrow the part will have cooled.
 export function useConditions() {
-  const { gauge, gauges, chooseGauge, loading } = useGauge();
+  const { gauge, gauges, chooseGauge, loading, error } = useGauge();
   const [partTempC, setPartTempC] = useState(null);
   async function change() {
     const chosen = await openSheet({
       title: words.conditions,
-      render: (close) => <ConditionsSheet start={{ gauge, partTempC }} {...{ gauges, close }} />,
+      render: (close) => (
+        <ConditionsSheet start={{ gauge, partTempC }} {...{ gauges, error, close }} />
+      ),
     });
     if (!chosen) return;
     setPartTempC(chosen.partTempC);

@@ -1,5 +1,5 @@
 // Measuring a part by its plan: one spot at a time, on a keypad for gloves.
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { router } from 'expo-router';
 import { SpotHeading, SpotStrip, TypedVerdict } from '../../components/dimensions/Spot.js';
 import { TallyBadges } from '../../components/dimensions/Verdict.js';
@@ -10,11 +10,13 @@ import {
   EmptyState,
   FieldMessage,
   goBack,
+  GrowthLimit,
   IconButton,
   LoadingState,
   ProgressBar,
   Screen,
 } from '../../components/kit/index.js';
+import { TIGHT_GROWTH } from '../../constants/typeScale.js';
 import { openSpotAfter, resultsOfLine, tallyOf } from '../../domain/dimensions/sheet.js';
 import {
   alongsideText,
@@ -25,15 +27,13 @@ import {
 } from '../../domain/dimensions/wording.js';
 import { dimension } from '../../domain/entities/dimension.js';
 import { gaugeTitle } from '../../domain/entities/gauge.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { measuringWords as words, planWords } from '../../locales/measuring.js';
 import { stageNames } from '../../locales/workflow.js';
 import { overdueWarning, useConditions } from './Conditions.js';
 import { useMeasuring } from './useMeasuring.js';
 import { useReadingDraft } from './useReadingDraft.js';
 import { WithSheet } from './WithSheet.js';
-
-// Below this height the keypad leaves room only for the spot, its reading and the verdict.
-const ROOMY_HEIGHT = 760;
 
 async function chooseFeature(sheet, current) {
   const id = await askToChoose({
@@ -82,7 +82,8 @@ function Finished({ sheet, header, goTo }) {
 }
 
 function Measuring({ job, stage, refusal, sheet, before, header, params, draft, conditions }) {
-  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  // Otherwise the keypad leaves room only for the spot, its reading and the verdict.
+  const roomy = useRoom().tall;
   const onRemeasured = () => goBack(header.backTo);
   const measuring = useMeasuring({
     sheet,
@@ -135,13 +136,13 @@ function Measuring({ job, stage, refusal, sheet, before, header, params, draft, 
       {...header}
       scroll={false}
       title={stageNames[stage.stage]}
-      subtitle={`${job.jobNumber} · ${progress}`}
+      subtitle={`${progress} · ${job.jobNumber}`}
       actions={actions}
       contentStyle={styles.screen}
     >
       <ProgressBar label={progress} fraction={done / (sheet.spots.length || 1)} />
       {spot ? (
-        <>
+        <GrowthLimit value={TIGHT_GROWTH}>
           <ScrollView
             keyboardShouldPersistTaps="always"
             contentContainerStyle={[styles.upper, roomy && styles.roomy]}
@@ -184,7 +185,7 @@ function Measuring({ job, stage, refusal, sheet, before, header, params, draft, 
             enterLabel={single ? words.save : words.saveNext}
             extraKey={single ? undefined : { title: words.skip, onPress: measuring.skip }}
           />
-        </>
+        </GrowthLimit>
       ) : (
         <Finished {...{ sheet, header, goTo }} />
       )}

@@ -103,7 +103,8 @@ export function ChangeCard({ change }) {
     name in current &&
     JSON.stringify(payload[name]) !== JSON.stringify(current[name]);
   const theirs = mark === 'review' && current ? names.filter(differs) : [];
-  const yours = names.filter((name) => filled(payload).includes(name) || theirs.includes(name));
+  // What is in dispute comes last, next to the values that it is held against.
+  const yours = [...filled(payload).filter((name) => !theirs.includes(name)), ...theirs];
   const merges = mark === 'review' && op === 'update' && current && !isDecision(change);
   const result = merges ? { ...current, ...valuesToApply(change, current) } : payload;
   const facts = [job?.jobNumber, !isDecision(change) && words.ops[op], showWhen(change.at)];
@@ -124,11 +125,12 @@ export function ChangeCard({ change }) {
         title={change.message}
         message={mark === 'stuck' && words.tried(change.tries)}
       />
-      <Values title={words.yours} fields={fields} record={result} only={yours} />
+      <Values title={words.yours} fields={fields} record={result} only={yours} marked={theirs} />
       <Values
         title={words.theirs}
         fields={fields}
         record={current}
+        marked={theirs}
         only={op === 'delete' ? filled(current) : theirs}
       />
       {mark === 'review' && <Choices change={change} />}

@@ -8,7 +8,12 @@ import { SETUP_LISTS } from './lists.js';
 function ListRow({ list: { entity, title, icon } }) {
   const { data: count } = useLive((store) => store.count(entity, { active: true }), [entity]);
   return (
-    <Row {...{ title, icon }} value={count} onPress={() => router.push(`/setup-list/${entity}`)} />
+    <Row
+      {...{ title, icon }}
+      detail={count === 0 ? words.purposes[entity] : undefined}
+      value={count}
+      onPress={() => router.push(`/setup-list/${entity}`)}
+    />
   );
 }
 

@@ -57,7 +57,9 @@ function Records({ list }) {
       .toLowerCase()
       .includes(search.trim().toLowerCase());
 
-  let nothing = <EmptyState icon={icon} title={words.empty(title)} message={words.emptyHelp} />;
+  let nothing = (
+    <EmptyState icon={icon} title={words.empty(title)} message={words.purposes[entity]} />
+  );
   if (error) nothing = <ErrorState error={error} onRetry={retry} />;
   else if (!records) nothing = <LoadingState />;
   else if (records.length > 0) nothing = <EmptyState icon="search" title={words.noMatch} />;

@@ -17,7 +17,11 @@ test('5. Coil weight check', async ({ shop, openPhone }) => {
   await fillIn(operator, { 'Coil weight before': '12', 'Coil weight after': '14' });
   await see(operator, 'End weight exceeds start');
   await saveForm(operator, { Layer: '1', Location: 'Bore', 'Weight deposited': '2' });
-  await see(operator, 'Not saved. Check: Coil weight after', 'End weight exceeds start');
+  await see(
+    operator,
+    'Not saved. Coil weight after: End weight exceeds start',
+    'End weight exceeds start',
+  );
   await operator.shots('coil-check');
 
   await saveForm(operator, { 'Coil weight after': '9.7' });

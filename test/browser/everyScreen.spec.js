@@ -2,18 +2,8 @@
 import { readdirSync } from 'node:fs';
 import { kitWords } from '../../locales/kit.js';
 import { expectAccessible } from '../support/browser/audit.js';
-import { openDemoShop } from '../support/browser/demoShop.js';
-import { test as base, expect } from '../support/browser/fixtures.js';
+import { demoTest as test, expect } from '../support/browser/fixtures.js';
 import { addressOf, TOURS } from '../support/browser/tour.js';
-
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from here
-  shop: async ({}, provide) => {
-    const shop = await openDemoShop();
-    await provide(shop);
-    await shop.close();
-  },
-});
 
 test('the tours leave out no route', () => {
   const visited = Object.values(TOURS).flatMap(({ stops }) =>

@@ -29,7 +29,7 @@ test('5. Coil weight check', async () => {
   await see('End weight exceeds start');
 
   await saveForm({ Layer: '1', Location: 'Bore', 'Weight deposited': '2' });
-  await see('Not saved. Check: Coil weight after');
+  await see('Not saved. Coil weight after: End weight exceeds start');
   await see('End weight exceeds start');
   expect((await onServer(job)).weldLines).toEqual([]);
 });

@@ -99,7 +99,7 @@ describe('measuring by a plan', () => {
     await take('50.02');
     await tap('Undo');
     await see('Removed 50.02 mm');
-    expect(sizes(await job.saved())).toEqual([50.01]);
+    await waitFor(async () => expect(sizes(await job.saved())).toEqual([50.01]));
 
     await restartApp({ at: job.measure });
     await see('Station 2, 0°');
@@ -239,7 +239,7 @@ describe('a quick entry', () => {
     await tap('As drawn', 'radio');
     await fill({ 'Feature name': 'Seat', Requirement: '35 H7/p6', Measured: '35.03' });
     await tap('Save');
-    await see(/pair of fits/);
+    await see(/^H7\/p6 .*pair of fits/);
     await fill({ Requirement: '35 p6' });
     await see('35.026 to 35.042 mm');
     await tap('Save');

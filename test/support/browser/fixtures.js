@@ -1,17 +1,22 @@
 // What every browser test gets: a fresh shop, and phones that fail the test if they misbehave.
 import { test as base, expect } from '@playwright/test';
+import { openDemoShop } from './demoShop.js';
 import { openPhone } from './phone.js';
 import { openRealShop } from './realShop.js';
 
 export { expect };
 
-export const test = base.extend({
+const shopFrom =
+  (open) =>
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from here
-  shop: async ({}, provide) => {
-    const shop = await openRealShop();
+  async ({}, provide) => {
+    const shop = await open();
     await provide(shop);
     await shop.close();
-  },
+  };
+
+export const test = base.extend({
+  shop: shopFrom(openRealShop),
 
   openPhone: async ({ browser, shop }, provide, info) => {
     const faults = [];
@@ -29,3 +34,6 @@ export const test = base.extend({
     expect(faults).toEqual([]);
   },
 });
+
+/** The same, in the demo's stocked shop. */
+export const demoTest = test.extend({ shop: shopFrom(openDemoShop) });

@@ -95,6 +95,21 @@ export const TOURS = {
       ...Object.keys(LISTS).map((list) => [list, `/setup-list/${list}/new`, 'Save']),
     ],
   },
+  prompts: {
+    who: 'supervisor',
+    stops: [
+      ['slip', '/job/J-1001/dimensions/measure', 'Barrel', '9', 'Save and next'],
+      ['gauge', '/job/J-1001/dimensions/measure', 'Barrel', 'Gauge and temperature'],
+      ['goTo', '/job/J-1001/dimensions/measure', 'Barrel', /Barrel/],
+      ['report', '/job/J-1002/stage/pre_machining', 'Ovality', 'Dimension report'],
+      ['entry', '/job/J-1008/stage/welding_line', 'Deposited', /^Layer 2/],
+      ['delete', '/job/J-1008/stage/welding_line', 'Deposited', /^Layer 2/, 'Delete'],
+      ['menu', '/job/J-1007/heat/cycle', 'Counted soak', 'More actions'],
+      ['leaveOut', '/job/J-1007/heat/cycle', 'Counted soak', 'TC1, Counted'],
+      ['time', '/job/J-1007/heat/cycle/round', 'TC1', 'Read at: Now'],
+      ['choice', '/job/new', 'Save', 'WPS: Choose'],
+    ],
+  },
   signIn: { stops: [['email', '/sign-in', 'Send code']] },
 };
 
