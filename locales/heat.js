@@ -1,4 +1,6 @@
 // The words of the heat treatment screens.
+import { inSentence } from './form.js';
+
 export const heatWords = {
   start: 'Start a cycle',
   begin: 'Start cycle',
@@ -26,7 +28,8 @@ export const heatWords = {
   coolNow: 'Now',
   readBy: (when) => `Next round by ${when}`,
   readThenCool: (from, by) => `Log a round between ${from} and ${by}, before cooling`,
-  overdue: (when) => `A round was due by ${when}. Time without readings is not counted as soak.`,
+  overdue: (when) =>
+    `A round was due by ${inSentence(when)}. Time without readings is not counted as soak.`,
   raiseRework: 'Raise rework',
   reworkRaised: 'Rework raised',
   views: [
@@ -88,6 +91,11 @@ export const heatWords = {
   saveRound: 'Save round',
   roundSaved: 'Round saved',
   blankTitle: (names) => `Save without ${names.join(', ')}?`,
+  slipTitle: (reading) => `Is ${reading} right?`,
+  slipHelp: (hint) => `${hint}. Check for a missing or an extra digit.`,
+  slipKeep: 'Keep it',
+  slipRetype: 'Correct it',
+  lastRead: 'Last read',
   bandHint: (band, last) => `Band ${band}${last ? ` · last read ${last}` : ''}`,
   logText: 'Recorder log',
   logHint: 'Rows of time and temperatures, copied from a recorder’s export or a spreadsheet.',

@@ -67,7 +67,9 @@ export function Readings({ cycle }) {
                 ? `${byline}\n${recordWords.struck(nameOf(struckBy), struckReason)}`
                 : byline
             }
-            trailing={<SyncMark mark={markOf(id)} />}
+            {...{
+              [markOf(id) === 'synced' ? 'trailing' : 'below']: <SyncMark mark={markOf(id)} />,
+            }}
             chevron={false}
             onPress={refusal || struckReason ? undefined : () => strike(cycle, batch, text)}
           />

@@ -1,5 +1,5 @@
 // One cycle of a job: how it stands, its curve, its readings, and its record.
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -66,8 +66,14 @@ function Footer({ cycle }) {
 
 function Cycle({ cycle }) {
   const { job, entry, load, batches, complete, refusal } = cycle;
+  const page = useRef(null);
+  // A new verdict is at the top, and may follow from something done far below.
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0, animated: false });
+  }, [entry.verdict]);
   return (
     <Screen
+      scrollRef={page}
       title={choiceWords.cycle[entry.cycle]}
       subtitle={[job.jobNumber, load?.furnace?.name].filter(Boolean).join(' · ')}
       backTo={stagePath(job.id, HEAT_STAGE)}

@@ -1,5 +1,6 @@
 // Types one round of readings, a thermocouple at a time, on the large keypad.
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Keypad } from '../../components/keypad/Keypad.js';
 import { ReadingDisplay } from '../../components/keypad/ReadingDisplay.js';
 import {
@@ -7,26 +8,33 @@ import {
   Badge,
   Button,
   goBack,
+  Group,
+  GrowthLimit,
   InstantField,
   LoadingState,
   openSheet,
   Pills,
+  Row,
   Screen,
   showToast,
   useHaptics,
 } from '../../components/kit/index.js';
+import { TIGHT_GROWTH } from '../../constants/typeScale.js';
 import { roundInto } from '../../domain/heat/changes.js';
 import { bandOf } from '../../domain/heat/comparison.js';
 import { thermocouplesOf } from '../../domain/heat/loadLog.js';
 import { limitsOf } from '../../domain/heat/procedure.js';
+import { isSlip } from '../../domain/heat/slips.js';
 import { inBand } from '../../domain/heat/soak.js';
 import { above, isTemperature, toCelsius } from '../../domain/heat/units.js';
 import { scaleOf } from '../../domain/heat/wording.js';
 import { readNumber } from '../../domain/numbers.js';
 import { useRecordDraft } from '../../hooks/useRecordDraft.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { heatLabels, heatRuleWords } from '../../locales/heatFields.js';
-import { showTime } from '../../utils/dates.js';
+import { dateWords } from '../../locales/kit.js';
+import { dayOf, showTime, showWhen } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { isWithin, thisMinute } from './clockCheck.js';
 import { CycleLoader } from './CycleLoader.js';
@@ -43,13 +51,23 @@ function readingIn(text) {
 
 function TimeSheet({ at, close }) {
   const [chosen, setChosen] = useState(at);
+  const [tried, setTried] = useState(false);
+  const error = tried && !chosen ? dateWords.unfinished(true) : undefined;
   return (
     <>
-      <InstantField label={words.readAt} value={chosen} onChange={setChosen} />
-      <Button title={words.done} onPress={() => close(chosen)} />
+      <InstantField label={words.readAt} value={chosen} onChange={setChosen} error={error} />
+      <Button title={words.done} onPress={() => (chosen ? close(chosen) : setTried(true))} />
     </>
   );
 }
+
+const LastRead = ({ latest, unit }) => (
+  <Group title={words.lastRead}>
+    {latest.map(({ name, value }) => (
+      <Row key={name} title={name} value={scaleOf(unit).reading(value)} style={styles.last} />
+    ))}
+  </Group>
+);
 
 function Round({ cycle, draft }) {
   const { load, batches, frame } = cycle;
@@ -64,6 +82,14 @@ function Round({ cycle, draft }) {
   const saving = useRef(false);
   const name = names[index] ?? names[0];
   const typed = new Map(round.typed);
+  const { tall } = useRoom();
+  const limits = limitsOf(procedure);
+  const latest = (load.outcome.progress?.latest ?? []).filter(({ value }) => value !== null);
+  const last = latest.find((each) => each.name === name)?.value ?? null;
+  const hint = words.bandHint(
+    bandOf(procedure, unit),
+    last !== null && scaleOf(unit).reading(last),
+  );
 
   function keep(next) {
     setRound(next);
@@ -104,11 +130,24 @@ function Round({ cycle, draft }) {
     return true;
   }
 
+  function confirmSlip(text) {
+    buzz('warning');
+    return askToConfirm({
+      title: words.slipTitle(`${text} °${unit}`),
+      message: words.slipHelp(hint),
+      confirmLabel: words.slipKeep,
+      cancelLabel: words.slipRetype,
+    });
+  }
+
   async function enter(text) {
     if (saving.current) return;
     const current = type(text);
-    const { problem } = readingIn(text);
+    const { value, problem } = readingIn(text);
     if (problem) return setError(problem);
+    // Only a question may wait: an instrument's next digits can follow at once.
+    const slipped = value !== undefined && isSlip(toCelsius(value, unit), { ...procedure, last });
+    if (slipped && !(await confirmSlip(text))) return;
     if (index < names.length - 1) return setIndex(index + 1);
     saving.current = true;
     saving.current = await store(current).catch((failure) => {
@@ -123,18 +162,19 @@ function Round({ cycle, draft }) {
     if (at) keep({ ...round, at, picked: true });
   }
 
-  const limits = limitsOf(procedure);
   const celsius = toCelsius(readingIn(typed.get(name)).value ?? -Infinity, unit);
   const tone = above(celsius, limits.soakHighC)
     ? 'danger'
     : inBand(celsius, limits)
       ? 'success'
       : undefined;
-  const last = load.outcome.progress?.latest.find((each) => each.name === name)?.value ?? null;
   const shownTime = round.at ? showTime(round.at) : words.now;
+  // The button has room only for the time, and a round from another day must show that.
+  const otherDay = round.at && dayOf(round.at) !== dayOf(thisMinute());
   return (
     <Screen
       {...frame}
+      subtitle={otherDay ? showWhen(round.at) : frame.subtitle}
       actions={
         <Button
           compact
@@ -165,17 +205,17 @@ function Round({ cycle, draft }) {
         label={name}
         value={typed.get(name) ?? ''}
         unit={`°${unit}`}
-        {...{ tone, error }}
-        hint={words.bandHint(bandOf(procedure, unit), last !== null && scaleOf(unit).reading(last))}
+        {...{ tone, error, hint }}
         trailing={
           <Badge
             large
             label={tone ? `${name} · ${words.tones[tone]}` : name}
             tone={tone}
-            style={{ maxWidth: '50%' }}
+            style={styles.verdict}
           />
         }
       />
+      {tall && latest.length > 1 && <LastRead {...{ latest, unit }} />}
     </Screen>
   );
 }
@@ -192,6 +232,15 @@ function Drafted({ cycle }) {
 
 export const RoundScreen = () => (
   <CycleLoader writes title={words.round}>
-    {(cycle) => <Drafted cycle={cycle} />}
+    {(cycle) => (
+      <GrowthLimit value={TIGHT_GROWTH}>
+        <Drafted cycle={cycle} />
+      </GrowthLimit>
+    )}
   </CycleLoader>
 );
+
+const styles = StyleSheet.create({
+  verdict: { maxWidth: '45%' },
+  last: { minHeight: 44, paddingVertical: 4 },
+});

@@ -27,15 +27,24 @@ function Above({ view }) {
 
 function Footer({ view, part, add }) {
   if (view.refusal) return <AddFooter {...{ view, part, add }} />;
+  const running = view.extra.filter(({ entry, load }) => load && entry.verdict === 'running');
+  // With a cycle in the furnace, the next thing to do is to read it, not to start another.
+  const current = running.length === 1 && running[0].entry;
+  const lesser = { compact: Boolean(current), variant: 'secondary', style: styles.half };
   return (
-    <Inline stretch>
-      <Button variant="secondary" title={words.quick} onPress={add} style={styles.half} />
-      <Button
-        title={words.start}
-        onPress={() => router.navigate(startPath(view.job.id))}
-        style={styles.half}
-      />
-    </Inline>
+    <>
+      <Inline stretch>
+        <Button {...lesser} title={words.quick} onPress={add} />
+        <Button
+          {...(current ? lesser : { style: styles.half })}
+          title={words.start}
+          onPress={() => router.navigate(startPath(view.job.id))}
+        />
+      </Inline>
+      {current && (
+        <Button title={words.round} onPress={() => router.navigate(cyclePath(current, 'round'))} />
+      )}
+    </>
   );
 }
 

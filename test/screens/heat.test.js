@@ -60,6 +60,23 @@ test('a procedure takes starting values from a thickness, and is stored in °C w
   expect(stored.maxHeatRateCH).toBeCloseTo(111, 9);
 });
 
+test('the stage leads to the running cycle’s next round, where a dropped digit is queried', async () => {
+  const { jobIds, onServer } = await arrange((heat) => heat.rounds(GOOD, START).slice(0, 6));
+  await openApp('inspector', { at: `/job/${jobIds[0]}/stage/heat_treatment` });
+  await tap('Log a round');
+  await key('61');
+  await tap('Next');
+  await screen.findByText('Is 61 °C right?');
+  await tap('Correct it');
+  await key('2');
+  await tap('Next');
+  await key('611');
+  await tap('Save round');
+  await screen.findByText('Round saved');
+  const { latest } = (await onServer()).outcome.progress;
+  expect(latest.map(({ value }) => value)).toEqual([612, 611]);
+});
+
 test('a half-typed round survives a restart offline, and shares one time', async () => {
   const { at, onServer } = await arrange();
   await openApp('inspector', { at });
