@@ -31,7 +31,7 @@ import { LogEvent, readLog } from './JobLog.js';
 import { JobSummary } from './JobSummary.js';
 import { jobPath, labelsPath, stagePath } from './paths.js';
 import { changeStatus } from './statusActions.js';
-import { Timeline, TimelineFrame } from './Timeline.js';
+import { readSummaries, Timeline, TimelineFrame } from './Timeline.js';
 
 const RECENT_EVENTS = 4;
 
@@ -98,14 +98,27 @@ function DeleteJob({ job }) {
   );
 }
 
-function Progress({ job, stages, supervisor }) {
-  const paused = !useIsFocused();
+function Foot({ job, supervisor, paused }) {
   useJobVisit(job.id);
   return (
     <>
-      <Timeline {...{ job, stages, paused }} />
       <RecentLog {...{ job, paused }} />
       {supervisor && job.status === 'open' && <DeleteJob job={job} />}
+    </>
+  );
+}
+
+const FootAfterFrame = (props) => usePainted() && <Foot {...props} />;
+
+// The store answers one question at a time, so what is in sight asks first.
+function Progress({ job, stages, supervisor }) {
+  const paused = !useIsFocused();
+  const read = (store) => readSummaries(store, job, stages);
+  const { data: summaries, error } = useLive(read, [job, stages], { paused });
+  return (
+    <>
+      <Timeline {...{ job, stages, summaries }} />
+      {(summaries || error) && <FootAfterFrame {...{ job, supervisor, paused }} />}
     </>
   );
 }

@@ -7,7 +7,6 @@ import { Card, Icon, Tap, Type, usePalette } from '../../components/kit/index.js
 import { GAP, RADIUS } from '../../constants/measures.js';
 import { STAGES } from '../../domain/stages.js';
 import { isClosed } from '../../domain/status.js';
-import { useLive } from '../../hooks/useLive.js';
 import { detailWords } from '../../locales/jobDetail.js';
 import { stageNames, stageStateNames } from '../../locales/workflow.js';
 import { partOf } from '../stage/registry.js';
@@ -79,7 +78,8 @@ function Step({ job, stage, index, summary }) {
   );
 }
 
-async function readSummaries(store, job, stages) {
+/** A line on what each stage holds. These read entries, so the steps never wait for them. */
+export async function readSummaries(store, job, stages) {
   const summaries = {};
   for (const name of STAGES) {
     summaries[name] = await partOf(name).summary(store, { job, stage: stages[name] });
@@ -90,11 +90,7 @@ async function readSummaries(store, job, stages) {
 /** The timeline's card without its steps, which keeps their place for a frame. */
 export const TimelineFrame = (props) => <Card style={styles.card} {...props} />;
 
-// The summaries read entries, so they follow the steps and never hold them up.
-export function Timeline({ job, stages, paused }) {
-  const { data: summaries } = useLive((store) => readSummaries(store, job, stages), [job, stages], {
-    paused,
-  });
+export function Timeline({ job, stages, summaries }) {
   return (
     <TimelineFrame>
       {STAGES.map((name, index) => (
