@@ -1,6 +1,7 @@
 // Temperatures in °C and °F, and comparisons that leave a value on its limit inside it.
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
 
 // Far above the error of floats and of a °F conversion, far below what a recorder resolves.
 const NOISE = 1e-8;

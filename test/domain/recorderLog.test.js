@@ -316,7 +316,10 @@ test('a dated total is no reading, but a last reading with a MAX alarm is', () =
 
 test('decimal commas among separating commas are refused, not read as more channels', () => {
   const rows = '2027-01-05 22:00,612,5,610,0\n2027-01-05 22:10,613,1,611,9';
-  assert.throws(() => parseRecorderLog(`Time,TC1,TC2\n${rows}`), /Line 2 has two numbers/);
+  assert.throws(
+    () => parseRecorderLog(`Time,TC1,TC2\n${rows}`),
+    /Line 2 has more numbers than headings/,
+  );
   assert.equal(parseRecorderLog(`Time,A,B,C,D\n${rows}`).channels.length, 4);
   assert.equal(parseRecorderLog(`Furnace 2,Bay A,Night\n${rows}`).channels.length, 4);
 });

@@ -29,6 +29,8 @@ export function numberIn(cell, commaGroups = false) {
 
 export const isNumber = (cell) => !Number.isNaN(numberIn(cell));
 
+export const isWord = (cell) => /\p{L}/u.test(cell ?? '') && !isNumber(cell);
+
 // A bare C or F may be a zone's letter, so it needs a degree sign, brackets or "temp" beside it.
 const UNIT_MARK =
   /(?:[°º˚*?\ufffd]|deg(?:rees?)?\.?|temp(?:erature)?\d*|units?\s*[:=]?)[ _]?([cf])(?![a-z\d])|[([] ?o?([cf]) ?[)\]]|^[-+]?[\d.,]+ ?([cf])$|_([cf])$/i;

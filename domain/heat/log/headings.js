@@ -18,14 +18,34 @@ function namesOf(headings, columns) {
     );
     if (new Set(longer).size > new Set(names).size) names = longer;
   }
+  return names.map((name, index) => name || logWords.column(columns[index] + 1));
+}
+
+/** The names of `channels`, with the column's number added to one that is taken. */
+export function uniqueNames(channels) {
   const taken = new Set();
-  return names.map((name, index) => {
-    const fallback = logWords.column(columns[index] + 1);
-    let unique = name || fallback;
-    while (taken.has(unique)) unique = `${unique} (${fallback})`;
+  return channels.map(({ name, column }) => {
+    let unique = name;
+    while (taken.has(unique)) unique = `${unique} (${logWords.column(column + 1)})`;
     taken.add(unique);
     return unique;
   });
+}
+
+/** Lines up a heading that was cut at every space with the `width` columns below it. */
+export function spacedHeading(words, width, { columns }) {
+  const isUnitRow = words.slice(1).every((word) => /^[([°]/.test(word));
+  const cells = [];
+  for (const word of words) {
+    const follows = cells.length && /^[([°]/.test(word) && !isUnitRow;
+    cells.push(follows ? `${cells.pop()} ${word}` : word);
+  }
+  // One heading may stand over a date and a time, so headings align from the right.
+  const short = width - cells.length;
+  if (short >= 0 && short < Math.max(2, columns.length))
+    return [...Array(short).fill(''), ...cells];
+  // Which words belong to which column cannot be told. A unit among them still counts.
+  return [...Array(width).fill(''), words.join(' ')];
 }
 
 /** `titles` are the rows above the readings, and `sample` some rows of readings. */

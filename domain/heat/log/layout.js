@@ -1,7 +1,11 @@
 // Finds how a log is laid out, from a sample of its lines: the separator and the time columns.
 import Papa from 'papaparse';
 import { dayNumberIn, epochIn, isNumber, momentReader, numberIn } from './cells.js';
+import { elapsedLayout, headingOver, saysElapsed } from './elapsed.js';
+import { LOG_LIMITS } from './logLimits.js';
 import { keepsTime, splitStamps } from './lookalikes.js';
+import { tablesIn } from './sideBySide.js';
+import { timeReader } from './timeline.js';
 
 // In order of preference: commas and spaces also occur inside the cells of the other kinds.
 const SEPARATORS = ['\t', ';', ',', '|', ' '];
@@ -33,7 +37,7 @@ function kindOf(cell, momentIn) {
 }
 
 /** Each way that these rows might tell the time, best first, with how many rows it serves. */
-function candidates(rows, linesApart) {
+function candidates(rows, top, linesApart) {
   const momentIn = momentReader();
   const kinds = rows.map((cells) => cells.map((cell) => kindOf(cell, momentIn)));
   const columns = [...Array(Math.max(...rows.map((cells) => cells.length))).keys()];
@@ -55,10 +59,11 @@ function candidates(rows, linesApart) {
 
   // A stopwatch starts from zero, and gives way to a clock on the wall.
   const clockColumns = columns.filter((column) => served(column, 'clock') >= 1);
-  const startsAtZero = (column) =>
-    momentIn(rows.find((_, row) => kinds[row][column] === 'clock')?.[column])?.clock.ms === 0;
+  const isStopwatch = (column) =>
+    momentIn(rows.find((_, row) => kinds[row][column] === 'clock')?.[column])?.clock.ms === 0 ||
+    saysElapsed(headingOver(top, column));
   const wallClock = clockColumns.find(
-    (column) => !startsAtZero(column) && served(column, 'clock') >= rows.length / 2,
+    (column) => !isStopwatch(column) && served(column, 'clock') >= rows.length / 2,
   );
   const runs = (column, read) => keepsTime(rows, { column, read, wallClock, linesApart });
 
@@ -70,7 +75,8 @@ function candidates(rows, linesApart) {
   };
   for (const span of splitStamps(rows, momentIn)) add('stamp', span.columns, span.rowCount);
   for (const column of columns) {
-    const clocks = wallClock !== undefined && startsAtZero(column) ? 0 : served(column, 'clock');
+    const yields = clockColumns.includes(column) && wallClock !== undefined && isStopwatch(column);
+    const clocks = yields ? 0 : served(column, 'clock');
     const dayColumn = [column - 1, column + 1, ...columns].find(
       (other) =>
         clocks &&
@@ -99,15 +105,61 @@ function candidates(rows, linesApart) {
   return Object.values(found).flat();
 }
 
-/** `{ separator, kind, columns }`, or undefined when no column holds a time. */
-export function findLayout(lines) {
-  const step = Math.ceil(lines.length / SAMPLED_LINES);
-  const sample = lines.filter((_, index) => index % step === 0);
-  const layouts = SEPARATORS.flatMap((separator) => {
-    if (!sample.some(({ text }) => text.includes(separator))) return [];
-    const rows = sample.map(({ text }) => cellsOf(text, separator).slice(0, SAMPLED_CELLS));
-    return candidates(rows, step).map((layout) => ({ ...layout, separator }));
-  });
+const everyNth = (list, step) => list.filter((_, index) => index % step === 0);
+const stepThrough = (list) => Math.ceil(list.length / SAMPLED_LINES);
+const elapsedLayouts = (rows, top) =>
+  [...Array(Math.max(...rows.map((cells) => cells.length))).keys()]
+    .map((column) => elapsedLayout(rows, top, column))
+    .filter(Boolean);
+
+/** A start time that is repeated on every row tells no row's time. */
+function moves({ columns, rows }) {
+  const times = rows.map((cells) => columns.map((column) => cells[column] ?? '').join(' '));
+  return new Set(times.filter((time) => /\d/.test(time))).size > 1;
+}
+
+function bestOf(layouts) {
   const most = Math.max(...layouts.map((layout) => layout.rowCount));
-  return layouts.find((layout) => layout.rowCount >= most * NEARLY);
+  const good = layouts.filter((layout) => layout.rowCount >= most * NEARLY);
+  return good.find((layout) => layout.separator === good[0].separator && moves(layout)) ?? good[0];
+}
+
+/** `{ separator, kind, columns }`, or undefined when no column holds a time. */
+export function findLayout(lines, { startDate, startAt }) {
+  const step = stepThrough(lines);
+  const sample = everyNth(lines, step);
+  const tables = SEPARATORS.filter((mark) => sample.some(({ text }) => text.includes(mark))).map(
+    (separator) => {
+      const cut = ({ text }) => cellsOf(text, separator).slice(0, SAMPLED_CELLS);
+      return {
+        separator,
+        rows: sample.map(cut),
+        top: lines.slice(0, LOG_LIMITS.titleLines).map(cut),
+      };
+    },
+  );
+  const found = (find) =>
+    bestOf(tables.flatMap((table) => find(table).map((layout) => ({ ...table, ...layout }))));
+  const wall = found(({ rows, top }) => candidates(rows, top, step));
+  if (wall && (wall.kind === 'clock' || wall.kind === 'pair')) {
+    const face = elapsedLayout(wall.rows, wall.top, wall.columns[wall.kind === 'pair' ? 1 : 0]);
+    const isClock = face?.mayBeClock && (wall.kind === 'pair' || (startDate && !startAt));
+    if (face && !isClock) return { ...wall, ...face };
+  }
+  if (wall && moves(wall) && wall.rowCount >= sample.length * NEARLY) return wall;
+  const elapsed = found(({ rows, top }) => elapsedLayouts(rows, top));
+  if (!wall || !elapsed) return wall ?? elapsed;
+  return moves(wall) && wall.rowCount >= elapsed.rowCount * NEARLY ? wall : elapsed;
+}
+
+/** The tables that stand side by side in `lines`, each as `{ layout, isData }`. Usually one. */
+export function findTables(lines, layout) {
+  const top = lines.slice(0, LOG_LIMITS.titleLines + SAMPLED_LINES).map(({ cells }) => cells);
+  const step = stepThrough(lines);
+  const below = everyNth(lines.slice(top.length), step).map(({ cells }) => cells);
+  const rows = [...top, ...below].filter(timeReader(layout));
+  if (rows.length === 0) return tablesIn(layout, []);
+  const others =
+    layout.kind === 'elapsed' ? elapsedLayouts(rows, top) : candidates(rows, top, step);
+  return tablesIn(layout, others, rows, top);
 }

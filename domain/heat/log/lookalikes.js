@@ -1,8 +1,7 @@
 // Times that do not look like times, and numbers that do.
-import { HOUR, MINUTE } from '../units.js';
+import { DAY, MINUTE } from '../units.js';
 import { ENGLISH_MONTH, momentReader } from './cells.js';
 
-const DAY = 24 * HOUR;
 const MOST_CELLS = 6;
 // A clock may show no seconds, and a day number may be rounded.
 const CLOCKS_AGREE_MS = 2 * MINUTE;

@@ -1,78 +1,112 @@
-// Tables that are not one plain row for each time: dated headings, and one row for each sensor.
+// Refuses tables in which a column does not hold the same thing all the way down.
 import { logWords } from '../../../locales/recorderLog.js';
-import { isNumber } from './cells.js';
+import { DAY } from '../units.js';
+import { isNumber, isWord, unitAlone, unitIn } from './cells.js';
 import { LogError } from './logError.js';
 
-const MOST_SENSORS = 64;
-const SAMPLED_ROWS = 50;
-const IN_TURN = 0.9;
-
-const isWord = (cell) => /[a-z]/i.test(cell ?? '') && !isNumber(cell);
-
-/** Some loggers stamp their heading like a reading. It has a different word over each column. */
-export function datedHeadings(rows, numbersIn) {
-  const usual = rows.length > 2 ? numbersIn(rows[rows.length >> 1]) : [];
-  if (usual.length < 3) return new Set();
-  const isHeading = ({ cells }) =>
-    usual.every((column) => isWord(cells[column])) &&
-    new Set(usual.map((column) => cells[column])).size === usual.length;
-  return new Set(rows.filter(isHeading));
-}
-
-const TIME_HEADING = /time|dat[eu]|zeit|heure|hora/i;
-const SUMMARY = /^(?:max|min|avg|average|mean|total|sum)(?:imum)?\.?:?$/i;
-
-/** Dated totals under the table. A last reading with a "MAX" alarm has a time of its own. */
-export function withoutSummary(rows) {
-  let end = rows.length;
-  while (end > 1 && rows[end - 1].cells.some((cell) => SUMMARY.test(cell))) end -= 1;
-  if (end === rows.length) return rows;
-  const times = new Set(rows.slice(0, end).map((row) => row.written()));
-  return rows.filter((row, at) => at < end || !times.has(row.written()));
-}
+const TIME_HEADING = /time|dat[eu]|zeit|heure|hora|elapsed/i;
+const filledWidth = ({ cells }) => cells.findLastIndex(Boolean) + 1;
+const namesTime = (row, { columns }) =>
+  columns.some((at) => TIME_HEADING.test(row.cells[at] ?? ''));
 
 /** With commas between cells too, 612,5 would be read as two thermocouples: 612 and 5. */
-export function refuseSplitDecimals(heading, rows, isData) {
-  const names = heading?.cells.filter((_, column) => isData(column)) ?? [];
-  const namesTime = heading?.cells.some((cell, at) => !isData(at) && TIME_HEADING.test(cell));
-  if (!namesTime || !names.length || !names.every(isWord)) return;
-  const isSplit = ({ cells }) =>
-    cells.length === heading.cells.length + names.length &&
-    cells.every((cell, column) => !isData(column) || /^-?\d+$/.test(cell));
-  if (rows.every(isSplit)) throw new LogError(logWords.splitDecimals(rows[0].line));
+export function refuseSplitDecimals(heading, rows, layout) {
+  if (!heading || !namesTime(heading, layout)) return;
+  const isData = (column) => !layout.columns.includes(column);
+  const width = filledWidth(heading);
+  const names = heading.cells.slice(0, width).filter((_, column) => isData(column));
+  if (!names.length || !names.every(isWord)) return;
+  const isWhole = ({ cells }) =>
+    cells.every((cell, column) => !isData(column) || !isNumber(cell) || /^-?\d+$/.test(cell));
+  const isSplit = (row) =>
+    filledWidth(row) > width &&
+    filledWidth(row) <= width + names.length &&
+    row.cells.slice(width, filledWidth(row)).every(isNumber);
+  const split = rows.every(isWhole) && rows.find(isSplit);
+  if (split) throw new LogError(logWords.splitDecimals(split.line));
 }
 
-/** The column in which a few names take turns, row after row, or -1. */
-function sensorColumn(rows, isData) {
-  const sample = rows.slice(0, SAMPLED_ROWS + 2 * MOST_SENSORS);
-  return sample[0].cells.findIndex((_, column) => {
-    if (!isData(column) || !sample.every(({ cells }) => isWord(cells[column]))) return false;
-    const names = rows.map(({ cells }) => cells[column]);
-    const turns = names.filter((name, at) => name !== names[at - 1]).length;
-    const count = new Set(names).size;
-    return (
-      count > 1 &&
-      count <= Math.min(MOST_SENSORS, names.length / 2) &&
-      turns >= names.length * IN_TURN
+/** Between spaces an empty cell leaves no trace, and every reading after it moves over. */
+export function refuseShiftedCells(rows, numbersIn) {
+  const tally = new Map();
+  for (const { cells } of rows) tally.set(cells.length, (tally.get(cells.length) ?? 0) + 1);
+  if (tally.size < 2) return;
+  const [[width]] = [...tally].sort((a, b) => b[1] - a[1] || b[0] - a[0]);
+  const usual = numbersIn(rows.find(({ cells }) => cells.length === width));
+  const shifted = rows.find((row) => {
+    const own = row.cells.length === width ? [] : numbersIn(row);
+    if (own.length === 0) return false;
+    if (row.cells.length <= usual.at(-1)) return true;
+    // Two words for one reading move the rest along. So does a reading that other rows lack.
+    const moved = !usual.every((column) => own.includes(column));
+    return own.at(-1) > usual.at(-1) && (moved || own.includes(usual.at(-1) + 1));
+  });
+  if (shifted) throw new LogError(logWords.shifted(shifted.line));
+}
+
+/** A heading further down that names other channels, or other units, begins another table. */
+export function refuseNewHeadings({ titles, between }, layout, columns) {
+  const textOf = ({ cells }) => columns.map((at) => (cells[at] ?? '').toLowerCase()).join();
+  const known = new Set(titles.map(textOf));
+  const timeHeadings = new Set(
+    titles.filter((row) => namesTime(row, layout)).map((row) => row.written()),
+  );
+  const isHeading = (row) =>
+    timeHeadings.has(row.written()) || columns.every((at) => unitAlone(row.cells[at]));
+  const changed = between.find(
+    (row) => columns.some((at) => row.cells[at]) && isHeading(row) && !known.has(textOf(row)),
+  );
+  if (changed) throw new LogError(logWords.secondTable(changed.line));
+}
+
+/** A unit in or beside each reading may change, when someone presses the recorder's button. */
+export function refuseChangedUnit(rows, column) {
+  const unitOf = ({ cells }) =>
+    (isNumber(cells[column]) && (unitIn(cells[column]) ?? unitAlone(cells[column + 1]))) || null;
+  const unit = rows.slice(0, 20).map(unitOf).find(Boolean);
+  const changed = unit && rows.find((row) => (unitOf(row) ?? unit) !== unit);
+  if (changed) throw new LogError(logWords.changedUnit(changed.line));
+}
+
+/** Rows that go over the same hours again with other readings are another sensor's. */
+export function refuseSecondPass({ rows, read }, instants) {
+  const steps = instants.slice(1).map((instant, before) => Math.sign(instant - instants[before]));
+  const way = Math.sign(steps.reduce((sum, step) => sum + step, 0)) || 1;
+  const starts = [...instants.keys()].filter((at) => steps[at - 1] === -way);
+  const edges = [0, ...starts, rows.length];
+  // Rows in no order make many short runs, and are simply sorted.
+  if (!starts.length || edges.some((edge, at) => edge - edges[at - 1] < 2)) return;
+  const readingsAt = (at) => `${instants[at]} ${read.map(({ values }) => values[at])}`;
+  const [seen, times] = [new Set(), new Set()];
+  let [from, to] = [Infinity, -Infinity];
+  edges.slice(1).forEach((end, run) => {
+    const own = Array.from({ length: end - edges[run] }, (_, at) => edges[run] + at);
+    const again = own.filter(
+      (at) => instants[at] >= from && instants[at] <= to && !seen.has(readingsAt(at)),
     );
+    const clashes = again.filter((at) => times.has(instants[at])).length;
+    const long = rows.length / edges.length >= 2 && again.length >= 3;
+    if (again.length >= own.length / 2 && (long || clashes >= 2)) {
+      throw new LogError(logWords.secondTable(rows[own[0]].line));
+    }
+    for (const at of own) {
+      seen.add(readingsAt(at));
+      times.add(instants[at]);
+      [from, to] = [Math.min(from, instants[at]), Math.max(to, instants[at])];
+    }
   });
 }
 
-/** Read as one channel, several sensors' rows would hide a cold thermocouple behind a hot one. */
-export function splitBySensor(channels, rows, { isData, mostCells }) {
-  const column = sensorColumn(rows, isData);
-  if (column < 0) return channels;
-  const sensors = rows.map(({ cells }) => cells[column] ?? '');
-  const names = [...new Set(sensors)];
-  if (names.length * channels.length * rows.length > mostCells)
-    throw new LogError(logWords.tooManyCells);
-  return names.flatMap((sensor) =>
-    channels
-      .map(({ name, unit, values }) => ({
-        name: `${sensor} ${name}`.trim(),
-        unit,
-        values: values.map((value, row) => (sensors[row] === sensor ? value : null)),
-      }))
-      .filter(({ values }) => values.some((value) => value !== null)),
+/** With no dates, a table that begins again at the first row's time would pass for the next day. */
+export function refuseRestartedClock({ data, between }) {
+  if (between.length === 0) return;
+  const stepTo = (at) => (data[at].time.ms - data[at - 1].time.ms + DAY) % DAY;
+  const again = data.find(
+    (row, at) =>
+      at > 1 &&
+      row.time.ms === data[0].time.ms &&
+      stepTo(at) > 2 * stepTo(at - 1) &&
+      between.some(({ line }) => line > data[at - 1].line && line < row.line),
   );
+  if (again) throw new LogError(logWords.secondTable(again.line));
 }

@@ -1,22 +1,23 @@
 // Turns the times written in a log into instants, over midnights and clock changes.
 import { isExists, isValid, parseISO } from 'date-fns';
 import { logWords } from '../../../locales/recorderLog.js';
-import { HOUR, MINUTE } from '../units.js';
+import { DAY, HOUR, MINUTE } from '../units.js';
 import { dayNumberIn, epochIn, momentReader, numberIn } from './cells.js';
+import { countFromStart, durationIn, elapsedOf } from './elapsed.js';
 import { LogError } from './logError.js';
 
-const DAY = 24 * HOUR;
 const NEAR_START = 31 * DAY;
 
 /**
  * Makes a reader of a row's time: `{ instant }`, or `{ date, ms, zone }` where `ms` counts on a
- * wall clock from the date, or from 1970 without one. It gives null for a row with no time.
+ * wall clock from the date, or from 1970 without one, or a duration. It gives null for a row with no time.
  */
-export function timeReader({ kind, columns }) {
+export function timeReader({ kind, columns, separator }) {
   const momentIn = momentReader();
   const joined = (cells, from) => columns.slice(from).map((column) => cells[column] ?? '');
   let lastDay = null;
   return {
+    elapsed: (cells) => durationIn(cells[columns[0]], separator === ','),
     epoch(cells) {
       const instant = epochIn(cells[columns[0]]);
       return instant ? { instant } : null;
@@ -70,7 +71,7 @@ function orderOf(rows, dateOrder, startDay) {
   if (dateOrder === 'dmy' || dateOrder === 'mdy') return dateOrder;
   const unclear = open.find(({ time }) => time.date.parts[0] !== time.date.parts[1]);
   if (!unclear) return 'dmy';
-  throw new LogError(logWords.needsDateOrder(unclear.line, unclear.time.date.text), 'dateOrder');
+  throw new LogError(logWords.needs.dateOrder(unclear.line, unclear.time.date.text), 'dateOrder');
 }
 
 function dayOf({ parts, order: own }, order, startDay) {
@@ -142,26 +143,36 @@ function inDeviceZone(walls) {
   return instants;
 }
 
-/** Each row's instant. Rows are `{ line, time, written }`. */
-export function instantsOf(rows, kind, { dateOrder, startDate, nearDate }) {
+/** Each row's time as the log wrote it, in milliseconds. Rows are `{ line, time, written }`. */
+export function wallsOf(rows, layout, options) {
+  const { kind } = layout;
+  const { dateOrder, startDate, nearDate } = options;
   if (kind === 'epoch') return rows.map(({ time }) => time.instant);
+  if (kind === 'elapsed') return elapsedOf(rows, layout, options);
   const startDay = startDayOf(startDate);
   const undated = kind === 'clock' ? rows[0] : rows.find(({ time }) => time.date?.parts.length < 3);
   if (undated && Number.isNaN(startDay)) {
-    const words = kind === 'clock' ? logWords.needsStartDate : logWords.needsYear;
+    const words = kind === 'clock' ? logWords.needs.startDate : logWords.needs.year;
     throw new LogError(words(undated.line), 'startDate');
   }
   const order = orderOf(rows, dateOrder, startDayOf(startDate ?? nearDate));
   const days = new Map();
-  const written = rows.map(({ line, time, written: text }) => {
+  return rows.map(({ line, time, written: text }) => {
     const { date, ms } = time;
     if (date && !days.has(date)) days.set(date, dayOf(date, order, startDay));
     const wall = date && ms > DAY ? NaN : (date ? days.get(date) : 0) + ms + (time.days ?? 0) * DAY;
     if (Number.isNaN(wall)) throw new LogError(logWords.badTime(line, text()));
     return wall;
   });
-  const backwards = runsBackwards(written, kind === 'clock');
+}
+
+/** The instants of `rows`, which one clock timed, given what `wallsOf` read in them. */
+export function instantsOf(rows, written, kind, { startDate, startAt }) {
+  if (kind === 'epoch') return written;
+  const startDay = startDayOf(startDate);
+  const backwards = runsBackwards(written, kind === 'clock' || rows[0].time.face);
   const inOrder = (list) => (backwards ? [...list].reverse() : list);
+  if (kind === 'elapsed') return inOrder(countFromStart(inOrder(rows), inOrder(written), startAt));
   const walls = kind === 'clock' ? addDays(inOrder(written), startDay) : inOrder(written);
   refuseHiddenTurn(walls, inOrder(rows), kind);
   const local = inOrder(inDeviceZone(walls));

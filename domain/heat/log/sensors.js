@@ -1,0 +1,127 @@
+// Logs with one row for each sensor. Read as one channel, a hot sensor would hide a cold one.
+import { logWords } from '../../../locales/recorderLog.js';
+import { DAY, MINUTE } from '../units.js';
+import { isNumber, numberIn } from './cells.js';
+import { LogError } from './logError.js';
+
+const MOST_SENSORS = 128;
+const NEARLY_ALL = 0.9;
+const SMOOTHER = 3;
+const TOGETHER = 5 * MINUTE;
+
+const SENSOR =
+  /^(?:sensor|ch(?:an(?:nel)?)?|kanal|canal|probe|t\/?c|thermocouple|tag|point|input|pen)[ _.-]*(?:no|nr|num(?:ber)?|id|#|name)?\.?$/i;
+const PART_OF_A_MINUTE = /^(?:m?s|m?secs?|(?:milli)?seconds?|milli\w*)$/i;
+
+const turnsIn = (list) => list.filter((item, at) => at > 0 && item !== list[at - 1]).length;
+
+/** Row numbers, in a sample that may skip rows. */
+export const isCounter = (values) =>
+  values[0] <= 1 &&
+  values.every((value, at) => Number.isInteger(value) && !(value <= values[at - 1]));
+
+/** Whether the readings jump from row to row, yet run smoothly under each label. */
+function zigzags(labels, traces) {
+  const ratios = traces.flatMap((values) => {
+    const last = new Map();
+    let [previous, across, along, pairs] = [null, 0, 0, 0];
+    values.forEach((value, at) => {
+      if (value === null) return;
+      if (last.has(labels[at])) {
+        across += Math.abs(value - previous);
+        along += Math.abs(value - last.get(labels[at]));
+        pairs += 1;
+      }
+      last.set(labels[at], (previous = value));
+    });
+    return across > 0 && pairs >= 4 && !isCounter(values) ? across / along : [];
+  });
+  return ratios.length > 0 && ratios.every((ratio) => ratio > SMOOTHER);
+}
+
+/** For each row, how many rows just before it have its time. */
+function placesInRound(walls) {
+  let place = 0;
+  return walls.map((wall, at) => (place = wall === walls[at - 1] ? place + 1 : 0));
+}
+
+/** Whether most times have several rows, and the same few labels tell those rows apart. */
+function sharesTimes(labels, walls, count) {
+  const places = placesInRound(walls);
+  const repeats = places.filter(Boolean).length;
+  const widest = places.reduce((most, place) => Math.max(most, place + 1), 1);
+  if (repeats < walls.length / 4 || count >= 2 * widest) return false;
+  const distinct = new Set(labels.map((label, at) => `${walls[at]} ${label}`)).size;
+  return walls.length - distinct <= repeats * (1 - NEARLY_ALL);
+}
+
+/** Whether each label has one block of rows, and every block goes back to the same start. */
+function startsAgain(labels, walls, count) {
+  const starts = [...labels.keys()].filter((at) => at > 0 && labels[at] !== labels[at - 1]);
+  const goesBack = (at) =>
+    Math.abs(walls[at] - walls[0]) <= TOGETHER &&
+    (walls[at] - walls[at - 1] + DAY) % DAY > TOGETHER;
+  return starts.length === count - 1 && starts.every(goesBack);
+}
+
+function labelsIn(rows, column) {
+  const seen = new Set();
+  for (const { cells } of rows) {
+    if (seen.add(cells[column] ?? '').size > MOST_SENSORS) return null;
+  }
+  if (seen.size < 2) return null;
+  const labels = rows.map(({ cells }) => cells[column] ?? '');
+  if (labels.filter(Boolean).length < rows.length * NEARLY_ALL) return null;
+  const numbers = [...seen].filter(isNumber).map((label) => numberIn(label));
+  const words = numbers.length === 0;
+  const low = numbers.every((n) => Number.isInteger(n) && n >= 0 && n <= MOST_SENSORS);
+  return { column, labels, count: seen.size, words, low, fromOne: numbers.includes(1) };
+}
+
+/**
+ * `{ column, labels, inBlocks }` of the column that says which sensor a row is, or undefined.
+ * `read` holds each numeric column's values. `headingOf` gives '' where a column has no heading.
+ */
+export function sensorColumn({ rows, walls, read, dated }, columns, headingOf) {
+  let order;
+  const inTime = (list) => {
+    order ??= [...rows.keys()].sort((a, b) => (dated ? walls[a] - walls[b] : 0));
+    return order.map((at) => list[at]);
+  };
+  function namesSensors({ column, labels: written, count, words, low, fromOne }) {
+    const others = read.filter((each) => each.column !== column);
+    const heading = headingOf(column);
+    if (others.length === 0 || PART_OF_A_MINUTE.test(heading)) return false;
+    if (SENSOR.test(heading) && (words || (low && fromOne))) return true;
+    const labels = inTime(written);
+    if (sharesTimes(labels, inTime(walls), count)) return true;
+    if (count > rows.length / 2) return false;
+    if (startsAgain(written, walls, count)) return true;
+    const inTurn = turnsIn(labels) >= (rows.length - 1) * NEARLY_ALL;
+    if (inTurn && (words || (low && fromOne && !heading && count <= rows.length / 3))) return true;
+    return (
+      (words || low || inTurn) &&
+      zigzags(
+        labels,
+        others.map(({ values }) => inTime(values)),
+      )
+    );
+  }
+  const rank = ({ column, words, low }) => 4 * SENSOR.test(headingOf(column)) + 2 * words + low;
+  const found = columns
+    .map((column) => labelsIn(rows, column))
+    .filter(Boolean)
+    .sort((a, b) => rank(b) - rank(a) || a.count - b.count)
+    .find(namesSensors);
+  return found && { ...found, inBlocks: turnsIn(found.labels) === found.count - 1 };
+}
+
+/** Several sensors' rows with nothing to say which is which. */
+export function refuseUnnamedSensors({ rows, walls, read }) {
+  const places = placesInRound(walls);
+  if (places.filter(Boolean).length < rows.length / 4) return;
+  const traces = read.map(({ values }) => values);
+  if (zigzags(places, traces)) {
+    throw new LogError(logWords.unnamedSensors(rows[places.indexOf(1)].line));
+  }
+}
