@@ -21,6 +21,7 @@ export function useRecordDraft(name) {
       // A disk that refuses a draft refuses the save too, and that is where it is reported.
       keep: (draft) => store?.drafts.set(draftKey, draft).catch(() => {}),
       drop: () => store?.drafts.remove(draftKey).catch(() => {}),
+      key: draftKey,
       saveAll: (changes) => saveAll(changes, draftKey),
       save: (change) => save({ ...change, draftKey }),
     }),

@@ -103,11 +103,27 @@ export const heatWords = {
   pasted: (rows, from, to) => `${rows.toLocaleString('en-US')} rows, ${from} to ${to}`,
   clear: 'Clear',
   dateOrder: 'Date order',
-  dateOrders: [
-    { value: 'dmy', label: 'Day first' },
-    { value: 'mdy', label: 'Month first' },
-    { value: 'ymd', label: 'Year first' },
-  ],
+  elapsedUnit: 'Time is counted in',
+  faceUnit: 'Time is written as',
+  logAnswers: {
+    dateOrder: [
+      { value: 'dmy', label: 'Day first' },
+      { value: 'mdy', label: 'Month first' },
+      { value: 'ymd', label: 'Year first' },
+    ],
+    elapsedUnit: [
+      { value: 's', label: 'Seconds' },
+      { value: 'min', label: 'Minutes' },
+      { value: 'h', label: 'Hours' },
+      { value: 'ms', label: 'Milliseconds' },
+    ],
+    faceUnit: [
+      { value: 'h', label: 'Hours:minutes' },
+      { value: 'min', label: 'Min:seconds' },
+    ],
+  },
+  startAt: 'Timer was at zero',
+  atCycleStart: (when) => `Use the cycle’s start: ${when}`,
   startDate: 'Date of the first row',
   channels: 'Channels on the part',
   channelsHelp: 'Leave out set points, outputs and the furnace’s own thermocouple.',

@@ -8,6 +8,7 @@ import {
   ChoiceField,
   FieldMessage,
   goBack,
+  LoadingState,
   Notice,
   Screen,
   SectionTitle,
@@ -17,6 +18,8 @@ import {
 import { CALLOUT_OPTIONS } from '../../domain/dimensions/calloutFields.js';
 import { readPlanRows } from '../../domain/dimensions/planRows.js';
 import { planFeature } from '../../domain/entities/planFeature.js';
+import { useKeptState } from '../../hooks/useKeptState.js';
+import { useRecordDraft } from '../../hooks/useRecordDraft.js';
 import { planWords as words } from '../../locales/measuring.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { dimensionPath } from './paths.js';
@@ -31,13 +34,12 @@ function preview(text, options) {
   }
 }
 
-function Paste({ job, header }) {
-  const [text, setText] = useState('');
-  const [options, setOptions] = useState(() => ({
-    unit: 'mm',
-    generalTolerance: null,
-    decimalMark: deviceDecimalMark(),
+function Paste({ job, header, draft }) {
+  const [{ text, options }, change] = useKeptState(draft, () => ({
+    text: '',
+    options: { unit: 'mm', generalTolerance: null, decimalMark: deviceDecimalMark() },
   }));
+  const setText = (typed) => change({ text: typed });
   const [busy, setBusy] = useState(false);
   const { addAll } = usePlanEdits(job.id);
   const { rows, problem } = useMemo(() => preview(text, options), [text, options]);
@@ -53,7 +55,13 @@ function Paste({ job, header }) {
 
   async function add() {
     setBusy(true);
-    if (await addAll(good.map((row) => row.feature))) goBack(backTo);
+    if (
+      await addAll(
+        good.map((row) => row.feature),
+        draft.key,
+      )
+    )
+      goBack(backTo);
     else setBusy(false);
   }
 
@@ -63,7 +71,7 @@ function Paste({ job, header }) {
       options={CALLOUT_OPTIONS[name].options}
       optional={optional}
       value={options[name]}
-      onChange={(value) => setOptions({ ...options, [name]: value || null })}
+      onChange={(value) => change({ options: { ...options, [name]: value || null } })}
     />
   );
   const footer = (
@@ -119,6 +127,17 @@ function Paste({ job, header }) {
   );
 }
 
+function KeptPaste(props) {
+  const draft = useRecordDraft(`planPaste/${props.job.id}`);
+  if (draft.found === undefined)
+    return (
+      <Screen {...props.header}>
+        <LoadingState />
+      </Screen>
+    );
+  return <Paste {...props} draft={draft} />;
+}
+
 export const PastePlan = () => (
-  <WithSheet title={words.pasteTitle} writes={planFeature} Body={Paste} />
+  <WithSheet title={words.pasteTitle} writes={planFeature} Body={KeptPaste} />
 );

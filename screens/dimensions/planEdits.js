@@ -24,7 +24,7 @@ export function usePlanEdits(jobId) {
   }
 
   // All or none, after the features that are there. Resolves to true once they are saved.
-  async function addAll(features) {
+  async function addAll(features, draftKey) {
     if (!(await mayChange(null, features[0]))) return false;
     const payloadOf = (feature) => ({
       jobId,
@@ -35,7 +35,7 @@ export function usePlanEdits(jobId) {
       op: 'create',
       payload: payloadOf(feature),
     }));
-    return attempt(changes, words.added(features.length));
+    return attempt(changes, words.added(features.length), draftKey);
   }
 
   async function remove(feature) {

@@ -1,5 +1,5 @@
 // Chooses the channels, the unit and the span of a pasted log, over a preview of its curve.
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import {
   askToChoose,
   Button,
@@ -25,7 +25,6 @@ import { assignNames, likelyChannels, likelySpan, readingsFrom } from '../../dom
 import { figure } from '../../domain/heat/wording.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { heatWords as words } from '../../locales/heat.js';
-import { saveAll } from '../../stores/saving.js';
 import { isWithin } from './clockCheck.js';
 import { Curve } from './Curve.js';
 
@@ -38,14 +37,19 @@ function rangeOf({ values, unit }) {
   return words.range(extreme(Math.min), extreme(Math.max), unit);
 }
 
-export function LogPreview({ cycle, log, top }) {
+export function LogPreview({ cycle, log, top, draft, choices, onChoose }) {
   const { load, batches, frame } = cycle;
   const thermocouples = useMemo(() => thermocouplesOf(load, batches), [load, batches]);
-  const [ticked, setTicked] = useState(() => likelyChannels(log, thermocouples.length));
-  const [picked, setPicked] = useState(new Map());
-  const [span, setSpan] = useState(() => likelySpan(log, load));
-  const [pickedUnit, setUnit] = useState();
-  const [moving, setMoving] = useState(false);
+  const likely = useMemo(
+    () => ({
+      ticked: likelyChannels(log, thermocouples.length),
+      span: likelySpan(log, load),
+      picked: [],
+    }),
+    [log, load, thermocouples],
+  );
+  const { ticked = likely.ticked, span = likely.span, picked = likely.picked } = choices;
+  const { unit: pickedUnit, moving = false } = choices;
   const { attempt, busy, error } = useAttempt();
 
   const units = new Set(
@@ -54,7 +58,7 @@ export function LogPreview({ cycle, log, top }) {
   const unit = pickedUnit ?? [...units][0] ?? load.unit;
   const ranges = useMemo(() => log.channels.map(rangeOf), [log]);
   const { names, readings, count, drawn } = useMemo(() => {
-    const assigned = assignNames(ticked, thermocouples, picked);
+    const assigned = assignNames(ticked, thermocouples, new Map(picked));
     const chosen = readingsFrom(log, assigned, span);
     const shown = logOfBatches(
       [{ readings: chosen, unit }],
@@ -88,14 +92,15 @@ export function LogPreview({ cycle, log, top }) {
       options,
       selected: names.get(heading),
     });
-    if (name)
-      setPicked(new Map([...[...picked].filter(([, taken]) => taken !== name), [heading, name]]));
+    if (!name) return;
+    const others = picked.filter((pair) => pair[0] !== heading && pair[1] !== name);
+    onChoose({ picked: [...others, [heading, name]] });
   }
 
   async function store() {
     if (!(await cycle.mayChange())) return;
     const times = editOfLoad(load, { startAt: iso(first), endAt: load.endAt && iso(last) });
-    await saveAll([
+    await draft.saveAll([
       batchInto(load.id, { kind: 'pasted', unit, readings }),
       ...(outside && moving ? [times] : []),
     ]);
@@ -106,7 +111,7 @@ export function LogPreview({ cycle, log, top }) {
   const edge = (name) => ({
     label: words[name],
     value: iso(span[name]),
-    onChange: (instant) => instant && setSpan({ ...span, [name]: Date.parse(instant) }),
+    onChange: (instant) => instant && onChoose({ span: { ...span, [name]: Date.parse(instant) } }),
   });
   const footer = (
     <>
@@ -127,7 +132,11 @@ export function LogPreview({ cycle, log, top }) {
         <>
           <Notice tone="warning" message={words.spanOutside} />
           <Card style={{ paddingVertical: 0 }}>
-            <ToggleRow title={words.moveTimes} value={moving} onChange={setMoving} />
+            <ToggleRow
+              title={words.moveTimes}
+              value={moving}
+              onChange={(on) => onChoose({ moving: on })}
+            />
           </Card>
         </>
       )}
@@ -139,7 +148,7 @@ export function LogPreview({ cycle, log, top }) {
             detail={ranges[index]}
             value={names.has(name)}
             onChange={(on) =>
-              setTicked(on ? [...ticked, name] : ticked.filter((each) => each !== name))
+              onChoose({ ticked: on ? [...ticked, name] : ticked.filter((each) => each !== name) })
             }
           />
         ))}
@@ -156,7 +165,12 @@ export function LogPreview({ cycle, log, top }) {
           ))}
         </Group>
       )}
-      <ChoiceField label={UNIT.label} options={UNIT.options} value={unit} onChange={setUnit} />
+      <ChoiceField
+        label={UNIT.label}
+        options={UNIT.options}
+        value={unit}
+        onChange={(chosen) => onChoose({ unit: chosen })}
+      />
       <InstantField {...edge('from')} />
       <InstantField {...edge('to')} />
     </Screen>

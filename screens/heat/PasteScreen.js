@@ -1,18 +1,22 @@
 // Takes text pasted from a recorder's export, and asks whatever is needed to read it.
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { getStringAsync } from 'expo-clipboard';
 import {
   Button,
   ChoiceField,
   DayField,
+  InstantField,
+  LoadingState,
   Notice,
   Screen,
   showToast,
   TextField,
 } from '../../components/kit/index.js';
 import { parseRecorderLog } from '../../domain/heat/recorderLog.js';
+import { useKeptState } from '../../hooks/useKeptState.js';
+import { useRecordDraft } from '../../hooks/useRecordDraft.js';
 import { heatWords as words } from '../../locales/heat.js';
-import { dayOf, showInstant } from '../../utils/dates.js';
+import { dayOf, showInstant, showWhen } from '../../utils/dates.js';
 import { CycleLoader } from './CycleLoader.js';
 import { LogPreview } from './LogPreview.js';
 
@@ -32,14 +36,26 @@ function readLog(text, answers, asked = []) {
   }
 }
 
-function Paste({ cycle }) {
-  const [text, setText] = useState('');
-  const [answers, setAnswers] = useState({ startDate: dayOf(cycle.load.startAt) });
+function Paste({ cycle, draft, choiceDraft }) {
+  const unanswered = { startDate: dayOf(cycle.load.startAt) };
+  const [{ text, answers }, change] = useKeptState(draft, { text: '', answers: unanswered });
+  // The preview's choices are kept apart, so that a tick does not write the whole log again.
+  const [{ choices }, choose] = useKeptState(choiceDraft, { choices: {} });
   const { log, error, asked } = useMemo(() => readLog(text, answers), [text, answers]);
+
+  // What was answered about one log says nothing of the next.
+  function setText(typed) {
+    choose({ choices: {} });
+    change({ text: typed, answers: unanswered });
+  }
+  function setAnswer(name, value) {
+    choose({ choices: { ...choices, span: undefined } });
+    change({ answers: { ...answers, [name]: value } });
+  }
   const answer = (name) => ({
     label: words[name],
     value: answers[name],
-    onChange: (value) => setAnswers({ ...answers, [name]: value }),
+    onChange: (value) => setAnswer(name, value),
     warning: error?.needs === name ? error.message.replace(` (${name})`, '') : undefined,
   });
   const paste = () =>
@@ -59,13 +75,26 @@ function Paste({ cycle }) {
         />
       )}
       {error && !error.needs && <Notice tone="danger" message={error.message} action={clear} />}
-      {asked.includes('dateOrder') && (
-        <ChoiceField options={words.dateOrders} {...answer('dateOrder')} />
-      )}
+      {asked
+        .filter((name) => words.logAnswers[name])
+        .map((name) => (
+          <ChoiceField key={name} options={words.logAnswers[name]} {...answer(name)} />
+        ))}
       {asked.includes('startDate') && <DayField {...answer('startDate')} />}
+      {asked.includes('startAt') && <InstantField {...answer('startAt')} />}
+      {error?.needs === 'startAt' && (
+        <Button
+          variant="secondary"
+          title={words.atCycleStart(showWhen(cycle.load.startAt))}
+          onPress={() => setAnswer('startAt', cycle.load.startAt)}
+        />
+      )}
     </>
   );
-  if (log) return <LogPreview key={log.times[0]} {...{ cycle, log, top }} />;
+  if (log) {
+    const onChoose = (chosen) => choose({ choices: { ...choices, ...chosen } });
+    return <LogPreview {...{ cycle, log, top, draft, choices, onChoose }} />;
+  }
   return (
     <Screen
       {...cycle.frame}
@@ -86,8 +115,21 @@ function Paste({ cycle }) {
   );
 }
 
+function KeptPaste({ cycle }) {
+  const draft = useRecordDraft(`logPaste/${cycle.load.id}`);
+  const choiceDraft = useRecordDraft(`logChoices/${cycle.load.id}`);
+  if (draft.found === undefined || choiceDraft.found === undefined) {
+    return (
+      <Screen {...cycle.frame}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  return <Paste {...{ cycle, draft, choiceDraft }} />;
+}
+
 export const PasteScreen = () => (
   <CycleLoader writes title={words.paste}>
-    {(cycle) => <Paste cycle={cycle} />}
+    {(cycle) => <KeptPaste cycle={cycle} />}
   </CycleLoader>
 );

@@ -3,9 +3,9 @@ import { showToast } from '../../components/kit/index.js';
 import { saveAll } from '../../stores/saving.js';
 
 /** Resolves to whether they were saved. */
-export async function attempt(changes, success) {
+export async function attempt(changes, success, draftKey) {
   try {
-    await saveAll(changes);
+    await saveAll(changes, draftKey);
   } catch (error) {
     showToast(error.message, { tone: 'danger' });
     return false;

@@ -113,6 +113,10 @@ test('a pasted log draws its curve, and the record prints offline with text kept
   await phone.field('Recorder log').fill('10:00,600\n10:70,601\n10:20,602');
   await expect(phone.text('Line 2: "10:70" is not a date and time that exists.')).toBeVisible();
   await phone.shots('heat-paste-error', ['small']);
+  await phone.field('Recorder log').fill('Time,TC1,TC2\n00:00,20,21\n00:30,90,92');
+  await phone.press('Hours:minutes', 'radio');
+  await expect(phone.getByText(/Choose when its timer was at zero\.$/)).toBeVisible();
+  await phone.shots('heat-paste-start');
   await phone
     .field('Recorder log')
     .fill(

@@ -126,7 +126,7 @@ test('numbered sensors are named by their heading, and each has its own unit', (
     { name: 'Ch 1 Value', unit: 'C', values: [610, 610] },
     { name: 'Ch 2 Value', unit: 'F', values: [1100, 1100] },
   ]);
-  assert.deepEqual(namesOf(read([`${at(0)},1,610`, `${at(0)},2,540`])), [
+  assert.deepEqual(namesOf(read(upTo(3).map((n) => [`${at(n)},1,610`, `${at(n)},2,610`]))), [
     'Sensor 1 Column 3',
     'Sensor 2 Column 3',
   ]);

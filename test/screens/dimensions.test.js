@@ -4,6 +4,7 @@ import {
   goBack,
   goTo,
   openApp,
+  pathname,
   phone,
   restartApp,
   shop,
@@ -259,9 +260,12 @@ describe('the plan', () => {
     phone.clipboard = 'Name\tSize\nStem\t35 p6\nThread\tM20';
     await tap('Paste from the clipboard');
     await see('Row 3: Thread · M20');
+    await restartApp({ at: pathname() });
     await tap('Add 1 feature');
     await see('1 feature added');
     expect(await job.saved('planFeatures')).toMatchObject([{ name: 'Stem' }]);
+    await tap('Paste rows');
+    await screen.findByRole('button', { name: 'Paste from the clipboard' });
 
     await openApp('operator', { at: plan });
     await see('Stem');

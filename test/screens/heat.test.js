@@ -146,6 +146,28 @@ test('a pasted log asks for the date order, and a paper chart is marked as such'
   await screen.findByText('Read from paper chart C-114');
 });
 
+test('a log timed from zero asks for its start, and the paste survives a restart until it is added', async () => {
+  const { at, onServer } = await arrange();
+  await openApp('inspector', { at });
+  await tap('Paste a recorder log');
+  phone.clipboard = 'Time;Top;End\n00:00;20;21\n00:30;200;210';
+  await tap('Paste from clipboard');
+  await tap('Hours:minutes', 'radio');
+  await tap(/^Use the cycle’s start/);
+  await tap(/^Top, /, 'checkbox');
+  await tap('°F', 'radio');
+  await restartApp({ at: pathname() });
+  await tap('Add 2 readings');
+  await screen.findByText('Readings added');
+  const { startAt, batches } = await onServer();
+  expect(batches).toMatchObject([{ unit: 'F', readings: { channels: [{ values: [21, 210] }] } }]);
+  expect(batches[0].readings.times.map((time) => time - Date.parse(startAt))).toEqual([
+    0, 1_800_000,
+  ]);
+  await tap('Paste a recorder log');
+  expect((await screen.findByLabelText('Recorder log')).props.value).toBe('');
+});
+
 test('a scanned card joins the load, and an abort reaches every job', async () => {
   const { at, boss, onServer } = await arrange();
   const second = await shop.addJob({ jobNumber: 'J-2002' });

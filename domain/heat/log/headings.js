@@ -33,7 +33,7 @@ export function uniqueNames(channels) {
 }
 
 /** Lines up a heading that was cut at every space with the `width` columns below it. */
-export function spacedHeading(words, width, { columns }) {
+export function spacedHeading(words, width, timeWidth = 1) {
   const isUnitRow = words.slice(1).every((word) => /^[([°]/.test(word));
   const cells = [];
   for (const word of words) {
@@ -42,8 +42,7 @@ export function spacedHeading(words, width, { columns }) {
   }
   // One heading may stand over a date and a time, so headings align from the right.
   const short = width - cells.length;
-  if (short >= 0 && short < Math.max(2, columns.length))
-    return [...Array(short).fill(''), ...cells];
+  if (short >= 0 && short < Math.max(2, timeWidth)) return [...Array(short).fill(''), ...cells];
   // Which words belong to which column cannot be told. A unit among them still counts.
   return [...Array(width).fill(''), words.join(' ')];
 }

@@ -1,7 +1,8 @@
 // Finds how a log is laid out, from a sample of its lines: the separator and the time columns.
 import Papa from 'papaparse';
-import { dayNumberIn, epochIn, isNumber, momentReader, numberIn } from './cells.js';
+import { dayNumberIn, epochIn, isNumber, isWord, momentReader, numberIn } from './cells.js';
 import { elapsedLayout, headingOver, saysElapsed } from './elapsed.js';
+import { spacedHeading } from './headings.js';
 import { LOG_LIMITS } from './logLimits.js';
 import { keepsTime, splitStamps } from './lookalikes.js';
 import { tablesIn } from './sideBySide.js';
@@ -107,6 +108,13 @@ function candidates(rows, top, linesApart) {
 
 const everyNth = (list, step) => list.filter((_, index) => index % step === 0);
 const stepThrough = (list) => Math.ceil(list.length / SAMPLED_LINES);
+// Between spaces, headings must first be lined up with their columns.
+const topOf = (rows, separator) =>
+  rows.map((cells) =>
+    separator === ' ' && isWord(cells[0]) && !cells.some(isNumber)
+      ? spacedHeading(cells, rows.at(-1).length)
+      : cells,
+  );
 const elapsedLayouts = (rows, top) =>
   [...Array(Math.max(...rows.map((cells) => cells.length))).keys()]
     .map((column) => elapsedLayout(rows, top, column))
@@ -134,7 +142,7 @@ export function findLayout(lines, { startDate, startAt }) {
       return {
         separator,
         rows: sample.map(cut),
-        top: lines.slice(0, LOG_LIMITS.titleLines).map(cut),
+        top: topOf(lines.slice(0, LOG_LIMITS.titleLines).map(cut), separator),
       };
     },
   );
@@ -154,7 +162,11 @@ export function findLayout(lines, { startDate, startAt }) {
 
 /** The tables that stand side by side in `lines`, each as `{ layout, isData }`. Usually one. */
 export function findTables(lines, layout) {
-  const top = lines.slice(0, LOG_LIMITS.titleLines + SAMPLED_LINES).map(({ cells }) => cells);
+  const first = lines.slice(0, LOG_LIMITS.titleLines + SAMPLED_LINES);
+  const top = topOf(
+    first.map(({ cells }) => cells),
+    layout.separator,
+  );
   const step = stepThrough(lines);
   const below = everyNth(lines.slice(top.length), step).map(({ cells }) => cells);
   const rows = [...top, ...below].filter(timeReader(layout));

@@ -50,7 +50,7 @@ function sharesTimes(labels, walls, count) {
   const places = placesInRound(walls);
   const repeats = places.filter(Boolean).length;
   const widest = places.reduce((most, place) => Math.max(most, place + 1), 1);
-  if (repeats < walls.length / 4 || count >= 2 * widest) return false;
+  if (repeats < walls.length / 4 || count > widest) return false;
   const distinct = new Set(labels.map((label, at) => `${walls[at]} ${label}`)).size;
   return walls.length - distinct <= repeats * (1 - NEARLY_ALL);
 }
@@ -73,9 +73,14 @@ function labelsIn(rows, column) {
   const labels = rows.map(({ cells }) => cells[column] ?? '');
   if (labels.filter(Boolean).length < rows.length * NEARLY_ALL) return null;
   const numbers = [...seen].filter(isNumber).map((label) => numberIn(label));
-  const words = numbers.length === 0;
-  const low = numbers.every((n) => Number.isInteger(n) && n >= 0 && n <= MOST_SENSORS);
-  return { column, labels, count: seen.size, words, low, fromOne: numbers.includes(1) };
+  if (!numbers.every(Number.isInteger) || /\d:\d/.test(labels[0])) return null;
+  const [least, most] = [Math.min(...numbers), Math.max(...numbers)];
+  return {
+    ...{ column, labels, count: seen.size, words: numbers.length === 0 },
+    low: least >= 0 && most <= MOST_SENSORS,
+    fromOne: numbers.includes(1),
+    inSeries: most - least < 2 * seen.size,
+  };
 }
 
 /**
@@ -88,24 +93,22 @@ export function sensorColumn({ rows, walls, read, dated }, columns, headingOf) {
     order ??= [...rows.keys()].sort((a, b) => (dated ? walls[a] - walls[b] : 0));
     return order.map((at) => list[at]);
   };
-  function namesSensors({ column, labels: written, count, words, low, fromOne }) {
+  function namesSensors({ column, labels: written, count, words, low, fromOne, inSeries }) {
     const others = read.filter((each) => each.column !== column);
     const heading = headingOf(column);
     if (others.length === 0 || PART_OF_A_MINUTE.test(heading)) return false;
-    if (SENSOR.test(heading) && (words || (low && fromOne))) return true;
-    const labels = inTime(written);
-    if (sharesTimes(labels, inTime(walls), count)) return true;
-    if (count > rows.length / 2) return false;
+    const rounds = rows.length / count;
+    const shared = () => sharesTimes(inTime(written), inTime(walls), count);
+    if (SENSOR.test(heading) && (words || (low && (fromOne || shared())))) return true;
+    if (rounds < 2) return false;
     if (startsAgain(written, walls, count)) return true;
+    const labels = inTime(written);
     const inTurn = turnsIn(labels) >= (rows.length - 1) * NEARLY_ALL;
-    if (inTurn && (words || (low && fromOne && !heading && count <= rows.length / 3))) return true;
-    return (
-      (words || low || inTurn) &&
-      zigzags(
-        labels,
-        others.map(({ values }) => inTime(values)),
-      )
-    );
+    if (words ? inTurn || shared() : inTurn && rounds >= 3 && (low || inSeries) && shared())
+      return true;
+    if (inTurn && rounds >= 3 && low && fromOne && !heading) return true;
+    const traces = () => others.map(({ values }) => inTime(values));
+    return (low || inSeries || inTurn) && zigzags(labels, traces());
   }
   const rank = ({ column, words, low }) => 4 * SENSOR.test(headingOf(column)) + 2 * words + low;
   const found = columns

@@ -94,7 +94,9 @@ export function readTable(lines, { layout, isData }, options) {
 
   const titles = sorted.titles
     .slice(-LOG_LIMITS.titleLines)
-    .map(({ cells }) => (layout.separator === ' ' ? spacedHeading(cells, width, layout) : cells));
+    .map(({ cells }) =>
+      layout.separator === ' ' ? spacedHeading(cells, width, layout.columns.length) : cells,
+    );
   const isHeading = (cell) => isWord(cell) && !/^[([]/.test(cell);
   const context = {
     headingOf: (column) => titles.findLast((cells) => isHeading(cells[column]))?.[column] ?? '',
