@@ -49,7 +49,8 @@ function tableWith(text, delimiter) {
 
 function underHeader(heading, below) {
   const columns = columnsIn(heading);
-  const units = below[0]?.cells.map((cell) => cell && UNIT_NAMES.get(plainName(cell)));
+  const unitIn = (cell) => (/^[-–]?$/.test(cell) ? '' : UNIT_NAMES.get(plainName(cell)));
+  const units = below[0]?.cells.map(unitIn);
   const unitsRow = units && !units.includes(undefined);
   if (unitsRow) columns.forEach((column, index) => (column.unit ||= units[index]));
   const isFeature = ({ cells }) =>

@@ -141,3 +141,11 @@ test('any text gives features or worded problems', () => {
     numRuns: 2000,
   });
 });
+
+test('a row of units may have dashes under the columns that have none', () => {
+  const rows = readPlanRows('No,Name,Size\n-,-,in\n1,Stem,2 ±0.01');
+  assert.deepEqual(
+    rows.map(({ feature }) => [feature.name, feature.unit]),
+    [['Stem', 'in']],
+  );
+});

@@ -154,7 +154,7 @@ test('a log timed from zero asks for its start, and the paste survives a restart
   await tap('Paste from clipboard');
   await tap('Hours:minutes', 'radio');
   await tap(/^Use the cycle’s start/);
-  await tap(/^Top, /, 'checkbox');
+  await tap(/^Top/, 'checkbox');
   await tap('°F', 'radio');
   await restartApp({ at: pathname() });
   await tap('Add 2 readings');

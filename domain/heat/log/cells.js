@@ -7,10 +7,13 @@ const NUMBER = new RegExp(
   String.raw`^([-+−]?) *(\d[\d.,' \u00a0\u202f]*|[.,]\d+)(e[-+]?\d+)? *(?:${DEGREE}? ?[cf]|[℃℉°%])?$`,
   'i',
 );
+// Nearly every cell, so it is tried first.
+const PLAIN = /^-?\d{1,20}(?:\.\d{1,20})?$/;
 const GROUPED = /^\d{1,3}([.,' \u00a0\u202f])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
 
 /** The number in a cell, or NaN. A lone comma is a decimal mark unless `commaGroups`. */
 export function numberIn(cell, commaGroups = false) {
+  if (PLAIN.test(cell)) return Number(cell) + 0;
   const match =
     cell &&
     cell.length <= LONGEST_CELL &&
