@@ -24,4 +24,6 @@ module.exports = {
   // The first test of a cold run also pays for compiling the app.
   testTimeout: 180_000,
   maxWorkers: 2,
+  // A worker keeps much of each file's modules. Past a gigabyte it ends too slowly, and jest kills it.
+  workerIdleMemoryLimit: '700MB',
 };

@@ -20,4 +20,9 @@ export async function openFreshShop() {
   [shop.url] = await once(child, 'message');
 }
 
-export const closeShop = () => child?.disconnect();
+// A jest worker cannot end while its child lives.
+export async function closeShop() {
+  if (!child) return;
+  child.disconnect();
+  await once(child, 'exit');
+}
