@@ -4,17 +4,22 @@ import { useSession } from '../stores/sessionStore.js';
 
 // `deps` are plain values. While new ones load, the last data stays, so that lists do not blink.
 // A `paused` query keeps its data and reads nothing, so a covered screen slows no save.
-export function useLive(query, deps = [], { paused = false } = {}) {
+// A `still` one reads once for each set of `deps`, and each time that a pause ends.
+export function useLive(query, deps = [], { paused = false, still = false } = {}) {
   const store = useSession((session) => session.shift?.store);
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState({});
   const key = JSON.stringify([attempt, ...deps]);
 
-  useEffect(
-    () => (paused ? undefined : store?.watch(query, (fresh) => setResult({ ...fresh, key }))),
+  useEffect(() => {
+    if (paused) return undefined;
+    const stop = store?.watch(query, (fresh) => {
+      setResult({ ...fresh, key });
+      if (still) stop();
+    });
+    return stop;
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` stands for the query's inputs
-    [store, key, paused],
-  );
+  }, [store, key, paused, still]);
 
   return {
     data: result.data,

@@ -118,7 +118,7 @@ function Progress({ job, stages, supervisor }) {
   return (
     <>
       <Timeline {...{ job, stages, summaries }} />
-      {(summaries || error) && <FootAfterFrame {...{ job, supervisor, paused }} />}
+      {(summaries || error || paused) && <FootAfterFrame {...{ job, supervisor, paused }} />}
     </>
   );
 }

@@ -4,13 +4,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import { router, useIsFocused } from 'expo-router';
 import {
   Button,
-  EmptyState,
   ErrorState,
   IconButton,
   Inline,
   LIST_PROPS,
   LoadingState,
-  ProgressBar,
   Screen,
 } from '../../components/kit/index.js';
 import { MOST_LABELS } from '../../constants/label.js';
@@ -20,20 +18,17 @@ import { useStore, useUser } from '../../hooks/useShop.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { jobPath } from '../job/paths.js';
+import { Arrival } from './Arrival.js';
 import { JobFilters, NO_FILTERS } from './JobFilters.js';
 import { JobItem } from './JobItem.js';
-import { NoJobs } from './NoJobs.js';
+import { NoJobs, NoMatch } from './NoJobs.js';
 import { useLabelChoice } from './useLabelChoice.js';
 
 const PAGE = 30;
 
+const isNarrowed = (filters) => Object.values(filters).some(Boolean);
 const open = (id) => router.navigate(jobPath(id));
 const create = () => router.navigate('/job/new');
-
-function FirstSyncBar() {
-  const progress = useQueue((queue) => queue.progress);
-  return progress !== null && <ProgressBar label={words.getting} fraction={progress} />;
-}
 
 function LabelActions({ choice, filters }) {
   const store = useStore();
@@ -63,14 +58,17 @@ export function JobsTab() {
   const choice = useLabelChoice();
 
   const paused = !useIsFocused();
+  const counts = useLive((store) => store.countJobs(filters), [filters], { paused });
+  const arriving = useQueue(({ progress }) => progress !== null);
+  // Each page of a long sync brings newer jobs, which would replace the rows under a finger.
+  const still = arriving && !isNarrowed(filters) && counts.data?.total >= PAGE;
   const list = useLive(
     async (store) => ({ filters, jobs: await store.listJobs({ ...filters, limit }) }),
     [filters, limit],
-    { paused },
+    { paused, still },
   );
-  const counts = useLive((store) => store.countJobs(filters), [filters], { paused });
   const { jobs = [], filters: shown = NO_FILTERS } = list.data ?? {};
-  const filtered = [filters, shown].some((set) => Object.values(set).some(Boolean));
+  const filtered = [filters, shown].some(isNarrowed);
   const hasList = Boolean(counts.data) && (filtered || jobs.length > 0);
 
   const renderItem = ({ item }) => (
@@ -87,11 +85,10 @@ export function JobsTab() {
     if (failed) return <ErrorState error={failed.error} onRetry={failed.retry} />;
     if (!list.data || !counts.data) return <LoadingState />;
     if (!hasList) return <NoJobs onCreate={supervisor ? create : undefined} />;
-    const action = { title: words.clearFilters, variant: 'secondary' };
     return (
       <>
         <JobFilters filters={filters} counts={counts.data} onChange={filter} />
-        <FirstSyncBar />
+        <Arrival />
         <FlatList
           {...LIST_PROPS}
           // A new filter starts again from the top.
@@ -101,14 +98,7 @@ export function JobsTab() {
           initialNumToRender={6}
           windowSize={7}
           onEndReached={() => jobs.length === limit && setView({ filters, limit: limit + PAGE })}
-          ListEmptyComponent={
-            <EmptyState
-              icon="search-outline"
-              title={words.noMatch}
-              message={words.noMatchHelp}
-              action={{ ...action, onPress: () => filter(NO_FILTERS) }}
-            />
-          }
+          ListEmptyComponent={<NoMatch onClear={() => filter(NO_FILTERS)} />}
         />
       </>
     );

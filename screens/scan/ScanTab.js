@@ -10,6 +10,7 @@ import { Glass } from '../../components/scanner/Glass.js';
 import { Viewfinder } from '../../components/scanner/Viewfinder.js';
 import { CONTROL_HEIGHT, GAP, GUTTER, RADIUS, READABLE } from '../../constants/measures.js';
 import { useCamera } from '../../hooks/useCamera.js';
+import { useShareArrived } from '../../hooks/useQueueState.js';
 import { scanWords as words } from '../../locales/scan.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { jobPath } from '../job/paths.js';
@@ -20,7 +21,7 @@ const open = (job) => router.navigate(jobPath(job.id));
 
 function SyncState() {
   const reachable = useQueue((queue) => queue.reachable);
-  const progress = useQueue((queue) => queue.progress);
+  const progress = useShareArrived();
   if (!reachable) return <Glass icon="cloud-offline-outline" text={words.offline} />;
   if (progress === null) return null;
   return <Glass icon="cloud-download-outline" text={words.gettingJobs(progress)} />;

@@ -6,6 +6,7 @@ import { draftNote, readNote, rememberedNote, writeNote } from './notes.js';
 import { dropFromReview } from './pending.js';
 import { createReader, watch } from './reader.js';
 import { applyAgain } from './review.js';
+import { createRightOfWay } from './rightOfWay.js';
 import { saveChange } from './saving.js';
 
 export async function openStore(sqlite, { newId, now = Date.now }) {
@@ -23,6 +24,16 @@ export async function openStore(sqlite, { newId, now = Date.now }) {
     await forgetOldChanges(tx, now());
   });
 
+  const reader = createReader(connection);
+  const way = createRightOfWay();
+
+  // A query's first run is a screen opening. Later ones may be the sync's own doing.
+  function watchFromNow(query, onResult) {
+    let runs = 0;
+    const run = (books) => (runs++ === 0 ? way.take(() => query(books)) : query(books));
+    return watch(connection, run, onResult);
+  }
+
   function stamp({ entity, op, payload, seen }) {
     const id = op === 'create' && !payload.id ? { id: newId() } : {};
     const at = new Date(now()).toISOString();
@@ -31,18 +42,22 @@ export async function openStore(sqlite, { newId, now = Date.now }) {
 
   // All or none. The form's draft goes in the same transaction, so a crash cannot save it twice.
   const saveAll = (author, changes, draftKey) =>
-    write(async (tx) => {
-      const records = [];
-      for (const change of changes) records.push(await saveChange(tx, author, stamp(change)));
-      if (draftKey) await writeNote(tx, draftNote(draftKey), null);
-      return records;
-    });
+    way.take(() =>
+      write(async (tx) => {
+        const records = [];
+        for (const change of changes) records.push(await saveChange(tx, author, stamp(change)));
+        if (draftKey) await writeNote(tx, draftNote(draftKey), null);
+        return records;
+      }),
+    );
 
   return {
-    ...createReader(connection),
+    ...reader,
+    card: (where) => way.take(() => reader.card(where)),
+    giveWay: way.give,
     connection,
     now,
-    watch: (query, onResult) => watch(connection, query, onResult),
+    watch: watchFromNow,
     saveAll,
     save: async (author, change) => (await saveAll(author, [change], change.draftKey))[0],
     applyAgain: (author, changeId, edits) =>

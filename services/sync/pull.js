@@ -21,6 +21,7 @@ async function storeAndFetchAhead(link, page, take) {
   // Lets the request leave first.
   await new Promise((resolve) => setTimeout(resolve));
   try {
+    await link.store.giveWay();
     await take();
   } finally {
     link.ahead = await ahead;

@@ -1,6 +1,9 @@
 // The Jobs list, the job form, and labels for several jobs.
-import { screen, waitFor } from 'expo-router/testing-library';
-import { arriveAt, openApp, phone, shop, tap, typeInto } from '../support/screens/app.js';
+import { act, screen, waitFor } from 'expo-router/testing-library';
+import { useQueue } from '../../stores/queueStore.js';
+import { findJob } from '../../stores/saving.js';
+import { newJob } from '../support/quickChanges.js';
+import { arriveAt, openApp, phone, shop, sync, tap, typeInto } from '../support/screens/app.js';
 
 const listed = (numbers) =>
   waitFor(() => {
@@ -58,4 +61,22 @@ test('selected jobs print on one sheet, and markup in them stays text', async ()
   const { html } = phone.printed[0];
   expect(html.match(/>J-\d</g)).toEqual(['>J-1<', '>J-3<']);
   expect(html).toContain('&lt;img src=x&gt; &amp; &quot;flange&quot;');
+});
+
+test('while a long sync brings jobs, the rows hold still and the count rises', async () => {
+  const supervisor = await shop.as('supervisor');
+  const changes = Array.from({ length: 30 }, (_, n) => newJob(`J-${n}`));
+  await supervisor.post('/changes', { changes });
+  await openApp('operator', { at: '/jobs' });
+  await screen.findByRole('radio', { name: 'All, 30' });
+  await act(async () => useQueue.setState({ progress: 0.5 }));
+  await screen.findByText('50%');
+
+  const { id } = await shop.addJob({ jobNumber: 'J-500' });
+  await act(() => findJob({ id }));
+  await screen.findByRole('radio', { name: 'All, 31' });
+  expect(screen.queryByText('J-500')).toBeNull();
+  await sync();
+  await screen.findByText('J-500');
+  expect(screen.queryByRole('progressbar')).toBeNull();
 });

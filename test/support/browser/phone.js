@@ -25,11 +25,11 @@ async function watchForFaults(context, origin, faults) {
 
 /**
  * A Playwright page, with the helpers below, signed in as `who` if given. `camera` is 'granted',
- * 'denied' or 'missing'. `beforeApp` runs in each page first. Other options, such as `locale` or
- * `timezoneId`, go to the profile.
+ * 'denied' or 'missing'. `prepare(context)` runs before the app does. Other options, such as
+ * `locale` or `timezoneId`, go to the profile.
  */
 export async function openPhone({ browser, shop, faults }, who, options = {}) {
-  const { at = '/', camera = 'granted', size = 'phone', beforeApp, ...profile } = options;
+  const { at = '/', camera = 'granted', size = 'phone', prepare, ...profile } = options;
   const colleague = who && (await shop.as(who)) && (await shop.signIn(`${who}@shop.test`));
   const localStorage = Object.entries(colleague?.kept ?? {}).map(([name, value]) => ({
     name,
@@ -46,7 +46,7 @@ export async function openPhone({ browser, shop, faults }, who, options = {}) {
   const printouts = [];
   await context.exposeFunction('keepPrintout', (html) => printouts.push(html));
   await context.addInitScript(fitHardware, { hasCamera: camera !== 'missing' });
-  if (beforeApp) await context.addInitScript(beforeApp);
+  await prepare?.(context);
   const page = await context.newPage();
   const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });
 
