@@ -61,10 +61,11 @@ function idleNote({ spot, place, last }) {
 function Finished({ sheet, header, goTo }) {
   const { missing } = sheet.tally;
   const title = missing ? words.someLeft(missing) : words.allDone;
+  if (sheet.spots.length === 0) return <EmptyState icon="list-outline" title={planWords.empty} />;
   return (
     <EmptyState
       icon={missing ? 'ellipsis-horizontal-circle-outline' : 'checkmark-done-circle-outline'}
-      title={sheet.spots.length ? title : planWords.empty}
+      title={title}
     >
       <TallyBadges tally={sheet.tally} large style={styles.tally} />
       <View style={styles.choices}>
