@@ -8,11 +8,17 @@ export function connect(sqlite) {
   let last = Promise.resolve();
   const listeners = new Set();
 
-  const open = () => ({
-    all: (sql, ...values) => sqlite.getAllAsync(sql, values),
-    run: (sql, ...values) => sqlite.runAsync(sql, values),
-    changed: new Set(),
-  });
+  // A failed statement may have rolled its transaction back. Were the failure caught and passed
+  // over, later ones would commit by themselves: a cursor, say, without its page.
+  function open() {
+    const tx = { changed: new Set(), failure: null };
+    const noteFailure = (error) => Promise.reject((tx.failure ??= error));
+    const send = (method, sql, values) =>
+      tx.failure ? Promise.reject(tx.failure) : sqlite[method](sql, values).catch(noteFailure);
+    tx.all = (sql, ...values) => send('getAllAsync', sql, values);
+    tx.run = (sql, ...values) => send('runAsync', sql, values);
+    return tx;
+  }
 
   function read(turn) {
     const result = last.then(() => turn(open()));
@@ -26,6 +32,7 @@ export function connect(sqlite) {
       let result;
       try {
         result = await turn(tx);
+        if (tx.failure) throw tx.failure;
         await sqlite.execAsync('COMMIT');
       } catch (error) {
         // A full disk rolls back by itself, and that first error is the one to report.

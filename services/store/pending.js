@@ -6,7 +6,7 @@
 import { asList, IN_LIST } from './connection.js';
 
 export const QUEUE_TOPIC = 'queue';
-export const STUCK_AFTER_TRIES = 5;
+const STUCK_AFTER_TRIES = 5;
 
 const JSON_COLUMNS = ['payload', 'after', 'patch'];
 

@@ -53,7 +53,7 @@ async function predictAgain(ledger, change) {
     return (await decideChange(ledger, change, { actor, replaying: true })).writes;
   } catch {
     // Between pages a job may lack a stage, or a reading its gauge. Failing here would undo the
-    // page, and the next pull would fail on it again.
+    // page, and the next pull would fail on it again. A database fault still does undo it.
     return keepTyped(ledger, change);
   }
 }

@@ -107,3 +107,27 @@ test('an edit applied again keeps what a colleague changed in the other fields',
     [2.5, 3, { thicknessMm: 2 }, true],
   );
 });
+
+test('a disk fault while unsent work is replayed over a page does not skip that page', async (t) => {
+  const { floor, phone } = await openPhone(t);
+  const job = await floor.newJob();
+  await phone.sync();
+  const point = (name) => ({ jobId: job.id, point: name, thicknessMm: 3 });
+  await floor.supervisor2.call('POST', `/jobs/${job.id}/depositions`, point('Theirs'));
+  await phone.save('deposition', 'create', point('Mine'));
+  // Someone else's session pulls, so the unsent point stays queued and is replayed.
+  await phone.signIn('inspector');
+  const { getAllAsync, database } = phone.sqlite;
+  phone.sqlite.getAllAsync = async (sql, values) => {
+    if (!database.inTransaction || !sql.includes('FROM "stages"')) return getAllAsync(sql, values);
+    database.exec('ROLLBACK');
+    throw new Error('disk I/O error');
+  };
+  await phone.sync();
+  const { error } = phone.state;
+  phone.sqlite.getAllAsync = getAllAsync;
+  await phone.sync();
+  const points = await phone.store.find('deposition');
+  assert.deepEqual(points.map((entry) => entry.point).sort(), ['Mine', 'Theirs']);
+  assert.equal(error.message, 'disk I/O error');
+});
