@@ -1,13 +1,13 @@
 // Lays a load's batches of readings on one time line, in °C.
+import { inOrder } from '../order.js';
 import { toCelsius } from './units.js';
 
-const compare = (a, b) => (a < b ? -1 : Number(a > b));
-
-/** The same order on every device, whichever batch arrived first. */
-const inRecordedOrder = (batches) =>
-  [...batches].sort((a, b) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id));
-
-export const liveBatches = (batches) => inRecordedOrder(batches.filter((b) => !b.struckReason));
+/** In the same order on every device, whichever batch arrived first. */
+export const liveBatches = (batches) =>
+  inOrder(
+    'heatBatch',
+    batches.filter(({ struckReason }) => !struckReason),
+  );
 
 /** The thermocouples named at the start, then any that a batch brought. */
 export const thermocouplesOf = (load, batches) => [

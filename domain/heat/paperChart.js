@@ -1,6 +1,6 @@
 // Checks figures read from a paper chart against the procedure, and against any readings.
 import { verdictOf } from './cycle.js';
-import { inBand } from './soak.js';
+import { inBand, traceOf } from './soak.js';
 import { MINUTE, above, below } from './units.js';
 
 const CHECKS = [
@@ -9,13 +9,32 @@ const CHECKS = [
   ['spread', 'spreadC', 'maxSpreadC'],
 ];
 
+/** Time between a thermocouple's consecutive readings that are both outside the band. */
+function timeRuledOut(log, limits, [start, end]) {
+  const spans = log.channels.flatMap((channel) => {
+    const { times, values } = traceOf(log.times, channel);
+    const rulesOut = (at) =>
+      !inBand(values[at - 1], limits) &&
+      !inBand(values[at], limits) &&
+      !above((times[at] - times[at - 1]) / MINUTE, limits.maxGapMin);
+    return times.flatMap((to, at) => (at > 0 && rulesOut(at) ? { from: times[at - 1], to } : []));
+  });
+  let [total, reached] = [0, start];
+  for (const { from, to } of spans.sort((a, b) => a.from - b.from)) {
+    total += Math.max(0, Math.min(to, end) - Math.max(from, reached));
+    reached = Math.max(reached, to);
+  }
+  return total;
+}
+
 /** The longest soak that the cycle's times, and its readings outside the band, leave room for. */
-function roomForSoak({ times, channels }, limits, [start, end]) {
+function roomForSoak(log, limits, [start, end]) {
+  if (limits.cumulativeSoak)
+    return (end - start - timeRuledOut(log, limits, [start, end])) / MINUTE;
+  const { times, channels } = log;
   const isOut = (index) =>
     channels.some(({ values }) => values[index] !== null && !inBand(values[index], limits));
-  const breaks = limits.cumulativeSoak
-    ? []
-    : times.filter((t, at) => t > start && t < end && isOut(at));
+  const breaks = times.filter((time, at) => time > start && time < end && isOut(at));
   const edges = [start, ...breaks, end];
   return edges.slice(1).reduce((most, time, at) => Math.max(most, time - edges[at]), 0) / MINUTE;
 }

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { judgeCycle } from '../../domain/heat/cycle.js';
+import { judgeLoad } from '../../domain/heat/outcome.js';
 import { startingValues } from '../../domain/heat/procedure.js';
 import { cycleProgress } from '../../domain/heat/progress.js';
 import { thinTrace } from '../../domain/heat/thinning.js';
@@ -203,4 +204,26 @@ test('thinning keeps the ends and the extremes, and only real readings', () => {
     );
   };
   fc.assert(fc.property(fc.array(fc.nat(900), { minLength: 1, size: 'large' }), property), seeded);
+});
+
+test('where soak adds up, a paper chart still cannot claim time that the readings rule out', () => {
+  const procedure = { soakLowC: 595, soakMin: 120, cumulativeSoak: true };
+  const [startAt, endAt] = [0, 180].map((minute) => new Date(minutesIn(minute)).toISOString());
+  const judged = (...traces) => {
+    const readings = logOf(traces);
+    const names = readings.channels.map(({ name }) => name);
+    const load = { procedure, startAt, endAt, thermocouples: names, leftOut: [] };
+    const chart = { number: 'C-114', soakTempC: 610, soakMin: 120 };
+    const batches = [
+      { id: 'a', readings, names },
+      { id: 'b', chart, names: [] },
+    ];
+    const { verdict, soakCountedMin } = judgeLoad(load, batches).judged;
+    return [verdict, soakCountedMin];
+  };
+  const cold = Array(7).fill(500);
+  assert.deepEqual(judged(cold, cold), ['fail', 0]);
+  assert.deepEqual(judged([500, 500, 500, 500, 600, 600, 600]), ['fail', 90]);
+  assert.deepEqual(judged([500, 500, 600, 590, 600, 500, 500]), ['pass', 120]);
+  assert.deepEqual(judged([500, null, null, null, null, null, 500]), ['pass', 120]);
 });
