@@ -44,6 +44,8 @@ export const planRowWords = {
   tooMany: (most) => `A plan has at most ${most} features`,
   longCell: (text, most) => `"${text.slice(0, 12)}…" is longer than ${most} characters`,
   twoColumns: (first, second) => `The columns "${first}" and "${second}" mean the same. Remove one`,
+  unreadColumn: (heading) =>
+    `"${heading}" is not a known heading. Name it "+ Tol", "- Tol", "Min" or "Max", or remove it`,
   noName: 'The feature has no name',
   noRequirement: 'The feature has no requirement',
   extraCells: 'The row has more cells than there are columns. Is a decimal comma splitting one?',

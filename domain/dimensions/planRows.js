@@ -20,6 +20,7 @@ const WITHOUT_HEADER = [
   'finish',
   'allowance',
 ];
+const LIMIT_WORDS = /tol|upper|lower|limit|plus|minus|abma|\b(?:hi|lo|high|low)\b|[+±]/i;
 const SHORT_ROWS = { 2: ['name', 'callout'], 3: ['balloon', 'name', 'callout'] };
 
 const fail = (message) => {
@@ -118,6 +119,11 @@ function featureIn(cells, columns, defaults) {
     fail(words.longCell(row.balloon, PLAN_LIMITS.balloon));
   const callout = calloutIn(row, options);
   const requirement = readCallout(callout, options);
+  // A tolerance under a heading that is not known must not give way to the general class.
+  const unread = columns.find(
+    ({ field, heading }, at) => !field && LIMIT_WORDS.test(heading) && /\d/.test(cells[at]),
+  );
+  if (requirement.generalClass && unread) fail(words.unreadColumn(unread.heading));
   const finishUnit = headed('finish') ?? requirement.unit;
   const finishCallout =
     row.finish && finishUnit !== requirement.unit ? `${row.finish} ${finishUnit}` : row.finish;

@@ -149,3 +149,10 @@ test('a row of units may have dashes under the columns that have none', () => {
     [['Stem', 'in']],
   );
 });
+
+test('a tolerance under an unknown heading is not replaced by the general class', () => {
+  const text = 'Name;Nominal;Tol hi;Tol lo\nSeat;120;0.035;0\nLength;300;;';
+  const [seat, length] = readPlanRows(text, { generalTolerance: 'm' });
+  assert.match(seat.problem, /"Tol hi" is not a known heading/);
+  assert.equal(length.feature.callout, '300');
+});
