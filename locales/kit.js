@@ -4,7 +4,7 @@ export const kitWords = {
   cancel: 'Cancel',
   confirm: 'Confirm',
   done: 'Done',
-  dismiss: 'Dismiss',
+  noClipboard: 'The clipboard is empty or could not be read. Paste into the box instead.',
   loading: 'Loading',
   failed: 'This could not be loaded',
   retry: 'Try again',

@@ -100,7 +100,6 @@ export const planWords = {
   pasteTitle: 'Paste from a spreadsheet',
   rows: 'Rows',
   fromClipboard: 'Paste from the clipboard',
-  noClipboard: 'The clipboard could not be read. Paste into the box instead.',
   columns:
     'With a header row, columns may come in any order. Without one: balloon, name, kind, requirement, stations, directions, finish size, allowance.',
   preview: 'Preview',

@@ -13,7 +13,7 @@ export const plainFields = (entity) =>
   );
 
 /** `state` comes from useEntityForm. A nested array in `fields` puts those fields side by side. */
-export function FormFields({ state, fields = plainFields(state.entity), fieldProps }) {
+function FormFields({ state, fields = plainFields(state.entity), fieldProps }) {
   const { entity, form, values, errors, submit } = state;
   const rows = useRoom().largeText ? fields.flat() : fields;
   // The form's own setFocus waits a tick, by when a wired gauge has typed the next value.

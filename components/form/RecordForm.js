@@ -2,6 +2,7 @@
 //
 // entity, record  the entity or its name, and the record to edit
 // initial         starting values of a new record, as a record would hold them
+// proposed        what an edit starts with already typed. Such a form has a draft of its own
 // fixed           values that are saved but not asked for, such as jobId
 // beforeSave      (payload) => false to stop, or more values to save
 // changesOf       (payload) => the changes to save, where they are not one record of the entity
@@ -13,7 +14,7 @@ import { formValues } from '../../domain/forms.js';
 import { useRecordDraft } from '../../hooks/useRecordDraft.js';
 import { formWords } from '../../locales/form.js';
 import { ruleWords } from '../../locales/workflow.js';
-import { goBack, LoadingState, Notice, Screen, useHaptics } from '../kit/index.js';
+import { goBack, LoadingScreen, Notice, useHaptics } from '../kit/index.js';
 import { FormScreen, plainFields } from './FormScreen.js';
 import { useEntityForm } from './useEntityForm.js';
 import { ValueList } from './ValueList.js';
@@ -33,6 +34,7 @@ function OpenForm({
   entity,
   record,
   initial,
+  proposed,
   fixed,
   draft,
   beforeSave,
@@ -100,7 +102,11 @@ function OpenForm({
     else goBack(screen.backTo);
   }
 
-  const state = useEntityForm({ entity, start: { ...untouched, ...draft.found?.typed }, onSubmit });
+  const state = useEntityForm({
+    entity,
+    start: { ...untouched, ...proposed, ...draft.found?.typed },
+    onSubmit,
+  });
   const { form } = state;
 
   useEffect(
@@ -118,7 +124,7 @@ function OpenForm({
   );
 
   const startOver = () => {
-    form.reset(untouched);
+    form.reset({ ...untouched, ...proposed });
     draft.drop();
     setRestored(false);
     setTheirs([]);
@@ -152,16 +158,12 @@ function OpenForm({
 
 export function RecordForm({ entity: given, ...props }) {
   const entity = typeof given === 'string' ? entityNamed(given) : given;
-  const { record, fixed, subtitle, backTo } = props;
+  const { record, proposed, fixed, subtitle, backTo } = props;
   const name = `${entity.name}/${record?.id ?? JSON.stringify(fixed ?? {})}`;
-  const draft = useRecordDraft(name);
+  const draft = useRecordDraft(proposed ? `${name}/${Object.keys(proposed)}` : name);
   const title = props.title ?? (record ? formWords.editTitle : formWords.newTitle)(entity.label);
   if (draft.found === undefined) {
-    return (
-      <Screen {...{ title, subtitle, backTo }}>
-        <LoadingState />
-      </Screen>
-    );
+    return <LoadingScreen {...{ title, subtitle, backTo }} />;
   }
   return <OpenForm key={name} {...props} {...{ entity, draft, title }} />;
 }

@@ -11,7 +11,7 @@ export const byName = (a, b) => nameOf(a).localeCompare(nameOf(b), undefined, { 
 export function showValue(field, name, record, names = {}) {
   const value = record[name];
   if (value === null || value === undefined || value === '') return formWords.blank;
-  if (field.show) return field.show(value, record);
+  if (field.show) return field.show(value, record) || formWords.blank;
   switch (field.kind) {
     case 'number':
     case 'integer':
@@ -29,7 +29,6 @@ export function showValue(field, name, record, names = {}) {
     case 'lines':
       return value.join('\n');
     case 'json':
-      if (field.show) return field.show(value) || formWords.blank;
       return Array.isArray(value) ? formWords.items(value.length) : formWords.yes;
     default:
       return value;

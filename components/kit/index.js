@@ -24,6 +24,7 @@ export { ReachBanner } from './ReachBanner.js';
 export { Group, Row, SectionTitle, TickRow, ToggleRow } from './Rows.js';
 export { LIST_PROPS, Screen } from './Screen.js';
 export { EmptyState, ErrorState, LoadingState, ProgressBar } from './States.js';
+export { LoadingScreen, LockedScreen } from './StateScreens.js';
 export { Tap } from './Tap.js';
 export { SearchField, TextField } from './TextField.js';
 export { Toast } from './Toast.js';

@@ -9,10 +9,8 @@
 // fixed               fields that an edit may not change
 // bulky               columns that lists, history and replies leave out
 // laneOf(payload)     whose order it keeps in the queue; by default its job's, or its own
-// uses(payload)       ids of the only records whose unsent creation it must wait for
+// uses(payload)       ids of the only records whose unsent creation it must wait for; by default all read
 // inPull(books, rows) the changed rows that phones need ahead of time; by default all
-// uses(payload)       the ids whose creation it waits for; by default all that the rules read
-// inPull(books, records)  those of them that a pull carries
 // flagged(record)     whether approving its stage needs a note
 // derive(work, record, before, payload)  computed fields; may refuse
 // beforeDelete(work, record), afterWrite(work, before, after), whenJobCloses(work, job)

@@ -2,6 +2,7 @@
 import { useMemo, useState } from 'react';
 import { useCalloutInput } from '../../components/dimensions/calloutInput.js';
 import { RecordForm } from '../../components/form/RecordForm.js';
+import { LockedScreen } from '../../components/kit/index.js';
 import { unitOfFeature } from '../../domain/dimensions/calloutFields.js';
 import { featureForm, readFeature } from '../../domain/dimensions/entryForms.js';
 import { planFeature } from '../../domain/entities/planFeature.js';
@@ -10,7 +11,7 @@ import { ruleWords } from '../../locales/workflow.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { dimensionPath } from './paths.js';
 import { usePlanEdits } from './planEdits.js';
-import { Unavailable, WithSheet } from './WithSheet.js';
+import { WithSheet } from './WithSheet.js';
 
 const FIELDS = [
   'name',
@@ -39,7 +40,7 @@ function Form({ job, sheet, header, params }) {
     () => sheet.lines.find(({ feature }) => feature.id === params.feature)?.feature,
   );
   if (params.feature && !record)
-    return <Unavailable header={header} message={ruleWords.gone(planFeature.label)} />;
+    return <LockedScreen {...header} message={ruleWords.gone(planFeature.label)} />;
 
   function fieldProps(name, values, form) {
     if (name === 'callout') return calloutInput(name, values, form);

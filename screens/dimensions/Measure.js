@@ -12,7 +12,7 @@ import {
   goBack,
   GrowthLimit,
   IconButton,
-  LoadingState,
+  LoadingScreen,
   ProgressBar,
   Screen,
 } from '../../components/kit/index.js';
@@ -199,11 +199,7 @@ function WhenReady(props) {
   const conditions = useConditions();
   if (draft.found !== undefined && !conditions.loading)
     return <Measuring {...props} {...{ draft, conditions }} />;
-  return (
-    <Screen {...props.header}>
-      <LoadingState />
-    </Screen>
-  );
+  return <LoadingScreen {...props.header} />;
 }
 
 export const Measure = () => (

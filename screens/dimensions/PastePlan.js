@@ -1,6 +1,5 @@
 // Rows pasted from a spreadsheet, with a preview of each before any is added.
 import { useMemo, useState } from 'react';
-import { getStringAsync } from 'expo-clipboard';
 import { PlanLine } from '../../components/dimensions/PlanLine.js';
 import {
   Button,
@@ -8,13 +7,13 @@ import {
   ChoiceField,
   FieldMessage,
   goBack,
-  LoadingState,
+  LoadingScreen,
   Notice,
   Screen,
   SectionTitle,
-  showToast,
   TextField,
 } from '../../components/kit/index.js';
+import { pasteInto } from '../../components/pasteInto.js';
 import { CALLOUT_OPTIONS } from '../../domain/dimensions/calloutFields.js';
 import { readPlanRows } from '../../domain/dimensions/planRows.js';
 import { planFeature } from '../../domain/entities/planFeature.js';
@@ -46,12 +45,6 @@ function Paste({ job, header, draft }) {
   const good = rows.filter((row) => row.feature);
   const bad = rows.filter((row) => row.problem);
   const backTo = dimensionPath(job.id, 'plan');
-
-  async function paste() {
-    const pasted = await getStringAsync().catch(() => '');
-    if (pasted) setText(pasted);
-    else showToast(words.noClipboard, { tone: 'warning' });
-  }
 
   async function add() {
     setBusy(true);
@@ -103,7 +96,7 @@ function Paste({ job, header, draft }) {
           variant="secondary"
           icon="clipboard-outline"
           title={words.fromClipboard}
-          onPress={paste}
+          onPress={() => pasteInto(setText)}
         />
       )}
       {bad.map((row) => (
@@ -129,12 +122,7 @@ function Paste({ job, header, draft }) {
 
 function KeptPaste(props) {
   const draft = useRecordDraft(`planPaste/${props.job.id}`);
-  if (draft.found === undefined)
-    return (
-      <Screen {...props.header}>
-        <LoadingState />
-      </Screen>
-    );
+  if (draft.found === undefined) return <LoadingScreen {...props.header} />;
   return <Paste {...props} draft={draft} />;
 }
 

@@ -5,7 +5,7 @@ import { LimitBar } from '../../components/dimensions/LimitBar.js';
 import { Limits, useCalloutInput } from '../../components/dimensions/calloutInput.js';
 import { VERDICT_LOOKS } from '../../components/dimensions/Verdict.js';
 import { RecordForm } from '../../components/form/RecordForm.js';
-import { Badge, Button, Card, LoadingState, Screen, Type } from '../../components/kit/index.js';
+import { Badge, Button, Card, LoadingScreen, Type } from '../../components/kit/index.js';
 import {
   PLAIN_FIELDS,
   quickEntryForm,
@@ -66,12 +66,7 @@ export function QuickEntry({ view, entry: record, form: shared }) {
   const [source] = useState(() => sheet.resultOf.get(record?.id ?? params.again));
   const again = record ? undefined : source?.reading;
   const title = (record && entryWords.edit) || (again && words.remeasure) || entryWords.title;
-  if (loading)
-    return (
-      <Screen title={title}>
-        <LoadingState />
-      </Screen>
-    );
+  if (loading) return <LoadingScreen title={title} />;
 
   // A planned reading has its requirement from the plan, and a repeat from what it repeats.
   const given = Boolean(again || record?.planFeatureId);

@@ -12,7 +12,6 @@ import {
   openSheet,
   Row,
   SectionTitle,
-  Type,
 } from '../../components/kit/index.js';
 import { PrintActions } from '../../components/PrintActions.js';
 import { openSpotAfter } from '../../domain/dimensions/sheet.js';
@@ -22,6 +21,7 @@ import { useStore } from '../../hooks/useShop.js';
 import { entryWords, measuringWords as words, planWords } from '../../locales/measuring.js';
 import { stageWords } from '../../locales/stage.js';
 import { dimensionReport } from '../../services/print/dimensionReport.js';
+import { FooterNote } from '../stage/AddFooter.js';
 import { dimensionPath } from './paths.js';
 
 // These cards are in the list's header, which is drawn whole.
@@ -76,12 +76,7 @@ export function SheetOverview({ view: { job, user, refusal, extra } }) {
 
 export function MeasureFooter({ view: { job, refusal, extra }, add }) {
   const { sheet } = extra;
-  if (refusal)
-    return (
-      <Type variant="note" tone="muted" center>
-        {refusal.message}
-      </Type>
-    );
+  if (refusal) return <FooterNote>{refusal.message}</FooterNote>;
   if (sheet.tally.missing === 0)
     return <Button title={entryWords.title} icon="add" onPress={add} />;
   const begun = sheet.tally.missing < sheet.spots.length;

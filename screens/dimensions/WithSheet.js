@@ -1,18 +1,12 @@
 // Loads the job's measuring sheet for the screen inside.
 import { useState } from 'react';
 import { useLocalSearchParams } from 'expo-router';
-import { EmptyState, Screen } from '../../components/kit/index.js';
+import { LockedScreen } from '../../components/kit/index.js';
 import { readSheets, STAGE_OF_PHASE } from '../../domain/dimensions/sheet.js';
 import { entryRefusal } from '../../domain/rules/guards.js';
 import { useUser } from '../../hooks/useShop.js';
 import { JobLoader } from '../job/JobLoader.js';
 import { stagePath } from '../job/paths.js';
-
-export const Unavailable = ({ header, message }) => (
-  <Screen {...header}>
-    <EmptyState icon="lock-closed-outline" title={message} />
-  </Screen>
-);
 
 function Guarded({ title, writes, Body, ...parts }) {
   const { job, stage } = parts;
@@ -21,7 +15,7 @@ function Guarded({ title, writes, Body, ...parts }) {
   // Judged once: if a colleague approves meanwhile, what was typed stays on screen.
   const [refusedAtFirst] = useState(refusal);
   const header = { title, subtitle: job.jobNumber, backTo: stagePath(job.id, stage.stage) };
-  if (refusedAtFirst) return <Unavailable header={header} message={refusedAtFirst.message} />;
+  if (refusedAtFirst) return <LockedScreen {...header} message={refusedAtFirst.message} />;
   return <Body {...parts} {...{ header, refusal }} />;
 }
 

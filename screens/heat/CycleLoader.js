@@ -1,6 +1,6 @@
 // Reads the cycle that the route names, and hands it on with what this user may do to it.
 import { useLocalSearchParams } from 'expo-router';
-import { EmptyState, Screen } from '../../components/kit/index.js';
+import { LockedScreen } from '../../components/kit/index.js';
 import { entityNamed } from '../../domain/entities/index.js';
 import { cyclesOfJob, readCycle } from '../../domain/heat/cycleBook.js';
 import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
@@ -15,12 +15,6 @@ import { mayReopen } from '../stage/stageActions.js';
 import { cyclePath } from './looks.js';
 
 export const heatRefusal = (user, job) => entryRefusal(user, entityNamed('heatTreatment'), { job });
-
-export const DeadEnd = ({ title, job, message }) => (
-  <Screen title={title} backTo={stagePath(job.id, HEAT_STAGE)}>
-    <EmptyState icon="lock-closed-outline" title={message} />
-  </Screen>
-);
 
 /** A screen that `writes` to the load opens only for someone who may. */
 export function CycleLoader({ title, writes, children }) {
@@ -41,7 +35,8 @@ export function CycleLoader({ title, writes, children }) {
     const message = !cycle
       ? words.gone
       : writes && (refusal?.message ?? (!cycle.load && words.notHere));
-    if (message) return <DeadEnd {...{ title, job, message }} />;
+    if (message)
+      return <LockedScreen {...{ title, message }} backTo={stagePath(job.id, HEAT_STAGE)} />;
     return children({
       ...{ ...cycle, total, nameOf, refusal },
       stage: stages[HEAT_STAGE],

@@ -48,7 +48,8 @@ function Times({ cycle, finishing }) {
     <RecordForm
       {...cycle.frame}
       entity={entity}
-      record={finishing ? { ...load, endAt: load.endAt ?? thisMinute() } : load}
+      record={load}
+      proposed={finishing ? { endAt: load.endAt ?? thisMinute() } : undefined}
       fields={finishing ? ['endAt', 'note'] : Object.keys(entity.fields)}
       fieldProps={(name, values, form) => unitProps(entity, name, values, form)}
       below={(values) =>

@@ -1,22 +1,23 @@
 // Takes text pasted from a recorder's export, and asks whatever is needed to read it.
 import { useMemo } from 'react';
-import { getStringAsync } from 'expo-clipboard';
 import {
   Button,
   ChoiceField,
   DayField,
-  InstantField,
-  LoadingState,
+  Group,
+  LoadingScreen,
   Notice,
+  Row,
   Screen,
-  showToast,
   TextField,
 } from '../../components/kit/index.js';
+import { pasteInto } from '../../components/pasteInto.js';
 import { parseRecorderLog } from '../../domain/heat/recorderLog.js';
 import { useKeptState } from '../../hooks/useKeptState.js';
 import { useRecordDraft } from '../../hooks/useRecordDraft.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { dayOf, showInstant, showWhen } from '../../utils/dates.js';
+import { askForTime } from './askForTime.js';
 import { CycleLoader } from './CycleLoader.js';
 import { LogPreview } from './LogPreview.js';
 
@@ -58,8 +59,12 @@ function Paste({ cycle, draft, choiceDraft }) {
     onChange: (value) => setAnswer(name, value),
     warning: error?.needs === name ? error.message.replace(` (${name})`, '') : undefined,
   });
-  const paste = () =>
-    getStringAsync().then(setText, (failure) => showToast(failure.message, { tone: 'danger' }));
+  async function askForStart() {
+    const at = answers.startAt ?? cycle.load.startAt;
+    const question = { title: words.setStart, message: words.startHelp, label: words.startAt };
+    const chosen = await askForTime({ ...question, at });
+    if (chosen) setAnswer('startAt', chosen);
+  }
   const clear = { title: words.clear, onPress: () => setText('') };
   const top = (
     <>
@@ -74,6 +79,9 @@ function Paste({ cycle, draft, choiceDraft }) {
           action={clear}
         />
       )}
+      {error?.needs && (
+        <Notice icon="document-text-outline" title={words.logPasted} action={clear} />
+      )}
       {error && !error.needs && <Notice tone="danger" message={error.message} action={clear} />}
       {asked
         .filter((name) => words.logAnswers[name])
@@ -81,14 +89,12 @@ function Paste({ cycle, draft, choiceDraft }) {
           <ChoiceField key={name} options={words.logAnswers[name]} {...answer(name)} />
         ))}
       {asked.includes('startDate') && <DayField {...answer('startDate')} />}
-      {asked.includes('startAt') && <InstantField {...answer('startAt')} />}
-      {error?.needs === 'startAt' && (
-        <Button
-          variant="secondary"
-          title={words.atCycleStart(showWhen(cycle.load.startAt))}
-          onPress={() => setAnswer('startAt', cycle.load.startAt)}
-        />
+      {asked.includes('startAt') && answers.startAt && (
+        <Group>
+          <Row title={words.startAt} value={showWhen(answers.startAt)} onPress={askForStart} />
+        </Group>
       )}
+      {error?.needs === 'startAt' && <Notice tone="warning" message={answer('startAt').warning} />}
     </>
   );
   if (log) {
@@ -98,7 +104,17 @@ function Paste({ cycle, draft, choiceDraft }) {
   return (
     <Screen
       {...cycle.frame}
-      footer={<Button icon="clipboard-outline" title={words.fromClipboard} onPress={paste} />}
+      footer={
+        error?.needs === 'startAt' ? (
+          <Button icon="time-outline" title={words.setStart} onPress={askForStart} />
+        ) : (
+          <Button
+            icon="clipboard-outline"
+            title={words.fromClipboard}
+            onPress={() => pasteInto(setText)}
+          />
+        )
+      }
     >
       {top}
       <TextField
@@ -119,11 +135,7 @@ function KeptPaste({ cycle }) {
   const draft = useRecordDraft(`logPaste/${cycle.load.id}`);
   const choiceDraft = useRecordDraft(`logChoices/${cycle.load.id}`);
   if (draft.found === undefined || choiceDraft.found === undefined) {
-    return (
-      <Screen {...cycle.frame}>
-        <LoadingState />
-      </Screen>
-    );
+    return <LoadingScreen {...cycle.frame} />;
   }
   return <Paste {...{ cycle, draft, choiceDraft }} />;
 }

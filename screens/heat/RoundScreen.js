@@ -10,9 +10,7 @@ import {
   goBack,
   Group,
   GrowthLimit,
-  InstantField,
-  LoadingState,
-  openSheet,
+  LoadingScreen,
   Pills,
   Row,
   Screen,
@@ -33,9 +31,9 @@ import { useRecordDraft } from '../../hooks/useRecordDraft.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { heatLabels, heatRuleWords } from '../../locales/heatFields.js';
-import { dateWords } from '../../locales/kit.js';
 import { dayOf, showTime, showWhen } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
+import { askForTime } from './askForTime.js';
 import { isWithin, thisMinute } from './clockCheck.js';
 import { CycleLoader } from './CycleLoader.js';
 
@@ -47,18 +45,6 @@ function readingIn(text) {
   } catch (error) {
     return { problem: error.message };
   }
-}
-
-function TimeSheet({ at, close }) {
-  const [chosen, setChosen] = useState(at);
-  const [tried, setTried] = useState(false);
-  const error = tried && !chosen ? dateWords.unfinished(true) : undefined;
-  return (
-    <>
-      <InstantField label={words.readAt} value={chosen} onChange={setChosen} error={error} />
-      <Button title={words.done} onPress={() => (chosen ? close(chosen) : setTried(true))} />
-    </>
-  );
 }
 
 const LastRead = ({ latest, unit }) => (
@@ -157,8 +143,11 @@ function Round({ cycle, draft }) {
   }
 
   async function pickTime() {
-    const render = (close) => <TimeSheet at={round.at ?? thisMinute()} close={close} />;
-    const at = await openSheet({ title: words.round, render });
+    const at = await askForTime({
+      title: words.round,
+      label: words.readAt,
+      at: round.at ?? thisMinute(),
+    });
     if (at) keep({ ...round, at, picked: true });
   }
 
@@ -223,11 +212,7 @@ function Round({ cycle, draft }) {
 function Drafted({ cycle }) {
   const draft = useRecordDraft(`round/${cycle.load.id}/${cycle.load.unit}`);
   if (draft.found !== undefined) return <Round {...{ cycle, draft }} />;
-  return (
-    <Screen {...cycle.frame}>
-      <LoadingState />
-    </Screen>
-  );
+  return <LoadingScreen {...cycle.frame} />;
 }
 
 export const RoundScreen = () => (

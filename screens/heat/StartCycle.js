@@ -5,6 +5,7 @@ import {
   askToConfirm,
   EmptyState,
   Group,
+  LockedScreen,
   Row,
   Screen,
   showToast,
@@ -25,7 +26,7 @@ import { JobLoader } from '../job/JobLoader.js';
 import { stagePath } from '../job/paths.js';
 import { mayReopen } from '../stage/stageActions.js';
 import { futureProblem, thisMinute } from './clockCheck.js';
-import { DeadEnd, heatRefusal } from './CycleLoader.js';
+import { heatRefusal } from './CycleLoader.js';
 import { fillIn, inOwnUnit, storedValues, unitProps } from './inUnit.js';
 import { cyclePath } from './looks.js';
 
@@ -95,7 +96,7 @@ function Start({ job, stages, procedures, furnaces, running }) {
     backTo: stagePath(job.id, HEAT_STAGE),
   };
   const refusal = heatRefusal(user, job);
-  if (refusal) return <DeadEnd title={words.start} job={job} message={refusal.message} />;
+  if (refusal) return <LockedScreen {...frame} message={refusal.message} />;
   if (procedures.length === 0) {
     const add = {
       title: words.addProcedure,

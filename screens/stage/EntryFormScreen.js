@@ -1,7 +1,7 @@
 // Adds an entry to a stage, or edits the one that `?entry=` names.
 import { useState } from 'react';
 import { useLocalSearchParams } from 'expo-router';
-import { EmptyState, Screen } from '../../components/kit/index.js';
+import { LockedScreen } from '../../components/kit/index.js';
 import { entriesOfStage } from '../../domain/entities/index.js';
 import { ruleWords, stageNames } from '../../locales/workflow.js';
 import { stagePath } from '../job/paths.js';
@@ -19,11 +19,7 @@ function EntryForm({ part, view }) {
   });
   const frame = { subtitle: job.jobNumber, backTo: stagePath(job.id, stage.stage) };
   if (refusal) {
-    return (
-      <Screen title={stageNames[stage.stage]} {...frame}>
-        <EmptyState icon="lock-closed-outline" title={refusal} />
-      </Screen>
-    );
+    return <LockedScreen title={stageNames[stage.stage]} {...frame} message={refusal} />;
   }
   const form = {
     ...frame,

@@ -117,6 +117,15 @@ test('a pasted log draws its curve, and the record prints offline with text kept
   await phone.press('Hours:minutes', 'radio');
   await expect(phone.getByText(/Choose when its timer was at zero\.$/)).toBeVisible();
   await phone.shots('heat-paste-start');
+  await phone.press('Set the log’s start');
+  await phone.field('Timer was at zero').fill(local(start + HOUR));
+  await phone.shots('heat-paste-zero', ['small']);
+  await phone.press('Done');
+  await expect(
+    phone.getByText(new RegExp(`^2 rows, .*${local(start + HOUR).slice(11)} to`)),
+  ).toBeVisible();
+  await phone.shots('heat-paste-elapsed', ['small']);
+  await phone.press('Clear');
   await phone
     .field('Recorder log')
     .fill(

@@ -153,7 +153,8 @@ test('a log timed from zero asks for its start, and the paste survives a restart
   phone.clipboard = 'Time;Top;End\n00:00;20;21\n00:30;200;210';
   await tap('Paste from clipboard');
   await tap('Hours:minutes', 'radio');
-  await tap(/^Use the cycle’s start/);
+  await tap('Set the log’s start');
+  await tap('Done');
   await tap(/^Top/, 'checkbox');
   await tap('°F', 'radio');
   await restartApp({ at: pathname() });
@@ -166,6 +167,21 @@ test('a log timed from zero asks for its start, and the paste survives a restart
   ]);
   await tap('Paste a recorder log');
   expect((await screen.findByLabelText('Recorder log')).props.value).toBe('');
+});
+
+test('finishing takes nothing from a half-typed edit, and keeps its end when a colleague edits', async () => {
+  const { at, boss, loadId, onServer } = await arrange();
+  await openApp('inspector', { at: `${at}/times` });
+  await typeInto('Note', 'Never saved');
+  await restartApp({ at });
+  await tap('Finish');
+  expect((await screen.findByLabelText('Note')).props.value).toBe('');
+  const leftOut = [{ name: 'TC2', reason: 'Not fitted' }];
+  await boss.put(`/heat-loads/${loadId}`, { version: 1, leftOut });
+  await sync();
+  await tap('Finish cycle');
+  await screen.findByRole('heading', { name: 'Not verified' });
+  expect(await onServer()).toMatchObject({ note: '', leftOut, endAt: expect.any(String) });
 });
 
 test('a scanned card joins the load, and an abort reaches every job', async () => {
