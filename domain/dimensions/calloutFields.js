@@ -1,7 +1,7 @@
 // The fields that say how a callout is to be read, shared by readings and plan features.
 import { dimensionChoices, dimensionLabels } from '../../locales/dimensions.js';
 import { choice } from '../fields.js';
-import { requirementOf } from './requirement.js';
+import { calloutRequirement } from './requirement.js';
 
 const option = (name, blank) =>
   choice(dimensionLabels[name], dimensionChoices[name], { optional: true, blank });
@@ -21,7 +21,7 @@ export const calloutOptionsOf = ({ unit, decimalMark, generalTolerance }) => ({
 // Gives `{ requirement }`, `{ problem }`, or neither for a blank callout.
 export function tryCallout(callout, options) {
   try {
-    return callout ? { requirement: requirementOf({ ...options, callout }) } : {};
+    return callout ? { requirement: calloutRequirement(callout, options ?? {}) } : {};
   } catch (error) {
     return { problem: error.message };
   }

@@ -18,7 +18,7 @@ const has = (value) => value !== null && value !== undefined;
 
 // A thousand readings share a few dozen callouts, and each screen asks for them all.
 const cache = new Map();
-function calloutRequirement(callout, { unit, generalTolerance, decimalMark }) {
+export function calloutRequirement(callout, { unit, generalTolerance, decimalMark }) {
   const key = [unit, generalTolerance, decimalMark, callout].join('|');
   if (!cache.has(key)) {
     if (cache.size >= CACHED_CALLOUTS) cache.clear();

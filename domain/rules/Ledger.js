@@ -33,7 +33,7 @@ function remembering(books) {
   async function findAndNote(entity, where, options) {
     const found = await books.find(entity, where, options);
     if (!ENTITIES.get(entity).bulky) {
-      for (const record of found) inner(records, entity).set(record.id, record);
+      for (const record of found) inner(records, entity).set(record.id, Promise.resolve(record));
     }
     return found;
   }
@@ -64,9 +64,9 @@ export class Ledger {
     return writes?.values() ?? [];
   }
 
-  async get(entity, id) {
+  get(entity, id) {
     const write = this.written.get(entity)?.get(id);
-    return write ? write.after : await this.books.get(entity, id);
+    return write ? Promise.resolve(write.after) : this.books.get(entity, id);
   }
 
   async find(entity, where = {}, options) {

@@ -11,11 +11,24 @@ export class Work extends Ledger {
     this.used = new Set();
     this.reliedOn = new Set();
     this.jobsToSettle = new Set();
+    // What `stagesOf` found, by job: nearly every change asks three times.
+    this.stagesByJob = new Map();
   }
 
   get(entity, id) {
     this.used.add(id);
     return super.get(entity, id);
+  }
+
+  note(write) {
+    if (write.entity === 'stage') {
+      const { jobId, stage } = write.after ?? write.before;
+      const known = this.stagesByJob.get(jobId);
+      // A copy, since whoever asked earlier still holds the old one.
+      const stages = known && write.after && Object.assign({ ...known }, { [stage]: write.after });
+      this.stagesByJob.set(jobId, stages);
+    }
+    return super.note(write);
   }
 
   // The same on phone and server, since it comes from the change's id.

@@ -5,11 +5,14 @@ import { driftFrom } from '../status.js';
 // A job's nine stage records, by name. Between the pages of a sync a phone can lack some, and
 // work goes on with those taken as new.
 export async function stagesOf(books, jobId) {
+  const known = books.stagesByJob?.get(jobId);
+  if (known) return known;
   const stored = await books.find('stage', { jobId });
   const stages = {};
   for (const name of STAGES) {
     stages[name] = stored.findLast(({ stage }) => stage === name) ?? newStage(jobId, name);
   }
+  books.stagesByJob?.set(jobId, stages);
   return stages;
 }
 

@@ -20,7 +20,7 @@ const earlierIds = z
 export const anyObject = z.record(z.string(), z.unknown());
 export const since = textSchema().refine((text) => !text || readCursor(text), ruleWords.badCursor);
 
-export const batchBody = z.object({
+const batch = z.object({
   since: since.optional().describe('The last cursor, so that a restore is noticed before writing'),
   brief: z.boolean().optional().describe('Leave `record` out of the results'),
   changes: z
@@ -38,6 +38,9 @@ export const batchBody = z.object({
     )
     .max(LIMITS.changesPerBatch),
 });
+
+// Compiled, since it runs for each of 500 changes.
+export const batchBody = z.compile(batch);
 
 // For the reference only: the rules check these bodies, so that both doors answer alike.
 export function describedBody({ fields }, op, without = []) {
