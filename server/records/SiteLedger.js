@@ -33,9 +33,10 @@ const advanceSite = (trx, siteId, steps) =>
 
 export class SiteLedger extends Ledger {
   // Locks the site's row first, so that writers take turns and sequence order is commit order.
-  static async open(trx, siteId, changes = []) {
+  static async open(trx, siteId, { changes = [], recentCards } = {}) {
     const [site] = await advanceSite(trx, siteId, 0);
-    const ledger = new SiteLedger(withSharedReads(siteBooks(trx, siteId), changes));
+    recentCards?.startFrom(site);
+    const ledger = new SiteLedger(withSharedReads(siteBooks(trx, siteId), changes, recentCards));
     return Object.assign(ledger, { trx, siteId, site, firstSeq: site.seq });
   }
 

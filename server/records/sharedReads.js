@@ -18,26 +18,19 @@ function namedIn(changes) {
   return named;
 }
 
-function groupedBy(name, records) {
-  const groups = new Map();
-  for (const record of records) {
-    if (!groups.has(record[name])) groups.set(record[name], []);
-    groups.get(record[name]).push(record);
-  }
-  return groups;
-}
-
-export function withSharedReads(books, changes) {
+export function withSharedReads(books, changes, recentCards) {
   const named = namedIn(changes);
   const isNamed = (entity, id) => named.get(entity)?.has(id);
   const isWholeJob = (where) => isNamed('job', where.jobId) && Object.keys(where).length === 1;
-  const jobId = [...(named.get('job') ?? [])];
+  const jobIds = [...(named.get('job') ?? [])];
   const [records, counts] = [new Map(), new Map()];
-  let stages;
+  let cards;
+  const cardOf = async (id) => (cards ??= await recentCards.read(books, jobIds)).get(id);
 
   return {
     async get(entity, id) {
       if (!isNamed(entity, id)) return books.get(entity, id);
+      if (entity === 'job') return (await cardOf(id))?.job ?? null;
       if (!records.has(entity)) {
         const found = await books.find(entity, { id: [...named.get(entity)] });
         records.set(entity, new Map(found.map((record) => [record.id, record])));
@@ -46,12 +39,11 @@ export function withSharedReads(books, changes) {
     },
     async find(entity, where, options) {
       if (entity !== 'stage' || !isWholeJob(where)) return books.find(entity, where, options);
-      stages ??= groupedBy('jobId', await books.find(entity, { jobId }));
-      return stages.get(where.jobId) ?? [];
+      return (await cardOf(where.jobId))?.stages ?? [];
     },
     async count(entity, where) {
       if (!isWholeJob(where)) return books.count(entity, where);
-      if (!counts.has(entity)) counts.set(entity, await books.countByJob(entity, jobId));
+      if (!counts.has(entity)) counts.set(entity, await books.countByJob(entity, jobIds));
       return counts.get(entity).get(where.jobId) ?? 0;
     },
   };

@@ -4,14 +4,15 @@ import { writeCursor } from '../../domain/cursor.js';
 import { decideBatch } from './batch.js';
 import { openOutcomes } from './outcomes.js';
 import { isFromLostEpoch } from './pages.js';
+import { RecentCards } from './RecentCards.js';
 import { SiteLedger } from './SiteLedger.js';
 
 const CHANGES_PER_COMMIT = 1000;
 
-const commit = (db, siteId, requests) =>
+const commit = (db, { siteId, recentCards }, requests) =>
   db.transaction().execute(async (trx) => {
     const all = requests.flatMap(({ changes }) => changes);
-    const ledger = await SiteLedger.open(trx, siteId, all);
+    const ledger = await SiteLedger.open(trx, siteId, { changes: all, recentCards });
     const head = { ...ledger.site };
     const desk = { ledger, outcomes: await openOutcomes(trx, siteId, all) };
     const answers = [];
@@ -23,17 +24,18 @@ const commit = (db, siteId, requests) =>
     }
     await ledger.store();
     await desk.outcomes.store();
-    return answers;
+    return { answers, ledger };
   });
 
-async function answer(db, siteId, requests) {
+async function answer(db, line, requests) {
   try {
-    const answers = await commit(db, siteId, requests);
+    const { answers, ledger } = await commit(db, line, requests);
+    line.recentCards.follow(ledger);
     requests.forEach((request, n) => request.resolve(answers[n]));
   } catch (error) {
     if (requests.length === 1) return requests[0].reject(error);
     // One faulty request must not fail its neighbours.
-    for (const request of requests) await answer(db, siteId, [request]);
+    for (const request of requests) await answer(db, line, [request]);
   }
 }
 
@@ -45,22 +47,26 @@ function takeGroup(waiting) {
   return waiting.splice(0, end < 0 ? waiting.length : end);
 }
 
-export function createWriter(db) {
-  const waitingBySite = new Map();
-
-  async function drain(siteId, waiting) {
-    while (waiting.length > 0) {
-      await nextTurn();
-      await answer(db, siteId, takeGroup(waiting));
-    }
-    waitingBySite.delete(siteId);
+async function drain(db, line) {
+  line.busy = true;
+  while (line.waiting.length > 0) {
+    await nextTurn();
+    await answer(db, line, takeGroup(line.waiting));
   }
+  line.busy = false;
+}
+
+export function createWriter(db) {
+  const lines = new Map();
 
   return (user, changes, since) =>
     new Promise((resolve, reject) => {
-      const request = { user, changes, since, resolve, reject };
-      if (waitingBySite.has(user.siteId)) return waitingBySite.get(user.siteId).push(request);
-      waitingBySite.set(user.siteId, [request]);
-      drain(user.siteId, waitingBySite.get(user.siteId));
+      const { siteId } = user;
+      if (!lines.has(siteId)) {
+        lines.set(siteId, { siteId, waiting: [], busy: false, recentCards: new RecentCards() });
+      }
+      const line = lines.get(siteId);
+      line.waiting.push({ user, changes, since, resolve, reject });
+      if (!line.busy) drain(db, line);
     });
 }

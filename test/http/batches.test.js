@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { buildServer } from '../../server/app.js';
 import { newJob, newPoint, pointsOf, send } from '../support/quickChanges.js';
 import { openShop } from '../support/shop.js';
 
@@ -42,6 +43,33 @@ test('an id that is deleted and used again on another job, in one batch, moves',
   const removal = { id: randomUUID(), entity: 'deposition', op: 'delete', payload };
   await send(boss, removal, withPayload(newPoint(ids[1], 'New'), { id }));
   assert.deepEqual([await pointsOf(boss, ids[0]), await pointsOf(boss, ids[1])], [[], ['New']]);
+});
+
+test('a job that another server closed, or that a failed commit closed, is judged as stored', async (t) => {
+  const { shop, boss, ids } = await openTwoJobs(t);
+  const other = await buildServer({ db: shop.db });
+  t.after(() => other.close());
+  const cancel = { status: 'cancelled', version: 1 };
+  const addPoint = (id) => boss.call('POST', `/jobs/${id}/depositions`, newPoint(id, 'P').payload);
+  for (const id of ids) await addPoint(id);
+
+  await shop.db.schema.alterTable('history').renameColumn('detail', 'broken').execute();
+  assert.equal((await boss.call('POST', `/jobs/${ids[0]}/status`, cancel)).status, 500);
+  await shop.db.schema.alterTable('history').renameColumn('broken', 'detail').execute();
+  assert.equal((await addPoint(ids[0])).status, 201);
+
+  const headers = { authorization: `Bearer ${boss.token}` };
+  await other.inject({ method: 'POST', url: `/jobs/${ids[1]}/status`, headers, payload: cancel });
+  assert.equal((await addPoint(ids[1])).body.code, 'job_closed');
+});
+
+test('a job can be made and deleted in one batch, and takes no entry afterwards', async (t) => {
+  const { boss } = await openTwoJobs(t);
+  const job = newJob('J-3');
+  const { id } = job.payload;
+  const removal = { id: randomUUID(), entity: 'job', op: 'delete', payload: { id, version: 1 } };
+  await send(boss, job, removal);
+  await assert.rejects(send(boss, newPoint(id, 'P1')), /no_job/);
 });
 
 test('ids that cannot be stored are refused alone, and a brief answer says why', async (t) => {
