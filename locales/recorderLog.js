@@ -9,7 +9,8 @@ export const logWords = {
   tooWide: (line) => `Line ${line} is too long to be a row of readings.`,
   noTime: (line, text) =>
     `No column holds a time beside readings. Line ${line} reads "${text}". Each row needs a temperature and a date and time, a time of day, or a time from the start under a heading such as "Time (s)".`,
-  noReadings: (line) => `The log has times from line ${line} on, but no temperatures.`,
+  noReadings: (line) =>
+    `The log has times from line ${line} on, but no temperatures beside them. Each time needs a row of its own.`,
   badTime: (line, text) => `Line ${line}: "${text}" is not a date and time that exists.`,
   splitDecimals: (line) =>
     `Line ${line} has more numbers than headings, as if commas both separate cells and mark decimals. Export it with semicolons or tabs.`,
@@ -32,6 +33,8 @@ export const logWords = {
     `Line ${line}: the timer goes back to "${text}". Paste each run on its own, with its own start.`,
   secondTable: (line) =>
     `Line ${line} begins another table, with other headings or the same times again. Paste one table at a time.`,
+  oddTimeColumn: (column) =>
+    `Column ${column} is another time column, and which readings it times is unclear. Paste each time column with its own readings.`,
   unnamedSensors: (line) =>
     `From line ${line} rows share a time as if they were several sensors, but no column says which. Export the sensor's name too, or a column for each.`,
   shifted: (line) =>

@@ -1,25 +1,8 @@
 // Logs that are not one plain row for each time. Each is read rightly, or refused with its cause.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { format } from 'date-fns';
 import fc from 'fast-check';
-import { parseRecorderLog } from '../../domain/heat/recorderLog.js';
-
-process.env.TZ = 'Europe/Berlin';
-const START = Date.parse('2027-01-16T21:00:00Z');
-const ON_THE_DAY = { startDate: '2027-01-16' };
-const at = (minute, pattern = 'yyyy-MM-dd HH:mm:ss') => format(START + minute * 60_000, pattern);
-const read = (lines, options) => parseRecorderLog(lines.flat(2).join('\n'), options);
-const upTo = (count) => [...Array(count).keys()];
-
-/** Each channel's readings as "minute:value". */
-const pointsOf = ({ times, channels }) =>
-  channels.map(({ values }) =>
-    values
-      .flatMap((value, row) => (value === null ? [] : `${(times[row] - START) / 60_000}:${value}`))
-      .join(' '),
-  );
-const namesOf = ({ channels }) => channels.map(({ name }) => name);
+import { at, namesOf, ON_THE_DAY, pointsOf, read, upTo } from '../support/recorderLogs.js';
 
 const spelling = fc.constantFrom(
   ...['yyyy-MM-dd HH:mm:ss', 'dd.MM.yyyy;HH:mm', 'M/d/yy h:mm a', 'HH:mm:ss', 't', 'T'],
@@ -73,6 +56,32 @@ test('time columns may share a date, or begin on either side of midnight', () =>
   assert.deepEqual(pointsOf(shared), ['0:610 10:611', '5:540 15:541']);
   const late = read(['23:55,610,00:05,540', '00:15,611,00:25,541'], ON_THE_DAY);
   assert.deepEqual(pointsOf(late), ['115:610 135:611', '125:540 145:541']);
+});
+
+test('a time column is followed for one reading or beside a dead channel, or else refused', () => {
+  const under = (heading, row) => () => pointsOf(read([heading, upTo(2).map(row)]));
+  const once = under('Time,Top,Time,End', (n) => `${at(n)},610,${n ? ',' : `${at(30)},540`}`);
+  assert.deepEqual(once(), ['0:610 1:610', '30:540']);
+  const dead = under('Time,Top,Time,End', (n) => `${at(n)},OPEN,${at(n + 5)},540`);
+  assert.deepEqual(dead(), ['5:540 6:540']);
+  const clock = under('Time,Top,Time,End', (n) => `${at(n)},610,${at(n + 5, 'HH:mm')},540`);
+  assert.throws(clock, /Column 3 is another time column/);
+  const together = under('Time 1,Time 2,Top,End', (n) => `${at(n)},${at(n + 5)},610,540`);
+  assert.throws(together, /Column 2 is another time column/);
+});
+
+test('one heading may stand over a date and a time', () => {
+  const rows = upTo(2).map((n) => `${at(n, 'yyyy-MM-dd,HH:mm')},610,540`);
+  assert.deepEqual(namesOf(read(['Time,Top,End', rows])), ['Top', 'End']);
+});
+
+test('numbers that take turns from 1 are sensors, however close their readings', () => {
+  const round = (n) =>
+    [1, 2].map((place) => `${at(n * 10 + place)},${place},${500 + n * 20 - place}`);
+  assert.deepEqual(namesOf(read(['Time,Pos,Value', upTo(3).map(round)])), [
+    'Pos 1 Value',
+    'Pos 2 Value',
+  ]);
 });
 
 test('a second time that times no readings moves none', () => {
@@ -209,71 +218,4 @@ test('several rows together that lack their time are refused, as one is', () => 
   assert.throws(() => read([first, '####,500', '####,501', last]), /Line 2: "####"/);
   assert.throws(() => read([first, last, ',700']), /Line 3 has readings but no time/);
   assert.equal(read([first, 'Min,500', 'Max,601', last]).times.length, 2);
-});
-
-const FROM_START = { startAt: new Date(START).toISOString() };
-const timed = (heading, times) => [
-  heading ?? [],
-  times.split('|').map((time, n) => `${time};60${n}`),
-];
-
-test('elapsed time counts from a start that is asked for', () => {
-  for (const [heading, times] of [
-    ['Time (s);TC1', '0|1800|5400'],
-    ['elapsed_ms;TC1', '0|1800000|5400000'],
-    ['Minutes;TC1', '0|30|90'],
-    ['Zeit [h];TC1', '0|0,5|1,5'],
-    ['Time;TC1\nmin;°C', '0.0|30.0|90.0'],
-    ['Time (mm:ss);TC1', '00:00|30:00|90:00'],
-    ['Elapsed (h:mm);TC1', '0:00|0:30|1:30'],
-    ['Time;TC1', '0:00:00|0:30:00|1:30:00'],
-    [null, '00:00|30:00|1:30:00'],
-    [null, '0 min|30 min|90 min'],
-  ]) {
-    assert.throws(() => read(timed(heading, times)), { needs: 'startAt' }, times);
-    assert.deepEqual(
-      pointsOf(read(timed(heading, times), FROM_START)),
-      ['0:600 30:601 90:602'],
-      times,
-    );
-  }
-  const long = (times) => pointsOf(read(timed('Elapsed;TC1', times), FROM_START))[0];
-  assert.equal(long('23:00:00|23:30:00|24:30:00'), '1380:600 1410:601 1470:602');
-  assert.equal(long('23:00:00|23:30:00|00:00:00'), '1380:600 1410:601 1440:602');
-  assert.equal(long('1:00:00|0:30:00|0:00:00'), '0:602 30:601 60:600');
-});
-
-test('a unit of elapsed time that the log does not state is asked for', () => {
-  for (const [lines, needs, answer, points] of [
-    [timed('Time;TC1', '0|60|120'), 'elapsedUnit', 's', '0:600 1:601 2:602'],
-    [timed(null, '0|60|120'), 'elapsedUnit', 'min', '0:600 60:601 120:602'],
-    [timed(null, '00:00|00:30|01:00'), 'faceUnit', 'min', '0:600 0.5:601 1:602'],
-    [timed(null, '00:00|00:30|01:00'), 'faceUnit', 'h', '0:600 30:601 60:602'],
-  ]) {
-    assert.throws(() => read(lines, FROM_START), { needs });
-    assert.deepEqual(pointsOf(read(lines, { ...FROM_START, [needs]: answer })), [points]);
-  }
-  const fromMidnight = read(timed(null, '00:00|00:30'), { startDate: '2027-01-17' });
-  assert.deepEqual(pointsOf(fromMidnight), ['120:600 150:601']);
-});
-
-test('elapsed time serves beside a date or a fixed start, for each channel and for each sensor', () => {
-  const cases = [
-    ['Date,Elapsed,A,B', (n) => `2027-01-16,0:0${n}:00,61${n},54${n}`],
-    ['Started,Time (s),A,B', (n) => `${at(-5)},${n * 60},61${n},54${n}`],
-    ['Time (s),A,Time (s),B', (n) => `${n * 60},61${n},${n * 60},54${n}`],
-    ['Time (s),Ch,Value', (n) => [`${n * 60},1,61${n}`, `${n * 60},2,54${n}`]],
-  ];
-  for (const [heading, row] of cases) {
-    const log = read([heading, upTo(3).map(row)], FROM_START);
-    assert.deepEqual(pointsOf(log), ['0:610 1:611 2:612', '0:540 1:541 2:542'], heading);
-  }
-});
-
-test('a timer that restarts or counts down is refused, and a long count is no day number', () => {
-  const restarted = timed('Time (s);TC1', '0|60|120|180|0|60');
-  assert.throws(() => read(restarted, FROM_START), /Line 6: the timer goes back/);
-  assert.throws(() => read(timed('Time left (s);TC1', '120|60|0'), FROM_START), /No column holds/);
-  const log = read(['Time (s),TC1', upTo(2000).map((n) => `${n * 40}.5,600`)], FROM_START);
-  assert.deepEqual([log.times.length, log.times.at(-1) - START], [2000, 79_960_500]);
 });

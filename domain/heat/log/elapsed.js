@@ -40,7 +40,8 @@ export function durationIn(cell = '', commaGroups = false) {
 /** The words over a column in the log's first rows, with a unit that has a row of its own. */
 export function headingOver(top, column) {
   const counts = (row) => /^\W?\d/.test(top[row]?.[column] ?? '');
-  const first = top.findIndex((_, row) => counts(row) && (counts(row + 1) || !top[row + 1]));
+  const run = top.findIndex((_, row) => counts(row) && counts(row + 1));
+  const first = run < 0 ? top.findLastIndex((_, row) => counts(row)) : run;
   const [nearest = '', next = ''] = [1, 2].map((up) => top[first - up]?.[column]);
   return UNIT_ALONE.test(nearest) && (TIME.test(next) || ELAPSED.test(next))
     ? `${next} ${nearest}`

@@ -1,8 +1,9 @@
 // Names a log's columns, and finds their units, from the lines above the readings.
 import { logWords } from '../../../locales/recorderLog.js';
-import { isNumber, unitAlone, unitIn } from './cells.js';
+import { isNumber, isWord, unitAlone, unitIn } from './cells.js';
 
 const LONGEST_NAME = 60;
+export const TIME_HEADING = /time|dat[eu]|zeit|heure|hora|elapsed/i;
 
 function namesOf(headings, columns) {
   const cellsIn = (row) => columns.map((column) => (row[column] ?? '').slice(0, LONGEST_NAME));
@@ -45,6 +46,19 @@ export function spacedHeading(words, width, timeWidth = 1) {
   if (short >= 0 && short < Math.max(2, timeWidth)) return [...Array(short).fill(''), ...cells];
   // Which words belong to which column cannot be told. A unit among them still counts.
   return [...Array(width).fill(''), words.join(' ')];
+}
+
+/** One heading over both a date and a time would put every name over the wrong column. */
+export function spreadOverTime(titles, rows, { columns }) {
+  const heading = titles.at(-1);
+  const [first, second] = columns;
+  if (!heading || second !== first + 1 || !TIME_HEADING.test(heading.cells[first] ?? ''))
+    return titles;
+  const next = heading.cells[second];
+  const short = rows.every((row) => row.cells.length === heading.cells.length + 1);
+  if (!short || !isWord(next) || TIME_HEADING.test(next)) return titles;
+  const cells = [...heading.cells.slice(0, second), '', ...heading.cells.slice(second)];
+  return [...titles.slice(0, -1), { ...heading, cells }];
 }
 
 /** `titles` are the rows above the readings, and `sample` some rows of readings. */

@@ -106,7 +106,8 @@ export function sensorColumn({ rows, walls, read, dated }, columns, headingOf) {
     const inTurn = turnsIn(labels) >= (rows.length - 1) * NEARLY_ALL;
     if (words ? inTurn || shared() : inTurn && rounds >= 3 && (low || inSeries) && shared())
       return true;
-    if (inTurn && rounds >= 3 && low && fromOne && !heading) return true;
+    if (inTurn && rounds >= 3 && low && fromOne && (!heading || !written.includes('0')))
+      return true;
     const traces = () => others.map(({ values }) => inTime(values));
     return (low || inSeries || inTurn) && zigzags(labels, traces());
   }

@@ -2,9 +2,9 @@
 import { logWords } from '../../../locales/recorderLog.js';
 import { DAY } from '../units.js';
 import { isNumber, isWord, unitAlone, unitIn } from './cells.js';
+import { TIME_HEADING } from './headings.js';
 import { LogError } from './logError.js';
 
-const TIME_HEADING = /time|dat[eu]|zeit|heure|hora|elapsed/i;
 const filledWidth = ({ cells }) => cells.findLastIndex(Boolean) + 1;
 const namesTime = (row, { columns }) =>
   columns.some((at) => TIME_HEADING.test(row.cells[at] ?? ''));

@@ -1,7 +1,9 @@
 // Tables that stand side by side, each channel or group of channels with its own time column.
+import { logWords } from '../../../locales/recorderLog.js';
 import { DAY, HOUR } from '../units.js';
 import { isNumber, momentReader, numberIn } from './cells.js';
 import { COUNTDOWN, headingOver, saysElapsed } from './elapsed.js';
+import { LogError } from './logError.js';
 import { isCounter } from './sensors.js';
 
 const NEAR = 3 * HOUR;
@@ -11,13 +13,21 @@ const placeOf = ({ kind, columns }) => columns[kind === 'pair' ? 1 : 0];
 const hasOwnDate = ({ kind, columns }) =>
   kind === 'stamp' || (kind === 'pair' && Math.abs(columns[0] - columns[1]) === 1);
 
+/** As "Time 1" and "Time 2" are. */
+function headedAlike(layouts, top) {
+  const [first, second] = layouts.map((at) => headingOver(top, placeOf(at)).replace(/\d/g, ''));
+  return Boolean(first) && first === second;
+}
+
+const readAlike = (a, b) => a.kind === b.kind || (hasOwnDate(a) && hasOwnDate(b));
+
 /** A second clock may be a programme's timer. One that times readings keeps close to the first. */
 function timesReadings(other, main, rows, top) {
-  const [own, heading] = [main, other].map((layout) => headingOver(top, placeOf(layout)));
+  if (!readAlike(other, main)) return false;
+  if (headedAlike([main, other], top)) return true;
+  const heading = headingOver(top, placeOf(other));
   const cellsOf = (layout) => rows.map((cells) => cells[placeOf(layout)]).filter(Boolean);
   if (new Set(cellsOf(other)).size < 2) return false;
-  if (other.kind !== main.kind && !(hasOwnDate(other) && hasOwnDate(main))) return false;
-  if (own && own.replace(/\d/g, '') === heading.replace(/\d/g, '')) return true;
   if (SAME_MOMENT.test(heading) || COUNTDOWN.test(heading)) return false;
   if (main.kind === 'elapsed') return other.unit === main.unit && !/segment|step/i.test(heading);
   if (saysElapsed(heading)) return false;
@@ -38,6 +48,14 @@ export function tablesIn(main, others, rows, top) {
     if (!taken && timesReadings(other, main, rows, top)) timed.push({ ...main, ...other });
   }
   const isData = (column) => !timed.some(({ columns }) => columns.includes(column));
+  // Headed alike, it times some of the readings, but not in a way that can be followed.
+  const odd = others.find(
+    (other) =>
+      isData(placeOf(other)) &&
+      Math.abs(placeOf(other) - placeOf(main)) > 1 &&
+      headedAlike([main, other], top),
+  );
+  if (odd) throw new LogError(logWords.oddTimeColumn(placeOf(odd) + 1));
   const whole = [{ layout: main, isData }];
   if (timed.length === 1) return whole;
 
@@ -56,7 +74,12 @@ export function tablesIn(main, others, rows, top) {
   const tables = timed
     .map((layout, at) => ({ layout, gap: at + shift }))
     .filter(({ gap }) => hasReadings(gap));
-  if (tables.length < 2) return whole;
+  if (tables.length < 2 && !(tables.length && headedAlike(timed, top))) return whole;
+  const [left, right] = timed.map(placeOf);
+  const apart = rows.some((cells) => cells[left] !== cells[right]);
+  if (right === left + 1 && apart && headedAlike(timed, top)) {
+    throw new LogError(logWords.oddTimeColumn(right + 1));
+  }
   return tables.map(({ layout, gap }, at) => ({
     layout,
     isData: (column) => within(gap)(column) || (at === 0 && within(0)(column)),

@@ -2,7 +2,7 @@
 import { logWords } from '../../../locales/recorderLog.js';
 import { isTemperature } from '../units.js';
 import { isNumber, isWord, numberIn } from './cells.js';
-import { describeColumns, spacedHeading } from './headings.js';
+import { describeColumns, spacedHeading, spreadOverTime } from './headings.js';
 import { LogError } from './logError.js';
 import { LOG_LIMITS } from './logLimits.js';
 import { sortOutRows } from './readingRows.js';
@@ -76,7 +76,9 @@ export function readTable(lines, { layout, isData }, options) {
     [...cells.keys()].filter((at) => isData(at) && isNumber(cells[at]));
   const sorted = sortOutRows(rows, numbersIn);
   const { data } = sorted;
-  if (layout.separator === ',') refuseSplitDecimals(sorted.titles.at(-1), data, layout);
+  const above =
+    layout.separator === ' ' ? sorted.titles : spreadOverTime(sorted.titles, data, layout);
+  if (layout.separator === ',') refuseSplitDecimals(above.at(-1), data, layout);
   if (layout.separator === ' ') refuseShiftedCells(data, numbersIn);
   const width = data.reduce((most, row) => Math.max(most, row.cells.length), 0);
   if (width * data.length > LOG_LIMITS.cells) throw new LogError(logWords.tooManyCells);
@@ -92,7 +94,7 @@ export function readTable(lines, { layout, isData }, options) {
     read.map(({ column }) => column),
   );
 
-  const titles = sorted.titles
+  const titles = above
     .slice(-LOG_LIMITS.titleLines)
     .map(({ cells }) =>
       layout.separator === ' ' ? spacedHeading(cells, width, layout.columns.length) : cells,
