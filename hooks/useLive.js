@@ -1,5 +1,5 @@
 // A query on the phone's store that runs again whenever what it read has changed.
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useSession } from '../stores/sessionStore.js';
 
 // `deps` are plain values. While new ones load, the last data stays, so that lists do not blink.
@@ -9,15 +9,37 @@ export function useLive(query, deps = [], { paused = false, still = false } = {}
   const store = useSession((session) => session.shift?.store);
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState({});
+  const reading = useRef(null);
   const key = JSON.stringify([attempt, ...deps]);
 
   useEffect(() => {
-    if (paused) return undefined;
-    const stop = store?.watch(query, (fresh) => {
-      setResult({ ...fresh, key });
-      if (still) stop();
-    });
-    return stop;
+    if (paused || !store) return undefined;
+    let stop = null;
+    let over = false;
+
+    function read(books) {
+      const answer = query(books);
+      const settled = Promise.allSettled([answer]).then(() => {
+        if (reading.current === settled) reading.current = null;
+      });
+      reading.current = settled;
+      return answer;
+    }
+    function start() {
+      if (over) return;
+      stop = store.watch(read, (fresh) => {
+        setResult({ ...fresh, key });
+        if (still) stop();
+      });
+    }
+
+    // A read cannot be called back. Keys typed during a slow search lead to one more, not one each.
+    if (reading.current) reading.current.then(start);
+    else start();
+    return () => {
+      over = true;
+      stop?.();
+    };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` stands for the query's inputs
   }, [store, key, paused, still]);
 

@@ -1,5 +1,7 @@
 // Words in the Jobs list and the job form.
-const count = (n, noun) => `${n.toLocaleString()} ${noun}${n === 1 ? '' : 's'}`;
+// Made once: toLocaleString would make one for each row of the list.
+const grouped = new Intl.NumberFormat();
+const count = (n, noun) => `${grouped.format(n)} ${noun}${n === 1 ? '' : 's'}`;
 
 export const jobsWords = {
   title: 'Jobs',

@@ -1,6 +1,9 @@
 // Addresses of a job's screens.
 export const jobPath = (jobId) => `/job/${jobId}`;
 
+/** The navigator's own name for Job Detail: its file under app/. */
+export const JOB_ROUTE = 'job/[id]/index';
+
 export const stagePath = (jobId, stage) => `${jobPath(jobId)}/stage/${stage}`;
 
 export const entryPath = (jobId, stage, entryId) =>

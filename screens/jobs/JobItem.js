@@ -18,7 +18,7 @@ function dueLook(job) {
   return { label: words.due(showDay(job.dueDate)), icon: 'calendar-clear-outline' };
 }
 
-export const JobItem = memo(function JobItem({ job, chosen, onPress, onLongPress }) {
+function JobRow({ job, chosen, onPress, onLongPress }) {
   const choosing = chosen !== undefined;
   const stage = !isClosed(job) && stageNames[job.currentStage];
   const due = dueLook(job);
@@ -64,7 +64,21 @@ export const JobItem = memo(function JobItem({ job, chosen, onPress, onLongPress
       </View>
     </Card>
   );
-});
+}
+
+// Each further page reads the earlier jobs again, as new objects with the same values.
+const SteadyRow = memo(
+  JobRow,
+  (before, now) =>
+    before.onPress === now.onPress &&
+    before.onLongPress === now.onLongPress &&
+    before.chosen === now.chosen &&
+    before.day === now.day &&
+    (before.job === now.job || JSON.stringify(before.job) === JSON.stringify(now.job)),
+);
+
+// A new day draws the row again, for its due date.
+export const JobItem = (props) => <SteadyRow {...props} day={new Date().getDate()} />;
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: GAP },

@@ -96,6 +96,8 @@ export function JobsTab() {
           data={jobs}
           renderItem={renderItem}
           initialNumToRender={6}
+          // Rows are drawn a few at a time, so that a slow phone keeps answering a finger.
+          maxToRenderPerBatch={4}
           windowSize={7}
           onEndReached={() => jobs.length === limit && setView({ filters, limit: limit + PAGE })}
           ListEmptyComponent={<NoMatch onClear={() => filter(NO_FILTERS)} />}

@@ -1,7 +1,7 @@
 // The first tab: point at a job card and its job opens.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, Tap, useBottomClearance } from '../../components/kit/index.js';
@@ -13,7 +13,7 @@ import { useCamera } from '../../hooks/useCamera.js';
 import { useShareArrived } from '../../hooks/useQueueState.js';
 import { scanWords as words } from '../../locales/scan.js';
 import { useQueue } from '../../stores/queueStore.js';
-import { jobPath } from '../job/paths.js';
+import { JOB_ROUTE, jobPath } from '../job/paths.js';
 import { NumberEntry } from './NumberEntry.js';
 import { RecentStrip } from './RecentStrip.js';
 
@@ -44,6 +44,9 @@ const OtherWaysIn = memo(function OtherWaysIn() {
 
 export function ScanTab() {
   const camera = useCamera();
+  const navigation = useNavigation();
+  // Given an address, the router would first build a pattern for every route in the app.
+  const openScanned = ({ id }) => navigation.navigate(JOB_ROUTE, { id });
   const paddingTop = useSafeAreaInsets().top + GUTTER;
   const paddingBottom = useBottomClearance() + GUTTER;
 
@@ -59,7 +62,7 @@ export function ScanTab() {
     <Viewfinder
       once
       camera={camera}
-      onJob={open}
+      onJob={openScanned}
       corner={<SyncState />}
       padding={{ paddingTop, paddingBottom }}
     >

@@ -1,5 +1,6 @@
 // The real decoder among several codes, and what the three layouts put on paper.
 import QRCode from 'qrcode';
+import { expectAccessible } from '../support/browser/audit.js';
 import { expect, test } from '../support/browser/fixtures.js';
 
 const codeOf = (text) => QRCode.toBuffer(text, { scale: 12 });
@@ -31,6 +32,42 @@ test('with no camera, a keyboard-style scanner opens the job', async ({ shop, op
   await expect(desk.text('The camera is not available')).toBeVisible();
   await desk.field('Type job number').pressSequentially(`${job.qrPayload}\n`);
   await expect(desk.control('J-1001', 'heading')).toBeVisible();
+});
+
+test('recent jobs and suggestions say when the store fails, and recover with it', async ({
+  shop,
+  openPhone,
+}) => {
+  const job = await shop.addJob();
+  const phone = await openPhone('operator');
+  await phone.showCamera(await codeOf(job.qrPayload));
+  await expect(phone.text('Job card created')).toBeVisible();
+  await phone.showCamera();
+  await phone.shots('job');
+  await phone.press('Back');
+  await expect(phone.control('J-1001, Valve body')).toBeVisible();
+  await phone.tab('Profile');
+  await phone.evaluate(() => {
+    window.postToWorker = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = () => {
+      throw new Error('disk I/O error');
+    };
+  });
+
+  await phone.tab('Scan');
+  await expect(phone.control('Recent jobs could not be read. Try again')).toBeVisible();
+  await expectAccessible(phone, 'recent jobs');
+  await phone.shots('recent-failed');
+  await phone.press('Type job number');
+  await phone.field('Job number').fill('100');
+  await expect(phone.text('Matching jobs could not be read')).toBeVisible();
+  await expectAccessible(phone, 'suggestions');
+  await phone.shots('matches-failed');
+
+  await phone.evaluate(() => void (Worker.prototype.postMessage = window.postToWorker));
+  await phone.press('Try again');
+  await phone.press('J-1001, Valve body');
+  await expect(phone.control('J-1001', 'heading')).toBeVisible();
 });
 
 test('every layout fits its paper, scans, and prints markup as text', async ({
