@@ -6,6 +6,8 @@ import { useLive } from './useLive.js';
 import { useStore, useUser } from './useShop.js';
 
 const MOST_RECENT = 6;
+// Lets the screen read and draw before a write to disk and a request.
+const VISIT_DELAY_MS = 250;
 
 const keyOf = (userId) => `recent-jobs/${userId}`;
 
@@ -33,9 +35,17 @@ export function useJobVisit(jobId) {
   const store = useStore();
   const key = keyOf(useUser().id);
   useEffect(() => {
-    if (!store) return;
-    refreshJob(jobId);
+    if (!store) return undefined;
+    let listing = null;
     // A shortcut that could not be kept is no reason to interrupt the work.
-    putFirst(store, key, jobId).catch(() => {});
+    const list = () => (listing ??= putFirst(store, key, jobId).catch(() => {}));
+    const timer = setTimeout(() => {
+      refreshJob(jobId);
+      list();
+    }, VISIT_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      list();
+    };
   }, [store, key, jobId]);
 }

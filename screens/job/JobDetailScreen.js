@@ -99,7 +99,6 @@ function DeleteJob({ job }) {
 }
 
 function Foot({ job, supervisor, paused }) {
-  useJobVisit(job.id);
   return (
     <>
       <RecentLog {...{ job, paused }} />
@@ -118,12 +117,12 @@ function Progress({ job, stages, supervisor }) {
   return (
     <>
       <Timeline {...{ job, stages, summaries }} />
-      {(summaries || error || paused) && <FootAfterFrame {...{ job, supervisor, paused }} />}
+      {(summaries || error) && <FootAfterFrame {...{ job, supervisor, paused }} />}
     </>
   );
 }
 
-// Over half of the screen's views, and all of its further reading and writing.
+// Over half of the screen's views, and all of its further reading.
 const ProgressAfterHead = (props) => (usePainted() ? <Progress {...props} /> : <TimelineFrame />);
 
 const JobDetail = memo(function JobDetail({ job, stages, wpsCode }) {
@@ -132,6 +131,8 @@ const JobDetail = memo(function JobDetail({ job, stages, wpsCode }) {
   const supervisor = SUPERVISORS.includes(user.role);
   const step = nextStep(user, job, stages);
   const chip = { compact: true, variant: 'secondary', style: styles.chip };
+
+  useJobVisit(job.id);
 
   const edit = supervisor && !isClosed(job) && (
     <IconButton
