@@ -54,9 +54,7 @@ test('a reading sent straight after Undo arrives whole', async ({ shop, openAt }
   await see(page, 'Station 1, 90°');
 });
 
-test('a long reading and its verdict stay whole on a small phone', async ({
-  openAt,
-}) => {
+test('a long reading and its verdict stay whole on a small phone', async ({ openAt }) => {
   const page = await openAt('operator', MEASURE);
   await page.setViewportSize({ width: 360, height: 568 });
   await see(page, 'Station 1, 0°');
