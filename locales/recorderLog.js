@@ -36,9 +36,15 @@ export const logWords = {
   oddTimeColumn: (column) =>
     `Column ${column} is another time column, and which readings it times is unclear. Paste each time column with its own readings.`,
   unnamedSensors: (line) =>
-    `From line ${line} rows share a time as if they were several sensors, but no column says which. Export the sensor's name too, or a column for each.`,
+    `From line ${line} the rows look like several sensors in turn, but no column says which. Export the sensor's name too, or a column for each.`,
   shifted: (line) =>
     `Line ${line} has more or fewer cells than the other rows, and spaces do not show which reading is which. Export it with tabs, semicolons or commas.`,
+  shiftedNames: (line) =>
+    `Line ${line} leaves a sensor out, and the next one stands in its place. Export a column for each sensor, or delete the row.`,
+  otherScale: (line, text) =>
+    `Line ${line}: "${text}" is not in plain °C or °F. Export it in one of those, or leave that column out.`,
+  skippedDay: (line, text) =>
+    `Line ${line}: the rows under "${text}" do not run on from those above. Put the date beside the time, or paste each day on its own.`,
   changedUnit: (line) =>
     `The unit changes at line ${line}. Paste the rows in each unit on their own.`,
   goesBack: (line, text) =>

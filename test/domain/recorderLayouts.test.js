@@ -165,7 +165,7 @@ test('phases, relays, milliseconds and steady temperatures are not sensors', () 
 
 test('sensors that nothing names are refused', () => {
   const rows = upTo(4).map((n) => [`${at(n)},61${n}`, `${at(n)},54${n}`]);
-  assert.throws(() => read(rows), /From line 2 rows share a time/);
+  assert.throws(() => read(rows), /From line 2 the rows look like several sensors/);
 });
 
 test('a second table below the first is refused, and an overlapping export is not', () => {
@@ -218,4 +218,42 @@ test('several rows together that lack their time are refused, as one is', () => 
   assert.throws(() => read([first, '####,500', '####,501', last]), /Line 2: "####"/);
   assert.throws(() => read([first, last, ',700']), /Line 3 has readings but no time/);
   assert.equal(read([first, 'Min,500', 'Max,601', last]).times.length, 2);
+});
+
+test('unnamed sensors that take turns are refused, though each row has its own time', () => {
+  const rows = (apart, count) =>
+    upTo(60).map((row) => `${at(row)};${300 + row / 4 - apart * (row % count)}`);
+  for (const count of [2, 3, 4]) assert.throws(() => read(rows(40, count)), /From line 2 the rows/);
+  assert.equal(read(rows(1, 2)).channels.length, 1);
+});
+
+test('a row of names and readings that leaves a sensor out is refused', () => {
+  const row = (minute) => `${at(minute)},TC1,${600 + minute},TC2,${560 + minute}`;
+  const around = (odd) => [upTo(4).map(row), odd, row(5)];
+  assert.throws(() => read(around(`${at(4)},TC2,564`)), /Line 5 leaves a sensor out/);
+  assert.deepEqual(pointsOf(read(around(`${at(4)},TC1,604`))), [
+    '0:600 1:601 2:602 3:603 4:604 5:605',
+    '0:560 1:561 2:562 3:563 5:565',
+  ]);
+});
+
+test('kelvin and tenths are refused, and a type K thermocouple is not', () => {
+  const under = (heading) => read([`Time;${heading}`, upTo(4).map((row) => `${at(row)};893`)]);
+  for (const heading of ['TC1 (Kelvin)', 'TC1 °K', 'TC1 (°C x10)', 'TC1 [1/10 °C]']) {
+    assert.throws(() => under(heading), /Line 1: ".*" is not in plain °C or °F/, heading);
+  }
+  for (const heading of ['TC1 (K)', 'Box10', 'Max 10', 'TC1 (0.1 °C)']) {
+    assert.deepEqual(namesOf(under(heading)), [heading]);
+  }
+});
+
+test('dates on lines of their own must run on, as the times under them are taken to', () => {
+  const evening = ['16.01.2027', '22:00;600', '23:00;605', '23:30;606'];
+  const withNext = (date, hour = '00') => [evening, date, `${hour}:40;610`, `${hour}:50;611`];
+  assert.deepEqual(pointsOf(read(withNext('17.01.2027'), ON_THE_DAY)), [
+    '0:600 60:605 90:606 160:610 170:611',
+  ]);
+  for (const lines of [withNext('18.01.2027'), withNext('17.01.2027', '23')]) {
+    assert.throws(() => read(lines, ON_THE_DAY), /Line 5: the rows under/);
+  }
 });

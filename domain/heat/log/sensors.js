@@ -8,6 +8,10 @@ const MOST_SENSORS = 128;
 const NEARLY_ALL = 0.9;
 const SMOOTHER = 3;
 const TOGETHER = 5 * MINUTE;
+const ROUND_SIZES = [2, 3, 4, 5, 6, 8, 10, 12];
+const ROWS_SAMPLED = 240;
+// Degrees from row to row. Less may be one sensor's flicker.
+const WIDE_JUMP = 5;
 
 const SENSOR =
   /^(?:sensor|ch(?:an(?:nel)?)?|kanal|canal|probe|t\/?c|thermocouple|tag|point|input|pen)[ _.-]*(?:no|nr|num(?:ber)?|id|#|name)?\.?$/i;
@@ -21,7 +25,7 @@ export const isCounter = (values) =>
   values.every((value, at) => Number.isInteger(value) && !(value <= values[at - 1]));
 
 /** Whether the readings jump from row to row, yet run smoothly under each label. */
-function zigzags(labels, traces) {
+function zigzags(labels, traces, leastJump = 0) {
   const ratios = traces.flatMap((values) => {
     const last = new Map();
     let [previous, across, along, pairs] = [null, 0, 0, 0];
@@ -34,7 +38,8 @@ function zigzags(labels, traces) {
       }
       last.set(labels[at], (previous = value));
     });
-    return across > 0 && pairs >= 4 && !isCounter(values) ? across / along : [];
+    const jumps = across > leastJump * pairs && pairs >= 4 && !isCounter(values);
+    return jumps ? across / along : [];
   });
   return ratios.length > 0 && ratios.every((ratio) => ratio > SMOOTHER);
 }
@@ -120,12 +125,22 @@ export function sensorColumn({ rows, walls, read, dated }, columns, headingOf) {
   return found && { ...found, inBlocks: turnsIn(found.labels) === found.count - 1 };
 }
 
+/** Whether the rows in the middle of the log come round in turns, each with a time of its own. */
+function takeTurns(traces) {
+  const from = Math.max(0, (traces[0].length - ROWS_SAMPLED) >> 1);
+  const sample = traces.map((values) => values.slice(from, from + ROWS_SAMPLED));
+  const placesIn = (size) => sample[0].map((_, at) => at % size);
+  return ROUND_SIZES.some(
+    (size) => sample[0].length >= 4 * size && zigzags(placesIn(size), sample, WIDE_JUMP),
+  );
+}
+
 /** Several sensors' rows with nothing to say which is which. */
 export function refuseUnnamedSensors({ rows, walls, read }) {
   const places = placesInRound(walls);
-  if (places.filter(Boolean).length < rows.length / 4) return;
   const traces = read.map(({ values }) => values);
-  if (zigzags(places, traces)) {
-    throw new LogError(logWords.unnamedSensors(rows[places.indexOf(1)].line));
+  const shareTimes = places.filter(Boolean).length >= rows.length / 4;
+  if (shareTimes ? zigzags(places, traces) : takeTurns(traces)) {
+    throw new LogError(logWords.unnamedSensors(rows[shareTimes ? places.indexOf(1) : 1].line));
   }
 }

@@ -1,9 +1,13 @@
 // Refuses tables in which a column does not hold the same thing all the way down.
 import { logWords } from '../../../locales/recorderLog.js';
 import { DAY } from '../units.js';
-import { isNumber, isWord, unitAlone, unitIn } from './cells.js';
+import { isNumber, isWord, momentReader, unitAlone, unitIn } from './cells.js';
 import { TIME_HEADING } from './headings.js';
 import { LogError } from './logError.js';
+import { isDayAfter } from './timeline.js';
+
+// A bare K is a type of thermocouple, and "0.1 °C" may be a resolution.
+const OTHER_SCALE = /kelvin|(?:°|deg\.? ?)k\b|tenths|(?:(?:\b|°[cf])x ?|[×*] ?|\b1\/)10(?![\d.,])/i;
 
 const filledWidth = ({ cells }) => cells.findLastIndex(Boolean) + 1;
 const namesTime = (row, { columns }) =>
@@ -42,6 +46,28 @@ export function refuseShiftedCells(rows, numbersIn) {
     return own.at(-1) > usual.at(-1) && (moved || own.includes(usual.at(-1) + 1));
   });
   if (shifted) throw new LogError(logWords.shifted(shifted.line));
+}
+
+/** In rows of names and readings, a sensor that is left out moves the next one into its place. */
+export function refuseShiftedNames(rows, columns) {
+  const fullest = rows.find(({ cells }) => isNumber(cells[columns.at(-1)]));
+  const named = columns.filter((column) => isWord(fullest.cells[column - 1]));
+  const names = named.map((column) => fullest.cells[column - 1]);
+  if (names.length < 2 || new Set(names).size < names.length) return;
+  const shifted = rows.find(
+    ({ cells }) =>
+      !cells[named.at(-1) - 1] &&
+      named.some((column, at) => names.includes(cells[column - 1], at + 1)),
+  );
+  if (shifted) throw new LogError(logWords.shiftedNames(shifted.line));
+}
+
+/** Kelvin, or tenths of a degree, would pass for degrees. */
+export function refuseOtherScale(titles, columns) {
+  for (const { line, cells } of titles.slice(-2)) {
+    const column = columns.find((at) => OTHER_SCALE.test(cells[at] ?? ''));
+    if (column >= 0) throw new LogError(logWords.otherScale(line, cells[column].slice(0, 60)));
+  }
 }
 
 /** A heading further down that names other channels, or other units, begins another table. */
@@ -109,4 +135,22 @@ export function refuseRestartedClock({ data, between }) {
       between.some(({ line }) => line > data[at - 1].line && line < row.line),
   );
   if (again) throw new LogError(logWords.secondTable(again.line));
+}
+
+/** Times of day are taken to run on. A date on a line of its own may say that they don't. */
+export function refuseSkippedDay({ titles, data, between }) {
+  const momentIn = momentReader();
+  const dateOn = ({ cells }) => cells.map((cell) => momentIn(cell)?.date).find(Boolean);
+  let last = titles.map(dateOn).findLast(Boolean);
+  let below = 0;
+  for (const row of between) {
+    const date = dateOn(row);
+    if (!date || date.text === last?.text) continue;
+    while (data[below].line < row.line) below += 1;
+    const pastMidnight = data[below].time.ms < data[below - 1]?.time.ms;
+    if (last && !(pastMidnight && isDayAfter(date, last))) {
+      throw new LogError(logWords.skippedDay(row.line, date.text));
+    }
+    last = date;
+  }
 }

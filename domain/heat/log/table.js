@@ -10,9 +10,12 @@ import { refuseUnnamedSensors, sensorColumn } from './sensors.js';
 import {
   refuseChangedUnit,
   refuseNewHeadings,
+  refuseOtherScale,
   refuseRestartedClock,
   refuseSecondPass,
   refuseShiftedCells,
+  refuseShiftedNames,
+  refuseSkippedDay,
   refuseSplitDecimals,
 } from './shapes.js';
 import { instantsOf, timeReader, wallsOf } from './timeline.js';
@@ -88,11 +91,10 @@ export function readTable(lines, { layout, isData }, options) {
     .map((column) => ({ column, values: readColumn(data, column, layout.separator) }))
     .filter(hasReadings);
   if (!read.length) throw new LogError(logWords.noReadings((data[0] ?? rows[0]).line));
-  refuseNewHeadings(
-    sorted,
-    layout,
-    read.map(({ column }) => column),
-  );
+  const readColumns = read.map(({ column }) => column);
+  refuseNewHeadings(sorted, layout, readColumns);
+  refuseShiftedNames(data, readColumns);
+  refuseOtherScale(above, readColumns);
 
   const titles = above
     .slice(-LOG_LIMITS.titleLines)
@@ -107,6 +109,7 @@ export function readTable(lines, { layout, isData }, options) {
   const whole = { rows: data, walls: wallsOf(data, layout, options), read, label: '' };
   const parts = bySensor({ ...whole, dated: layout.kind !== 'clock' }, columns, context);
   if (layout.kind === 'clock' && parts.length === 1) refuseRestartedClock(sorted);
+  if (layout.kind === 'clock') refuseSkippedDay(sorted);
 
   return parts.map((part) => {
     refuseUnnamedSensors(part);

@@ -83,6 +83,13 @@ function dayOf({ parts, order: own }, order, startDay) {
   return isExists(fullYear, month - 1, day) ? Date.UTC(fullYear, month - 1, day) : NaN;
 }
 
+/** Whether `date` can be read as the day after `before`. */
+export const isDayAfter = (date, before) =>
+  ['dmy', 'mdy', 'ymd'].some((order) => {
+    const day = dayOf(before, order, 0);
+    return dayOf(date, order, day) - day === DAY;
+  });
+
 /** Whether most steps go back in time, as in a log with its newest row first. */
 function runsBackwards(walls, wraps) {
   let balance = 0;
