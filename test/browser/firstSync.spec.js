@@ -98,3 +98,33 @@ test('a first sync that broke off says so after a restart, and then ends', async
   await expect(phone.text('LAST-1')).toBeVisible({ timeout: 30_000 });
   await expect(phone.getByRole('progressbar')).toBeHidden();
 });
+
+// As the worker of a page that was reloaded while it stored a page of jobs does.
+function holdStoreFiles() {
+  const holder = `(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const { value: file } = await folder.values().next();
+    while (!(self.held = await file.createSyncAccessHandle().catch(() => null)));
+    postMessage(null);
+  })()`;
+  window.holder = new Worker(URL.createObjectURL(new Blob([holder], { type: 'text/javascript' })));
+  return new Promise((resolve, onerror) =>
+    Object.assign(window.holder, { onmessage: () => resolve(), onerror }),
+  );
+}
+
+test('the app waits for the last page to let go of its store', async ({ shop, openPhone }) => {
+  await shop.addJob();
+  const phone = await openPhone('operator', { at: '/jobs' });
+  await see(phone, 'J-1001');
+  await phone.goto('about:blank');
+  const last = await phone.context().newPage();
+  await last.goto(`${shop.url}/app/metadata.json`);
+  await last.evaluate(holdStoreFiles);
+
+  await phone.open('/jobs');
+  await expect(phone.getByLabel('Loading', { exact: true })).toBeVisible();
+  await phone.waitForTimeout(2000);
+  await last.close();
+  await see(phone, 'J-1001');
+});
