@@ -1,6 +1,7 @@
 // Copies an SQLite shop while it is in use, and checks that a copy is sound.
+import { once } from 'node:events';
 import { open, rename, rm } from 'node:fs/promises';
-import Database from 'better-sqlite3';
+import { Worker } from 'node:worker_threads';
 import { isDamage, makePrivateFile } from '../database/sqlite.js';
 import { SetupError } from '../SetupError.js';
 
@@ -14,27 +15,11 @@ export async function flushToDisk(file) {
   await handle.sync().finally(() => handle.close());
 }
 
-async function copyPages(from, to) {
-  const source = new Database(from, { readonly: true, fileMustExist: true });
-  try {
-    // An open read pins one moment. Otherwise every write would start the copy again.
-    source.exec('begin; select count(*) from sqlite_schema');
-    await source.backup(to);
-  } finally {
-    source.close();
-  }
-}
-
-function sealAndCheck(file, origin) {
-  const copy = new Database(file);
-  try {
-    copy.pragma('journal_mode = DELETE');
-    if (copy.pragma('integrity_check(1)', { simple: true }) !== 'ok') {
-      throw new SetupError(`${origin} is damaged.`);
-    }
-  } finally {
-    copy.close();
-  }
+async function copyAndCheck(from, to) {
+  const copier = new Worker(new URL('copier.js', import.meta.url), { workerData: { from, to } });
+  const [{ sound, failure }] = await once(copier, 'message');
+  if (failure) throw Object.assign(new Error(failure.message), failure);
+  if (!sound) throw new SetupError(`${from} is damaged.`);
 }
 
 /** The copy is one file, and gets its name only once it is whole, checked and on the disk. */
@@ -42,8 +27,7 @@ export async function snapshot(from, to) {
   const partial = `${to}.${process.pid}.partial`;
   try {
     makePrivateFile(partial);
-    await copyPages(from, partial);
-    sealAndCheck(partial, from);
+    await copyAndCheck(from, partial);
     await flushToDisk(partial);
     await rename(partial, to);
     return to;
