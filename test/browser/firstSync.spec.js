@@ -128,3 +128,15 @@ test('the app waits for the last page to let go of its store', async ({ shop, op
   await last.close();
   await see(phone, 'J-1001');
 });
+
+test('a page whose SQLite worker did not load says to reload it', async ({ openPhone }) => {
+  const phone = await openPhone('operator');
+  await expect(phone.control('Type job number')).toBeVisible();
+  await phone.context().clock.install();
+  await phone.context().route(/\/worker-\w+\.js/, (route) => route.abort());
+  await phone.reload();
+  await expect(async () => {
+    await phone.context().clock.fastForward(30_000);
+    await expect(phone.getByText(/then reload this page/)).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 15_000 });
+});
