@@ -11,14 +11,13 @@ import { changedRecords, isFarBehind, readSpan } from './pages.js';
 const gzip = promisify(zlib.gzip);
 // Pages are shorter while phones wait in line, which shortens the wait and leaves less garbage.
 const CROWDED_SPAN = 2000;
+const NO_ROWS = '[]';
 
 const inSpan = (query, [siteId, from, to]) =>
   query.where('siteId', '=', siteId).where('seq', '>', from).where('seq', '<=', to);
 
-function rowsQuery(trx, entity) {
-  const { table, columns } = layoutOf(entity);
-  return trx.selectFrom(table).select(jsonRows(trx, columns).as('rows'));
-}
+const rowsQuery = (trx, entity, columns = layoutOf(entity).columns) =>
+  trx.selectFrom(layoutOf(entity).table).select(jsonRows(trx, columns).as('rows'));
 
 // A job whose own last change falls on a later page comes with its entries all the same.
 function jobsWithLaterOnes(trx, bounds) {
@@ -32,23 +31,38 @@ function jobsWithLaterOnes(trx, bounds) {
   return rowsQuery(trx, 'job').where('siteId', '=', bounds[0]).where('id', 'in', all).execute();
 }
 
-async function rowsText(span, entity) {
+// A phone pays for every cell, and most shops leave whole columns empty.
+async function columnsInUse(trx, entity, bounds) {
+  const { table, columns } = layoutOf(entity);
+  const counts = (eb) => columns.map((name) => eb.fn.count(name).as(name));
+  const [used] = await runCompiled(trx, `columns of ${entity}`, bounds, () =>
+    inSpan(trx.selectFrom(table).select(counts), bounds),
+  );
+  return columns.filter((name) => used[name] > 0);
+}
+
+async function readTable(span, entity) {
   const { trx, siteId, from, to, more } = span;
   const { name, inPull } = entity;
-  if (inPull) return JSON.stringify((await changedRecords(span, entity)).map(layoutOf(name).toRow));
+  const { columns: all, toRow } = layoutOf(name);
+  if (inPull) {
+    return { columns: all, rows: JSON.stringify((await changedRecords(span, entity)).map(toRow)) };
+  }
   const bounds = [siteId, from, to];
-  const [{ rows }] = await (name === 'job' && more
-    ? jobsWithLaterOnes(trx, bounds)
-    : runCompiled(trx, `rows of ${name}`, bounds, () => inSpan(rowsQuery(trx, name), bounds)));
-  return rows;
+  if (name === 'job' && more) return { columns: all, ...(await jobsWithLaterOnes(trx, bounds))[0] };
+  const columns = more ? await columnsInUse(trx, name, bounds) : all;
+  if (columns.length === 0) return { rows: NO_ROWS };
+  const [{ rows }] = await runCompiled(trx, `rows of ${name}: ${columns}`, bounds, () =>
+    inSpan(rowsQuery(trx, name, columns), bounds),
+  );
+  return { columns, rows };
 }
 
 async function readTables(span) {
   const tables = [];
   for (const entity of ENTITIES.values()) {
-    const rows = await rowsText(span, entity);
-    const { columns } = layoutOf(entity.name);
-    if (rows !== '[]') tables.push({ entity: entity.name, columns, rows });
+    const table = await readTable(span, entity);
+    if (table.rows !== NO_ROWS) tables.push({ entity: entity.name, ...table });
   }
   return tables;
 }
