@@ -6,6 +6,7 @@ export const EVERYTHING = '*';
 // `sqlite` has expo-sqlite's async interface. A turn is given `tx`: { all, run, changed }.
 export function connect(sqlite) {
   let last = Promise.resolve();
+  let flushing = null;
   const listeners = new Set();
 
   // A failed statement may have rolled its transaction back. Were the failure caught and passed
@@ -26,8 +27,13 @@ export function connect(sqlite) {
     return result;
   }
 
-  const write = (turn) =>
+  // A power cut may undo a write that is not flushed, though never by halves, and not once a later
+  // one has been flushed. That suits only what the server can send again.
+  const write = (turn, { flush = true } = {}) =>
     read(async (tx) => {
+      if (flushing !== flush)
+        await sqlite.execAsync(`PRAGMA synchronous = ${flush ? 'FULL' : 'NORMAL'}`);
+      flushing = flush;
       await sqlite.execAsync('BEGIN IMMEDIATE');
       let result;
       try {

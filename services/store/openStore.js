@@ -10,7 +10,7 @@ import { createRightOfWay } from './rightOfWay.js';
 import { saveChange } from './saving.js';
 
 export async function openStore(sqlite, { newId, now = Date.now }) {
-  await sqlite.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await sqlite.execAsync('PRAGMA journal_mode = WAL');
   // A long insert would otherwise keep its undo log in a temporary file.
   await sqlite.execAsync('PRAGMA temp_store = MEMORY');
   // The default of 2 MB is less than the index that a large shop's search reads.

@@ -40,7 +40,7 @@ export async function pullPage(link) {
     await write((tx) => startOver(tx, page.cursor, store.now()));
     return 0;
   }
-  const take = () => write((tx) => takePage(tx, page, store.now()));
+  const take = () => write((tx) => takePage(tx, page, store.now()), { flush: !page.more });
   if (page.more) {
     await storeAndFetchAhead(link, page, take);
     return readCursor(page.cursor).seq / readCursor(page.head).seq;

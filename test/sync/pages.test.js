@@ -6,6 +6,9 @@ import { openDevice } from '../support/device.js';
 import { newJob, newPoint, send } from '../support/quickChanges.js';
 import { openShopFloor } from '../support/shopFloor.js';
 
+// SQLite's number for `synchronous = FULL`.
+const FULL = 2;
+
 test('a first sync in pages brings every row, and a save made on the way', async (t) => {
   const floor = await openShopFloor(t);
   const early = await floor.newJob({ jobNumber: 'J-0' });
@@ -28,6 +31,14 @@ test('a first sync in pages brings every row, and a save made on the way', async
     first.tables.find(({ entity }) => entity === 'job').rows.some(([id]) => id === early.id),
   );
 
+  const { runAsync, database } = phone.sqlite;
+  const flushing = new Set();
+  phone.sqlite.runAsync = (sql, values) => {
+    if (/INTO pendingChanges/.test(sql))
+      flushing.add(database.pragma('synchronous')[0].synchronous);
+    return runAsync(sql, values);
+  };
+
   let saving;
   const stop = phone.store.watch(
     (store) => store.get('job', early.id),
@@ -47,6 +58,7 @@ test('a first sync in pages brings every row, and a save made on the way', async
   assert.equal(await phone.store.count('stage'), 9 * 1202);
   assert.deepEqual((await phone.store.countJobs()).byStatus, { open: 1201, on_hold: 1 });
   assert.equal(phone.state.progress, null);
+  assert.deepEqual([...flushing], [FULL], 'a save between pages is flushed');
 });
 
 test('line breaks and quotes in what people typed come through a page as they were', async (t) => {
