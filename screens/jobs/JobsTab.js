@@ -51,25 +51,31 @@ function LabelActions({ choice, filters }) {
   );
 }
 
+function useJobList(filters, limit) {
+  const paused = !useIsFocused();
+  const arriving = useQueue(({ progress }) => progress !== null) && !isNarrowed(filters);
+  const { data: soFar } = useLive((store) => store.countJobs(), [], {
+    paused: paused || !arriving,
+  });
+  // Each page of a long sync brings newer jobs, which would replace the rows under a finger.
+  const still = arriving && soFar?.total >= PAGE;
+  const list = useLive(
+    async (store) => ({ filters, ...(await store.jobList({ ...filters, limit })) }),
+    [filters, limit],
+    { paused, still },
+  );
+  return still && list.data ? { ...list, data: { ...list.data, counts: soFar } } : list;
+}
+
 export function JobsTab() {
   const supervisor = SUPERVISORS.includes(useUser().role);
   const [{ filters, limit }, setView] = useState({ filters: NO_FILTERS, limit: PAGE });
   const filter = (wanted) => setView({ filters: wanted, limit: PAGE });
   const choice = useLabelChoice();
 
-  const paused = !useIsFocused();
-  const counts = useLive((store) => store.countJobs(filters), [filters], { paused });
-  const arriving = useQueue(({ progress }) => progress !== null);
-  // Each page of a long sync brings newer jobs, which would replace the rows under a finger.
-  const still = arriving && !isNarrowed(filters) && counts.data?.total >= PAGE;
-  const list = useLive(
-    async (store) => ({ filters, jobs: await store.listJobs({ ...filters, limit }) }),
-    [filters, limit],
-    { paused, still },
-  );
-  const { jobs = [], filters: shown = NO_FILTERS } = list.data ?? {};
-  const filtered = [filters, shown].some(isNarrowed);
-  const hasList = Boolean(counts.data) && (filtered || jobs.length > 0);
+  const list = useJobList(filters, limit);
+  const { jobs = [], counts, filters: shown = NO_FILTERS } = list.data ?? {};
+  const hasList = [filters, shown].some(isNarrowed) || jobs.length > 0;
 
   const renderItem = ({ item }) => (
     <JobItem
@@ -81,13 +87,12 @@ export function JobsTab() {
   );
 
   function body() {
-    const failed = [list, counts].find(({ error }) => error);
-    if (failed) return <ErrorState error={failed.error} onRetry={failed.retry} />;
-    if (!list.data || !counts.data) return <LoadingState />;
+    if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
+    if (!list.data) return <LoadingState />;
     if (!hasList) return <NoJobs onCreate={supervisor ? create : undefined} />;
     return (
       <>
-        <JobFilters filters={filters} counts={counts.data} onChange={filter} />
+        <JobFilters filters={filters} counts={counts} onChange={filter} />
         <Arrival />
         <FlatList
           {...LIST_PROPS}

@@ -3,8 +3,8 @@ import { jobKeyOf } from '../../domain/jobNumber.js';
 import { layoutOf } from '../../domain/tables/rows.js';
 import { asList, IN_LIST } from './connection.js';
 
-// As the index jobs_listed has it, so that a search never opens the rows that it passes over.
-const WORDS = `partDescription || char(10) || coalesce(customerRef, '')`;
+// As the indexes have it, so that a search never opens the rows that it passes over.
+const WORDS = `jobKey || char(10) || partDescription || char(10) || coalesce(customerRef, '')`;
 const IN_FURNACE = `id IN (SELECT jobId FROM heatTreatments WHERE verdict = 'running')`;
 
 function inEitherCase(letter) {
@@ -22,12 +22,14 @@ function containing(column, text) {
 function searchTest(search, numbersOnly) {
   const [inNumber, key] = containing('jobKey', jobKeyOf(search));
   const [inWords, words] = containing(WORDS, search.trim());
-  return numbersOnly ? [inNumber, key] : [`(${inNumber} OR ${inWords})`, key, words];
+  if (numbersOnly) return [inNumber, key];
+  if (key === words.toUpperCase()) return [inWords, words];
+  return [`(${inNumber} OR ${inWords})`, key, words];
 }
 
-function filtered({ search = '', numbersOnly = false, key, status, stage, ids, running }) {
+function filtered({ search = '', numbersOnly, key, status, stage, ids, running }, searched) {
   const tests = search.trim() ? [searchTest(search, numbersOnly)] : [];
-  const index = tests.length > 0 && !ids && !running ? 'INDEXED BY jobs_listed' : '';
+  const index = tests.length > 0 && !running ? `INDEXED BY ${searched}` : '';
   if (key) tests.push(['jobKey = ?', key]);
   // The plus has SQLite start from the one number or the furnace's few jobs, not a whole stage.
   const last = key || running ? '+' : '';
@@ -45,7 +47,7 @@ export async function listJobs(tx, { limit = 50, ...filters } = {}) {
   // Each order is that of an index, so a list stops at the limit with no sorting.
   const closedLast = key || !filters.status ? `status IN ('dispatched', 'cancelled'),` : '';
   function listed(wanted) {
-    const [from, ...values] = filtered(wanted);
+    const [from, ...values] = filtered(wanted, 'jobs_listed');
     return tx.all(
       `SELECT * ${from} ORDER BY ${closedLast} createdAt DESC LIMIT ?`,
       ...values,
@@ -59,7 +61,7 @@ export async function listJobs(tx, { limit = 50, ...filters } = {}) {
 
 // Triggers keep the counts of all jobs. Only a search has to count its matches.
 function countsOf(tx, filters) {
-  const [from, ...values] = filtered(filters);
+  const [from, ...values] = filtered(filters, 'jobs_counted');
   const counted =
     values.length > 0 ? `count(*) AS count ${from}` : 'sum(count) AS count FROM jobCounts';
   return tx.all(`SELECT status, currentStage, ${counted} GROUP BY 1, 2`, ...values);
@@ -81,4 +83,13 @@ export async function countJobs(tx, { status, stage, running, ...filters } = {})
   const [heated, ...heatedValues] = filtered({ ...filters, stage, running: true });
   counts.running = (await tx.all(`SELECT count(*) AS count ${heated}`, ...heatedValues))[0].count;
   return running ? { ...counts, total: counts.running } : counts;
+}
+
+/** The list and its counts. A search that found all of its few matches counts just those. */
+export async function readJobList(tx, { limit, ...filters }) {
+  const jobs = await listJobs(tx, { ...filters, limit });
+  const { search, ...others } = filters;
+  const isWhole = search && jobs.length < limit && !Object.values(others).some(Boolean);
+  const counted = isWhole ? { ids: jobs.map(({ id }) => id) } : filters;
+  return { jobs, counts: await countJobs(tx, counted) };
 }

@@ -53,12 +53,15 @@ const OWN_SQL = {
     CREATE INDEX jobs_stage
       ON jobs (currentStage, status IN ('dispatched', 'cancelled'), createdAt DESC);
     CREATE INDEX jobs_listed ON jobs (status IN ('dispatched', 'cancelled'), createdAt DESC)`,
-  // A search reads this narrow index from end to end, in the list's order, and not the table.
+  // A search reads these narrow indexes and not the table: one in the list's order, one in the counts'.
   'job-search': `
     DROP INDEX jobs_listed;
     CREATE INDEX jobs_listed ON jobs (
       status IN ('dispatched', 'cancelled'), createdAt DESC, status, currentStage, jobKey,
-      partDescription || char(10) || coalesce(customerRef, ''))`,
+      jobKey || char(10) || partDescription || char(10) || coalesce(customerRef, ''));
+    CREATE INDEX jobs_counted ON jobs (
+      status, currentStage, jobKey,
+      jobKey || char(10) || partDescription || char(10) || coalesce(customerRef, ''))`,
 };
 
 export async function migrateStore(db) {

@@ -2,7 +2,7 @@
 import { inOrder } from '../../domain/order.js';
 import { readCard } from './card.js';
 import { EVERYTHING } from './connection.js';
-import { countJobs, listJobs } from './jobList.js';
+import { countJobs, listJobs, readJobList } from './jobList.js';
 import { readNote, rememberedNote } from './notes.js';
 import { QUEUE_TOPIC, countUnsent, readJobMark, readMarks, readUnsent } from './pending.js';
 import { phoneBooks, topicOf } from './tables.js';
@@ -11,6 +11,10 @@ export function createReader(connection, onTopic = () => {}) {
   function ask(topic, question) {
     onTopic(topic);
     return connection.read(question);
+  }
+  function askWithFurnace(question) {
+    onTopic('heatTreatment');
+    return ask('job', question);
   }
   const listTopic = (entity, where) =>
     topicOf(entity, typeof where?.jobId === 'string' && where.jobId);
@@ -31,10 +35,8 @@ export function createReader(connection, onTopic = () => {}) {
       if (filters?.running) onTopic('heatTreatment');
       return ask('job', (tx) => listJobs(tx, filters));
     },
-    countJobs(filters) {
-      onTopic('heatTreatment');
-      return ask('job', (tx) => countJobs(tx, filters));
-    },
+    countJobs: (filters) => askWithFurnace((tx) => countJobs(tx, filters)),
+    jobList: (filters) => askWithFurnace((tx) => readJobList(tx, filters)),
     unsent: () => ask(QUEUE_TOPIC, readUnsent),
     marks: () => ask(QUEUE_TOPIC, readMarks),
     jobMark: (jobId) => ask(QUEUE_TOPIC, (tx) => readJobMark(tx, jobId)),
