@@ -53,6 +53,8 @@ export const moveWords = {
 
 export const logWords = {
   title: 'History',
+  empty: 'No history on this phone yet',
+  emptyHelp: 'It arrives with the next sync.',
   all: (count) => `Show all ${count} events`,
   ticked: 'Ticked',
   unticked: 'Not ticked',

@@ -30,6 +30,7 @@ export const measuringWords = {
   noGauge: 'No gauge',
   chooseGauge: 'Choose a gauge',
   noGauges: 'A supervisor adds gauges in Setup.',
+  gaugesUnread: 'The gauges could not be read',
   due: (day) => `Calibration due ${day}`,
   overdue: (day) => `Calibration was due ${day}`,
   done: 'Done',

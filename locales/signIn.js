@@ -32,6 +32,8 @@ export const passkeyWords = {
   signIn: 'Sign in with a passkey',
   title: 'Passkeys',
   why: 'A passkey signs you in with your face, fingerprint or screen lock. Add one only on a device of your own.',
+  none: 'No passkeys yet',
+  unread: 'Your passkeys could not be read',
   add: 'Add a passkey',
   added: 'Passkey added',
   notUsed: 'No passkey was used. Try again, or sign in with a code.',

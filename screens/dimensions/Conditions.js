@@ -1,7 +1,15 @@
 // The gauge and the part's temperature, which go with every reading until they are changed.
 import { useState } from 'react';
 import { byName } from '../../components/form/showValue.js';
-import { Button, Icon, openSheet, Row, TextField, Type } from '../../components/kit/index.js';
+import {
+  Button,
+  Icon,
+  Notice,
+  openSheet,
+  Row,
+  TextField,
+  Type,
+} from '../../components/kit/index.js';
 import { dimension } from '../../domain/entities/dimension.js';
 import { gaugeTitle, isOverdue } from '../../domain/entities/gauge.js';
 import { readForm } from '../../domain/forms.js';
@@ -15,6 +23,10 @@ export const overdueWarning = (gauge) =>
   gauge && isOverdue(gauge.dueOn, dayOf(Date.now()))
     ? words.overdue(showDay(gauge.dueOn))
     : undefined;
+
+export const GaugesUnread = ({ error }) => (
+  <Notice tone="danger" title={words.gaugesUnread} message={error.message} />
+);
 
 function ConditionsSheet({ start, gauges, error, close }) {
   const [gaugeId, setGaugeId] = useState(start.gauge?.id ?? null);
@@ -65,11 +77,9 @@ function ConditionsSheet({ start, gauges, error, close }) {
         onSubmitEditing={finish}
         error={tried ? problems.partTempC : undefined}
       />
-      {gauges.length > 0 ? (
-        [...[...gauges].sort(byName), null].map(option)
-      ) : (
-        <Type tone="muted">{error?.message ?? words.noGauges}</Type>
-      )}
+      {gauges.length > 0 && [...[...gauges].sort(byName), null].map(option)}
+      {error && <GaugesUnread error={error} />}
+      {!error && gauges.length === 0 && <Type tone="muted">{words.noGauges}</Type>}
       <Button title={words.done} onPress={finish} />
     </>
   );
@@ -88,7 +98,7 @@ export function useConditions() {
     });
     if (!chosen) return;
     setPartTempC(chosen.partTempC);
-    await chooseGauge(chosen.gaugeId);
+    if (!error) await chooseGauge(chosen.gaugeId);
   }
   return { gauge, partTempC, loading, change };
 }

@@ -24,7 +24,7 @@ import { useGauge } from '../../hooks/useGauge.js';
 import { entryWords, measuringWords as words } from '../../locales/measuring.js';
 import { dayOf } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
-import { overdueWarning } from './Conditions.js';
+import { GaugesUnread, overdueWarning } from './Conditions.js';
 import { confirmIfWild } from './useMeasuring.js';
 
 const CARRIED = [
@@ -61,7 +61,7 @@ export function QuickEntry({ view, entry: record, form: shared }) {
   const params = useLocalSearchParams();
   const decimalMark = deviceDecimalMark();
   const entity = useMemo(() => quickEntryForm(decimalMark), [decimalMark]);
-  const { gauge, gauges, gaugeWithId, chooseGauge, loading } = useGauge();
+  const { gauge, gauges, gaugeWithId, chooseGauge, loading, error } = useGauge();
   const calloutInput = useCalloutInput();
   const [source] = useState(() => sheet.resultOf.get(record?.id ?? params.again));
   const again = record ? undefined : source?.reading;
@@ -121,7 +121,7 @@ export function QuickEntry({ view, entry: record, form: shared }) {
     if (!unchanged && !(await confirmIfWild({ reading: measured, requirement }))) return false;
     if (!(await shared.beforeSave())) return false;
     if (record) return payload;
-    await chooseGauge(values.gaugeId);
+    if (!error) await chooseGauge(values.gaugeId);
     const conditions = { gauge: gaugeWithId(values.gaugeId), partTempC: values.partTempC };
     return { ...payload, ...traceFields(conditions, dayOf(Date.now())) };
   }
@@ -135,6 +135,7 @@ export function QuickEntry({ view, entry: record, form: shared }) {
         ...shared.fixed,
         ...(again && { supersedesId: again.id, planFeatureId, station, direction, balloon }),
       }}
+      below={error && <GaugesUnread error={error} />}
       above={(values, form) =>
         given ? (
           <Given result={source} again={Boolean(again)} />

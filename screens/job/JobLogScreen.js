@@ -1,7 +1,14 @@
 // A job's whole history, read a page further as it is scrolled.
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Card, ErrorState, LIST_PROPS, LoadingState, Screen } from '../../components/kit/index.js';
+import {
+  Card,
+  EmptyState,
+  ErrorState,
+  LIST_PROPS,
+  LoadingState,
+  Screen,
+} from '../../components/kit/index.js';
 import { useLive } from '../../hooks/useLive.js';
 import { usePeople } from '../../hooks/useShop.js';
 import { logWords } from '../../locales/jobDetail.js';
@@ -15,6 +22,13 @@ function WholeLog({ job }) {
   const nameOf = usePeople();
   const [most, setMost] = useState(PAGE);
   const { data, error, retry } = useLive((store) => readLog(store, job.id, most), [job.id, most]);
+
+  let nothing = (
+    <EmptyState icon="time-outline" title={logWords.empty} message={logWords.emptyHelp} />
+  );
+  if (error) nothing = <ErrorState error={error} onRetry={retry} />;
+  else if (!data) nothing = <LoadingState />;
+
   return (
     <Screen title={logWords.title} subtitle={job.jobNumber} backTo={jobPath(job.id)} scroll={false}>
       <FlatList
@@ -31,7 +45,7 @@ function WholeLog({ job }) {
           </Card>
         )}
         onEndReached={() => data && data.total > most && setMost(data.events.length + PAGE)}
-        ListEmptyComponent={error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}
+        ListEmptyComponent={nothing}
       />
     </Screen>
   );

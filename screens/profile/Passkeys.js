@@ -4,6 +4,7 @@ import {
   askToConfirm,
   Group,
   IconButton,
+  LoadingState,
   Notice,
   Row,
   showToast,
@@ -12,6 +13,7 @@ import { useAttempt } from '../../hooks/useAttempt.js';
 import { usePasskeysWork } from '../../hooks/usePasskeysWork.js';
 import { useOutOfReach } from '../../hooks/useQueueState.js';
 import { useRemote } from '../../hooks/useRemote.js';
+import { kitWords } from '../../locales/kit.js';
 import { passkeyWords as words } from '../../locales/signIn.js';
 import { addPasskey } from '../../services/passkeys.js';
 import { useSession } from '../../stores/sessionStore.js';
@@ -25,7 +27,7 @@ function PasskeyList() {
     error: unread,
     reload,
   } = useRemote(useCallback(async () => api.get('/passkeys'), [api]));
-  const { attempt, busy, error = unread } = useAttempt();
+  const { attempt, busy, error } = useAttempt();
   const passkeys = data?.passkeys ?? [];
 
   const add = () =>
@@ -47,11 +49,19 @@ function PasskeyList() {
       reload();
     });
 
+  if (unread) {
+    const action = { title: kitWords.retry, onPress: reload };
+    return <Notice tone="danger" title={words.unread} message={unread.message} action={action} />;
+  }
   // A lost phone's passkey can be removed from any device.
   if (!canAdd && passkeys.length === 0) return null;
   return (
     <>
       <Group title={words.title} footnote={words.why}>
+        {!data && <LoadingState />}
+        {data && passkeys.length === 0 && (
+          <Row icon="key-outline" tone="neutral" title={words.none} />
+        )}
         {passkeys.map((passkey) => (
           <Row
             key={passkey.id}

@@ -1,6 +1,6 @@
 // The signed-in person's changes that were refused ("review") or keep failing ("stuck").
 import { useState } from 'react';
-import { Button, Notice, SectionTitle } from '../../components/kit/index.js';
+import { Button, LoadingState, Notice, SectionTitle } from '../../components/kit/index.js';
 import { useLive } from '../../hooks/useLive.js';
 import { useUser } from '../../hooks/useShop.js';
 import { kitWords } from '../../locales/kit.js';
@@ -13,8 +13,8 @@ const AT_A_TIME = 5;
 function ChangeList({ mark }) {
   const { id } = useUser();
   const [shown, setShown] = useState(AT_A_TIME);
-  const { data: unsent = [], error, retry } = useLive((store) => store.unsent());
-  const changes = unsent.filter((change) => change.authorId === id && change.mark === mark);
+  const { data: unsent, error, retry } = useLive((store) => store.unsent());
+  const changes = (unsent ?? []).filter((change) => change.authorId === id && change.mark === mark);
   const more = Math.min(AT_A_TIME, changes.length - shown);
 
   if (error)
@@ -25,6 +25,7 @@ function ChangeList({ mark }) {
         action={{ title: kitWords.retry, onPress: retry }}
       />
     );
+  if (!unsent) return <LoadingState />;
   if (changes.length === 0) return null;
   return (
     <>

@@ -13,12 +13,17 @@ export const newJob = (jobNumber) => creation('job', { jobNumber, partDescriptio
 export const newPoint = (jobId, point) =>
   creation('deposition', { jobId, point, thicknessMm: 3.2 });
 
+export function recordsOf(results) {
+  const refused = results.find(({ status }) => status >= 300);
+  if (refused) throw new Error(JSON.stringify(refused));
+  return results.map(({ record }) => record);
+}
+
 /** Sends changes as `person`, and answers with their records. Any refusal throws. */
 export async function send(person, ...changes) {
   const { body } = await person.call('POST', '/changes', { changes });
-  const refused = body.results ? body.results.find(({ status }) => status >= 300) : body;
-  if (refused) throw new Error(JSON.stringify(refused));
-  return body.results.map(({ record }) => record);
+  if (!body.results) throw new Error(JSON.stringify(body));
+  return recordsOf(body.results);
 }
 
 export async function pointsOf(person, jobId) {

@@ -1,6 +1,7 @@
 // Stand-ins for native modules, written from their source. Each is built when first imported.
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { openNodeSqlite } from '../nodeSqlite.js';
 import { phone } from './phone.js';
 
 export function subscribe(listeners, listener) {
@@ -26,6 +27,17 @@ export const plainStore = () => ({
   getItemSync: (key) => phone.plainStore.get(key) ?? null,
   setItemSync: (key, value) => void phone.plainStore.set(key, value),
   removeItemSync: (key) => phone.plainStore.delete(key),
+});
+
+export const sqlite = () => ({
+  async openDatabaseAsync() {
+    const opened = openNodeSqlite();
+    async function getAllAsync(sql, values) {
+      if (phone.gate) await phone.gate(sql);
+      return opened.getAllAsync(sql, values);
+    }
+    return { ...opened, getAllAsync };
+  },
 });
 
 export const network = () => ({

@@ -15,6 +15,8 @@ export function unboxPhone() {
     appStateListeners: new Set(),
     // Each as "GET /jobs", whether or not it got through.
     requests: [],
+    // Awaited with each such request and with the SQL of each read, so it can hold or fail them.
+    gate: null,
     // `view` holds the mounted camera's props. `answer` is what the user says when asked.
     camera: { permission: 'granted', answer: 'granted', canAskAgain: false, view: null },
     buzzes: [],

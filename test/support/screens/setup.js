@@ -14,6 +14,7 @@ jest.mock('expo-haptics', () => require('./nativeMocks.js').haptics());
 jest.mock('expo-network', () => require('./nativeMocks.js').network());
 jest.mock('expo-print', () => require('./nativeMocks.js').print());
 jest.mock('expo-secure-store', () => require('./nativeMocks.js').secureStore());
+jest.mock('expo-sqlite', () => require('./nativeMocks.js').sqlite());
 jest.mock('expo-sqlite/kv-store', () => require('./nativeMocks.js').plainStore());
 jest.mock('expo-sharing', () => require('./nativeMocks.js').sharing());
 jest.mock('expo-clipboard', () => ({
@@ -27,9 +28,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => require('../nodeSqlite.js').openNodeSqlite(),
-}));
 
 // The app keeps a site's store open, and each phone in a test needs its own.
 jest.mock('../../../services/siteStore.js', () => {
@@ -41,7 +39,9 @@ jest.mock('../../../services/siteStore.js', () => {
 const http = axios.getAdapter('http');
 axios.defaults.proxy = false;
 axios.defaults.adapter = async (config) => {
-  phone.requests.push(`${config.method.toUpperCase()} ${config.url}`);
+  const request = `${config.method.toUpperCase()} ${config.url}`;
+  phone.requests.push(request);
+  if (phone.gate) await phone.gate(request);
   if (!phone.online) throw new Error('Network Error');
   return http(config);
 };
