@@ -1,45 +1,23 @@
 // Planning, measuring, approving and printing, in Chromium against the real server.
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 import QRCode from 'qrcode';
 import { measuredRoll } from '../../scripts/demo/measuredRoll.js';
 import { expect, test } from '../support/browser/fixtures.js';
+import { fillIn, keyIn } from '../support/browser/jobCard.js';
+import { readJob } from '../support/jobWork.js';
 
 const MARKUP = '<img src=x onerror=alert(1)><b>Neck</b>';
 const READINGS =
   `298.62 298.58 297.91 297.84 297.36 297.22 297.88 297.80 298.55 298.57 140.028 140.031
   140.024 140.026 90.11 90.14 1250.3 0.03 2.5010 2.4950`.split(/\s+/);
 
-const send = (colleague, changes) =>
-  colleague.post('/changes', {
-    changes: changes.map((change) => ({ id: crypto.randomUUID(), ...change })),
-  });
-
 async function rollJob(shop, ...parts) {
   const job = await shop.addJob({ partDescription: 'Caster roll', material: '42CrMo4' });
   const roll = measuredRoll(job.id, new Date().toISOString().slice(0, 10));
-  await send(
-    await shop.as('supervisor'),
-    parts.flatMap((part) => roll[part]),
-  );
+  await (await shop.as('supervisor')).send(parts.flatMap((part) => roll[part]));
   return job;
 }
 
-async function keyIn(phone, text) {
-  for (const key of text) await phone.press(key === '.' ? 'Decimal mark' : key);
-}
-
-const readingsOn = async (shop, job) =>
-  (await (await shop.as('supervisor')).get(`/jobs/${job.id}`)).dimensions;
-
-function keepPages(name, paper) {
-  for (let page = 1; process.env.SHOTS && page <= paper.pages; page += 1) {
-    writeFileSync(
-      path.join(process.env.SHOTS, `${name}-${page}.png`),
-      paper.picture({ page, dpi: 110 }),
-    );
-  }
-}
+const readingsOn = async (shop, job) => (await readJob(shop, job)).dimensions;
 
 test('20 readings taken offline are approved and printed by someone else', async ({
   shop,
@@ -81,7 +59,7 @@ test('20 readings taken offline are approved and printed by someone else', async
   await inspector.press('Dimension report');
   await inspector.getByRole('button', { name: /^Print/ }).click();
   const paper = await inspector.printed();
-  keepPages('report', paper);
+  paper.shots('report');
   expect(paper.pages).toBeGreaterThan(1);
   for (const words of [
     ...READINGS,
@@ -177,8 +155,8 @@ test('a plan is pasted, added to by hand and copied to the next job', async ({
   await expect(phone.text('Bore · Allowance 0.05 in')).toBeVisible();
   await phone.text('Gland').click();
   await phone.press('Move up');
-  const namesOn = async ({ id }) => {
-    const { planFeatures } = await (await shop.as('supervisor')).get(`/jobs/${id}`);
+  const namesOn = async (planned) => {
+    const { planFeatures } = await readJob(shop, planned);
     return planFeatures.sort((a, b) => a.position - b.position).map(({ name }) => name);
   };
   await expect.poll(() => namesOn(job)).toEqual(['Stem', 'Gland', 'Face']);
@@ -207,14 +185,13 @@ test('post-machining shows the size before welding, and takes a quick entry', as
   await phone.press('Back');
 
   await phone.press('Quick entry');
-  const typed = {
+  await fillIn(phone, {
     'Feature name': 'Keyway',
     Nominal: '20',
     'Tolerance +': '0.035',
     'Tolerance −': '0',
     Measured: '20.038',
-  };
-  for (const [label, text] of Object.entries(typed)) await phone.field(label).fill(text);
+  });
   await expect(phone.text('Oversize')).toBeVisible();
   await phone.shots('quick');
   await phone.press('Save');
@@ -231,7 +208,7 @@ test('post-machining shows the size before welding, and takes a quick entry', as
   await phone.press('Dimension report');
   await phone.getByRole('button', { name: /^Print/ }).click();
   const paper = await phone.printed();
-  keepPages('report-post', paper);
+  paper.shots('report-post');
   for (const words of [
     '20.000 to 20.035 mm',
     '20.038 mm',

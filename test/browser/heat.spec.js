@@ -1,32 +1,19 @@
 // A furnace cycle in Chromium: across a shift change, from a pasted log, and on paper.
-import { randomUUID } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import QRCode from 'qrcode';
+import { HOUR } from '../../domain/heat/units.js';
 import { expect, test } from '../support/browser/fixtures.js';
+import { keyIn } from '../support/browser/jobCard.js';
 import { GOOD, recorderText } from '../support/cycles.js';
 import { heatShop } from '../support/heatShop.js';
+import { readReference } from '../support/referenceData.js';
 
-const HOUR = 3_600_000;
 const local = (time) => new Date(time).toISOString().slice(0, 16);
 const hoursAgo = (hours) => Math.floor(Date.now() / 60_000) * 60_000 - hours * HOUR;
 const inUtc = { timezoneId: 'UTC' };
 
-async function send(colleague, changes) {
-  const { results } = await colleague.post('/changes', {
-    changes: changes.map((change) => ({ id: randomUUID(), ...change })),
-  });
-  expect(results.filter(({ status }) => status >= 300)).toEqual([]);
-}
-
 async function openCycle(phone, jobId) {
   await phone.open(`/job/${jobId}/stage/heat_treatment`);
   await phone.text('PWHT').click();
-}
-
-async function keepPaper(paper, name) {
-  if (process.env.SHOTS)
-    writeFileSync(path.join(process.env.SHOTS, `${name}.png`), paper.picture({ dpi: 80 }));
 }
 
 test('one inspector starts a cycle for two jobs offline, and the next shift finishes it', async ({
@@ -36,7 +23,7 @@ test('one inspector starts a cycle for two jobs offline, and the next shift fini
   const { changes, jobIds } = heatShop();
   const boss = await shop.as('supervisor');
   Object.assign(changes[0].payload, { maxHeatRateCH: null, maxCoolRateCH: null });
-  await send(boss, changes);
+  await boss.send(changes);
   const day = await openPhone('inspector', {
     ...inUtc,
     at: `/job/${jobIds[0]}/stage/heat_treatment`,
@@ -66,7 +53,7 @@ test('one inspector starts a cycle for two jobs offline, and the next shift fini
     await day.field('Read at').fill(local(start + hour * HOUR));
     await day.press('Done');
     for (const [index, value] of values.entries()) {
-      for (const digit of String(value)) await day.press(digit);
+      await keyIn(day, String(value));
       if (hour === 4 && index) await day.shots('heat-round');
       await day.press(index ? 'Save round' : 'Next');
     }
@@ -106,7 +93,8 @@ test('a pasted log draws its curve, and the record prints offline with text kept
   for (const { payload } of heat.changes)
     Object.assign(payload, { name: markup, partDescription: markup });
   const start = hoursAgo(18);
-  await send(await shop.as('supervisor'), [...heat.changes, ...heat.start(start)]);
+  const boss = await shop.as('supervisor');
+  await boss.send([...heat.changes, ...heat.start(start)]);
   const phone = await openPhone('inspector', inUtc);
   await openCycle(phone, heat.jobIds[0]);
   await phone.press('Paste a recorder log');
@@ -148,7 +136,7 @@ test('a pasted log draws its curve, and the record prints offline with text kept
   await phone.setOnline(false);
   await phone.getByRole('button', { name: /^Print/ }).click();
   const paper = await phone.printed();
-  await keepPaper(paper, 'heat-record');
+  paper.shots('heat-record');
   expect(paper.html).not.toMatch(/<(b|i|script)>/);
   for (const words of [
     'PASSED',
@@ -164,15 +152,13 @@ test('a pasted log draws its curve, and the record prints offline with text kept
 test('a real export is read and drawn', async ({ shop, openPhone }) => {
   test.skip(!process.env.REFERENCE_DATA, 'Needs REFERENCE_DATA');
   const heat = heatShop();
-  await send(await shop.as('supervisor'), [...heat.changes, ...heat.start(hoursAgo(1))]);
+  const boss = await shop.as('supervisor');
+  await boss.send([...heat.changes, ...heat.start(hoursAgo(1))]);
   const phone = await openPhone('inspector', inUtc);
   await openCycle(phone, heat.jobIds[0]);
   await phone.press('Paste a recorder log');
   await phone.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  const log = readFileSync(
-    path.join(process.env.REFERENCE_DATA, 'recorder-logs/omron-e5ar.txt'),
-    'utf8',
-  );
+  const log = readReference('recorder-logs', 'omron-e5ar.txt');
   await phone.evaluate((text) => navigator.clipboard.writeText(text), log);
   await phone.press('Paste from clipboard');
   await phone.press('Move the cycle to these times', 'switch');
@@ -186,12 +172,12 @@ test('a real export is read and drawn', async ({ shop, openPhone }) => {
 test('a failed record numbers its deviations on the curve', async ({ shop, openPhone }) => {
   const heat = heatShop();
   const start = hoursAgo(8);
-  const finish = { id: heat.loadId, version: 1, endAt: new Date(start + 7 * HOUR).toISOString() };
-  await send(await shop.as('supervisor'), [
+  const boss = await shop.as('supervisor');
+  await boss.send([
     ...heat.changes,
     ...heat.start(start),
     ...heat.rounds(GOOD.with(7, 662), start),
-    { entity: 'heatLoad', op: 'update', payload: finish },
+    heat.end(start),
   ]);
   const phone = await openPhone('operator', inUtc);
   await openCycle(phone, heat.jobIds[0]);
@@ -201,6 +187,6 @@ test('a failed record numbers its deviations on the curve', async ({ shop, openP
   await phone.shots('heat-deviations');
   await phone.getByRole('button', { name: /^Print/ }).click();
   const paper = await phone.printed();
-  await keepPaper(paper, 'heat-record-failed');
+  paper.shots('heat-record-failed');
   expect(paper.text).toMatch(/2\. Too hot: TC2 read 662 °C/);
 });

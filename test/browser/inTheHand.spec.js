@@ -2,6 +2,7 @@
 import { demoTest, expect } from '../support/browser/fixtures.js';
 import { fillIn, see } from '../support/browser/jobCard.js';
 import { addressOf } from '../support/browser/tour.js';
+import { readJob } from '../support/jobWork.js';
 
 const test = demoTest.extend({
   openAt: async ({ shop, openPhone }, provide) => {
@@ -16,8 +17,7 @@ const test = demoTest.extend({
 
 const MEASURE = '/job/J-1001/dimensions/measure';
 
-const jobOnServer = async (shop, number) =>
-  (await shop.as('supervisor')).get(`/jobs/${shop.jobs[number].id}`);
+const jobOnServer = (shop, number) => readJob(shop, shop.jobs[number]);
 const expectSizes = (shop, sizes) =>
   expect
     .poll(async () => (await jobOnServer(shop, 'J-1001')).dimensions.map((d) => d.measuredMm))

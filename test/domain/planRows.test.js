@@ -132,9 +132,10 @@ test('any text gives features or worded problems', () => {
     try {
       problems = readPlanRows(text).map((row) => row.problem ?? '');
     } catch (error) {
+      assert.equal(error.constructor, Error, error.stack);
       problems = [error.message];
     }
-    assert.doesNotMatch(problems.join(), /undefined|big\.js|not a function/);
+    assert.doesNotMatch(problems.join(), /undefined|of null|big\.js|not a function|not iterable/);
   };
   fc.assert(fc.property(fc.string({ unit: piece, maxLength: 40, size: 'max' }), check), {
     seed: 2768,

@@ -85,15 +85,13 @@ test('numbers that take turns from 1 are sensors, however close their readings',
 });
 
 test('a second time that times no readings moves none', () => {
-  for (const [heading, second] of [
+  for (const [heading, second, pattern] of [
     ['Started', () => at(-30)],
     ['Time UTC', (n) => at(n * 10 - 60)],
-    ['Remaining', (n) => `01:${5 - n}0:00`],
-    ['Programme', (n) => `05:${n}0:00`],
+    ['Remaining', (n) => `01:${5 - n}0:00`, 'HH:mm'],
+    ['Programme', (n) => `05:${n}0:00`, 'HH:mm'],
   ]) {
-    const rows = upTo(3).map(
-      (n) => `${at(n * 10, heading.length === 9 ? 'HH:mm' : undefined)},61${n},${second(n)},54${n}`,
-    );
+    const rows = upTo(3).map((n) => `${at(n * 10, pattern)},61${n},${second(n)},54${n}`);
     const log = read([`Time,Top,${heading},End`, rows], ON_THE_DAY);
     assert.deepEqual(pointsOf(log), ['0:610 10:611 20:612', '0:540 10:541 20:542'], heading);
   }

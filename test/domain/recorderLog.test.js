@@ -6,12 +6,12 @@ import fc from 'fast-check';
 import { LogError } from '../../domain/heat/log/logError.js';
 import { parseRecorderLog } from '../../domain/heat/recorderLog.js';
 import { recorderText } from '../support/cycles.js';
+import { read } from '../support/recorderLogs.js';
 
 process.env.TZ = 'Europe/Berlin';
 const seeded = { seed: 425, numRuns: 500 };
 const isoTimes = (log) => log.times.map((time) => new Date(time).toISOString().slice(0, 19));
 const steps = ({ times }) => times.slice(1).map((time, index) => (time - times[index]) / 60_000);
-const read = (lines, options) => parseRecorderLog(lines.join('\n'), options);
 
 const dayNumber = (time) => ((time + 3_600_000) / 86_400_000 + 25_569).toFixed(6);
 const SPELLINGS = [

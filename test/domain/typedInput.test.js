@@ -1,6 +1,8 @@
 // Numbers, forms and addresses as people type them.
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import { readMeasured } from '../../domain/dimensions/readings.js';
+import { requirementOf } from '../../domain/dimensions/requirement.js';
 import { formValues, readForm } from '../../domain/forms.js';
 import { readNumber, showNumber } from '../../domain/numbers.js';
 import { tidyAddress } from '../../services/api/serverAddress.js';
@@ -29,6 +31,14 @@ test('a number is shown with every typed decimal, and never rounded', () => {
   );
   const { payload, problems } = readForm('deposition', { point: 'A', thicknessMm: '3,10 MM' });
   assert.deepEqual([problems, formValues('deposition', payload).thicknessMm], [{}, '3.10']);
+});
+
+test('a decimal comma is a decimal mark, and a blank is no reading', () => {
+  const requirement = requirementOf({ callout: '1.15 +0.05/-0' });
+  assert.equal(readMeasured('1,15', requirement).measuredMm, 1.15);
+  for (const blank of ['', ' ']) assert.throws(() => readMeasured(blank, requirement), /Required/);
+  for (const typed of ['0', '-1.15'])
+    assert.throws(() => readMeasured(typed, requirement), /more than zero/);
 });
 
 test('a cross-field message shows while other fields are blank', () => {

@@ -2,36 +2,22 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { openStandIn } from '../support/standIn.js';
+import { openShopFloor } from '../support/shopFloor.js';
 
-const server = await openStandIn();
-after(() => server.close());
-const supervisor = await server.signIn('supervisor');
-const inspector = await server.signIn('inspector');
-const operator = await server.signIn('operator');
+const floor = await openShopFloor({ after });
+const { supervisor } = floor;
 
 const pick = (record, ...names) => names.map((name) => record[name]);
 
 async function openJob() {
-  const id = randomUUID();
-  await supervisor.call('POST', '/jobs', { id, jobNumber: id, partDescription: 'Roll' });
-  const read = async () => (await inspector.call('GET', `/jobs/${id}`)).body;
-  const stageOf = async (name) => (await read()).stages.find(({ stage }) => stage === name);
-  const post = (route, who, body) =>
-    who.call('POST', `/jobs/${id}/${route}`, { id: randomUUID(), ...body });
+  const job = await floor.newJob();
   return {
-    read,
-    stageOf,
-    measure: (body) => post('dimensions', operator, { phase: 'pre', feature: 'Barrel', ...body }),
-    plan: (body, who = inspector) => post('plan-features', who, { name: 'Barrel', ...body }),
-    edit: (route, { id: entryId, version }, body) =>
-      inspector.call('PUT', `/jobs/${id}/${route}/${entryId}`, { version, ...body }),
-    remove: (route, { id: entryId, version }) =>
-      inspector.call('DELETE', `/jobs/${id}/${route}/${entryId}?version=${version}`),
-    async approve(note, stage = 'pre_machining') {
-      const { version } = await stageOf(stage);
-      return inspector.call('PUT', `/jobs/${id}/stages/${stage}`, { state: 'done', version, note });
-    },
+    ...job,
+    measure: (body) =>
+      job.add('operator', 'dimensions', { phase: 'pre', feature: 'Barrel', ...body }),
+    plan: (body, who = 'inspector') => job.add(who, 'plan-features', { name: 'Barrel', ...body }),
+    edit: (...edit) => job.edit('inspector', ...edit),
+    approve: (note) => job.decide('inspector', 'pre_machining', 'done', note),
   };
 }
 
@@ -93,7 +79,7 @@ test('an edit is judged again, and cannot quietly contradict its callout', async
 
 test('a plan is for inspectors, keeps its order and starts no stage', async () => {
   const job = await openJob();
-  assert.equal((await job.plan({ callout: '50 h7' }, operator)).status, 403);
+  assert.equal((await job.plan({ callout: '50 h7' }, 'operator')).status, 403);
   assert.match(
     (await job.plan({ callout: '50 h7', finishCallout: '52' })).body.fields.finishCallout,
     /No tolerance/,
@@ -141,17 +127,17 @@ test('a reading keeps its requirement when the plan changes, and the approval la
       finishCallout: '52 h7',
     })
   ).body;
-  assert.equal((await job.stageOf('pre_machining')).state, 'done');
+  assert.equal((await job.stage('pre_machining')).state, 'done');
 
   feature = (await job.edit('plan-features', feature, { callout: '50 ±0.05' })).body;
-  assert.equal((await job.stageOf('pre_machining')).state, 'in_progress');
+  assert.equal((await job.stage('pre_machining')).state, 'in_progress');
   assert.deepEqual(pick((await job.read()).dimensions[0], 'callout', 'inTolerance'), [
     '50 ±0.1',
     true,
   ]);
   assert.match((await job.approve()).body.message, /before the plan changed/);
 
-  await job.remove('plan-features', feature);
+  await job.remove('inspector', 'plan-features', feature);
   assert.equal((await job.measure(reading)).status, 201);
 });
 

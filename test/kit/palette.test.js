@@ -31,8 +31,9 @@ for (const [scheme, palette] of Object.entries(PALETTES)) {
       ...inks.flatMap((ink) => grounds.map((ground) => [ink, ground])),
       [palette.onAction, palette.action],
     ];
+    // A colour that is not hex gives NaN, which must fail too.
     assert.deepEqual(
-      pairs.filter((pair) => contrast(...pair) < 4.5),
+      pairs.filter((pair) => !(contrast(...pair) >= 4.5)),
       [],
     );
   });

@@ -1,16 +1,14 @@
 // Callouts, both tolerance tables and published QIF results, from the folder in REFERENCE_DATA.
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
 import Big from 'big.js';
 import Papa from 'papaparse';
 import { parseCallout } from '../../domain/dimensions/callout.js';
 import { inToleranceOf, judge, requirementOf } from '../../domain/dimensions/requirement.js';
+import { readReference } from '../support/referenceData.js';
 
-const read = (name) => readFileSync(path.join(process.env.REFERENCE_DATA, name), 'utf8');
 const rowsOf = (name, count) => {
-  const rows = Papa.parse(read(name), { header: true, skipEmptyLines: true }).data;
+  const rows = Papa.parse(readReference(name), { header: true, skipEmptyLines: true }).data;
   assert.ok(rows.length >= count, `${name} has ${rows.length} rows`);
   return rows;
 };
@@ -21,7 +19,9 @@ function assertLimits(text, options, lower, upper) {
   assert.deepEqual([text, lowerMm, upperMm], [text, lower, upper]);
 }
 
-for (const { text, options, refused, lowerMm, upperMm } of JSON.parse(read('callouts.json'))) {
+for (const { text, options, refused, lowerMm, upperMm } of JSON.parse(
+  readReference('callouts.json'),
+)) {
   test(`callout "${text}"`, () => {
     if (refused) assert.throws(() => parseCallout(text, options), { name: 'Error' });
     else assertLimits(text, options, lowerMm, upperMm);

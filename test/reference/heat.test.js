@@ -1,16 +1,12 @@
 // Judges the reference cycles and reads real recorder exports from REFERENCE_DATA.
 import assert from 'node:assert/strict';
-import { readFileSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { judgeCycle } from '../../domain/heat/cycle.js';
 import { parseRecorderLog } from '../../domain/heat/recorderLog.js';
+import { readReference, referencePath } from '../support/referenceData.js';
 
-const folder = process.env.REFERENCE_DATA;
-assert.ok(folder, 'Set REFERENCE_DATA to the folder of reference data');
-const read = (...path) => readFileSync(join(folder, ...path), 'utf8');
-
-for (const { name, log, procedure, expected } of JSON.parse(read('cycles.json'))) {
+for (const { name, log, procedure, expected } of JSON.parse(readReference('cycles.json'))) {
   test(`cycle: ${name}`, () => {
     const { verdict, deviations, ...figures } = expected;
     const judged = judgeCycle(log, procedure);
@@ -24,13 +20,13 @@ for (const { name, log, procedure, expected } of JSON.parse(read('cycles.json'))
 
 // The folder's own README states each log's figures in a table.
 const numbersIn = (cell) => cell.split(', ').map((text) => Number(text.replaceAll(',', '')));
-for (const file of readdirSync(join(folder, 'recorder-logs'))) {
+for (const file of readdirSync(referencePath('recorder-logs'))) {
   test(`log: ${file}`, () => {
-    const row = read('README.md')
+    const row = readReference('README.md')
       .split('\n')
       .find((line) => line.startsWith(`| \`${file}\``));
     const [[count], channel, [span]] = row.split('|').slice(3, 6).map(numbersIn);
-    const { times, channels } = parseRecorderLog(read('recorder-logs', file));
+    const { times, channels } = parseRecorderLog(readReference('recorder-logs', file));
     assert.equal(times.length, count);
     assert.equal((times.at(-1) - times[0]) / 1000, span);
     const figures = channels.map(({ values }) => {

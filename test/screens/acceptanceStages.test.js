@@ -1,5 +1,5 @@
 // Acceptance checks 5 to 10, on the stand-in.
-import { screen, waitFor } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import {
   addCrew,
   addEntry,
@@ -16,6 +16,7 @@ import {
   onServer,
   openJob,
   openStage,
+  queueShows,
   saveForm,
   see,
 } from '../support/screens/jobCard.js';
@@ -112,8 +113,6 @@ test('9. Dispatch gate', async () => {
 });
 
 test('10. Offline sync', async () => {
-  const queueShows = (count) =>
-    waitFor(() => expect(screen.getByTestId('queue-count')).toHaveTextContent(count));
   const job = await shop.addJob();
   await openStage('inspector', job, 'deposition');
   await setOnline(false);
@@ -121,11 +120,11 @@ test('10. Offline sync', async () => {
   await saveForm({ Point: 'Crown', Thickness: '3.10' });
   await see('On this device only');
   await goTo('/profile');
-  await queueShows('1');
+  await queueShows(1);
   expect((await readJob(shop, job)).depositions).toEqual([]);
 
   await setOnline(true);
-  await queueShows('0');
+  await queueShows(0);
   await openStage('operator', job, 'deposition');
   await see('Crown');
   await see('3.10 mm');

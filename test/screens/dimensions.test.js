@@ -1,5 +1,6 @@
 // Measuring by a plan, quick entries, the plan's screens and the report.
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
+import { useSession } from '../../stores/sessionStore.js';
 import {
   goBack,
   goTo,
@@ -10,8 +11,8 @@ import {
   shop,
   sync,
   tap,
-  typeInto,
 } from '../support/screens/app.js';
+import { fillIn, keyIn } from '../support/screens/jobCard.js';
 
 const BARREL = {
   balloon: '1',
@@ -45,20 +46,16 @@ async function plannedJob(...features) {
   };
 }
 
-async function keyIn(text) {
-  for (const key of text) {
-    const control = await screen.findByLabelText(key === '.' ? 'Decimal mark' : key);
-    await act(async () => void fireEvent.press(control));
-  }
-}
-
 async function take(text) {
   await keyIn(text);
   await tap('Save and next');
 }
 
-async function fill(values) {
-  for (const [label, text] of Object.entries(values)) await typeInto(label, text);
+// They are written a moment after the last key.
+function digitsAreKept(job, text) {
+  const { shift, user } = useSession.getState();
+  const draft = () => shift.store.drafts.get(`${user.id}/measuring/${job.id}/pre`);
+  return waitFor(async () => expect(await draft()).toMatchObject({ text }));
 }
 
 const see = (text) => screen.findByText(text);
@@ -106,7 +103,7 @@ describe('measuring by a plan', () => {
     await see('Station 2, 0°');
     await take('50.03');
     await keyIn('50.0');
-    await new Promise((resolve) => setTimeout(resolve, 600));
+    await digitsAreKept(job, '50.0');
     await restartApp({ at: job.measure });
     await screen.findByLabelText('Reading: 50.0 mm');
     await take('4');
@@ -211,20 +208,20 @@ describe('a quick entry', () => {
     const job = await plannedJob();
     await openApp('operator', { at: job.stage });
     await tap('Quick entry');
-    await fill({ ...PLAIN, Measured: ' ' });
+    await fillIn({ ...PLAIN, Measured: ' ' });
     await tap('Save');
     await see('Required');
-    await fill({ Measured: '1,15' });
+    await fillIn({ Measured: '1,15' });
     await tap('Save');
 
     await tap('Quick entry');
     await tap('Same as Pin');
-    await fill({ Measured: '1.210' });
+    await fillIn({ Measured: '1.210' });
     await tap('Save');
     await tap(/1\.210 mm/);
     await tap('Edit');
     expect((await screen.findByLabelText('Measured')).props.value).toBe('1.210');
-    await fill({ Measured: '1.200' });
+    await fillIn({ Measured: '1.200' });
     await tap('Save');
     await see('1.200 mm');
     expect(await job.saved()).toMatchObject([
@@ -238,10 +235,10 @@ describe('a quick entry', () => {
     await openApp('operator', { at: job.stage });
     await tap('Quick entry');
     await tap('As drawn', 'radio');
-    await fill({ 'Feature name': 'Seat', Requirement: '35 H7/p6', Measured: '35.03' });
+    await fillIn({ 'Feature name': 'Seat', Requirement: '35 H7/p6', Measured: '35.03' });
     await tap('Save');
     await see(/^H7\/p6 .*pair of fits/);
-    await fill({ Requirement: '35 p6' });
+    await fillIn({ Requirement: '35 p6' });
     await see('35.026 to 35.042 mm');
     await tap('Save');
     await see('35.03 mm');
@@ -283,7 +280,7 @@ describe('the plan', () => {
     await tap(/Measuring plan/);
     await tap(/Stem/);
     await tap('Edit feature');
-    await fill({ Requirement: '50 ±0.05' });
+    await fillIn({ Requirement: '50 ±0.05' });
     await tap('Save');
     await tap('Change and reopen');
     await screen.findByRole('button', { name: 'Paste rows' });

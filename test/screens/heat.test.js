@@ -1,8 +1,7 @@
 // Heat treatment on the phone: procedures, rounds, pasted logs, paper charts and the record.
-import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { GOOD } from '../support/cycles.js';
-import { heatShop, isoAt } from '../support/heatShop.js';
+import { heatShop } from '../support/heatShop.js';
 import {
   openApp,
   pathname,
@@ -15,33 +14,21 @@ import {
   tap,
   typeInto,
 } from '../support/screens/app.js';
+import { keyIn } from '../support/screens/jobCard.js';
 
 const START = Date.now() - 8 * 3_600_000;
 
 async function arrange(more = () => []) {
   const heat = heatShop(['J-1001']);
   const boss = await shop.as('supervisor');
-  const changes = [...heat.changes, ...heat.start(START), ...more(heat)];
-  const { results } = await boss.post('/changes', {
-    changes: changes.map((change) => ({ id: randomUUID(), ...change })),
-  });
-  const { id, jobId } = results.find(({ record }) => record.jobId).record;
+  const records = await boss.send([...heat.changes, ...heat.start(START), ...more(heat)]);
+  const { id, jobId } = records.find((record) => record.jobId);
   async function onServer() {
     await sync();
     const { heatLoads, heatBatches } = await boss.get(`/heat-loads/${heat.loadId}`);
     return { ...heatLoads[0], batches: heatBatches };
   }
   return { ...heat, boss, onServer, at: `/job/${jobId}/heat/${id}` };
-}
-
-const finish = ({ loadId }) => ({
-  entity: 'heatLoad',
-  op: 'update',
-  payload: { id: loadId, version: 1, endAt: isoAt(400, START) },
-});
-
-async function key(digits) {
-  for (const digit of digits) await tap(digit);
 }
 
 test('a procedure takes starting values from a thickness, and is stored in °C when written in °F', async () => {
@@ -64,13 +51,13 @@ test('the stage leads to the running cycle’s next round, where a dropped digit
   const { jobIds, onServer } = await arrange((heat) => heat.rounds(GOOD, START).slice(0, 6));
   await openApp('inspector', { at: `/job/${jobIds[0]}/stage/heat_treatment` });
   await tap('Log a round');
-  await key('61');
+  await keyIn('61');
   await tap('Next');
   await screen.findByText('Is 61 °C right?');
   await tap('Correct it');
-  await key('2');
+  await keyIn('2');
   await tap('Next');
-  await key('611');
+  await keyIn('611');
   await tap('Save round');
   await screen.findByText('Round saved');
   const { latest } = (await onServer()).outcome.progress;
@@ -82,15 +69,15 @@ test('a half-typed round survives a restart offline, and shares one time', async
   await openApp('inspector', { at });
   await setOnline(false);
   await tap('Log a round');
-  await key('6000');
+  await keyIn('6000');
   await tap('Next');
   await screen.findByText(/at most 4,000/);
   await tap('Erase');
   await tap('Next');
-  await key('59');
+  await keyIn('59');
   await restartApp({ at: pathname() });
   await tap('TC2, 59', 'radio');
-  await key('8');
+  await keyIn('8');
   await tap('Save round');
   await screen.findByRole('heading', { name: 'Soaking' });
   await setOnline(true);
@@ -103,7 +90,7 @@ test('a half-typed round survives a restart offline, and shares one time', async
 test('a failed cycle offers rework, and leaving a thermocouple out shows on the record', async () => {
   const { at, boss, jobIds } = await arrange((heat) => [
     ...heat.rounds(GOOD.with(5, 590), START),
-    finish(heat),
+    heat.end(START),
   ]);
   await openApp('inspector', { at });
   await screen.findByText(/^Soak 90 min of 120 required: TC2 reached 595 °C at/);
@@ -125,7 +112,7 @@ test('a failed cycle offers rework, and leaving a thermocouple out shows on the 
 });
 
 test('a pasted log asks for the date order, and a paper chart is marked as such', async () => {
-  const { at, onServer } = await arrange((heat) => [finish(heat)]);
+  const { at, onServer } = await arrange((heat) => [heat.end(START)]);
   await openApp('inspector', { at });
   await tap('Paste a recorder log');
   phone.clipboard =
@@ -207,7 +194,11 @@ test("a closed job's readings are fetched when it is opened, and cannot be chang
     op: 'update',
     payload: { jobId: jobIds[0], status: 'cancelled', version: 1 },
   });
-  const { at } = await arrange((heat) => [...heat.rounds(GOOD, START), finish(heat), cancel(heat)]);
+  const { at } = await arrange((heat) => [
+    ...heat.rounds(GOOD, START),
+    heat.end(START),
+    cancel(heat),
+  ]);
   await openApp('inspector', { at });
   await screen.findByLabelText('Temperature curve');
   expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();

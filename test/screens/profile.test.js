@@ -11,10 +11,9 @@ import {
   tap,
   typeInto,
 } from '../support/screens/app.js';
+import { queueShows } from '../support/screens/jobCard.js';
 
 const addMachine = (name) => save({ entity: 'machine', op: 'create', payload: { name } });
-const queueShows = (count) =>
-  waitFor(() => expect(screen.getByTestId('queue-count')).toHaveTextContent(String(count)));
 const cardShows = async (words) =>
   within(await screen.findByTestId('unsent-change')).findByText(words);
 const noCards = () =>
@@ -33,6 +32,19 @@ test('a change is shown as stuck after five tries, and "Sync now" still sends it
   await tap('Sync now');
   await queueShows(0);
   await noCards();
+});
+
+test('a change waits while the server drops connections, and goes once it answers', async () => {
+  await shop.set({ offline: true });
+  await addMachine('SAW 1');
+  await screen.findAllByText('Server out of reach. Saving on this device.');
+  await queueShows(1);
+
+  await shop.set({ offline: false });
+  await tap('Sync now');
+  await queueShows(0);
+  const { machines } = await (await shop.as('supervisor2')).get('/setup');
+  expect(machines).toMatchObject([{ name: 'SAW 1' }]);
 });
 
 test('a refused change keeps its values until it is discarded', async () => {

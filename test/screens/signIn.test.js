@@ -1,5 +1,6 @@
 // Sign-in and the guards round the app.
 import { screen, waitFor } from '@testing-library/react-native';
+import { worksWith } from '../../services/passkeyDevice';
 import {
   arriveAt,
   openApp,
@@ -33,7 +34,11 @@ test('a typed server address is checked, tidied and remembered', async () => {
   expect(await screen.findByText(`Server: ${shop.url}`)).toBeTruthy();
 });
 
-test('passkeys are not offered without their native module', async () => {
+test('passkeys that the server allows are not offered without their native module', () => {
+  expect(worksWith({ ios: true, android: true })).toBe(false);
+});
+
+test('Back keeps the address, and passkeys are not offered unless the server allows them', async () => {
   await openApp(null);
   await typeInto('E-mail address', 'operator@shop.test');
   await tap('Send code');

@@ -1,8 +1,8 @@
 // The shared stage screen: entries, editing and deleting them, and deciding the stage.
-import { randomUUID } from 'node:crypto';
 import { act, screen } from 'expo-router/testing-library';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { addCrew, addEntry, approve, stateOf, WELD_RUN } from '../support/jobWork.js';
+import { newPoint } from '../support/quickChanges.js';
 import { openApp, shop, sync, tap } from '../support/screens/app.js';
 import {
   button,
@@ -166,10 +166,8 @@ test('a done stage is reopened, or rejected with a reason that becomes its rewor
 test('of 1,000 entries, only those near the top are drawn', async () => {
   const job = await shop.addJob();
   const inspector = await shop.as('inspector');
-  const payload = { jobId: job.id, point: 'Spot', thicknessMm: 3 };
-  const point = () => ({ id: randomUUID(), entity: 'deposition', op: 'create', payload });
   for (const length of [500, 500]) {
-    await inspector.post('/changes', { changes: Array.from({ length }, point) });
+    await inspector.send(Array.from({ length }, () => newPoint(job.id, 'Spot')));
   }
   await openStage('operator', job, 'deposition');
   await see('1000 entries');

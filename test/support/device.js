@@ -7,6 +7,8 @@ import { createSync } from '../../services/sync/worker.js';
 import { openNodeSqlite } from './nodeSqlite.js';
 import { emailOf } from './standIn.js';
 
+export const NOTHING_WAITS = { queued: 0, stuck: 0, review: 0, others: 0 };
+
 // Requests go into `device.server.app`, or over HTTP to `serverUrl`. Set `device.wire` to
 // (deliver, request) => reply to lose, repeat or forge them, and `device.online` for airplane mode.
 export async function openDevice(server, options = {}) {

@@ -1,6 +1,6 @@
 // A shop with a procedure, a furnace and two jobs, for tests of furnace cycles.
 import { randomUUID } from 'node:crypto';
-import { roundInto, startOfCycle } from '../../domain/heat/changes.js';
+import { editOfLoad, roundInto, startOfCycle } from '../../domain/heat/changes.js';
 import { GOOD, PWHT, START, minutesIn } from './cycles.js';
 
 export const isoAt = (minutes, start = START) => new Date(minutesIn(minutes, start)).toISOString();
@@ -34,5 +34,6 @@ export function heatShop(jobNumbers = ['J-1001', 'J-1002']) {
     /** Half-hourly rounds, one change each. */
     rounds: (second = GOOD, start = START) =>
       GOOD.map((TC1, at) => roundInto(loadId, minutesIn(at * 30, start), { TC1, TC2: second[at] })),
+    end: (start = START) => editOfLoad({ id: loadId, version: 1 }, { endAt: isoAt(400, start) }),
   };
 }

@@ -18,8 +18,9 @@ const hireStaff = (db) =>
   });
 
 // `offline` drops connections, `fail` answers 500, and `conflict` answers every change with 409.
-// They can also be set by POST /stand-in, where `expire` ends every session.
-function addSwitches(app, switches) {
+// They are set by POST /stand-in, where `expire` ends every session.
+function addSwitches(app) {
+  const switches = { offline: false, fail: false, conflict: false };
   app.post('/stand-in', async ({ body: { expire, ...wanted } }) => {
     if (expire) await app.db.deleteFrom('tokens').execute();
     return Object.assign(switches, wanted);
@@ -45,9 +46,7 @@ function addSwitches(app, switches) {
 export async function openStandIn({ db: given, ...options } = {}) {
   const db = given ?? (await openTestDatabase());
   if (!(await db.selectFrom('sites').select('id').executeTakeFirst())) await hireStaff(db);
-  const switches = { offline: false, fail: false, conflict: false };
-  const extend = (app) => addSwitches(app, switches);
-  const app = await buildServer({ db, checkCode: () => true, extend, ...options });
+  const app = await buildServer({ db, checkCode: () => true, extend: addSwitches, ...options });
 
   async function call(method, url, payload, headers) {
     const reply = await app.inject({ method, url, payload, headers });
@@ -67,7 +66,6 @@ export async function openStandIn({ db: given, ...options } = {}) {
   return {
     app,
     db,
-    switches,
     signIn,
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
     expireSessions: () => db.deleteFrom('tokens').execute(),

@@ -77,11 +77,3 @@ test('verdicts at the limits hold in millimetres and inches, before and after a 
     expected,
   );
 });
-
-test('a decimal comma is a decimal mark, and a blank is no reading', () => {
-  const requirement = requirementOf({ callout: '1.15 +0.05/-0' });
-  assert.equal(readMeasured('1,15', requirement).measuredMm, 1.15);
-  for (const blank of ['', ' ']) assert.throws(() => readMeasured(blank, requirement), /Required/);
-  for (const typed of ['0', '-1.15'])
-    assert.throws(() => readMeasured(typed, requirement), /more than zero/);
-});

@@ -1,10 +1,8 @@
 // A phone whose copy is behind the server's, or only partly there, still loses nothing.
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { openDevice } from '../support/device.js';
+import { NOTHING_WAITS, openDevice } from '../support/device.js';
 import { openShopFloor } from '../support/shopFloor.js';
-
-const NOTHING_WAITS = { queued: 0, stuck: 0, review: 0, others: 0 };
 
 async function openPhone(t) {
   const floor = await openShopFloor(t);

@@ -2,10 +2,9 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
-import { openDevice } from '../support/device.js';
+import { NOTHING_WAITS, openDevice } from '../support/device.js';
 import { openShopFloor } from '../support/shopFloor.js';
 
-const NOTHING_WAITS = { queued: 0, stuck: 0, review: 0, others: 0 };
 const FAULT = { status: 500, data: '{"code":"server_error","message":"Down"}', headers: {} };
 
 async function openPhone(t, who = 'inspector', options = {}) {

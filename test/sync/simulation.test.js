@@ -1,7 +1,7 @@
 // The quick set of simulated days. SEEDS and FIRST_SEED choose others.
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { ENTITIES } from '../../domain/entities/index.js';
+import { WRITTEN } from '../support/everyEntity.js';
 import { simulate } from './simulation/simulate.js';
 
 const QUICK = 25;
@@ -17,7 +17,7 @@ test(`${SEEDS} simulated days lose nothing and repeat nothing`, async (t) => {
     for (const { entity } of applied) covered.add(entity);
   }
   t.diagnostic(`${totals.saved} changes saved, ${totals.applied} applied, the rest reviewed`);
-  const writable = [...ENTITIES.values()].filter(({ writers }) => writers).map(({ name }) => name);
+  const writable = WRITTEN.map(({ name }) => name);
   const missed = [...writable, 'stage', 'jobStatus'].filter((name) => !covered.has(name));
   if (SEEDS >= QUICK) assert.deepEqual(missed, [], 'every entity takes part');
 });

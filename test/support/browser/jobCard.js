@@ -12,6 +12,10 @@ export async function fillIn(page, fields) {
   for (const [label, text] of Object.entries(fields)) await page.field(label).fill(text);
 }
 
+export async function keyIn(page, text) {
+  for (const key of text) await page.press(key === '.' ? 'Decimal mark' : key);
+}
+
 export async function saveForm(page, fields) {
   await fillIn(page, fields);
   await page.press('Save');

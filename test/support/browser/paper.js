@@ -1,5 +1,7 @@
 // Turns what the app printed into a PDF, and a PDF's pages into text and pictures, with Poppler.
 import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 
 function poppler(tool, args, input) {
   try {
@@ -17,14 +19,23 @@ export async function putOnPaper(context, html) {
   await sheet.close();
   const info = String(poppler('pdfinfo', ['-'], pdf));
   const points = /Page size: +([\d.]+) x ([\d.]+)/.exec(info).slice(1);
+  const pages = Number(/Pages: +(\d+)/.exec(info)[1]);
+  // 203 dots an inch is what a common label printer makes.
+  const picture = ({ page = 1, dpi = 203 } = {}) =>
+    poppler('pdftoppm', ['-png', '-singlefile', '-r', `${dpi}`, '-f', `${page}`, '-'], pdf);
   return {
     html,
-    pdf,
-    pages: Number(/Pages: +(\d+)/.exec(info)[1]),
+    pages,
+    picture,
     sizeMm: points.map((length) => Math.round((length * 25.4) / 72)),
     text: String(poppler('pdftotext', ['-layout', '-', '-'], pdf)),
-    // 203 dots an inch is what a common label printer makes.
-    picture: ({ page = 1, dpi = 203 } = {}) =>
-      poppler('pdftoppm', ['-png', '-singlefile', '-r', `${dpi}`, '-f', `${page}`, '-'], pdf),
+
+    /** With SHOTS set to a folder, saves each page there. */
+    shots(name) {
+      for (let page = 1; process.env.SHOTS && page <= pages; page += 1) {
+        const file = path.join(process.env.SHOTS, `${name}-${page}.png`);
+        writeFileSync(file, picture({ page, dpi: 110 }));
+      }
+    },
   };
 }

@@ -1,6 +1,6 @@
 // What screen tests of a job's screens do again and again.
 import { expect } from '@jest/globals';
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { readJob } from '../jobWork.js';
 import { openApp, shop, sync, tap, typeInto } from './app.js';
 
@@ -14,8 +14,18 @@ export const button = (name) => screen.queryByRole('button', { name });
 
 export const seeGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
+export const queueShows = (count) =>
+  waitFor(() => expect(screen.getByTestId('queue-count')).toHaveTextContent(String(count)));
+
 export async function fillIn(fields) {
   for (const [label, text] of Object.entries(fields)) await typeInto(label, text);
+}
+
+export async function keyIn(text) {
+  for (const key of text) {
+    const control = await screen.findByLabelText(key === '.' ? 'Decimal mark' : key);
+    await act(async () => void fireEvent.press(control));
+  }
 }
 
 export async function saveForm(fields) {

@@ -60,12 +60,8 @@ function CameraView(props) {
 
 export function camera() {
   const getCameraPermissionsAsync = async () => {
-    const { permission: status, canAskAgain } = phone.camera;
-    return {
-      status,
-      granted: status === 'granted',
-      canAskAgain: status !== 'denied' || canAskAgain,
-    };
+    const { permission: status } = phone.camera;
+    return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
   };
   async function requestCameraPermissionsAsync() {
     const { canAskAgain, granted } = await getCameraPermissionsAsync();

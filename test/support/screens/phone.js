@@ -18,7 +18,7 @@ export function unboxPhone() {
     // Awaited with each such request and with the SQL of each read, so it can hold or fail them.
     gate: null,
     // `view` holds the mounted camera's props. `answer` is what the user says when asked.
-    camera: { permission: 'granted', answer: 'granted', canAskAgain: false, view: null },
+    camera: { permission: 'granted', answer: 'granted', view: null },
     buzzes: [],
     clipboard: '',
     // Each as { html, width, height, uri }.
