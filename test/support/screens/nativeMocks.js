@@ -1,6 +1,7 @@
 // Stand-ins for native modules, written from their source. Each is built when first imported.
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { openNodeSqlite } from '../nodeSqlite.js';
 import { phone } from './phone.js';
 
 export function subscribe(listeners, listener) {
@@ -28,6 +29,17 @@ export const plainStore = () => ({
   removeItemSync: (key) => phone.plainStore.delete(key),
 });
 
+export const sqlite = () => ({
+  async openDatabaseAsync() {
+    const opened = openNodeSqlite();
+    async function getAllAsync(sql, values) {
+      if (phone.gate) await phone.gate(sql);
+      return opened.getAllAsync(sql, values);
+    }
+    return { ...opened, getAllAsync };
+  },
+});
+
 export const network = () => ({
   getNetworkStateAsync: async () => ({ isConnected: phone.online }),
   addNetworkStateListener: (listener) => subscribe(phone.networkListeners, listener),
@@ -48,12 +60,8 @@ function CameraView(props) {
 
 export function camera() {
   const getCameraPermissionsAsync = async () => {
-    const { permission: status, canAskAgain } = phone.camera;
-    return {
-      status,
-      granted: status === 'granted',
-      canAskAgain: status !== 'denied' || canAskAgain,
-    };
+    const { permission: status } = phone.camera;
+    return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
   };
   async function requestCameraPermissionsAsync() {
     const { canAskAgain, granted } = await getCameraPermissionsAsync();
