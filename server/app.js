@@ -40,7 +40,7 @@ async function shopRoutes(app) {
 }
 
 async function signedInRoutes(app) {
-  app.addHook('onRequest', requireSession);
+  app.addHook('onRequest', requireSession(app.db));
   app.register(profileRoutes);
   app.register(userRoutes);
   app.register(shopRoutes);

@@ -1,12 +1,20 @@
 // Hooks that turn a caller away before the request's body is read.
+import DataLoader from 'dataloader';
 import { Refusal } from '../../domain/refusal.js';
 import { accountWords } from '../../locales/accounts.js';
-import { sessionEnded, userOfToken } from './sessions.js';
+import { sessionEnded, usersOfTokens } from './sessions.js';
 
-export async function requireSession(request) {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
-  request.user = token && (await userOfToken(request.server.db, token));
-  if (!request.user) throw sessionEnded();
+export function requireSession(db) {
+  // Requests that arrive together share a query. Nothing is kept, so a sign-out applies at once.
+  const users = new DataLoader((tokens) => usersOfTokens(db, tokens), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+  return async (request) => {
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
+    request.user = token && (await users.load(token));
+    if (!request.user) throw sessionEnded();
+  };
 }
 
 export async function requireRole({ user }) {

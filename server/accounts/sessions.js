@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { Refusal } from '../../domain/refusal.js';
 import { accountWords } from '../../locales/accounts.js';
 import { runCompiled } from '../database/compiled.js';
+import { inList, listParameter } from '../database/lists.js';
 import { digest } from './digest.js';
 
 const HOUR = 3_600_000;
@@ -30,26 +31,31 @@ export async function startSession(trx, user, sessionId = randomUUID()) {
   return { token, refreshToken, user };
 }
 
-const holderOf = (db, [hash, kind, now]) =>
+const holders = (db, [kind, now]) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .select(['id', 'email', 'name', 'role', 'siteId'])
-    .where('hash', '=', hash)
     .where('kind', '=', kind)
     .where('expiresAt', '>', now);
 
-const presented = (kind, secret) => [digest(secret), kind, Date.now()];
-
-export async function userOfToken(db, token) {
-  const values = presented('access', token);
-  const [user] = await runCompiled(db, 'user of token', values, () => holderOf(db, values));
-  return user;
+/** The user of each token, in their order, or undefined where it is not valid. */
+export async function usersOfTokens(db, tokens) {
+  const hashes = tokens.map(digest);
+  const values = ['access', Date.now(), listParameter(db, hashes)];
+  const rows = await runCompiled(db, 'users of tokens', values, () =>
+    holders(db, values)
+      .select('hash')
+      .where(inList(db, 'hash', values[2])),
+  );
+  const users = new Map(rows.map(({ hash, ...user }) => [hash, user]));
+  return hashes.map((hash) => users.get(hash));
 }
 
 export async function refreshSession(trx, refreshToken) {
-  const found = await holderOf(trx, presented('refresh', refreshToken))
+  const found = await holders(trx, ['refresh', Date.now()])
     .select('sessionId')
+    .where('hash', '=', digest(refreshToken))
     .executeTakeFirst();
   if (!found) throw sessionEnded();
   const { sessionId, ...user } = found;

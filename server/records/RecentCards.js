@@ -1,5 +1,5 @@
-// One site's lately written jobs with their stages, kept between commits: work comes in runs on a
-// job, and reading these ten rows again took a sixth of each save.
+// One site's lately written jobs with their stages and counts of entries, kept between commits:
+// work comes in runs on a job, and reading these again would take a fifth of each save.
 import { writeCursor } from '../../domain/cursor.js';
 
 const CARDS_KEPT = 1000;
@@ -18,20 +18,36 @@ export class RecentCards {
     }
   }
 
-  /** Answers a map that holds { job, stages } for each of `ids` that is a job. */
+  /** Answers a map that holds { job, stages, counts } for each of `ids` that is a job. */
   async read(books, ids) {
     const missing = ids.filter((id) => !this.#cards.has(id));
     if (missing.length === 0) return this.#cards;
     const jobs = await books.find('job', { id: missing });
     const stages = await books.find('stage', { jobId: missing });
-    for (const job of jobs) this.#cards.set(job.id, { job, stages: [] });
+    for (const job of jobs) this.#cards.set(job.id, { job, stages: [], counts: {} });
     for (const stage of stages) this.#cards.get(stage.jobId)?.stages.push(stage);
     return this.#cards;
+  }
+
+  /** Fills in `counts[entity]` on the cards of `ids`, which have been read. */
+  async count(books, entity, ids) {
+    const cards = ids.flatMap((id) => this.#cards.get(id) ?? []);
+    const uncounted = cards.filter(({ counts }) => !(entity in counts));
+    const jobIds = uncounted.map(({ job }) => job.id);
+    const found = await books.countByJob(entity, jobIds);
+    for (const { job, counts } of uncounted) counts[entity] = found.get(job.id) ?? 0;
+  }
+
+  #recount(entity, record, by) {
+    const counts = this.#cards.get(record?.jobId)?.counts;
+    if (counts && entity in counts) counts[entity] += by;
   }
 
   /** For a ledger that has been committed. */
   follow({ site, writes }) {
     for (const { entity, id, before, after } of writes) {
+      this.#recount(entity, before, -1);
+      this.#recount(entity, after, 1);
       if (entity !== 'job' && entity !== 'stage') continue;
       const jobId = entity === 'job' ? id : (after ?? before)?.jobId;
       const card = this.#cards.get(jobId);

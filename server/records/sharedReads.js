@@ -23,7 +23,7 @@ export function withSharedReads(books, changes, recentCards) {
   const isNamed = (entity, id) => named.get(entity)?.has(id);
   const isWholeJob = (where) => isNamed('job', where.jobId) && Object.keys(where).length === 1;
   const jobIds = [...(named.get('job') ?? [])];
-  const [records, counts] = [new Map(), new Map()];
+  const records = new Map();
   let cards;
   const cardOf = async (id) => (cards ??= await recentCards.read(books, jobIds)).get(id);
 
@@ -42,9 +42,10 @@ export function withSharedReads(books, changes, recentCards) {
       return (await cardOf(where.jobId))?.stages ?? [];
     },
     async count(entity, where) {
-      if (!isWholeJob(where)) return books.count(entity, where);
-      if (!counts.has(entity)) counts.set(entity, await books.countByJob(entity, jobIds));
-      return counts.get(entity).get(where.jobId) ?? 0;
+      const card = isWholeJob(where) && (await cardOf(where.jobId));
+      if (!card) return books.count(entity, where);
+      if (!(entity in card.counts)) await recentCards.count(books, entity, jobIds);
+      return card.counts[entity];
     },
   };
 }

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { LIMITS } from '../../domain/limits.js';
 import { buildServer } from '../../server/app.js';
 import { newJob, newPoint, pointsOf, send } from '../support/quickChanges.js';
 import { openShop } from '../support/shop.js';
@@ -43,6 +44,24 @@ test('an id that is deleted and used again on another job, in one batch, moves',
   const removal = { id: randomUUID(), entity: 'deposition', op: 'delete', payload };
   await send(boss, removal, withPayload(newPoint(ids[1], 'New'), { id }));
   assert.deepEqual([await pointsOf(boss, ids[0]), await pointsOf(boss, ids[1])], [[], ['New']]);
+});
+
+test("a job's limit of entries follows what earlier commits added and deleted", async (t) => {
+  const { boss, ids } = await openTwoJobs(t);
+  const [full, other] = ids;
+  const points = (length) => Array.from({ length }, () => newPoint(full, 'P'));
+  let stored;
+  for (let n = 0; n < LIMITS.entriesPerType; n += LIMITS.changesPerBatch) {
+    stored = await send(boss, ...points(LIMITS.changesPerBatch));
+  }
+  await assert.rejects(send(boss, newPoint(other, 'Q'), ...points(1)), /too_many/);
+  assert.deepEqual(await pointsOf(boss, other), ['Q']);
+
+  const [edited, gone] = stored.map(({ id }) => `/jobs/${full}/depositions/${id}`);
+  assert.equal((await boss.call('PUT', edited, { version: 1, point: 'R' })).status, 200);
+  assert.equal((await boss.call('DELETE', `${gone}?version=1`)).status, 200);
+  await send(boss, ...points(1));
+  await assert.rejects(send(boss, ...points(1)), /too_many/);
 });
 
 test('a job that another server closed, or that a failed commit closed, is judged as stored', async (t) => {

@@ -18,6 +18,19 @@ async function change(boss, { user }, changes) {
   return boss.call('PUT', `/users/${user.id}`, { version, ...changes });
 }
 
+test('requests that arrive together are each answered for their own token', async (t) => {
+  const { shop, boss } = await openWithBoss(t);
+  const welder = await shop.hire(boss, WELDER, 'operator');
+  const tokens = [welder.token, 'made-up', boss.token, boss.refreshToken, welder.token];
+  const answers = await Promise.all(
+    tokens.map((token) => shop.call('GET', '/me', undefined, { token })),
+  );
+  assert.deepEqual(
+    answers.map(({ status, body }) => body.role ?? status),
+    ['operator', 401, 'supervisor', 401, 'operator'],
+  );
+});
+
 test('someone added ahead of time signs in with their role, and adding twice is harmless', async (t) => {
   const { shop, boss } = await openWithBoss(t);
   const person = { id: randomUUID(), email: WELDER, name: 'Bay 2 <b>', role: 'operator' };
