@@ -7,6 +7,8 @@ export const formWords = {
   onePerLine: 'One item on each line',
   noneYet: 'There are none yet.',
   noneInSetup: 'There are none yet. A supervisor adds them in Setup.',
+  setupOnTheWay: 'Setup has not all reached this phone yet',
+  setupOnTheWayHelp: 'It arrives while the phone is on the shop’s network.',
   restored: 'Restored what you had typed',
   startOver: 'Start over',
   check: (labels) => `Not saved. Check: ${labels.join('; ')}`,

@@ -8,6 +8,7 @@ export const detailWords = {
   changeStatus: 'Change Status',
   overdue: 'Overdue',
   stages: 'Stages',
+  summariesUnread: 'The stages’ results could not be read',
   current: 'Current stage',
   closed: (status) => `This job is ${statusNames[status].toLowerCase()} and read-only`,
   held: 'This job is on hold',

@@ -20,6 +20,7 @@ export const scanWords = {
   open: 'Open job',
   typeFirst: 'Type the number printed on the job card',
   matches: 'Matching jobs',
+  noMatch: 'No match on this phone. “Open job” asks the server too.',
   recent: 'Recently opened',
   recentFailed: 'Recent jobs could not be read',
   matchesFailed: 'Matching jobs could not be read',

@@ -16,3 +16,9 @@ export const IDLE_QUEUE = {
 };
 
 export const useQueue = create(() => IDLE_QUEUE);
+
+/** From 0 to 1 while the phone holds only part of the shop, and otherwise null. */
+export const shareArrived = ({ progress, lastSyncAt }) => progress ?? (lastSyncAt ? null : 0);
+
+/** Until then, finding none of a thing on the phone does not show that the shop has none. */
+export const allArrived = (queue) => shareArrived(queue) === null;

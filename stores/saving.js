@@ -1,6 +1,6 @@
 // What the signed-in person does to the records. Each write is local first, then starts a sync.
 import { fetchJob, fetchLoad, lookUpCard } from '../services/sync/lookUp.js';
-import { useQueue } from './queueStore.js';
+import { allArrived, useQueue } from './queueStore.js';
 import { useSession } from './sessionStore.js';
 
 export { newId } from '../services/siteStore.js';
@@ -50,9 +50,8 @@ export const cardJustFound = (id) =>
 
 // Until the first sync ends, a cached job may lack entries, so it is fetched whole.
 export function refreshJob(id) {
-  const { progress, lastSyncAt } = useQueue.getState();
   const shift = currentShift();
-  if (progress === null && lastSyncAt) return shift.sync.run();
+  if (allArrived(useQueue.getState())) return shift.sync.run();
   return fetchJob(shift, { id }).catch(() => {});
 }
 

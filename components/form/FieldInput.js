@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { router } from 'expo-router';
 import { useController } from 'react-hook-form';
 import { useLive } from '../../hooks/useLive.js';
+import { useAllArrived } from '../../hooks/useQueueState.js';
 import { useUser } from '../../hooks/useShop.js';
 import { formWords } from '../../locales/form.js';
 import { kitWords } from '../../locales/kit.js';
@@ -56,7 +57,8 @@ function Typed({ field, value, onChange, inputRef, onNext, last, ...props }) {
 }
 
 function Reference({ field, ...props }) {
-  const { data, error } = useLive((store) => store.find(field.entity, {}), [field.entity]);
+  const { data, error, retry } = useLive((store) => store.find(field.entity, {}), [field.entity]);
+  const allArrived = useAllArrived();
   const options = (data ?? [])
     .filter(({ id, active }) => active !== false || field.inactiveToo || id === props.value)
     .sort(byName)
@@ -68,11 +70,15 @@ function Reference({ field, ...props }) {
   // A supervisor need not leave the form for what Setup lacks.
   const add = useUser().role === 'supervisor' && {
     title: setupWords.add(field.label),
+    icon: 'add',
     onPress: () => router.push(`/setup-list/${field.entity}/new`),
   };
-  const none = add ? formWords.noneYet : formWords.noneInSetup;
-  const emptyMessage = error?.message ?? (data ? none : kitWords.loading);
-  return <ChoiceField sheet {...{ options, emptyMessage, add }} {...props} />;
+  const action = error ? { title: kitWords.retry, icon: 'refresh', onPress: retry } : add;
+  let emptyMessage = add ? formWords.noneYet : formWords.noneInSetup;
+  if (error) emptyMessage = error.message;
+  else if (!data) emptyMessage = kitWords.loading;
+  else if (!allArrived) emptyMessage = formWords.setupOnTheWay;
+  return <ChoiceField sheet {...{ options, emptyMessage, action }} {...props} />;
 }
 
 // A question with no default needs an answer, and a switch would answer it by itself.

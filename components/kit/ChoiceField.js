@@ -12,7 +12,7 @@ import { Type } from './Type.js';
 
 const MOST_SEGMENTS = 3;
 const LONGEST_SEGMENT = 14;
-const ADD = Symbol('add');
+const ACT = Symbol('action');
 
 export function Segments({ label, options, value, onChange }) {
   const palette = usePalette();
@@ -56,8 +56,8 @@ const fitSideBySide = (options) =>
   options.length <= MOST_SEGMENTS &&
   options.every(({ label }) => label.length <= LONGEST_SEGMENT);
 
-/** `add` is `{ title, onPress }`, offered after the options. */
-export function ChoiceField({ options, value, onChange, sheet, emptyMessage, add, ...field }) {
+/** `action` is `{ title, icon, onPress }`, offered after the options. */
+export function ChoiceField({ options, value, onChange, sheet, emptyMessage, action, ...field }) {
   const { label, optional, error } = field;
   const choose = async () => {
     const chosen = await askToChoose({
@@ -66,11 +66,11 @@ export function ChoiceField({ options, value, onChange, sheet, emptyMessage, add
       options: [
         ...options,
         optional && value && { value: '', label: kitWords.none },
-        add && { value: ADD, label: add.title, icon: 'add' },
+        action && { value: ACT, label: action.title, icon: action.icon },
       ].filter(Boolean),
       selected: value,
     });
-    if (chosen === ADD) add.onPress();
+    if (chosen === ACT) action.onPress();
     else if (chosen !== null) onChange(chosen);
   };
   return (

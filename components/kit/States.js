@@ -4,6 +4,7 @@ import { usePalette } from '../../contexts/LookContext.js';
 import { kitWords } from '../../locales/kit.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
+import { Notice } from './Notice.js';
 import { Type } from './Type.js';
 
 export function EmptyState({ icon = 'file-tray-outline', title, message, action, children }) {
@@ -41,6 +42,12 @@ export function ErrorState({ title = kitWords.failed, error, onRetry }) {
       action={onRetry && { title: kitWords.retry, variant: 'secondary', onPress: onRetry }}
     />
   );
+}
+
+/** For a failed read of one part of a screen, where the rest still works. */
+export function ErrorNotice({ title, error, onRetry }) {
+  const action = onRetry && { title: kitWords.retry, onPress: onRetry };
+  return <Notice tone="danger" title={title} message={error.message} action={action} />;
 }
 
 export function ProgressBar({ label, fraction, tone = 'primary' }) {

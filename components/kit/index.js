@@ -23,7 +23,7 @@ export { Pills } from './Pills.js';
 export { ReachBanner } from './ReachBanner.js';
 export { Group, Row, SectionTitle, TickRow, ToggleRow } from './Rows.js';
 export { LIST_PROPS, Screen } from './Screen.js';
-export { EmptyState, ErrorState, LoadingState, ProgressBar } from './States.js';
+export { EmptyState, ErrorNotice, ErrorState, LoadingState, ProgressBar } from './States.js';
 export { LoadingScreen, LockedScreen } from './StateScreens.js';
 export { Tap } from './Tap.js';
 export { SearchField, TextField } from './TextField.js';

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { byName } from '../../components/form/showValue.js';
 import {
   Button,
+  ErrorNotice,
   Icon,
-  Notice,
   openSheet,
   Row,
   TextField,
   Type,
 } from '../../components/kit/index.js';
+import { OnceSetupIsHere } from '../../components/OnceSetupIsHere.js';
 import { dimension } from '../../domain/entities/dimension.js';
 import { gaugeTitle, isOverdue } from '../../domain/entities/gauge.js';
 import { readForm } from '../../domain/forms.js';
@@ -24,9 +25,7 @@ export const overdueWarning = (gauge) =>
     ? words.overdue(showDay(gauge.dueOn))
     : undefined;
 
-export const GaugesUnread = ({ error }) => (
-  <Notice tone="danger" title={words.gaugesUnread} message={error.message} />
-);
+export const GaugesUnread = ({ error }) => <ErrorNotice title={words.gaugesUnread} error={error} />;
 
 function ConditionsSheet({ start, gauges, error, close }) {
   const [gaugeId, setGaugeId] = useState(start.gauge?.id ?? null);
@@ -79,7 +78,11 @@ function ConditionsSheet({ start, gauges, error, close }) {
       />
       {gauges.length > 0 && [...[...gauges].sort(byName), null].map(option)}
       {error && <GaugesUnread error={error} />}
-      {!error && gauges.length === 0 && <Type tone="muted">{words.noGauges}</Type>}
+      {!error && gauges.length === 0 && (
+        <OnceSetupIsHere>
+          <Type tone="muted">{words.noGauges}</Type>
+        </OnceSetupIsHere>
+      )}
       <Button title={words.done} onPress={finish} />
     </>
   );

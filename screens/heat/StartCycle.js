@@ -10,6 +10,7 @@ import {
   Screen,
   showToast,
 } from '../../components/kit/index.js';
+import { OnceSetupIsHere } from '../../components/OnceSetupIsHere.js';
 import { entityNamed } from '../../domain/entities/index.js';
 import { reference, whole } from '../../domain/fields.js';
 import { jobIntoLoad, startOfCycle } from '../../domain/heat/changes.js';
@@ -104,12 +105,14 @@ function Start({ job, stages, procedures, furnaces, running }) {
     };
     return (
       <Screen {...frame}>
-        <EmptyState
-          icon="thermometer-outline"
-          title={words.noProcedures}
-          message={words.noProceduresHelp}
-          action={user.role === 'supervisor' ? add : undefined}
-        />
+        <OnceSetupIsHere>
+          <EmptyState
+            icon="thermometer-outline"
+            title={words.noProcedures}
+            message={words.noProceduresHelp}
+            action={user.role === 'supervisor' ? add : undefined}
+          />
+        </OnceSetupIsHere>
       </Screen>
     );
   }

@@ -5,6 +5,7 @@ import { router, useIsFocused } from 'expo-router';
 import {
   askToConfirm,
   Button,
+  ErrorNotice,
   ErrorState,
   goBack,
   Group,
@@ -113,9 +114,10 @@ const FootAfterFrame = (props) => usePainted() && <Foot {...props} />;
 function Progress({ job, stages, supervisor }) {
   const paused = !useIsFocused();
   const read = (store) => readSummaries(store, job, stages);
-  const { data: summaries, error } = useLive(read, [job, stages], { paused });
+  const { data: summaries, error, retry } = useLive(read, [job, stages], { paused });
   return (
     <>
+      {error && <ErrorNotice title={detailWords.summariesUnread} error={error} onRetry={retry} />}
       <Timeline {...{ job, stages, summaries }} />
       {(summaries || error) && <FootAfterFrame {...{ job, supervisor, paused }} />}
     </>

@@ -1,7 +1,7 @@
 // An empty Jobs list. It says that there are none only once the server has said so.
 import { StyleSheet } from 'react-native';
 import { EmptyState, ErrorState } from '../../components/kit/index.js';
-import { useShareArrived } from '../../hooks/useQueueState.js';
+import { useAllArrived } from '../../hooks/useQueueState.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { syncNow } from '../../stores/saving.js';
@@ -10,7 +10,7 @@ import { Arrival } from './Arrival.js';
 /** `onCreate` is given for a supervisor, who can create a job even before the first sync. */
 export function NoJobs({ onCreate }) {
   const { reachable, error } = useQueue();
-  const whole = useShareArrived() === null;
+  const whole = useAllArrived();
   const action = onCreate && { title: words.create, icon: 'add', onPress: onCreate };
   if (whole) {
     const message = words.noneHelp[onCreate ? 'supervisor' : 'others'];
@@ -35,7 +35,7 @@ export function NoJobs({ onCreate }) {
 }
 
 export function NoMatch({ onClear }) {
-  const whole = useShareArrived() === null;
+  const whole = useAllArrived();
   return (
     <EmptyState
       icon="search-outline"

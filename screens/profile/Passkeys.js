@@ -2,6 +2,7 @@
 import { useCallback } from 'react';
 import {
   askToConfirm,
+  ErrorNotice,
   Group,
   IconButton,
   LoadingState,
@@ -13,7 +14,6 @@ import { useAttempt } from '../../hooks/useAttempt.js';
 import { usePasskeysWork } from '../../hooks/usePasskeysWork.js';
 import { useOutOfReach } from '../../hooks/useQueueState.js';
 import { useRemote } from '../../hooks/useRemote.js';
-import { kitWords } from '../../locales/kit.js';
 import { passkeyWords as words } from '../../locales/signIn.js';
 import { addPasskey } from '../../services/passkeys.js';
 import { useSession } from '../../stores/sessionStore.js';
@@ -49,10 +49,7 @@ function PasskeyList() {
       reload();
     });
 
-  if (unread) {
-    const action = { title: kitWords.retry, onPress: reload };
-    return <Notice tone="danger" title={words.unread} message={unread.message} action={action} />;
-  }
+  if (unread) return <ErrorNotice title={words.unread} error={unread} onRetry={reload} />;
   // A lost phone's passkey can be removed from any device.
   if (!canAdd && passkeys.length === 0) return null;
   return (

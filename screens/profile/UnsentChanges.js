@@ -1,9 +1,8 @@
 // The signed-in person's changes that were refused ("review") or keep failing ("stuck").
 import { useState } from 'react';
-import { Button, LoadingState, Notice, SectionTitle } from '../../components/kit/index.js';
+import { Button, ErrorNotice, LoadingState, SectionTitle } from '../../components/kit/index.js';
 import { useLive } from '../../hooks/useLive.js';
 import { useUser } from '../../hooks/useShop.js';
-import { kitWords } from '../../locales/kit.js';
 import { reviewWords as words } from '../../locales/profile.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { ChangeCard } from './ChangeCard.js';
@@ -17,14 +16,7 @@ function ChangeList({ mark }) {
   const changes = (unsent ?? []).filter((change) => change.authorId === id && change.mark === mark);
   const more = Math.min(AT_A_TIME, changes.length - shown);
 
-  if (error)
-    return (
-      <Notice
-        tone="danger"
-        message={error.message}
-        action={{ title: kitWords.retry, onPress: retry }}
-      />
-    );
+  if (error) return <ErrorNotice error={error} onRetry={retry} />;
   if (!unsent) return <LoadingState />;
   if (changes.length === 0) return null;
   return (

@@ -1,7 +1,15 @@
 // Finds a job by its typed number, or by a whole code from a keyboard-style scanner.
 import { useRef, useState } from 'react';
 import { StatusBadge } from '../../components/job/StatusBadge.js';
-import { Button, Group, Notice, Row, TextField, useHaptics } from '../../components/kit/index.js';
+import {
+  Button,
+  ErrorNotice,
+  Group,
+  Row,
+  TextField,
+  Type,
+  useHaptics,
+} from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { jobIdInPayload } from '../../domain/qrPayload.js';
 import { useLive } from '../../hooks/useLive.js';
@@ -11,12 +19,17 @@ import { findJob } from '../../stores/saving.js';
 
 const SUGGESTIONS = { numbersOnly: true, limit: 6 };
 
-function JobRows({ title, failed, query: { data: jobs, error, retry }, onOpen }) {
-  if (error) {
-    const action = { title: words.retry, onPress: retry };
-    return <Notice tone="danger" title={failed} message={error.message} action={action} />;
-  }
-  if (!jobs?.length) return null;
+function JobRows({ title, failed, none, query: { data: jobs, error, retry }, onOpen }) {
+  if (error) return <ErrorNotice title={failed} error={error} onRetry={retry} />;
+  if (!jobs) return null;
+  if (jobs.length === 0)
+    return (
+      none && (
+        <Type tone="muted" center>
+          {none}
+        </Type>
+      )
+    );
   return (
     <Group title={title}>
       {jobs.map((job) => (
@@ -44,7 +57,7 @@ export function NumberEntry({ label, autoFocus, onJob }) {
   const recent = useRecentJobs();
   const search = text.trim();
   const matches = useLive(
-    (store) => (search ? store.listJobs({ search, ...SUGGESTIONS }) : []),
+    (store) => (search ? store.listJobs({ search, ...SUGGESTIONS }) : null),
     [search],
   );
 
@@ -100,6 +113,7 @@ export function NumberEntry({ label, autoFocus, onJob }) {
       <JobRows
         title={search ? words.matches : words.recent}
         failed={search ? words.matchesFailed : words.recentFailed}
+        none={search && !state.error ? words.noMatch : null}
         query={search ? matches : recent}
         onOpen={open}
       />

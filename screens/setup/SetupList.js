@@ -17,6 +17,7 @@ import {
   SearchField,
   Type,
 } from '../../components/kit/index.js';
+import { OnceSetupIsHere } from '../../components/OnceSetupIsHere.js';
 import { entityNamed } from '../../domain/entities/index.js';
 import { useLive } from '../../hooks/useLive.js';
 import { setupWords as words } from '../../locales/setup.js';
@@ -58,7 +59,9 @@ function Records({ list }) {
       .includes(search.trim().toLowerCase());
 
   let nothing = (
-    <EmptyState icon={icon} title={words.empty(title)} message={words.purposes[entity]} />
+    <OnceSetupIsHere>
+      <EmptyState icon={icon} title={words.empty(title)} message={words.purposes[entity]} />
+    </OnceSetupIsHere>
   );
   if (error) nothing = <ErrorState error={error} onRetry={retry} />;
   else if (!records) nothing = <LoadingState />;

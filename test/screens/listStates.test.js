@@ -3,10 +3,11 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { entityNamed, entriesOfStage } from '../../domain/entities/index.js';
 import { STAGES } from '../../domain/stages.js';
 import { SETUP_LISTS } from '../../screens/setup/lists.js';
+import { useQueue } from '../../stores/queueStore.js';
 import { save } from '../../stores/saving.js';
 import { useSession } from '../../stores/sessionStore.js';
 import { heatShop } from '../support/heatShop.js';
-import { openApp, phone, restartApp, shop, sync, tap } from '../support/screens/app.js';
+import { openApp, phone, restartApp, shop, sync, tap, typeInto } from '../support/screens/app.js';
 import { see, seeGone } from '../support/screens/jobCard.js';
 
 jest.mock('../../services/passkeyDevice', () => ({ worksWith: () => true }));
@@ -137,11 +138,53 @@ test('a sheet of choices from Setup says which of the three states it opened in'
   const reads = await openHeld(at('/job/new'), rowsOf('wps'));
   await sheetSays('Loading');
   await reads.fail();
-  await sheetSays(DISK_FAULT);
+  await tap('WPS: Choose');
+  await see(DISK_FAULT);
 
-  await openApp('supervisor', { at: '/job/new' });
+  phone.gate = null;
+  await tap('Try again');
   await sheetSays('There are none yet.');
 });
+
+test("Job Detail says so when the stages' results cannot be read", async () => {
+  const reads = await openHeld(inJob(''), rowsOf('planFeature'));
+  await reads.fail();
+  await see('The stages’ results could not be read');
+  phone.gate = null;
+  await tap('Try again');
+  await seeGone(DISK_FAULT);
+});
+
+test('a typed number says so when it matches no job', async () => {
+  await restartApp({ at: '/job-number' });
+  await typeInto('Job number', 'Z9');
+  await see(/^No match on this phone/);
+  await typeInto('Job number', '');
+  await seeGone(/^No match on this phone/);
+});
+
+test.each([
+  ['its own list', at('/setup-list/machine'), [], /^No machines yet/i],
+  ['a sheet of choices', at('/job/new'), ['WPS: Choose'], 'There are none yet.'],
+  ['starting a cycle', inJob('/heat/start'), [], 'No heat procedures yet'],
+  ['a welding run', inJob('/entry/welding_line'), [], 'Setup has no welder in use'],
+])(
+  '%s says that Setup has none only once it has all arrived',
+  async (_, arrange, presses, none) => {
+    const route = await arrange();
+    await sync();
+    phone.online = false;
+    await restartApp({ at: route });
+    await act(async () => useQueue.setState({ progress: 0.5 }));
+    for (const name of presses) await tap(name);
+    await see('Setup has not all reached this phone yet');
+    expect(shows(none)).toBe(false);
+
+    await restartApp({ at: route });
+    for (const name of presses) await tap(name);
+    await see(none);
+  },
+);
 
 test.each([
   ['a quick entry', '/entry/pre_machining', []],

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { RecordForm } from '../../../components/form/RecordForm.js';
 import { ValueList } from '../../../components/form/ValueList.js';
 import { Card, Figure, Inline, Notice } from '../../../components/kit/index.js';
+import { OnceSetupIsHere } from '../../../components/OnceSetupIsHere.js';
 import { machine, welder } from '../../../domain/entities/setup.js';
 import { weldLine } from '../../../domain/entities/weldLine.js';
 import { text } from '../../../domain/fields.js';
@@ -70,7 +71,7 @@ function followingOn(last, extra) {
 
 function MissingFromSetup({ view: { extra, user } }) {
   const missing = [machine, welder].filter(({ name }) => inUse(extra[name]).length === 0);
-  return missing.map(({ name, label, writers }) => {
+  const notices = missing.map(({ name, label, writers }) => {
     const mayAdd = writers.includes(user.role);
     const add = {
       title: weldWords.addOne,
@@ -86,6 +87,7 @@ function MissingFromSetup({ view: { extra, user } }) {
       />
     );
   });
+  return missing.length > 0 && <OnceSetupIsHere>{notices}</OnceSetupIsHere>;
 }
 
 function consumption(values) {
