@@ -7,7 +7,7 @@ export const formWords = {
   onePerLine: 'One item on each line',
   noneYet: 'There are none yet.',
   noneInSetup: 'There are none yet. A supervisor adds them in Setup.',
-  setupOnTheWay: 'Setup has not all reached this phone yet',
+  setupOnTheWay: 'Setup is on its way',
   setupOnTheWayHelp: 'It arrives while the phone is on the shop’s network.',
   restored: 'Restored what you had typed',
   startOver: 'Start over',

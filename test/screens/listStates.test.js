@@ -177,7 +177,7 @@ test.each([
     await restartApp({ at: route });
     await act(async () => useQueue.setState({ progress: 0.5 }));
     for (const name of presses) await tap(name);
-    await see('Setup has not all reached this phone yet');
+    await see('Setup is on its way');
     expect(shows(none)).toBe(false);
 
     await restartApp({ at: route });
