@@ -113,13 +113,13 @@ test.each(LISTS)(
   async (_, arrange, read, least) => {
     const reads = await openHeld(arrange, read);
     // On iOS every tab is mounted, and one that is out of sight may be loading too.
-    const whileLoading = (await screen.findAllByLabelText('Loading')).length;
+    const others = (await screen.findAllByLabelText('Loading')).length - 1;
     expect(shows(least)).toBe(false);
 
     await reads.fail();
     const cause = read.startsWith('GET') ? NO_SERVER : DISK_FAULT;
     await see(cause);
-    await waitFor(() => expect(spinners()).toBeLessThan(whileLoading));
+    expect(spinners()).toBe(others);
     expect(shows(least)).toBe(false);
 
     phone.gate = null;
