@@ -8,7 +8,7 @@ const STATE = ['hooks', 'contexts', 'stores'];
 const MAY_IMPORT = {
   app: ['screens', 'components', 'contexts', 'stores'],
   screens: ['components', ...STATE, 'services', 'domain', ...GROUND],
-  components: ['hooks', 'contexts', 'domain', ...GROUND],
+  components: [...STATE, 'domain', ...GROUND],
   ...Object.fromEntries(STATE.map((dir) => [dir, [...STATE, 'services', 'domain', ...GROUND]])),
   services: ['domain', ...GROUND],
   ...Object.fromEntries(GROUND.map((dir) => [dir, GROUND])),
@@ -55,6 +55,15 @@ export default [
     files: Object.keys(MAY_IMPORT).map((dir) => `${dir}/**`),
     ignores: ['server/**', '**/*.web.js'],
     rules: { 'no-restricted-syntax': ['error', ...NOT_ON_A_PHONE] },
+  },
+  {
+    files: ['components', 'hooks', 'screens', 'stores', 'domain'].map((dir) => `${dir}/**`),
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: "A device's clock may be wrong: use shopNow." },
+      ],
+    },
   },
   {
     files: ['domain/**', 'services/**'],

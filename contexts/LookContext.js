@@ -2,8 +2,8 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { PALETTES } from '../constants/palette.js';
-import { applyColourScheme } from '../services/colourScheme';
-import { keep, readKept } from '../services/deviceStorage';
+import { applyColourScheme } from '../services/device/colourScheme';
+import { keep, readKept } from '../services/device/deviceStorage';
 
 const KEY = 'look';
 const DEFAULTS = { appearance: 'system', haptics: true };

@@ -8,7 +8,7 @@ import {
   openCameraSettings,
   readCameraAccess,
   watchCameraAccess,
-} from '../services/camera';
+} from '../services/device/camera';
 
 const MISSING = { status: 'missing', canAskAgain: true };
 

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { jobIdInPayload } from '../domain/qrPayload.js';
 import { scanWords } from '../locales/scan.js';
 import { ruleWords } from '../locales/workflow.js';
-import { findJob } from '../stores/saving.js';
+import { findJob } from '../stores/fetching.js';
 import { createSightings, OUT_OF_VIEW_MS } from '../utils/sightings.js';
 import { useHaptics } from './useHaptics.js';
 
@@ -67,7 +67,7 @@ function startRun({ sightings, latest, show }) {
   }
 
   function readJobCode(id) {
-    lastJobCodeAt = Date.now();
+    lastJobCodeAt = performance.now();
     clearTimeout(timers.foreign);
     timers.foreign = null;
     if (sightings.see(id)) return lookUp(id);
@@ -80,7 +80,7 @@ function startRun({ sightings, latest, show }) {
 
   function readForeignCode(text) {
     const arrived = sightings.see(text);
-    if (timers.foreign || Date.now() - lastJobCodeAt < OUT_OF_VIEW_MS / 2) return;
+    if (timers.foreign || performance.now() - lastJobCodeAt < OUT_OF_VIEW_MS / 2) return;
     after('foreign', FOREIGN_WAIT_MS, () => {
       if (arrived) latest.current.buzz('error');
       say(FOREIGN);

@@ -17,8 +17,8 @@ export function useLive(query, deps = [], { paused = false, still = false } = {}
     let stop = null;
     let over = false;
 
-    function read(books) {
-      const answer = query(books);
+    function read(reader) {
+      const answer = query(reader);
       const settled = Promise.allSettled([answer]).then(() => {
         if (reading.current === settled) reading.current = null;
       });

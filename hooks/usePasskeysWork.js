@@ -1,6 +1,6 @@
 // Whether this device and the chosen server can use passkeys together.
 import { useCallback } from 'react';
-import { passkeysWork } from '../services/passkeys.js';
+import { passkeysWork } from '../services/api/passkeys.js';
 import { publicApi, useSession } from '../stores/sessionStore.js';
 import { useRemote } from './useRemote.js';
 

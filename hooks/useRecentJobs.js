@@ -1,7 +1,7 @@
 // The jobs that the signed-in person opened last on this phone.
 import { useEffect } from 'react';
 import { useIsFocused } from 'expo-router';
-import { refreshJob } from '../stores/saving.js';
+import { refreshJob } from '../stores/fetching.js';
 import { useLive } from './useLive.js';
 import { useStore, useUser } from './useShop.js';
 

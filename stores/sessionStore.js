@@ -1,9 +1,10 @@
 // Who is signed in, and to which server. Signing out or expiring never touches the queue.
 import { create } from 'zustand';
+import { dequal } from 'dequal/lite';
 import { PRESET_SERVER_URL } from '../config/presetServer';
 import { createApi } from '../services/api/client.js';
 import { checkAddress } from '../services/api/serverAddress.js';
-import { forget, keep, readKept } from '../services/deviceStorage';
+import { forget, keep, readKept } from '../services/device/deviceStorage';
 import { startShift } from './shift.js';
 
 // `shift` is { store, api, sync }, once a user with a role has their site's store open.
@@ -19,12 +20,14 @@ export const useSession = create(() => ({
 
 const { getState, setState } = useSession;
 
+export const currentShift = () => getState().shift;
+
 export const publicApi = () => createApi({ serverUrl: getState().serverUrl });
 
 // Each answer from the server names the user, so a new role applies at once.
 async function becomeUser(user, api) {
   const before = getState();
-  if (before.api !== api || JSON.stringify(user) === JSON.stringify(before.user)) return;
+  if (before.api !== api || dequal(user, before.user)) return;
   keep('user', user);
   if (before.shift && user.role && user.siteId === before.user.siteId) return setState({ user });
   before.shift?.end();

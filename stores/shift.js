@@ -1,8 +1,8 @@
 // One person's time at the phone: their site's store, and the sync that runs in their name.
 import { router } from 'expo-router';
-import { showToast } from '../contexts/prompts.js';
+import { showToast } from './promptStore.js';
 import { reviewWords } from '../locales/profile.js';
-import { openSiteStore } from '../services/siteStore.js';
+import { openSiteStore } from '../services/sqlite/siteStore.js';
 import { readLastSync } from '../services/store/inbox.js';
 import { watchDevice } from '../services/sync/triggers.js';
 import { createSync } from '../services/sync/worker.js';

@@ -1,6 +1,7 @@
 // Days and instants as people read them, in the device's time zone.
 import { format, isSameDay, isSameYear, parseISO, subDays } from 'date-fns';
 import { dateWords } from '../locales/kit.js';
+import { shopNow } from './shopClock.js';
 
 // parseISO reads a bare day as local midnight, so a due date never shifts.
 export const toDate = (when) => (typeof when === 'string' ? parseISO(when) : new Date(when));
@@ -11,7 +12,7 @@ export const showTime = (when) => format(toDate(when), 'HH:mm');
 export const showInstant = (when) => `${showDay(when)}, ${showTime(when)}`;
 
 /** "Today, 14:05", "Yesterday, 09:12" or "3 Jan, 16:40". */
-export function showWhen(when, now = new Date()) {
+export function showWhen(when, now = shopNow()) {
   const date = toDate(when);
   if (isSameDay(date, now)) return `${dateWords.today}, ${showTime(date)}`;
   if (isSameDay(date, subDays(now, 1))) return `${dateWords.yesterday}, ${showTime(date)}`;

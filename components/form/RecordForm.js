@@ -9,6 +9,7 @@
 // onSaved         (record) => ...; goes back by default
 // The other props are FormScreen's.
 import { useEffect, useRef, useState } from 'react';
+import { dequal } from 'dequal/lite';
 import { entityNamed } from '../../domain/entities/index.js';
 import { formValues } from '../../domain/forms.js';
 import { useRecordDraft } from '../../hooks/useRecordDraft.js';
@@ -19,8 +20,7 @@ import { FormScreen, plainFields } from './FormScreen.js';
 import { useEntityForm } from './useEntityForm.js';
 import { ValueList } from './ValueList.js';
 
-const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
-const differing = (a, b) => Object.keys(a).filter((name) => !same(a[name], b[name]));
+const differing = (a, b) => Object.keys(a).filter((name) => !dequal(a[name], b[name]));
 const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
 
 // A draft of an edit holds only the fields that were changed, so it undoes nobody else's work.
@@ -58,7 +58,7 @@ function OpenForm({
     const typed = form.getValues();
     const changed = differing(fresh, untouched);
     for (const name of changed) {
-      if (same(typed[name], untouched[name])) form.setValue(name, fresh[name]);
+      if (dequal(typed[name], untouched[name])) form.setValue(name, fresh[name]);
     }
     setSeen(current);
     setUntouched(fresh);
@@ -86,7 +86,7 @@ function OpenForm({
 
   async function onSubmit(payload) {
     // A glove often taps twice.
-    if (same(lastSent.current, payload)) return;
+    if (dequal(lastSent.current, payload)) return;
     lastSent.current = payload;
     let saved = null;
     try {

@@ -2,6 +2,7 @@
 import { daysOverdue } from '../../domain/dueDate.js';
 import { detailWords } from '../../locales/jobDetail.js';
 import { statusNames } from '../../locales/workflow.js';
+import { shopNow } from '../../utils/shopClock.js';
 import { Badge } from '../kit/index.js';
 
 const STATUS_LOOKS = {
@@ -19,6 +20,6 @@ export const StatusBadge = ({ status, large }) => (
 );
 
 export function DueBadge({ job, large }) {
-  if (!(daysOverdue(job) > 0)) return null;
+  if (!(daysOverdue(job, shopNow()) > 0)) return null;
   return <Badge large={large} label={detailWords.overdue} tone="danger" icon="alarm" />;
 }

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useIsFocused } from 'expo-router';
 import { KEY_HEIGHT, RADIUS } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
-import { usePrompts } from '../../contexts/prompts.js';
+import { usePrompts } from '../../stores/promptStore.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { keypadWords } from '../../locales/kit.js';

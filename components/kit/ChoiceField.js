@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/measures.js';
 import { TIGHT_GROWTH } from '../../constants/typeScale.js';
 import { usePalette } from '../../contexts/LookContext.js';
-import { askToChoose } from '../../contexts/prompts.js';
+import { askToChoose } from '../../stores/promptStore.js';
 import { kitWords } from '../../locales/kit.js';
 import { Field } from './Field.js';
 import { PickerBox } from './PickerBox.js';

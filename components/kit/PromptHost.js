@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOAT_SHADOW, GAP, RADIUS } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
-import { usePrompts } from '../../contexts/prompts.js';
+import { usePrompts } from '../../stores/promptStore.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { KeyboardRoom } from './KeyboardRoom.js';
 import { Overlay } from './Overlay';

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOAT_SHADOW, GAP, GUTTER, RADIUS } from '../../constants/measures.js';
 import { useLook } from '../../contexts/LookContext.js';
-import { hideToast, usePrompts } from '../../contexts/prompts.js';
+import { hideToast, usePrompts } from '../../stores/promptStore.js';
 import { Button } from './Button.js';
 import { IconDisc, TONE_ICONS } from './Icon.js';
 import { Rise } from './Rise.js';

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { isValid, startOfMinute } from 'date-fns';
 import { dateWords, kitWords } from '../../locales/kit.js';
 import { dayOf, toDate } from '../../utils/dates.js';
+import { shopNow } from '../../utils/shopClock.js';
 import { Button, IconButton } from './Button.js';
 import { Inline } from './Card.js';
 import { Field } from './Field.js';
@@ -49,7 +50,7 @@ function WhenField({ withTime, checked, value, onChange, ...field }) {
             variant="secondary"
             title={shortcut}
             label={dateWords.setTo(label, shortcut)}
-            onPress={() => set(new Date())}
+            onPress={() => set(new Date(shopNow()))}
             style={styles.shortcut}
           />
         )}

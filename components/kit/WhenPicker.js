@@ -2,12 +2,17 @@
 import { StyleSheet } from 'react-native';
 import { dateWords } from '../../locales/kit.js';
 import { showDay, showInstant } from '../../utils/dates.js';
+import { shopNow } from '../../utils/shopClock.js';
 import { PickerBox } from './PickerBox.js';
 import { pickWhen } from './pickWhen';
 
 export function WhenPicker({ date, withTime, onChange, ...box }) {
   const pick = async () => {
-    const picked = await pickWhen({ title: box.label, date: date ?? new Date(), withTime });
+    const picked = await pickWhen({
+      title: box.label,
+      date: date ?? new Date(shopNow()),
+      withTime,
+    });
     if (picked) onChange(picked);
   };
   return (

@@ -7,7 +7,7 @@ export {
   askToConfirm,
   openSheet,
   showToast,
-} from '../../contexts/prompts.js';
+} from '../../stores/promptStore.js';
 export { useBottomClearance } from '../../contexts/TabBarContext.js';
 export { useHaptics } from '../../hooks/useHaptics.js';
 export { Badge } from './Badge.js';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useLook } from '../../contexts/LookContext.js';
-import { openSheet } from '../../contexts/prompts.js';
+import { openSheet } from '../../stores/promptStore.js';
 import { kitWords } from '../../locales/kit.js';
 import { Button } from './Button.js';
 

@@ -112,10 +112,14 @@ export function resultsAlongside(other, { spot, name }) {
 }
 
 // The sheet of a phase. Post-machining comes with the sheet from `before` welding.
-export async function readSheets(books, jobId, phase, entries) {
-  const plan = await books.find('planFeature', { jobId });
+export async function readSheets(reader, jobId, phase, entries) {
+  const plan = await reader.find('planFeature', { jobId });
   const sheetOf = async (name, readings) =>
-    measuringSheet(plan, readings ?? (await books.find('dimension', { jobId, phase: name })), name);
+    measuringSheet(
+      plan,
+      readings ?? (await reader.find('dimension', { jobId, phase: name })),
+      name,
+    );
   return {
     sheet: await sheetOf(phase, entries),
     before: phase === 'post' ? await sheetOf('pre') : null,

@@ -12,7 +12,7 @@ export const deposition = {
   label: entityNames.deposition,
   table: 'depositions',
   route: 'depositions',
-  scope: 'job',
+  belongsTo: 'job',
   stage: 'deposition',
   writers: INSPECTORS,
   fields: {
@@ -21,5 +21,5 @@ export const deposition = {
     requiredMinMm: quantity(label.requiredMin, 'mm', { optional: true }),
   },
   flagged: (record) => record.belowMinimum === true,
-  derive: (work, record) => ({ belowMinimum: isBelowMinimum(record) }),
+  derive: (context, record) => ({ belowMinimum: isBelowMinimum(record) }),
 };

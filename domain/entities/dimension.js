@@ -49,13 +49,13 @@ function requirementProblems(values) {
 }
 
 // The phone says which due date it saw, since the gauge may be recalibrated before a sync.
-async function gaugeFacts(work, record, before) {
+async function gaugeFacts(context, record, before) {
   const measuredOn = record.measuredOn ?? record.createdAt.slice(0, 10);
   if (!record.gaugeId)
     return { measuredOn, gaugeName: null, gaugeDueOn: null, gaugeOverdue: false };
   let copy = { gaugeName: before?.gaugeName, gaugeDueOn: before?.gaugeDueOn };
   if (record.gaugeId !== before?.gaugeId) {
-    const gauge = await work.get('gauge', record.gaugeId);
+    const gauge = await context.get('gauge', record.gaugeId);
     const seen = !before && record.gaugeDueOn;
     copy = {
       gaugeName: gaugeTitle(gauge),
@@ -66,8 +66,8 @@ async function gaugeFacts(work, record, before) {
 }
 
 // A re-measurement of something gone, or of another spot, stands as a reading of its own.
-async function supersededBy(work, record) {
-  const old = record.supersedesId && (await work.get('dimension', record.supersedesId));
+async function supersededBy(context, record) {
+  const old = record.supersedesId && (await context.get('dimension', record.supersedesId));
   const place = (reading) =>
     [
       reading.jobId,
@@ -82,7 +82,7 @@ export const dimension = {
   label: entityNames.dimension,
   table: 'dimensions',
   route: 'dimensions',
-  scope: 'job',
+  belongsTo: 'job',
   stages: { pre_machining: { phase: 'pre' }, post_machining: { phase: 'post' } },
   writers: ROLES,
   fields: {
@@ -111,7 +111,7 @@ export const dimension = {
   }),
   flagged: (record) => record.inTolerance === false || Boolean(record.gaugeOverdue),
 
-  async derive(work, record, before, payload) {
+  async derive(context, record, before, payload) {
     const requirement = requirementOf(record);
     const tolerances = record.callout ? toleranceFields(requirement) : {};
     // An edit of the plain fields must not look saved while the callout overrules it.
@@ -121,14 +121,14 @@ export const dimension = {
       const edited = ![undefined, null, value, before[name]].includes(payload[name]);
       if (edited) throw invalidField(dimension, name, dimensionProblems.fromCallout);
     }
-    return Object.assign(tolerances, await gaugeFacts(work, record, before), {
+    return Object.assign(tolerances, await gaugeFacts(context, record, before), {
       inTolerance: inToleranceOf(judge(requirement, record.measuredMm)),
-      supersedesId: before ? before.supersedesId : await supersededBy(work, record),
+      supersedesId: before ? before.supersedesId : await supersededBy(context, record),
     });
   },
 
-  async review(books, job, stage, entries) {
-    const plan = await books.find('planFeature', { jobId: job.id });
+  async review(reader, job, stage, entries) {
+    const plan = await reader.find('planFeature', { jobId: job.id });
     const { tally } = measuringSheet(plan, entries, phaseOfStage(stage));
     const raised = Object.keys(concernWords).filter((concern) => tally[concern] > 0);
     return { concerns: raised.map((concern) => concernWords[concern](tally[concern])) };

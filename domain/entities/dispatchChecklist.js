@@ -14,14 +14,14 @@ export const dispatchChecklist = {
   label: entityNames.dispatchChecklist,
   table: 'dispatchChecklists',
   route: 'dispatch-checklists',
-  scope: 'job',
+  belongsTo: 'job',
   stage: 'dispatch',
   writers: SUPERVISORS,
   fields: {
     items: structured(label.items, itemsSchema(item)),
     remarks: text(label.remarks, { optional: true, multiline: true }),
   },
-  derive: (work, { items, completedBy }) => ({
-    completedBy: items.every(({ checked }) => checked) ? (completedBy ?? work.actor.id) : null,
+  derive: (context, { items, completedBy }) => ({
+    completedBy: items.every(({ checked }) => checked) ? (completedBy ?? context.actor.id) : null,
   }),
 };

@@ -12,7 +12,7 @@ export const dpReport = {
   label: entityNames.dpReport,
   table: 'dpReports',
   route: 'dp-reports',
-  scope: 'job',
+  belongsTo: 'job',
   stage: 'dp',
   writers: INSPECTORS,
   fields: {
@@ -23,11 +23,11 @@ export const dpReport = {
   },
   flagged: isReject,
 
-  async afterWrite(work, before, after) {
+  async afterWrite(context, before, after) {
     if (!isReject(after) || isReject(before)) return;
     const { jobId, id: sourceId } = after;
-    if ((await work.count('rework', { jobId, sourceId, closed: false })) > 0) return;
+    if ((await context.count('rework', { jobId, sourceId, closed: false })) > 0) return;
     const reason = ruleWords.dpRejected(after.area, after.description);
-    await raiseRework(work, { jobId, stage: 'dp', reason, sourceId });
+    await raiseRework(context, { jobId, stage: 'dp', reason, sourceId });
   },
 };

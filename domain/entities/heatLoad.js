@@ -1,6 +1,7 @@
 // One firing, which several jobs may share, and the batches of readings taken during it.
 import { isAfter } from 'date-fns/isAfter';
 import { z } from 'zod';
+import { dequal } from 'dequal/lite';
 import { fieldWords, problemWords } from '../../locales/fields.js';
 import {
   heatChoices,
@@ -18,7 +19,13 @@ import {
 } from '../heat/batchShapes.js';
 import { batchText } from '../heat/comparison.js';
 import { liveBatches, thermocouplesOf } from '../heat/loadLog.js';
-import { HEAT_STAGE, followLoad, isArchived, requireRecord } from '../heat/loadRules.js';
+import {
+  HEAT_STAGE,
+  followLoad,
+  followReadings,
+  isArchived,
+  requireRecord,
+} from '../heat/loadRules.js';
 import { dayAndClockOf } from '../heat/wording.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
@@ -34,13 +41,13 @@ const EDITED = ['setTempC', 'startAt', 'endAt', 'abortReason', 'note', 'leftOut'
 export const endProblem = ({ startAt, endAt }) =>
   startAt && endAt && !isAfter(endAt, startAt) && problemWords.endBeforeStart;
 
-async function copiesFromSetup(work, { procedureId, procedureVersion, furnaceId }) {
-  const current = await requireRecord(work, 'heatProcedure', procedureId);
+async function copiesFromSetup(context, { procedureId, procedureVersion, furnaceId }) {
+  const current = await requireRecord(context, 'heatProcedure', procedureId);
   // An unsent edit may be refused, and its version number then belongs to someone else's.
-  work.reliedOn.add(procedureId);
+  context.reliedOn.add(procedureId);
   const procedure = revisionOf(current, procedureVersion ?? current.version);
   if (!procedure) throw invalidField(heatLoad, 'procedureVersion', says.unknownRevision);
-  const furnace = furnaceId && (await work.get('furnace', furnaceId));
+  const furnace = furnaceId && (await context.get('furnace', furnaceId));
   return {
     procedure,
     procedureVersion: procedure.version,
@@ -53,7 +60,7 @@ export const heatLoad = {
   label: heatNames.heatLoad,
   table: 'heatLoads',
   route: 'heat-loads',
-  scope: 'site',
+  belongsTo: 'site',
   ops: ['create', 'update'],
   writers: INSPECTORS,
   fields: {
@@ -84,26 +91,26 @@ export const heatLoad = {
   }),
   uses: ({ id, procedureId, furnaceId }) => [id, procedureId, furnaceId],
 
-  derive: async (work, record, before) => ({
-    ...(!before && (await copiesFromSetup(work, record))),
-    finishedBy: record.endAt && (before?.finishedBy ?? work.actor.id),
+  derive: async (context, record, before) => ({
+    ...(!before && (await copiesFromSetup(context, record))),
+    finishedBy: record.endAt && (before?.finishedBy ?? context.actor.id),
   }),
 
-  async afterWrite(work, before, after) {
-    const entries = await followLoad(work, after.id);
-    const differs = (name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]);
+  async afterWrite(context, before, after) {
+    const entries = await followLoad(context, after.id);
+    const differs = (name) => !dequal(before[name], after[name]);
     const changed = before ? EDITED.filter(differs) : [];
     const pick = (load) => Object.fromEntries(changed.map((name) => [name, load[name]]));
     for (const { id: entryId, jobId } of changed.length > 0 ? entries : []) {
       const detail = { entity: 'heatLoad', entryId, stage: HEAT_STAGE };
-      await work.log(jobId, 'entry_edited', { ...detail, old: pick(before), new: pick(after) });
+      await context.log(jobId, 'entry_edited', { ...detail, old: pick(before), new: pick(after) });
     }
   },
 };
 
-async function refusePastLimits(work, batch) {
-  const others = await work.find('heatBatch', { loadId: batch.loadId });
-  const load = await requireRecord(work, 'heatLoad', batch.loadId);
+async function refusePastLimits(context, batch) {
+  const others = await context.find('heatBatch', { loadId: batch.loadId });
+  const load = await requireRecord(context, 'heatLoad', batch.loadId);
   const live = liveBatches([...others, batch]);
   const problem =
     (others.length >= LIMITS.entriesPerType && says.tooManyBatches(LIMITS.entriesPerType)) ||
@@ -119,7 +126,7 @@ export const heatBatch = {
   label: heatNames.heatBatch,
   table: 'heatBatches',
   route: 'heat-batches',
-  scope: 'site',
+  belongsTo: 'site',
   ops: ['create', 'update'],
   writers: INSPECTORS,
   fields: {
@@ -148,22 +155,22 @@ export const heatBatch = {
   // Readings outlive any one job in the load, so a job's refused change must not take them along.
   uses: ({ id, loadId }) => [id, loadId],
 
-  async derive(work, record, before) {
+  async derive(context, record, before) {
     if (before?.struckReason) throw new Refusal(422, 'already_struck', says.alreadyStruck);
     const derived = {
       names: record.readings?.channels.map(({ name }) => name) ?? [],
       valueCount: record.readings ? valueCountOf(record.readings) : 0,
-      struckBy: record.struckReason ? work.actor.id : null,
+      struckBy: record.struckReason ? context.actor.id : null,
     };
-    if (!before) await refusePastLimits(work, { ...record, ...derived });
+    if (!before) await refusePastLimits(context, { ...record, ...derived });
     return derived;
   },
-  afterWrite: (work, before, after) => followLoad(work, after.loadId),
+  afterWrite: (context, before, after) => followReadings(context, after.loadId),
 
-  async inPull(books, batches) {
+  async inPull(reader, batches) {
     const loadIds = [...new Set(batches.map(({ loadId }) => loadId))];
     const entries = new Map(loadIds.map((id) => [id, []]));
-    for (const entry of await books.find('heatTreatment', { loadId: loadIds })) {
+    for (const entry of await reader.find('heatTreatment', { loadId: loadIds })) {
       entries.get(entry.loadId).push(entry);
     }
     return batches.filter(({ loadId }) => !isArchived(entries.get(loadId)));

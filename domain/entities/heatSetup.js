@@ -63,7 +63,7 @@ export const heatProcedure = setupList({
     soakHighC: soakLowC >= (soakHighC ?? Infinity) && heatRuleWords.bandReversed,
   }),
   // A cycle started offline ran under the revision on that phone, whatever was edited since.
-  derive: (work, record, before) => ({
+  derive: (context, record, before) => ({
     revisions: before ? [...before.revisions, copyOf(before)] : [],
   }),
 });

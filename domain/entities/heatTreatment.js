@@ -15,17 +15,17 @@ import { Refusal } from '../refusal.js';
 import { INSPECTORS } from '../roles.js';
 import { endProblem } from './heatLoad.js';
 
-async function joinLoad(work, { jobId, loadId }) {
-  const entries = await work.find('heatTreatment', { loadId });
+async function joinLoad(context, { jobId, loadId }) {
+  const entries = await context.find('heatTreatment', { loadId });
   if (entries.some((entry) => entry.jobId === jobId)) {
     throw new Refusal(422, 'already_in_load', says.alreadyInLoad);
   }
   // Pulls have been leaving these batches out. Writing them again sends them to every phone.
   if (isArchived(entries)) {
-    for (const { id } of await work.find('heatBatch', { loadId }))
-      await work.put('heatBatch', { id });
+    for (const { id } of await context.find('heatBatch', { loadId }))
+      await context.put('heatBatch', { id });
   }
-  return mirrorOf(await requireRecord(work, 'heatLoad', loadId));
+  return mirrorOf(await requireRecord(context, 'heatLoad', loadId));
 }
 
 export const heatTreatment = {
@@ -33,7 +33,7 @@ export const heatTreatment = {
   label: entityNames.heatTreatment,
   table: 'heatTreatments',
   route: 'heat-treatments',
-  scope: 'job',
+  belongsTo: 'job',
   stage: HEAT_STAGE,
   writers: INSPECTORS,
   fields: {
@@ -54,16 +54,16 @@ export const heatTreatment = {
     };
   },
 
-  derive(work, record, before) {
+  derive(context, record, before) {
     if (record.loadId && before) throw new Refusal(422, 'follows_load', says.editTheLoad);
-    if (record.loadId) return joinLoad(work, record);
+    if (record.loadId) return joinLoad(context, record);
     return {
       verdict: record.endAt ? 'unverified' : 'running',
-      finishedBy: record.endAt && (before?.finishedBy ?? work.actor.id),
+      finishedBy: record.endAt && (before?.finishedBy ?? context.actor.id),
     };
   },
 
-  review(books, job, stage, entries) {
+  review(reader, job, stage, entries) {
     const count = (wanted) => entries.filter(({ verdict }) => verdict === wanted).length;
     return {
       blocks: count('running') ? [says.stillRunning] : [],

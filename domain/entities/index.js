@@ -1,7 +1,7 @@
 // Every stored entity. Validation, routes, storage, sync and the plain forms read these.
 //
 // name, label, table  `table` is also the array's name in a job, in Setup or in a page
-// scope               'job' (belongs to one job), 'site', or 'card' for the job itself
+// belongsTo           'job' or 'site'; the job itself has neither
 // route, writers, ops who may write it, where, and how; without `writers` only the rules do
 // setup               listed in Setup; deactivated, never deleted
 // stage               the stage it is an entry of; or `stages`, mapping each to a `where`
@@ -10,11 +10,11 @@
 // bulky               columns that lists, history and replies leave out
 // laneOf(payload)     whose order it keeps in the queue; by default its job's, or its own
 // uses(payload)       ids of the only records whose unsent creation it must wait for; by default all read
-// inPull(books, rows) the changed rows that phones need ahead of time; by default all
+// inPull(reader, rows) the changed rows that phones need ahead of time; by default all
 // flagged(record)     whether approving its stage needs a note
-// derive(work, record, before, payload)  computed fields; may refuse
-// beforeDelete(work, record), afterWrite(work, before, after), whenJobCloses(work, job)
-// review(books, job, stage, entries)     { concerns, blocks } for an approval, in place of `flagged`
+// derive(context, record, before, payload)  computed fields; may refuse
+// beforeDelete(context, record), afterWrite(context, before, after), whenJobCloses(context, job)
+// review(reader, job, stage, entries)     { concerns, blocks } for an approval, in place of `flagged`
 import { deposition } from './deposition.js';
 import { dimension } from './dimension.js';
 import { dispatchChecklist } from './dispatchChecklist.js';
@@ -56,8 +56,8 @@ const ALL = [
 ];
 
 export const ENTITIES = new Map(ALL.map((entity) => [entity.name, entity]));
-export const JOB_ENTITIES = ALL.filter(({ scope }) => scope === 'job');
-export const SITE_ENTITIES = ALL.filter(({ scope }) => scope === 'site');
+export const JOB_ENTITIES = ALL.filter(({ belongsTo }) => belongsTo === 'job');
+export const SITE_ENTITIES = ALL.filter(({ belongsTo }) => belongsTo === 'site');
 export const SETUP_ENTITIES = ALL.filter(({ setup }) => setup);
 export const ENTRY_ENTITIES = ALL.filter((entity) => entity.stage || entity.stages);
 

@@ -13,7 +13,6 @@ export const job = {
   name: 'job',
   label: entityNames.job,
   table: 'jobs',
-  scope: 'card',
   writers: SUPERVISORS,
   fields: {
     jobNumber: text(label.jobNumber, { max: LIMITS.jobNumber }),
@@ -24,10 +23,10 @@ export const job = {
     dueDate: day(label.dueDate, { optional: true }),
   },
 
-  async derive(work, record, before) {
+  async derive(context, record, before) {
     const jobKey = jobKeyOf(record.jobNumber);
-    const namesakes = jobKey === before?.jobKey ? [] : await work.find('job', { jobKey });
-    if (namesakes.length > 0 && !work.replaying) {
+    const namesakes = jobKey === before?.jobKey ? [] : await context.find('job', { jobKey });
+    if (namesakes.length > 0 && !context.replaying) {
       const message = ruleWords.duplicateNumber(record.jobNumber);
       throw new Refusal(422, 'duplicate_job_number', message, { fields: { jobNumber: message } });
     }
@@ -35,16 +34,16 @@ export const job = {
     return { jobKey, qrPayload: qrPayloadOf(record.id), status: 'open', currentStage: STAGES[0] };
   },
 
-  async afterWrite(work, before, after) {
+  async afterWrite(context, before, after) {
     if (before) return;
-    for (const name of STAGES) work.add('stage', newStage(after.id, name));
-    await work.log(after.id, 'job_created', { toStatus: 'open' });
+    for (const name of STAGES) context.add('stage', newStage(after.id, name));
+    await context.log(after.id, 'job_created', { toStatus: 'open' });
   },
 };
 
-export const stage = { name: 'stage', label: entityNames.stage, table: 'stages', scope: 'job' };
+export const stage = { name: 'stage', label: entityNames.stage, table: 'stages', belongsTo: 'job' };
 
-export const historyEvent = { name: 'historyEvent', table: 'history', scope: 'job' };
+export const historyEvent = { name: 'historyEvent', table: 'history', belongsTo: 'job' };
 
 // Names of users, so that a phone can say who recorded what while offline.
-export const person = { name: 'person', table: 'people', scope: 'site' };
+export const person = { name: 'person', table: 'people', belongsTo: 'site' };

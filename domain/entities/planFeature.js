@@ -31,7 +31,7 @@ export const planFeature = {
   label: own.planFeature,
   table: 'planFeatures',
   route: 'plan-features',
-  scope: 'job',
+  belongsTo: 'job',
   writers: INSPECTORS,
   fields: {
     position: quantity(own.position, undefined, { signed: true, optional: true }),
@@ -50,9 +50,9 @@ export const planFeature = {
     finishCallout: tryCallout(values.finishCallout, finishOptionsOf(values)).problem,
   }),
 
-  async derive(work, record, before) {
+  async derive(context, record, before) {
     if (before) return { position: record.position ?? before.position };
-    const plan = await work.find('planFeature', { jobId: record.jobId });
+    const plan = await context.find('planFeature', { jobId: record.jobId });
     if (plan.length >= PLAN_LIMITS.features) {
       throw new Refusal(422, 'too_many', planRowWords.tooMany(PLAN_LIMITS.features));
     }
@@ -61,11 +61,11 @@ export const planFeature = {
   },
 
   // An approval covers the plan that its author saw. Writing a plan does not start a stage.
-  async afterWrite(work, before, after) {
+  async afterWrite(context, before, after) {
     const { jobId } = after ?? before;
-    const stages = await stagesOf(work, jobId);
+    const stages = await stagesOf(context, jobId);
     for (const name of stagesChangedBy(before, after)) {
-      if (stages[name].state !== 'pending') await touchStage(work, jobId, name);
+      if (stages[name].state !== 'pending') await touchStage(context, jobId, name);
     }
   },
 };

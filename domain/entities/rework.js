@@ -11,7 +11,7 @@ export const rework = {
   label: entityNames.rework,
   table: 'reworks',
   route: 'reworks',
-  scope: 'job',
+  belongsTo: 'job',
   stage: 'rework',
   writers: INSPECTORS,
   fields: {
@@ -20,5 +20,5 @@ export const rework = {
     action: text(label.action, { optional: true, multiline: true }),
     closed: yesOrNo(label.closed, false),
   },
-  afterWrite: (work, before, after) => followRework(work, (after ?? before).jobId),
+  afterWrite: (context, before, after) => followRework(context, (after ?? before).jobId),
 };

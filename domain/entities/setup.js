@@ -7,7 +7,7 @@ import { WPS_PARAMETERS } from '../wpsRanges.js';
 export const setupList = ({ name, fields, ...rest }) => ({
   name,
   label: entityNames[name],
-  scope: 'site',
+  belongsTo: 'site',
   setup: true,
   writers: SUPERVISORS,
   fields: { ...fields, active: yesOrNo(label.active, true) },

@@ -9,7 +9,7 @@ export const weldLine = {
   label: entityNames.weldLine,
   table: 'weldLines',
   route: 'weld-lines',
-  scope: 'job',
+  belongsTo: 'job',
   stage: 'welding_line',
   writers: ROLES,
   fields: {
@@ -25,7 +25,7 @@ export const weldLine = {
   check: ({ coilStartKg, coilEndKg }) => ({
     coilEndKg: coilEndKg > coilStartKg && problemWords.coil,
   }),
-  derive: (work, record) => ({
+  derive: (context, record) => ({
     consumedKg: exactDifference(record.coilStartKg, record.coilEndKg),
     loggedAt: record.loggedAt ?? record.createdAt,
   }),

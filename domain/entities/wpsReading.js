@@ -9,7 +9,7 @@ export const wpsReading = {
   label: entityNames.wpsReading,
   table: 'wpsReadings',
   route: 'wps-readings',
-  scope: 'job',
+  belongsTo: 'job',
   stage: 'wps_readings',
   writers: ROLES,
   fields: {
@@ -28,9 +28,9 @@ export const wpsReading = {
   flagged: (record) => record.outOfRange.length > 0,
 
   // An edit is judged against the reading's own copy: the WPS may have been revised since.
-  async derive(work, record) {
-    const { wpsId } = await work.get('job', record.jobId);
-    const wps = !record.ranges && wpsId && (await work.get('wps', wpsId));
+  async derive(context, record) {
+    const { wpsId } = await context.get('job', record.jobId);
+    const wps = !record.ranges && wpsId && (await context.get('wps', wpsId));
     const ranges = wps ? rangesOf(wps) : (record.ranges ?? null);
     return { ranges, outOfRange: outOfRange(record, ranges) };
   },

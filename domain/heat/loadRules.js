@@ -7,8 +7,8 @@ import { outcomeOf } from './outcome.js';
 export const HEAT_STAGE = 'heat_treatment';
 
 /** After a restore, a phone replays changes before the records that they refer to are back. */
-export async function requireRecord(work, entity, id) {
-  const record = await work.get(entity, id);
+export async function requireRecord(context, entity, id) {
+  const record = await context.get(entity, id);
   if (!record) throw new Refusal(422, 'invalid', ruleWords.unknownReference);
   return record;
 }
@@ -24,31 +24,50 @@ export const mirrorOf = ({ procedure, setTempC, startAt, endAt, finishedBy, outc
   verdict: outcome.verdict,
 });
 
-/** Judges the load again. No version but the stages' rises, so two people never conflict. */
-export async function followLoad(work, loadId) {
-  const batches = await work.find('heatBatch', { loadId }, { bulky: true });
-  const outcome = outcomeOf(await requireRecord(work, 'heatLoad', loadId), batches);
-  const load = await work.put('heatLoad', { id: loadId, outcome });
-  const entries = (await work.find('heatTreatment', { loadId })).filter(({ frozen }) => !frozen);
-  for (const { id, jobId } of entries) {
-    await work.put('heatTreatment', { id, ...mirrorOf(load) });
-    await touchStage(work, jobId, HEAT_STAGE);
+const openEntries = async (reader, loadId) =>
+  (await reader.find('heatTreatment', { loadId })).filter(({ frozen }) => !frozen);
+
+// No version rises, so two people who add readings never conflict.
+async function judgeAgain(buffer, loadId) {
+  const batches = await buffer.find('heatBatch', { loadId }, { bulky: true });
+  const outcome = outcomeOf(await requireRecord(buffer, 'heatLoad', loadId), batches);
+  const load = await buffer.put('heatLoad', { id: loadId, outcome });
+  for (const { id } of await openEntries(buffer, loadId)) {
+    await buffer.put('heatTreatment', { id, ...mirrorOf(load) });
   }
+}
+
+async function touchJobs(context, loadId) {
+  const entries = await openEntries(context, loadId);
+  for (const { jobId } of entries) await touchStage(context, jobId, HEAT_STAGE);
   return entries;
 }
 
+/** After a change to the load itself. Answers the entries of its open jobs. */
+export async function followLoad(context, loadId) {
+  await judgeAgain(context, loadId);
+  return touchJobs(context, loadId);
+}
+
+/** After a change to its readings. A night's rounds arrive together, and are judged once. */
+export async function followReadings(context, loadId) {
+  await requireRecord(context, 'heatLoad', loadId);
+  await touchJobs(context, loadId);
+  context.putOff.set(loadId, (buffer) => judgeAgain(buffer, loadId));
+}
+
 /** A closed job keeps the load, the batches and the verdict that it had. */
-export async function freezeEntries(work, job) {
-  for (const { id, loadId, verdict } of await work.find('heatTreatment', { jobId: job.id })) {
-    const batches = loadId ? await work.find('heatBatch', { loadId }) : [];
+export async function freezeEntries(context, job) {
+  for (const { id, loadId, verdict } of await context.find('heatTreatment', { jobId: job.id })) {
+    const batches = loadId ? await context.find('heatBatch', { loadId }) : [];
     const ids = (list) => list.map((batch) => batch.id).sort();
     const frozen = loadId && {
-      load: await work.get('heatLoad', loadId),
+      load: await context.get('heatLoad', loadId),
       batchIds: ids(batches),
       struckIds: ids(batches.filter(({ struckReason }) => struckReason)),
     };
     const kept = verdict === 'running' ? 'unfinished' : verdict;
-    await work.put('heatTreatment', { id, frozen, verdict: kept });
+    await context.put('heatTreatment', { id, frozen, verdict: kept });
   }
 }
 

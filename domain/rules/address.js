@@ -9,6 +9,6 @@ export const JOB_ID = { fields: { jobId: field('text', label.jobId, jobIdSchema)
 export const VERSION = { fields: { version: whole(label.version, 0, 2 ** 31 - 1) } };
 export const RECORD_ID = { fields: { id: field('text', label.id, idSchema) } };
 // A job's id goes into its QR code, so it must be a uuid.
-export const CARD_ID = { fields: { id: field('text', label.id, jobIdSchema) } };
+export const OWN_JOB_ID = { fields: { id: field('text', label.id, jobIdSchema) } };
 
 export const decimalsSchema = z.int().min(1).max(MOST_DECIMALS);

@@ -24,14 +24,14 @@ export const stageDecision = {
 };
 
 // `concerns` make a note necessary; `blocks` forbid the approval.
-export async function reviewStage(books, job, name) {
+export async function reviewStage(reader, job, name) {
   const review = { concerns: [], blocks: [] };
   let recorded = 0;
   for (const { entity, where } of entriesOfStage(name)) {
-    const entries = await books.find(entity.name, { jobId: job.id, ...where });
+    const entries = await reader.find(entity.name, { jobId: job.id, ...where });
     recorded += entries.length;
     if (entity.review) {
-      const { concerns = [], blocks = [] } = await entity.review(books, job, name, entries);
+      const { concerns = [], blocks = [] } = await entity.review(reader, job, name, entries);
       review.concerns.push(...concerns);
       review.blocks.push(...blocks);
     } else if (entity.flagged && entries.some(entity.flagged)) {
@@ -56,26 +56,26 @@ export function decisionsOpenTo(user, job, stage) {
   return states.filter((state) => !decisionRefusal(stage, state));
 }
 
-export async function decideStage(work, payload) {
-  refuse(wrongRole(work.actor, INSPECTORS));
-  const job = await requireJob(work, validValues(JOB_ID, payload).jobId);
+export async function decideStage(context, payload) {
+  refuse(wrongRole(context.actor, INSPECTORS));
+  const job = await requireJob(context, validValues(JOB_ID, payload).jobId);
   refuse(readOnly(job));
   const { stage: name, state, note } = validValues(stageDecision, payload);
-  const stage = (await stagesOf(work, job.id))[name];
-  requireVersion(work, stage, validValues(VERSION, payload).version);
+  const stage = (await stagesOf(context, job.id))[name];
+  requireVersion(context, stage, validValues(VERSION, payload).version);
   refuse(decisionRefusal(stage, state));
 
   if (state === 'done') {
-    const { concerns, blocks } = await reviewStage(work, job, name);
+    const { concerns, blocks } = await reviewStage(context, job, name);
     if (blocks.length > 0) throw new Refusal(422, 'stage_blocked', blocks.join('; '));
     if (concerns.length > 0 && !note) {
       throw new Refusal(422, 'note_needed', ruleWords.noteNeeded(concerns));
     }
   }
-  await moveStage(work, stage, state, note);
+  await moveStage(context, stage, state, note);
   if (state === 'rejected') {
     const reason = note || ruleWords.stageRejected(name);
-    await raiseRework(work, { jobId: job.id, stage: name, reason });
+    await raiseRework(context, { jobId: job.id, stage: name, reason });
   }
   return { entity: 'stage', id: stage.id };
 }

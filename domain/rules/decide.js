@@ -7,7 +7,7 @@ import { decideStage, stageDecision } from './approval.js';
 import { settleJob } from './progress.js';
 import { changeRecord } from './records.js';
 import { moveStatus, statusMove } from './statusMove.js';
-import { Work } from './Work.js';
+import { ChangeContext } from './ChangeContext.js';
 
 // Changes that ask for a decision, as against those that carry a record's values.
 const DECISIONS = new Map([
@@ -32,26 +32,27 @@ export function targetOf({ entity, payload }) {
 export const laneOf = ({ entity, payload }) =>
   entityNamed(entity)?.laneOf?.(payload) ?? payload.jobId ?? payload.id;
 
-function run(work, { entity: name, op, payload }) {
-  if (DECISIONS.has(name) && op !== 'delete') return DECISIONS.get(name).run(work, payload);
+function run(context, { entity: name, op, payload }) {
+  if (DECISIONS.has(name) && op !== 'delete') return DECISIONS.get(name).run(context, payload);
   const entity = entityNamed(name);
   if (!entity?.writers || !opsOf(entity).includes(op)) {
     throw new Refusal(422, 'unknown_change', ruleWords.unknownChange);
   }
-  return changeRecord(work, entity, op, payload);
+  return changeRecord(context, entity, op, payload);
 }
 
-// Reads `books` and writes nothing: the answer lists the writes. Throws a Refusal.
+// Asks `reader` and writes nothing: the answer lists the writes. Throws a Refusal.
 // `replaying` is for a change that a phone has already saved: clashes with other records are
 // left for the server to find, so that the work stays on screen until then.
-export async function decideChange(books, change, { actor, receivedAt = null, replaying }) {
+export async function decideChange(reader, change, { actor, receivedAt = null, replaying }) {
   const at = change.at ?? receivedAt;
   const { id: changeId, seenAt } = change;
-  const work = new Work(books, { changeId, actor, at, receivedAt, seenAt, replaying });
-  const { entity, id } = await run(work, change);
-  for (const jobId of work.jobsToSettle) await settleJob(work, jobId);
-  const saved = change.op === 'delete' ? null : await work.get(entity, id);
-  const { writes, reliedOn } = work;
-  const used = entityNamed(change.entity)?.uses?.(change.payload).filter(Boolean) ?? work.used;
+  const context = new ChangeContext(reader, { changeId, actor, at, receivedAt, seenAt, replaying });
+  const { entity, id } = await run(context, change);
+  for (const jobId of context.jobsToSettle) await settleJob(context, jobId);
+  for (const step of context.putOff.values()) await step(context);
+  const saved = change.op === 'delete' ? null : await context.get(entity, id);
+  const { writes, reliedOn } = context;
+  const used = entityNamed(change.entity)?.uses?.(change.payload).filter(Boolean) ?? context.used;
   return { record: saved ? withoutBulk(entity, saved) : { id }, writes, used, reliedOn };
 }

@@ -17,16 +17,16 @@ export function refuse(refusal) {
   if (refusal) throw refusal;
 }
 
-export async function requireJob(books, jobId) {
-  const job = await books.get('job', jobId);
+export async function requireJob(reader, jobId) {
+  const job = await reader.get('job', jobId);
   if (!job) throw noJob();
   return job;
 }
 
 // A version can match by chance, after a refusal or a restore, so phones also say which edit they saw.
-export function requireVersion(work, current, version) {
-  work.reliedOn.add(current.id);
-  const sameEdit = !work.seenAt || work.seenAt === current.updatedAt;
+export function requireVersion(context, current, version) {
+  context.reliedOn.add(current.id);
+  const sameEdit = !context.seenAt || context.seenAt === current.updatedAt;
   if (version !== current.version || !sameEdit) throw conflict(current);
 }
 

@@ -19,30 +19,30 @@ export const statusMove = {
 };
 
 // What the status machine needs to know about a job.
-export const readCard = async (books, job) => ({
+export const readMoveFacts = async (reader, job) => ({
   job,
-  stages: await stagesOf(books, job.id),
-  checklists: await books.find('dispatchChecklist', { jobId: job.id }),
+  stages: await stagesOf(reader, job.id),
+  checklists: await reader.find('dispatchChecklist', { jobId: job.id }),
 });
 
-export async function moveStatus(work, payload) {
-  const job = await requireJob(work, validValues(JOB_ID, payload).jobId);
+export async function moveStatus(context, payload) {
+  const job = await requireJob(context, validValues(JOB_ID, payload).jobId);
   const { status: wanted, note } = validValues(statusMove, payload);
-  const card = await readCard(work, job);
+  const card = await readMoveFacts(context, job);
   const move = planMove(card, wanted);
-  refuse(wrongRole(work.actor, move.roles) ?? readOnly(job));
-  requireVersion(work, job, validValues(VERSION, payload).version);
+  refuse(wrongRole(context.actor, move.roles) ?? readOnly(job));
+  requireVersion(context, job, validValues(VERSION, payload).version);
   if (move.blocked) throw new Refusal(422, 'move_blocked', move.blocked);
 
   if (move.name === 'ready' || move.name === 'dispatch') {
-    for (const { id } of Object.values(card.stages)) work.reliedOn.add(id);
+    for (const { id } of Object.values(card.stages)) context.reliedOn.add(id);
   }
-  if (move.name === 'dispatch') await moveStage(work, card.stages.dispatch, 'done');
-  const status = await walkStatus(work, job, move.path, note);
+  if (move.name === 'dispatch') await moveStage(context, card.stages.dispatch, 'done');
+  const status = await walkStatus(context, job, move.path, note);
   const heldFrom = status === 'on_hold' ? job.status : null;
-  const moved = await work.put('job', { id: job.id, status, heldFrom, ...work.stamp(job) });
+  const moved = await context.put('job', { id: job.id, status, heldFrom, ...context.stamp(job) });
   if (isClosed(moved)) {
-    for (const entity of ENTITIES.values()) await entity.whenJobCloses?.(work, moved);
+    for (const entity of ENTITIES.values()) await entity.whenJobCloses?.(context, moved);
   }
   return { entity: 'job', id: job.id };
 }

@@ -5,8 +5,19 @@ import { jobCardTables } from './001-jobCard.js';
 import { dimensionTables } from './002-dimensions.js';
 import { heatTables } from './003-heat.js';
 import { jobSearchStep } from './004-jobSearch.js';
+import { safeSyncStep } from './005-safeSync.js';
+import { heatProofStep } from './006-heatProof.js';
+import { readingMarksStep } from './007-readingMarks.js';
 
-export const TABLE_STEPS = [jobCardTables, dimensionTables, heatTables, jobSearchStep];
+export const TABLE_STEPS = [
+  jobCardTables,
+  dimensionTables,
+  heatTables,
+  jobSearchStep,
+  safeSyncStep,
+  heatProofStep,
+  readingMarksStep,
+];
 
 const columns = {};
 for (const step of TABLE_STEPS) {

@@ -19,9 +19,10 @@ import { useGauge } from '../../hooks/useGauge.js';
 import { measuringWords as words } from '../../locales/measuring.js';
 import { dayOf, showDay } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
+import { shopNow } from '../../utils/shopClock.js';
 
 export const overdueWarning = (gauge) =>
-  gauge && isOverdue(gauge.dueOn, dayOf(Date.now()))
+  gauge && isOverdue(gauge.dueOn, dayOf(shopNow()))
     ? words.overdue(showDay(gauge.dueOn))
     : undefined;
 

@@ -24,6 +24,7 @@ import { useGauge } from '../../hooks/useGauge.js';
 import { entryWords, measuringWords as words } from '../../locales/measuring.js';
 import { dayOf } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
+import { shopNow } from '../../utils/shopClock.js';
 import { GaugesUnread, overdueWarning } from './Conditions.js';
 import { confirmIfWild } from './useMeasuring.js';
 
@@ -123,7 +124,7 @@ export function QuickEntry({ view, entry: record, form: shared }) {
     if (record) return payload;
     if (!error) await chooseGauge(values.gaugeId);
     const conditions = { gauge: gaugeWithId(values.gaugeId), partTempC: values.partTempC };
-    return { ...payload, ...traceFields(conditions, dayOf(Date.now())) };
+    return { ...payload, ...traceFields(conditions, dayOf(shopNow())) };
   }
 
   return (

@@ -21,6 +21,7 @@ import { useStore } from '../../hooks/useShop.js';
 import { entryWords, measuringWords as words, planWords } from '../../locales/measuring.js';
 import { stageWords } from '../../locales/stage.js';
 import { dimensionReport } from '../../services/print/dimensionReport.js';
+import { shopNow } from '../../utils/shopClock.js';
 import { FooterNote } from '../stage/AddFooter.js';
 import { dimensionPath } from './paths.js';
 
@@ -98,7 +99,7 @@ export function ReportButton({ view: { job, stage, user, entries, extra, nameOf 
     const marks = await store.marks();
     const unsent = [stage, ...entries].some(({ id }) => marks.has(id));
     return dimensionReport(
-      { job, stage, ...extra, nameOf, printedBy: user.name, now: Date.now(), unsent },
+      { job, stage, ...extra, nameOf, printedBy: user.name, now: shopNow(), unsent },
       paper,
     );
   }

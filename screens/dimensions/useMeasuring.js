@@ -9,10 +9,11 @@ import { measuringWords as words } from '../../locales/measuring.js';
 import { save } from '../../stores/saving.js';
 import { dayOf } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
+import { shopNow } from '../../utils/shopClock.js';
 import { mayReopen } from '../stage/stageActions.js';
 
 const DOUBLE_TAP_MS = 600;
-const now = () => Date.now();
+const now = () => performance.now();
 
 export const confirmIfWild = async (result) =>
   !isWild(result.requirement, result.reading.measuredMm) ||
@@ -69,7 +70,7 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
     const payload = {
       ...spotFields(spot, sheet.phase),
       ...result.reading,
-      ...traceFields(conditions, dayOf(now())),
+      ...traceFields(conditions, dayOf(shopNow())),
       supersedesId: place.supersedesId,
     };
     const step = {

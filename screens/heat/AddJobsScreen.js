@@ -19,7 +19,7 @@ import { useCamera } from '../../hooks/useCamera.js';
 import { useStore } from '../../hooks/useShop.js';
 import { fieldWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
-import { findJob } from '../../stores/saving.js';
+import { findJob } from '../../stores/fetching.js';
 import { attempt } from '../job/attempt.js';
 import { mayReopen } from '../stage/stageActions.js';
 import { CycleLoader } from './CycleLoader.js';

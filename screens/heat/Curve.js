@@ -1,13 +1,14 @@
 // A cycle's temperature curve, with each thermocouple's value wherever it is touched.
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { bisectCenter } from 'd3-array';
 import { Card, Inline, Segments, Type } from '../../components/kit/index.js';
 import { traceColour } from '../../constants/traceColours.js';
 import { useLook } from '../../contexts/LookContext.js';
 import { dayAndClockOf, scaleOf } from '../../domain/heat/wording.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { recordWords } from '../../locales/heatRecord.js';
-import { aroundSoak, layOutCurve, nearestIndex } from '../../services/heatCurve.js';
+import { aroundSoak, layOutCurve } from '../../services/heat/curve.js';
 import { CurveDrawing } from './CurveDrawing.js';
 
 const HEIGHT = 220;
@@ -38,7 +39,7 @@ export function Curve({ drawn, procedure, unit }) {
     () => layOutCurve({ log, judged: drawn.judged, procedure, unit, width, height: HEIGHT }),
     [log, drawn, procedure, unit, width],
   );
-  const index = nearestIndex(log.times, touched ?? log.times.at(-1));
+  const index = bisectCenter(log.times, touched ?? log.times.at(-1));
   const touch = ({ nativeEvent }) => setTouched(curve.timeAt(nativeEvent.locationX));
   const show = (value) =>
     value === null

@@ -4,7 +4,7 @@ import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 import { traceColour } from '../../constants/traceColours.js';
 import { INTER } from '../../constants/typeScale.js';
 import { useLook } from '../../contexts/LookContext.js';
-import { MARK_RADIUS } from '../../services/heatCurve.js';
+import { MARK_RADIUS } from '../../services/heat/curve.js';
 
 export const CurveDrawing = memo(function CurveDrawing({ curve, width, height }) {
   const { palette, dark } = useLook();

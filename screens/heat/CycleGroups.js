@@ -12,7 +12,7 @@ import { fieldWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { heatLabels, heatNames } from '../../locales/heatFields.js';
 import { recordWords } from '../../locales/heatRecord.js';
-import { calibrationOf } from '../../services/furnaceState.js';
+import { calibrationOf } from '../../services/heat/furnaceState.js';
 import { showWhen } from '../../utils/dates.js';
 import { SOURCES, flipThermocouple, openPage, strike } from './cycleActions.js';
 

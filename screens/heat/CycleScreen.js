@@ -16,7 +16,7 @@ import { choiceWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { stageNames } from '../../locales/workflow.js';
 import { heatRecord } from '../../services/print/heatRecord.js';
-import { refreshLoad } from '../../stores/saving.js';
+import { refreshLoad } from '../../stores/fetching.js';
 import { stagePath } from '../job/paths.js';
 import { Curve } from './Curve.js';
 import { editCycle, openPage, showMenu } from './cycleActions.js';

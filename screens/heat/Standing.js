@@ -17,6 +17,7 @@ import { durationOf, findingsOfCycle } from '../../domain/heat/wording.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { recordWords } from '../../locales/heatRecord.js';
 import { showTime, showWhen } from '../../utils/dates.js';
+import { shopNow } from '../../utils/shopClock.js';
 import { offerRework } from './cycleActions.js';
 import { phaseLook, verdictLook } from './looks.js';
 
@@ -39,9 +40,9 @@ const Span = ({ label, value }) => (
 );
 
 function Progress({ load: { startAt, procedure, outcome } }) {
-  const [now, setNow] = useState(Date.now);
+  const [now, setNow] = useState(shopNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
+    const timer = setInterval(() => setNow(shopNow()), TICK_MS);
     return () => clearInterval(timer);
   }, []);
   const { soakedMin, remainingMin, coolFrom, readBy } = outcome.progress;

@@ -20,7 +20,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { useUser } from '../../hooks/useShop.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { heatLabels, heatNames } from '../../locales/heatFields.js';
-import { calibrationOf } from '../../services/furnaceState.js';
+import { calibrationOf } from '../../services/heat/furnaceState.js';
 import { newId, save } from '../../stores/saving.js';
 import { showWhen } from '../../utils/dates.js';
 import { JobLoader } from '../job/JobLoader.js';

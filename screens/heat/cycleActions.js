@@ -8,6 +8,7 @@ import { findingsOfCycle } from '../../domain/heat/wording.js';
 import { LIMITS } from '../../domain/limits.js';
 import { fieldWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
+import { shopNow } from '../../utils/shopClock.js';
 import { attempt } from '../job/attempt.js';
 import { attemptWithNote } from '../job/attemptWithNote.js';
 import { entryPath, stagePath } from '../job/paths.js';
@@ -69,7 +70,7 @@ const abort = (cycle) =>
     suggestions: words.abortReasons,
     danger: true,
     changesOf: (abortReason) => [
-      editOfLoad(cycle.load, { abortReason, endAt: new Date().toISOString() }),
+      editOfLoad(cycle.load, { abortReason, endAt: new Date(shopNow()).toISOString() }),
     ],
   });
 

@@ -8,7 +8,7 @@ import { soakRequiredBy } from '../../domain/heat/comparison.js';
 import { startingValues } from '../../domain/heat/procedure.js';
 import { choiceWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
-import { calibrationOf } from '../../services/furnaceState.js';
+import { calibrationOf } from '../../services/heat/furnaceState.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { fillIn, inOwnUnit, storedValues, unitProps } from './inUnit.js';
 

@@ -1,4 +1,4 @@
-// The screen that a scan opens. Its first frame holds the card's head and the main action.
+// The screen that a scan opens.
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { router, useIsFocused } from 'expo-router';
@@ -21,7 +21,6 @@ import { nextStep } from '../../domain/nextStep.js';
 import { SUPERVISORS } from '../../domain/roles.js';
 import { isClosed } from '../../domain/status.js';
 import { useLive } from '../../hooks/useLive.js';
-import { usePainted } from '../../hooks/usePainted.js';
 import { useJobVisit } from '../../hooks/useRecentJobs.js';
 import { usePeople, useStore, useUser } from '../../hooks/useShop.js';
 import { detailWords, logWords } from '../../locales/jobDetail.js';
@@ -32,7 +31,7 @@ import { LogEvent, readLog } from './JobLog.js';
 import { JobSummary } from './JobSummary.js';
 import { jobPath, labelsPath, stagePath } from './paths.js';
 import { changeStatus } from './statusActions.js';
-import { readSummaries, Timeline, TimelineFrame } from './Timeline.js';
+import { readSummaries, Timeline } from './Timeline.js';
 
 const RECENT_EVENTS = 4;
 
@@ -108,8 +107,6 @@ function Foot({ job, supervisor, paused }) {
   );
 }
 
-const FootAfterFrame = (props) => usePainted() && <Foot {...props} />;
-
 // The store answers one question at a time, so what is in sight asks first.
 function Progress({ job, stages, supervisor }) {
   const paused = !useIsFocused();
@@ -119,13 +116,10 @@ function Progress({ job, stages, supervisor }) {
     <>
       {error && <ErrorNotice title={detailWords.summariesUnread} error={error} onRetry={retry} />}
       <Timeline {...{ job, stages, summaries }} />
-      {(summaries || error) && <FootAfterFrame {...{ job, supervisor, paused }} />}
+      {(summaries || error) && <Foot {...{ job, supervisor, paused }} />}
     </>
   );
 }
-
-// Over half of the screen's views, and all of its further reading.
-const ProgressAfterHead = (props) => (usePainted() ? <Progress {...props} /> : <TimelineFrame />);
 
 const JobDetail = memo(function JobDetail({ job, stages, wpsCode }) {
   const store = useStore();
@@ -171,7 +165,7 @@ const JobDetail = memo(function JobDetail({ job, stages, wpsCode }) {
         </Inline>
       )}
       <SectionTitle>{detailWords.stages}</SectionTitle>
-      <ProgressAfterHead {...{ job, stages, supervisor }} />
+      <Progress {...{ job, stages, supervisor }} />
     </Screen>
   );
 });

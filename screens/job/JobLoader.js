@@ -4,10 +4,9 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { EmptyState, ErrorState, LoadingState, Screen } from '../../components/kit/index.js';
 import { jobIdInPayload, qrPayloadOf } from '../../domain/qrPayload.js';
 import { useLive } from '../../hooks/useLive.js';
-import { usePainted } from '../../hooks/usePainted.js';
 import { detailWords } from '../../locales/jobDetail.js';
 import { ruleWords } from '../../locales/workflow.js';
-import { cardJustFound, findJob } from '../../stores/saving.js';
+import { findJob } from '../../stores/fetching.js';
 
 // A link can name a job that this phone has not been sent yet.
 function NotOnPhone({ id }) {
@@ -30,21 +29,16 @@ function NotOnPhone({ id }) {
 /** `children({ job, stages, ...more })` draws the screen; `read(store, card)` gives `more`. */
 export function JobLoader({ title = detailWords.title, read, deps = [], children }) {
   const id = jobIdInPayload(qrPayloadOf(useLocalSearchParams().id));
-  const [scanned] = useState(() => !read && cardJustFound(id));
-  const painted = usePainted();
   const { data, error, loading, retry } = useLive(
     async (store) => {
       const card = id && (await store.card({ id }));
-      // The very same records spare the screen a second drawing.
-      if (scanned && JSON.stringify(card) === JSON.stringify(scanned)) return scanned;
       return card && { ...card, ...(await read?.(store, card)) };
     },
     [id, ...deps],
-    { paused: !useIsFocused() || Boolean(scanned && !painted) },
+    { paused: !useIsFocused() },
   );
 
   if (data && !loading) return children(data);
-  if (loading && scanned && scanned.job.id === id) return children(scanned);
   return (
     <Screen title={title}>
       {loading && <LoadingState />}

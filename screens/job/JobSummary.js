@@ -6,7 +6,6 @@ import { SyncMark } from '../../components/job/SyncMark.js';
 import { Card, Figure, Inline, Notice, Type, usePalette } from '../../components/kit/index.js';
 import { isClosed } from '../../domain/status.js';
 import { useLive } from '../../hooks/useLive.js';
-import { usePainted } from '../../hooks/usePainted.js';
 import { fieldWords } from '../../locales/fields.js';
 import { formWords } from '../../locales/form.js';
 import { detailWords } from '../../locales/jobDetail.js';
@@ -21,7 +20,7 @@ const Fact = ({ label, value }) => (
 );
 
 function useMark({ id }) {
-  const paused = [useIsFocused(), usePainted()].includes(false);
+  const paused = !useIsFocused();
   return useLive((store) => store.jobMark(id), [id], { paused }).data ?? 'synced';
 }
 

@@ -87,21 +87,18 @@ export async function readSummaries(store, job, stages) {
   return summaries;
 }
 
-/** The timeline's card without its steps, which keeps their place for a frame. */
-export const TimelineFrame = (props) => <Card style={styles.card} {...props} />;
-
 export function Timeline({ job, stages, summaries }) {
   return (
-    <TimelineFrame>
+    <Card style={styles.card}>
       {STAGES.map((name, index) => (
         <Step key={name} {...{ job, index }} stage={stages[name]} summary={summaries?.[name]} />
       ))}
-    </TimelineFrame>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: STAGES.length * STEP_HEIGHT + 2 * INSET, padding: INSET, gap: 0 },
+  card: { padding: INSET, gap: 0 },
   step: {
     minHeight: STEP_HEIGHT,
     flexDirection: 'row',

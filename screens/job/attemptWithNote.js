@@ -1,5 +1,5 @@
 // Asks for a note and saves with it. A refused save brings the note back, with the reason.
-import { askUntilDone, showToast } from '../../contexts/prompts.js';
+import { askUntilDone, showToast } from '../../stores/promptStore.js';
 import { saveAll } from '../../stores/saving.js';
 import { useSession } from '../../stores/sessionStore.js';
 

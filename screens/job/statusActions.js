@@ -1,7 +1,7 @@
 // Asking for a status move, with the question that each one needs first.
 import { askToChoose, askToConfirm } from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
-import { readCard } from '../../domain/rules/statusMove.js';
+import { readMoveFacts } from '../../domain/rules/statusMove.js';
 import { CLOSED_STATUSES, movesOpenTo } from '../../domain/status.js';
 import { detailWords, moveWords } from '../../locales/jobDetail.js';
 import { attempt } from './attempt.js';
@@ -55,7 +55,7 @@ export async function makeMove(job, move) {
 }
 
 export async function changeStatus(store, user, job) {
-  const moves = movesOpenTo(user.role, await readCard(store, job));
+  const moves = movesOpenTo(user.role, await readMoveFacts(store, job));
   const move = await askToChoose({
     title: detailWords.changeStatus,
     message: moveWords.now(job.status),

@@ -1,6 +1,7 @@
 // One job in the list. While jobs are being chosen for labels, it is a checkbox.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { dequal } from 'dequal/lite';
 import { StatusBadge } from '../../components/job/StatusBadge.js';
 import { Badge, Card, Icon, Inline, Type } from '../../components/kit/index.js';
 import { GAP } from '../../constants/measures.js';
@@ -9,9 +10,10 @@ import { isClosed } from '../../domain/status.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { stageNames, statusNames } from '../../locales/workflow.js';
 import { showDay } from '../../utils/dates.js';
+import { shopNow } from '../../utils/shopClock.js';
 
 function dueLook(job) {
-  const days = daysOverdue(job);
+  const days = daysOverdue(job, shopNow());
   if (days === null) return null;
   if (days > 0) return { label: words.overdue(days), tone: 'danger', icon: 'alarm' };
   if (days === 0) return { label: words.dueToday, tone: 'warning', icon: 'alarm-outline' };
@@ -74,11 +76,11 @@ const SteadyRow = memo(
     before.onLongPress === now.onLongPress &&
     before.chosen === now.chosen &&
     before.day === now.day &&
-    (before.job === now.job || JSON.stringify(before.job) === JSON.stringify(now.job)),
+    dequal(before.job, now.job),
 );
 
 // A new day draws the row again, for its due date.
-export const JobItem = (props) => <SteadyRow {...props} day={new Date().getDate()} />;
+export const JobItem = (props) => <SteadyRow {...props} day={new Date(shopNow()).getDate()} />;
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: GAP },

@@ -16,7 +16,7 @@ import { useLive } from '../../hooks/useLive.js';
 import { officePaper } from '../../hooks/usePrinting.js';
 import { useSyncMarks } from '../../hooks/useShop.js';
 import { labelWords as words } from '../../locales/labels.js';
-import { keep, readKept } from '../../services/deviceStorage';
+import { keep, readKept } from '../../services/device/deviceStorage';
 import { jobCards } from '../../services/print/jobCard.js';
 import { labelRoll, labelSheet } from '../../services/print/labels.js';
 import { useQueue } from '../../stores/queueStore.js';

@@ -4,7 +4,7 @@ import { EmptyState, ErrorState } from '../../components/kit/index.js';
 import { useAllArrived } from '../../hooks/useQueueState.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { useQueue } from '../../stores/queueStore.js';
-import { syncNow } from '../../stores/saving.js';
+import { syncNow } from '../../stores/fetching.js';
 import { Arrival } from './Arrival.js';
 
 /** `onCreate` is given for a supervisor, who can create a job even before the first sync. */

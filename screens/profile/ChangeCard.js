@@ -1,5 +1,6 @@
 // One change that has not reached the server: why, what was typed, and what can be done with it.
 import { StyleSheet, View } from 'react-native';
+import { dequal } from 'dequal/lite';
 import { ValueList } from '../../components/form/ValueList.js';
 import {
   askUntilDone,
@@ -99,9 +100,7 @@ export function ChangeCard({ change }) {
   const names = Object.keys(fields).filter((name) => !fields[name].hidden);
   const filled = (record) => names.filter((name) => (record?.[name] ?? '') !== '');
   const differs = (name) =>
-    name in payload &&
-    name in current &&
-    JSON.stringify(payload[name]) !== JSON.stringify(current[name]);
+    name in payload && name in current && !dequal(payload[name], current[name]);
   const theirs = mark === 'review' && current ? names.filter(differs) : [];
   // What is in dispute comes last, next to the values that it is held against.
   const yours = [...filled(payload).filter((name) => !theirs.includes(name)), ...theirs];

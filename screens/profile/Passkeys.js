@@ -15,7 +15,7 @@ import { usePasskeysWork } from '../../hooks/usePasskeysWork.js';
 import { useOutOfReach } from '../../hooks/useQueueState.js';
 import { useRemote } from '../../hooks/useRemote.js';
 import { passkeyWords as words } from '../../locales/signIn.js';
-import { addPasskey } from '../../services/passkeys.js';
+import { addPasskey } from '../../services/api/passkeys.js';
 import { useSession } from '../../stores/sessionStore.js';
 import { showDay, showWhen } from '../../utils/dates.js';
 

@@ -14,7 +14,7 @@ import { useAttempt } from '../../hooks/useAttempt.js';
 import { profileWords as words } from '../../locales/profile.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { useQueue } from '../../stores/queueStore.js';
-import { syncNow } from '../../stores/saving.js';
+import { syncNow } from '../../stores/fetching.js';
 import { showWhen } from '../../utils/dates.js';
 
 async function syncAndTell() {

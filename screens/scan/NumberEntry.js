@@ -15,7 +15,7 @@ import { jobIdInPayload } from '../../domain/qrPayload.js';
 import { useLive } from '../../hooks/useLive.js';
 import { useRecentJobs } from '../../hooks/useRecentJobs.js';
 import { scanWords as words } from '../../locales/scan.js';
-import { findJob } from '../../stores/saving.js';
+import { findJob } from '../../stores/fetching.js';
 
 const SUGGESTIONS = { numbersOnly: true, limit: 6 };
 

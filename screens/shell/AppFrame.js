@@ -8,11 +8,11 @@ import { EmptyState, Screen } from '../../components/kit/index.js';
 import { PromptHost } from '../../components/kit/PromptHost.js';
 import { ToastHost } from '../../components/kit/Toast.js';
 import { LookProvider, useLook } from '../../contexts/LookContext.js';
-import { usePrompts } from '../../contexts/prompts.js';
+import { usePrompts } from '../../stores/promptStore.js';
 import { useBundledFonts } from '../../hooks/useBundledFonts.js';
 import { useSoleTab } from '../../hooks/useSoleTab';
 import { shellWords } from '../../locales/shell.js';
-import { loadDecoder } from '../../services/camera';
+import { loadDecoder } from '../../services/device/camera';
 import { Gate } from './Gate.js';
 
 SplashScreen.preventAutoHideAsync();

@@ -10,7 +10,7 @@ import { usePasskeysWork } from '../../hooks/usePasskeysWork.js';
 import { kitWords } from '../../locales/kit.js';
 import { shellWords } from '../../locales/shell.js';
 import { passkeyWords, signInWords as words } from '../../locales/signIn.js';
-import { provePasskey } from '../../services/passkeys.js';
+import { provePasskey } from '../../services/api/passkeys.js';
 import {
   chooseServer,
   publicApi,

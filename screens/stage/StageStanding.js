@@ -21,7 +21,7 @@ const LOOKS = {
 
 function Decisions({ job, stage, states }) {
   const store = useStore();
-  const review = (books) => reviewStage(books, job, stage.stage);
+  const review = (reader) => reviewStage(reader, job, stage.stage);
   const paused = !useIsFocused() || !states.includes('done');
   const { data } = useLive(review, [stage.id], { paused });
   const blocks = (states.includes('done') && data?.blocks) || [];

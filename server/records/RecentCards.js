@@ -19,22 +19,22 @@ export class RecentCards {
   }
 
   /** Answers a map that holds { job, stages, counts } for each of `ids` that is a job. */
-  async read(books, ids) {
+  async read(reader, ids) {
     const missing = ids.filter((id) => !this.#cards.has(id));
     if (missing.length === 0) return this.#cards;
-    const jobs = await books.find('job', { id: missing });
-    const stages = await books.find('stage', { jobId: missing });
+    const jobs = await reader.find('job', { id: missing });
+    const stages = await reader.find('stage', { jobId: missing });
     for (const job of jobs) this.#cards.set(job.id, { job, stages: [], counts: {} });
     for (const stage of stages) this.#cards.get(stage.jobId)?.stages.push(stage);
     return this.#cards;
   }
 
   /** Fills in `counts[entity]` on the cards of `ids`, which have been read. */
-  async count(books, entity, ids) {
+  async count(reader, entity, ids) {
     const cards = ids.flatMap((id) => this.#cards.get(id) ?? []);
     const uncounted = cards.filter(({ counts }) => !(entity in counts));
     const jobIds = uncounted.map(({ job }) => job.id);
-    const found = await books.countByJob(entity, jobIds);
+    const found = await reader.countByJob(entity, jobIds);
     for (const { job, counts } of uncounted) counts[entity] = found.get(job.id) ?? 0;
   }
 
@@ -43,7 +43,7 @@ export class RecentCards {
     if (counts && entity in counts) counts[entity] += by;
   }
 
-  /** For a ledger that has been committed. */
+  /** For a buffer that has been committed. */
   follow({ site, writes }) {
     for (const { entity, id, before, after } of writes) {
       this.#recount(entity, before, -1);

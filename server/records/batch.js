@@ -9,33 +9,33 @@ import { ruleWords } from '../../locales/workflow.js';
 const answerOf = (refusal) => ({ status: refusal.status, ...refusal.body });
 
 // The rules never see this change, so nothing else has checked the parts that name its record.
-async function currentTarget(ledger, change) {
+async function currentTarget(buffer, change) {
   const { id, jobId, stage } = change.payload;
   const isId = (part) => part === undefined || idSchema.safeParse(part).success;
   if (![id, jobId, stage].every(isId)) return null;
   const target = targetOf(change);
   const found =
-    entityNamed(target.entity) && target.id && (await ledger.get(target.entity, target.id));
+    entityNamed(target.entity) && target.id && (await buffer.get(target.entity, target.id));
   return found ? withoutBulk(target.entity, found) : null;
 }
 
-async function earlierRefused(ledger, change) {
+async function earlierRefused(buffer, change) {
   return new Refusal(409, 'earlier_refused', ruleWords.earlierRefused, {
-    current: await currentTarget(ledger, change),
+    current: await currentTarget(buffer, change),
   });
 }
 
-async function decide({ ledger, outcomes }, user, change) {
+async function decide({ buffer, outcomes }, user, change) {
   if (!(change.after ?? []).every((id) => outcomes.get(id)?.status < 300)) {
-    return answerOf(await earlierRefused(ledger, change));
+    return answerOf(await earlierRefused(buffer, change));
   }
   try {
     const receivedAt = new Date().toISOString();
-    const { record, writes } = await decideChange(ledger, change, { actor: user, receivedAt });
+    const { record, writes } = await decideChange(buffer, change, { actor: user, receivedAt });
     // Deleting what is gone succeeds, but a job that this site never had is not "gone".
     const deletedNoJob = change.entity === 'job' && writes.length === 0;
-    if (deletedNoJob && !(await ledger.wasDeleted('job', record.id))) throw noJob();
-    ledger.accept(writes);
+    if (deletedNoJob && !(await buffer.wasDeleted('job', record.id))) throw noJob();
+    buffer.accept(writes);
     return { status: change.op === 'create' && !isDecision(change) ? 201 : 200, record };
   } catch (error) {
     if (error instanceof Refusal) return answerOf(error);

@@ -3,7 +3,7 @@ import { readCursor, writeCursor } from '../../domain/cursor.js';
 import { JOB_ENTITIES, SETUP_ENTITIES, SITE_ENTITIES } from '../../domain/entities/index.js';
 import { inOrder } from '../../domain/order.js';
 import { runCompiled } from '../database/compiled.js';
-import { siteBooks } from './books.js';
+import { siteReader } from './siteReader.js';
 
 // About one step for each row written, so this bounds the size of a page.
 const PAGE_SPAN = 10_000;
@@ -23,23 +23,23 @@ const inSnapshot = (db, siteId, read) =>
   db
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute(async (trx) => read(siteBooks(trx, siteId), await readSite(trx, siteId), trx));
+    .execute(async (trx) => read(siteReader(trx, siteId), await readSite(trx, siteId), trx));
 
 function withArrays(job) {
   for (const { table } of JOB_ENTITIES) job[table] = [];
   return job;
 }
 
-async function changedJobs({ books, from, to }) {
-  const jobs = new Map((await books.changed('job', from, to)).map((job) => [job.id, job]));
+async function changedJobs({ reader, from, to }) {
+  const jobs = new Map((await reader.changed('job', from, to)).map((job) => [job.id, job]));
   const changed = [];
   for (const { name, table } of JOB_ENTITIES)
-    changed.push([table, await books.changed(name, from, to)]);
+    changed.push([table, await reader.changed(name, from, to)]);
 
   const parents = new Set(changed.flatMap(([, rows]) => rows.map(({ jobId }) => jobId)));
   const missing = [...parents].filter((id) => !jobs.has(id));
   for (let at = 0; at < missing.length; at += IDS_PER_QUERY) {
-    const found = await books.find('job', { id: missing.slice(at, at + IDS_PER_QUERY) });
+    const found = await reader.find('job', { id: missing.slice(at, at + IDS_PER_QUERY) });
     for (const job of found) jobs.set(job.id, job);
   }
   jobs.forEach(withArrays);
@@ -47,9 +47,9 @@ async function changedJobs({ books, from, to }) {
   return [...jobs.values()];
 }
 
-export async function changedRecords({ books, from, to }, { name, inPull }) {
-  const records = await books.changed(name, from, to);
-  return inPull && records.length > 0 ? inPull(books, records) : records;
+export async function changedRecords({ reader, from, to }, { name, inPull }) {
+  const records = await reader.changed(name, from, to);
+  return inPull && records.length > 0 ? inPull(reader, records) : records;
 }
 
 function startOf(sinceText, site) {
@@ -74,11 +74,11 @@ export async function readSpan(db, siteId, sinceText, readRows, longest = PAGE_S
   const head = await readSite(db, siteId);
   if (sinceText === writeCursor(head)) return { deleted: [], ...placeOf(head, head.seq) };
 
-  return inSnapshot(db, siteId, async (books, site, trx) => {
+  return inSnapshot(db, siteId, async (reader, site, trx) => {
     const { reset, from } = startOf(sinceText, site);
     const to = Math.min(from + longest, site.seq);
     const place = placeOf(site, to);
-    const rows = await readRows({ books, trx, siteId, from, to, more: place.more });
+    const rows = await readRows({ reader, trx, siteId, from, to, more: place.more });
     const deleted = await trx
       .selectFrom('deletions')
       .select(['entity', 'id', 'jobId'])
@@ -106,11 +106,11 @@ export async function readPage(db, siteId, sinceText) {
 
 // `cursor` says how fresh the answer is, so that a phone never lays it over newer rows.
 export const readWholeJobs = (db, siteId, where) =>
-  inSnapshot(db, siteId, async (books, site) => {
-    const jobs = await books.find('job', where);
+  inSnapshot(db, siteId, async (reader, site) => {
+    const jobs = await reader.find('job', where);
     for (const job of jobs) {
       for (const { name, table } of JOB_ENTITIES) {
-        job[table] = inOrder(name, await books.find(name, { jobId: job.id }, { bulky: true }));
+        job[table] = inOrder(name, await reader.find(name, { jobId: job.id }, { bulky: true }));
       }
     }
     return { jobs, cursor: writeCursor(site) };
@@ -118,20 +118,20 @@ export const readWholeJobs = (db, siteId, where) =>
 
 // Shaped like a page. The pull leaves out the batches of loads whose jobs are all closed.
 export const readWholeLoad = (db, siteId, id) =>
-  inSnapshot(db, siteId, async (books, site) => ({
+  inSnapshot(db, siteId, async (reader, site) => ({
     jobs: [],
-    heatLoads: await books.find('heatLoad', { id }),
+    heatLoads: await reader.find('heatLoad', { id }),
     heatBatches: inOrder(
       'heatBatch',
-      await books.find('heatBatch', { loadId: id }, { bulky: true }),
+      await reader.find('heatBatch', { loadId: id }, { bulky: true }),
     ),
     cursor: writeCursor(site),
   }));
 
 export const readSetup = (db, siteId) =>
-  inSnapshot(db, siteId, async (books) => {
+  inSnapshot(db, siteId, async (reader) => {
     const setup = {};
     for (const { name, table } of SETUP_ENTITIES)
-      setup[table] = inOrder(name, await books.find(name));
+      setup[table] = inOrder(name, await reader.find(name));
     return setup;
   });

@@ -28,17 +28,17 @@ function jobIdIn(text) {
 }
 
 function placeOf(entity) {
-  if (entity.scope === 'card') return { tag: 'Jobs', list: '/jobs', key: 'id' };
-  if (entity.scope === 'job') {
+  if (entity.name === 'job') return { tag: 'Jobs', list: '/jobs', key: 'id' };
+  if (entity.belongsTo === 'job') {
     return { tag: 'Entries', list: `/jobs/:id/${entity.route}`, key: 'entryId' };
   }
   const list = `${entity.setup ? '/setup' : ''}/${entity.route}`;
   return { tag: entity.setup ? 'Setup' : 'Entries', list, key: 'id' };
 }
 
-function addressIn({ id, entryId }, { scope }) {
-  if (scope === 'job') return { jobId: jobIdIn(id), ...(entryId && { id: entryId }) };
-  return id && { id: scope === 'card' ? jobIdIn(id) : id };
+function addressIn({ id, entryId }, { name, belongsTo }) {
+  if (belongsTo === 'job') return { jobId: jobIdIn(id), ...(entryId && { id: entryId }) };
+  return id && { id: name === 'job' ? jobIdIn(id) : id };
 }
 
 function addWriteRoutes(app, write) {

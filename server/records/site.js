@@ -1,15 +1,15 @@
 // Records that the server writes itself, outside any user's change.
 import { derivedId } from '../../domain/ids.js';
-import { Ledger } from '../../domain/rules/Ledger.js';
+import { WriteBuffer } from '../../domain/rules/WriteBuffer.js';
 import { firstChecklist } from '../../locales/fields.js';
-import { SiteLedger } from './SiteLedger.js';
+import { SiteTransaction } from './SiteTransaction.js';
 
 async function publish(trx, siteId, entity, record) {
-  const ledger = await SiteLedger.open(trx, siteId);
-  const draft = new Ledger(ledger);
+  const buffer = await SiteTransaction.open(trx, siteId);
+  const draft = new WriteBuffer(buffer);
   await draft.put(entity, record);
-  ledger.accept(draft.writes);
-  await ledger.store();
+  buffer.accept(draft.writes);
+  await buffer.store();
 }
 
 export const seedSite = (trx, siteId) =>

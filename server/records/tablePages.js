@@ -1,6 +1,7 @@
 // The pull as phones ask for it: each table's rows as arrays of cells, ready to insert.
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import Negotiator from 'negotiator';
 import { ENTITIES, JOB_ENTITIES } from '../../domain/entities/index.js';
 import { writeTablePage } from '../../domain/tablePage.js';
 import { layoutOf } from '../../domain/tables/rows.js';
@@ -83,7 +84,7 @@ export function createTablePager(db) {
     if (!(await isFarBehind(db, user.siteId, query.since))) return read();
     // Long pages are made and shrunk one at a time, which bounds the memory that a crowd of new
     // phones can take, and lets saves through in between.
-    const shrink = /\bgzip\b(?!;q=0)/.test(headers['accept-encoding']);
+    const shrink = new Negotiator({ headers }).encoding(['gzip']);
     const turn = line.then(async () => (shrink ? gzip(await read(), { level: 1 }) : read()));
     waiting += 1;
     const leave = () => void (waiting -= 1);

@@ -5,32 +5,32 @@ import { decideBatch } from './batch.js';
 import { openOutcomes } from './outcomes.js';
 import { isFromLostEpoch } from './pages.js';
 import { RecentCards } from './RecentCards.js';
-import { SiteLedger } from './SiteLedger.js';
+import { SiteTransaction } from './SiteTransaction.js';
 
 const CHANGES_PER_COMMIT = 1000;
 
 const commit = (db, { siteId, recentCards }, requests) =>
   db.transaction().execute(async (trx) => {
     const all = requests.flatMap(({ changes }) => changes);
-    const ledger = await SiteLedger.open(trx, siteId, { changes: all, recentCards });
-    const head = { ...ledger.site };
-    const desk = { ledger, outcomes: await openOutcomes(trx, siteId, all) };
+    const buffer = await SiteTransaction.open(trx, siteId, { changes: all, recentCards });
+    const head = { ...buffer.site };
+    const desk = { buffer, outcomes: await openOutcomes(trx, siteId, all) };
     const answers = [];
     for (const { user, changes, since } of requests) {
       // A phone that has not noticed a restore must resend its older changes first.
       const reset = isFromLostEpoch(since, head);
       const results = reset ? [] : await decideBatch(desk, user, changes);
-      answers.push({ results, cursor: writeCursor(ledger.site), ...(reset && { reset }) });
+      answers.push({ results, cursor: writeCursor(buffer.site), ...(reset && { reset }) });
     }
-    await ledger.store();
+    await buffer.store();
     await desk.outcomes.store();
-    return { answers, ledger };
+    return { answers, buffer };
   });
 
 async function answer(db, line, requests) {
   try {
-    const { answers, ledger } = await commit(db, line, requests);
-    line.recentCards.follow(ledger);
+    const { answers, buffer } = await commit(db, line, requests);
+    line.recentCards.follow(buffer);
     requests.forEach((request, n) => request.resolve(answers[n]));
   } catch (error) {
     if (requests.length === 1) return requests[0].reject(error);

@@ -2,7 +2,7 @@
 import { PALETTES } from '../../constants/palette.js';
 import { traceColour, traceDashes } from '../../constants/traceColours.js';
 import { recordWords as words } from '../../locales/heatRecord.js';
-import { MARK_RADIUS, layOutCurve } from '../heatCurve.js';
+import { MARK_RADIUS, layOutCurve } from '../heat/curve.js';
 import { html } from './html.js';
 
 const { success, danger, border, muted } = PALETTES.light;

@@ -21,8 +21,9 @@ import { heatChoices, heatLabels, heatNames } from '../../locales/heatFields.js'
 import { recordWords as words } from '../../locales/heatRecord.js';
 import { verdictWords } from '../../locales/heatVerdict.js';
 import { showInstant, toDate } from '../../utils/dates.js';
-import { calibrationOf } from '../furnaceState.js';
-import { aroundSoak } from '../heatCurve.js';
+import { shopNow } from '../../utils/shopClock.js';
+import { calibrationOf } from '../heat/furnaceState.js';
+import { aroundSoak } from '../heat/curve.js';
 import { heatFigure, heatKey } from './heatFigure.js';
 import { css, html } from './html.js';
 import { printout } from './page.js';
@@ -244,7 +245,7 @@ export function heatRecord(cycle, paper) {
     load && methodOf(load),
     batches.length > 0 && batchesOf(batches, nameOf),
     html`<footer>
-      ${words.zone(format(toDate(entry.startAt), 'xxx'), showInstant(Date.now()))}
+      ${words.zone(format(toDate(entry.startAt), 'xxx'), showInstant(shopNow()))}
     </footer>`,
   ];
   return printout({ title: words.fileTitle(job.jobNumber), paper, style: STYLE, body });

@@ -13,9 +13,9 @@ export function connect(sqlite) {
   // over, later ones would commit by themselves: a cursor, say, without its page.
   function open() {
     const tx = { changed: new Set(), failure: null };
-    const noteFailure = (error) => Promise.reject((tx.failure ??= error));
+    const onFailure = (error) => Promise.reject((tx.failure ??= error));
     const send = (method, sql, values) =>
-      tx.failure ? Promise.reject(tx.failure) : sqlite[method](sql, values).catch(noteFailure);
+      tx.failure ? Promise.reject(tx.failure) : sqlite[method](sql, values).catch(onFailure);
     tx.all = (sql, ...values) => send('getAllAsync', sql, values);
     tx.run = (sql, ...values) => send('runAsync', sql, values);
     return tx;

@@ -2,20 +2,20 @@
 import { readCursor, writeCursor } from '../../domain/cursor.js';
 import { ENTITIES, JOB_ENTITIES, SITE_ENTITIES } from '../../domain/entities/index.js';
 import { EVERYTHING } from './connection.js';
-import { readNote, writeNote } from './notes.js';
+import { readValue, writeValue } from './keyValues.js';
 import { QUEUE_TOPIC } from './pending.js';
 import { underPredictions } from './prediction.js';
 import { keysIn, writeRows, writeTable } from './tables.js';
 
 const KEPT_FOR_RESEND_MS = 30 * 24 * 60 * 60 * 1000;
 
-export const readSince = async (tx) => (await readNote(tx, 'cursor')) ?? '';
+export const readSince = async (tx) => (await readValue(tx, 'cursor')) ?? '';
 
 const startOf = (cursor) => writeCursor({ ...readCursor(cursor), seq: 0 });
 
 // A phone that has not pulled yet must still notice a restore.
 export async function adoptEpoch(tx, cursor) {
-  if (!(await readSince(tx))) await writeNote(tx, 'cursor', startOf(cursor));
+  if (!(await readSince(tx))) await writeValue(tx, 'cursor', startOf(cursor));
 }
 
 // A newer server may send entities that this release has no table for.
@@ -61,12 +61,12 @@ export async function takePage(tx, page, now) {
     page,
     seen.map(({ lane }) => lane),
   );
-  await writeNote(tx, 'cursor', page.cursor);
-  if (!page.more) await writeNote(tx, 'lastSyncAt', new Date(now).toISOString());
+  await writeValue(tx, 'cursor', page.cursor);
+  if (!page.more) await writeValue(tx, 'lastSyncAt', new Date(now).toISOString());
 }
 
 // Jobs fetched ahead of the pull. False if the pull has passed them, or the epoch has changed.
-export async function takeJobs(tx, answer) {
+export async function takeAhead(tx, answer) {
   await adoptEpoch(tx, answer.cursor);
   const [mine, theirs] = [readCursor(await readSince(tx)), readCursor(answer.cursor)];
   if (mine.epoch !== theirs.epoch || mine.seq > theirs.seq) return false;
@@ -83,7 +83,7 @@ export async function startOver(tx, cursor, now) {
     `UPDATE pendingChanges SET state = 'queued', tries = 0, resentAt = ? WHERE state != 'review'`,
     now,
   );
-  await writeNote(tx, 'cursor', startOf(cursor));
+  await writeValue(tx, 'cursor', startOf(cursor));
   const queued = await tx.all(`SELECT DISTINCT lane FROM pendingChanges WHERE state = 'queued'`);
   await underPredictions(tx, () => queued.map(({ lane }) => lane));
   tx.changed.add(EVERYTHING).add(QUEUE_TOPIC);
@@ -98,4 +98,4 @@ export const forgetOldChanges = (tx, now) =>
 export const hasSent = async (tx) =>
   (await tx.all(`SELECT 1 FROM pendingChanges WHERE state = 'sent' LIMIT 1`)).length > 0;
 
-export const readLastSync = (tx) => readNote(tx, 'lastSyncAt');
+export const readLastSync = (tx) => readValue(tx, 'lastSyncAt');

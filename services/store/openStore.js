@@ -2,9 +2,9 @@
 import { connect } from './connection.js';
 import { forgetOldChanges } from './inbox.js';
 import { migrateStore } from './migrations.js';
-import { draftNote, readNote, rememberedNote, writeNote } from './notes.js';
+import { draftKeyOf, readValue, rememberedKeyOf, writeValue } from './keyValues.js';
 import { dropFromReview } from './pending.js';
-import { createReader, watch } from './reader.js';
+import { createReader, watch } from './liveQueries.js';
 import { applyAgain } from './review.js';
 import { createRightOfWay } from './rightOfWay.js';
 import { saveChange } from './saving.js';
@@ -30,7 +30,7 @@ export async function openStore(sqlite, { newId, now = Date.now }) {
   // A query's first run is a screen opening. Later ones may be the sync's own doing.
   function watchFromNow(query, onResult) {
     let runs = 0;
-    const run = (books) => (runs++ === 0 ? way.take(() => query(books)) : query(books));
+    const run = (live) => (runs++ === 0 ? way.take(() => query(live)) : query(live));
     return watch(connection, run, onResult);
   }
 
@@ -46,7 +46,7 @@ export async function openStore(sqlite, { newId, now = Date.now }) {
       write(async (tx) => {
         const records = [];
         for (const change of changes) records.push(await saveChange(tx, author, stamp(change)));
-        if (draftKey) await writeNote(tx, draftNote(draftKey), null);
+        if (draftKey) await writeValue(tx, draftKeyOf(draftKey), null);
         return records;
       }),
     );
@@ -63,11 +63,11 @@ export async function openStore(sqlite, { newId, now = Date.now }) {
     applyAgain: (author, changeId, edits) =>
       write((tx) => applyAgain(tx, author, { changeId, edits, newId })),
     discard: (changeId) => write((tx) => dropFromReview(tx, [changeId])),
-    remember: (key, value) => write((tx) => writeNote(tx, rememberedNote(key), value)),
+    remember: (key, value) => write((tx) => writeValue(tx, rememberedKeyOf(key), value)),
     drafts: {
-      get: (key) => read((tx) => readNote(tx, draftNote(key))),
-      set: (key, value) => write((tx) => writeNote(tx, draftNote(key), value)),
-      remove: (key) => write((tx) => writeNote(tx, draftNote(key), null)),
+      get: (key) => read((tx) => readValue(tx, draftKeyOf(key))),
+      set: (key, value) => write((tx) => writeValue(tx, draftKeyOf(key), value)),
+      remove: (key) => write((tx) => writeValue(tx, draftKeyOf(key), null)),
     },
   };
 }

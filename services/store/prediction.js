@@ -1,10 +1,10 @@
 // Lays unsent changes over the server's rows, and lifts them off again when those rows change.
 // `serverCopies` holds what each predicted row covers; `touches` says which change wrote it.
 import { decideChange, isDecision } from '../../domain/rules/decide.js';
-import { Ledger } from '../../domain/rules/Ledger.js';
+import { WriteBuffer } from '../../domain/rules/WriteBuffer.js';
 import { asList, IN_LIST, insertAll } from './connection.js';
 import { readChanges } from './pending.js';
-import { phoneBooks, writeRows } from './tables.js';
+import { tableReader, writeRows } from './tables.js';
 
 function effectOf({ before, after }) {
   if (!before) return 'created';
@@ -31,11 +31,11 @@ export async function storePrediction(tx, writes, touches) {
 
 // The rules now refuse this change, or the pull already holds it. Only the server can say which,
 // so until it does, what was typed stays on the screen.
-async function keepTyped(ledger, change) {
+async function keepTyped(buffer, change) {
   if (isDecision(change)) return [];
   const { entity, op, recordId: id, payload, patch } = change;
-  const stored = await ledger.get(entity, id);
-  const draft = new Ledger(ledger);
+  const stored = await buffer.get(entity, id);
+  const draft = new WriteBuffer(buffer);
   if (op === 'delete') await draft.remove(entity, id);
   else if (op === 'update' ? stored : !stored) {
     await draft.put(entity, { ...(op === 'create' && payload), ...patch, id });
@@ -47,14 +47,14 @@ async function keepTyped(ledger, change) {
   }));
 }
 
-async function predictAgain(ledger, change) {
+async function predictAgain(buffer, change) {
   try {
     const actor = { id: change.authorId, role: change.authorRole };
-    return (await decideChange(ledger, change, { actor, replaying: true })).writes;
+    return (await decideChange(buffer, change, { actor, replaying: true })).writes;
   } catch {
     // Between pages a job may lack a stage, or a reading its gauge. Failing here would undo the
     // page, and the next pull would fail on it again. A database fault still does undo it.
-    return keepTyped(ledger, change);
+    return keepTyped(buffer, change);
   }
 }
 
@@ -91,12 +91,12 @@ async function lift(tx, lanes) {
 
 // A pull can bring a change's rows before its reply does. They are the server's, and must outlive
 // the prediction, although the rules took them for new.
-async function withStoredRows(books, writes) {
+async function withStoredRows(reader, writes) {
   const added = writes.filter(({ before }) => !before);
   const stored = new Map();
   for (const entity of new Set(added.map((write) => write.entity))) {
     const id = added.filter((write) => write.entity === entity).map((write) => write.id);
-    for (const row of await books.find(entity, { id }, { bulky: true })) stored.set(row.id, row);
+    for (const row of await reader.find(entity, { id }, { bulky: true })) stored.set(row.id, row);
   }
   return writes.map((write) => ({
     ...write,
@@ -106,14 +106,14 @@ async function withStoredRows(books, writes) {
 
 async function layAgain(tx, lanes) {
   const where = `state IN ('queued', 'sent') AND lane ${IN_LIST}`;
-  const ledger = new Ledger(phoneBooks(tx));
+  const buffer = new WriteBuffer(tableReader(tx));
   const touches = [];
   for (const change of await readChanges(tx, { where }, lanes)) {
-    const writes = await predictAgain(ledger, change);
-    for (const write of writes) ledger.note(write);
+    const writes = await predictAgain(buffer, change);
+    for (const write of writes) buffer.keep(write);
     touches.push(...touchesOf(change, writes));
   }
-  await storePrediction(tx, await withStoredRows(ledger.books, ledger.writes), touches);
+  await storePrediction(tx, await withStoredRows(buffer.reader, buffer.writes), touches);
 }
 
 // Runs `action` on the server's bare rows, wherever unsent work covers one of `ids()`.

@@ -4,7 +4,7 @@ import { describeChange, isDecision, targetOf } from '../../domain/rules/decide.
 import { storeWords } from '../../locales/store.js';
 import { dependentsOf, dropFromReview, readChanges, updateChanges } from './pending.js';
 import { saveChange } from './saving.js';
-import { phoneBooks } from './tables.js';
+import { tableReader } from './tables.js';
 
 // A form sends every field. Those it did not change would undo the colleague's edit that it met.
 export function valuesToApply(change, current) {
@@ -23,7 +23,7 @@ export function valuesToApply(change, current) {
 
 async function reissue(tx, author, change, { edits, newId }) {
   const target = targetOf(change);
-  const current = await phoneBooks(tx).get(target.entity, target.id);
+  const current = await tableReader(tx).get(target.entity, target.id);
   // An edit of something since deleted brings it back, so that the reading is not lost.
   const op = change.op === 'update' && !current && !isDecision(change) ? 'create' : change.op;
   const payload = { ...valuesToApply(change, current), ...edits, version: current?.version };

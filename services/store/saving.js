@@ -1,4 +1,5 @@
 // One save: run the rules, show their result, and queue the change, in one transaction.
+import { dequal } from 'dequal/lite';
 import { entityNamed } from '../../domain/entities/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
@@ -7,7 +8,7 @@ import { ruleWords } from '../../locales/workflow.js';
 import { asList, IN_LIST } from './connection.js';
 import { queueChange } from './pending.js';
 import { storePrediction, touchesOf } from './prediction.js';
-import { phoneBooks } from './tables.js';
+import { tableReader } from './tables.js';
 
 // Room in a request for the envelope and the longest `after`.
 const MOST_BYTES = LIMITS.bodyBytes - 1024 * 1024;
@@ -27,8 +28,7 @@ async function earlierChanges(tx, { used, reliedOn }) {
 function patchOf({ entity, before, after }) {
   const bulky = before ? [] : (entityNamed(entity).bulky ?? []);
   const changed = Object.entries(after ?? {}).filter(
-    ([name, value]) =>
-      !bulky.includes(name) && JSON.stringify(value) !== JSON.stringify(before?.[name] ?? null),
+    ([name, value]) => !bulky.includes(name) && !dequal(value, before?.[name] ?? null),
   );
   return Object.fromEntries(changed);
 }
@@ -40,7 +40,7 @@ export async function saveChange(tx, author, { id, at, entity, op, payload, seen
   // The rules see exactly what the server will.
   const change = { id, at, entity, op, payload: JSON.parse(text), seenAt: seen?.updatedAt };
   const target = targetOf(change);
-  const decision = await decideChange(phoneBooks(tx), change, { actor: author });
+  const decision = await decideChange(tableReader(tx), change, { actor: author });
   const own = decision.writes.find((write) => write.id === target.id);
   const lane = laneOf(change);
   await queueChange(tx, {

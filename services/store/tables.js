@@ -14,7 +14,7 @@ function filtered(entity, where) {
   ];
 }
 
-export function phoneBooks(tx) {
+export function tableReader(tx) {
   async function find(entity, where = {}, { bulky } = {}) {
     const { columns, lightColumns, toRecord } = layoutOf(entity);
     const [from, ...values] = filtered(entity, where);

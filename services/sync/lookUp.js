@@ -4,7 +4,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
 import { noJob } from '../../domain/rules/guards.js';
 import { ruleWords } from '../../locales/workflow.js';
-import { takeJobs } from '../store/inbox.js';
+import { takeAhead } from '../store/inbox.js';
 
 // Someone is standing there with the card in their hand.
 const timeout = 5000;
@@ -26,7 +26,7 @@ export async function fetchJob({ store, api, sync }, wanted) {
     throw error.status === 404 ? noJob() : offline();
   }
   if (answer.jobs.length === 0) return;
-  if (!(await store.connection.write((tx) => takeJobs(tx, answer)))) await sync.run();
+  if (!(await store.connection.write((tx) => takeAhead(tx, answer)))) await sync.run();
 }
 
 // `wanted` is { id } or { number }. Answers its card, or throws a Refusal whose message is the one to show.
@@ -42,7 +42,7 @@ export async function lookUpCard(shop, wanted) {
 // Brings a load's readings to the phone. An answer that the pull overtook is asked for again.
 export async function fetchLoad({ store, api }, id, triesLeft = 3) {
   const answer = await api.get(`/heat-loads/${id}`);
-  if (await store.connection.write((tx) => takeJobs(tx, answer))) return;
+  if (await store.connection.write((tx) => takeAhead(tx, answer))) return;
   if (triesLeft <= 1) throw offline();
   await fetchLoad({ store, api }, id, triesLeft - 1);
 }

@@ -26,7 +26,7 @@ async function post(api, { changes, since }) {
 }
 
 // The whole request failed, which says nothing about any one change: all stay queued.
-async function noteFailure({ store, backOff, isOnline }, changes, error) {
+async function onFailure({ store, backOff, isOnline }, changes, error) {
   const signedOut = error.status === 401 || error.status === 403;
   if (signedOut || (error instanceof Unreachable && !isOnline())) throw error;
   await store.connection.write((tx) => countTry(tx, idsOf(changes), error.message));
@@ -34,7 +34,7 @@ async function noteFailure({ store, backOff, isOnline }, changes, error) {
   if (error instanceof Unreachable) throw error;
 }
 
-async function noteResults({ store, backOff, onRefused }, changes, { results, cursor }) {
+async function onResults({ store, backOff, onRefused }, changes, { results, cursor }) {
   const accepted = idsOf(results.filter(({ status }) => status < 300));
   const refused = results.filter(isRefusal);
   const waiting = changes.filter((_, n) => isUndecided(results[n]));
@@ -60,13 +60,13 @@ export async function push(link) {
     try {
       answer = await post(api, batch);
     } catch (error) {
-      await noteFailure(link, changes, error);
+      await onFailure(link, changes, error);
     }
     if (answer?.reset) {
       await store.connection.write((tx) => startOver(tx, answer.cursor, store.now()));
       continue;
     }
-    if (answer) await noteResults(link, changes, answer);
+    if (answer) await onResults(link, changes, answer);
     changes.forEach(({ lane }, n) => {
       const result = answer?.results[n];
       if (!result || isUndecided(result)) tried.add(lane);

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { migrate } from '../../server/database/migrate.js';
 import { openSqlite } from '../../server/database/sqlite.js';
-import { siteBooks } from '../../server/records/books.js';
+import { siteReader } from '../../server/records/siteReader.js';
 import { VERSION } from '../../server/release.js';
 import { openDevice } from '../support/device.js';
 import { fillShop, validPayload, WRITTEN } from '../support/everyEntity.js';
@@ -16,9 +16,10 @@ const scratch = scratchFolder();
 const db = await migrate(openSqlite(path.join(scratch, 'server.sqlite')));
 const shop = await openStandIn({ db });
 const boss = await shop.signIn('supervisor');
-const books = siteBooks(db, boss.user.siteId);
+const reader = siteReader(db, boss.user.siteId);
 const synced = await fillShop(boss, 'Synced');
-for (const [entity, { id }] of Object.entries(synced)) synced[entity] = await books.get(entity, id);
+for (const [entity, { id }] of Object.entries(synced))
+  synced[entity] = await reader.get(entity, id);
 
 const sqlite = openNodeSqlite(path.join(scratch, 'phone.sqlite'));
 const phone = await (await openDevice(shop, { sqlite })).signIn(boss);

@@ -7,7 +7,7 @@ import { gunzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { migrate } from '../../server/database/migrate.js';
 import { openSqlite } from '../../server/database/sqlite.js';
-import { siteBooks } from '../../server/records/books.js';
+import { siteReader } from '../../server/records/siteReader.js';
 import { VERSION } from '../../server/release.js';
 import { openDevice } from '../support/device.js';
 import { openNodeSqlite } from '../support/nodeSqlite.js';
@@ -51,9 +51,9 @@ for (const release of releases) {
   test(`${release}: the records are there, and the phone sends what it was holding`, async (t) => {
     const { shop, phone, synced, unsentIds, queued, draft } = await openSamples(t, release);
     await phone.signIn('supervisor');
-    const books = siteBooks(shop.db, phone.user.siteId);
+    const reader = siteReader(shop.db, phone.user.siteId);
     for (const [entity, record] of Object.entries(synced)) {
-      const stored = await books.get(entity, record.id);
+      const stored = await reader.get(entity, record.id);
       assert.deepEqual(stored, { ...stored, ...record }, entity);
     }
     assert.equal((await phone.counts()).queued, queued);
@@ -62,7 +62,7 @@ for (const release of releases) {
     await phone.sync();
     assert.deepEqual(await phone.store.unsent(), []);
     for (const [entity, id] of Object.entries(unsentIds))
-      assert.ok(await books.get(entity, id), entity);
-    assert.equal((await books.get('deposition', synced.deposition.id)).thicknessMm, 3.4);
+      assert.ok(await reader.get(entity, id), entity);
+    assert.equal((await reader.get('deposition', synced.deposition.id)).thicknessMm, 3.4);
   });
 }

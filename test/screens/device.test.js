@@ -1,8 +1,8 @@
 // What a phone's system does behind the app's back: its keychain and its keyboard.
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { askForNote } from '../../contexts/prompts.js';
-import { keep, readKept } from '../../services/deviceStorage';
+import { askForNote } from '../../stores/promptStore.js';
+import { keep, readKept } from '../../services/device/deviceStorage';
 import { openApp, phone, restartApp, sync } from '../support/screens/app.js';
 
 const keyboard = (move, screenY) =>

@@ -1,7 +1,7 @@
 // The Jobs list, the job form, and labels for several jobs.
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { useQueue } from '../../stores/queueStore.js';
-import { findJob } from '../../stores/saving.js';
+import { findJob } from '../../stores/fetching.js';
 import { newJob } from '../support/quickChanges.js';
 import { arriveAt, openApp, phone, shop, sync, tap, typeInto } from '../support/screens/app.js';
 

@@ -10,7 +10,7 @@ import { heatShop } from '../support/heatShop.js';
 import { openApp, phone, restartApp, shop, sync, tap, typeInto } from '../support/screens/app.js';
 import { see, seeGone } from '../support/screens/jobCard.js';
 
-jest.mock('../../services/passkeyDevice', () => ({ worksWith: () => true }));
+jest.mock('../../services/device/passkeyDevice', () => ({ worksWith: () => true }));
 
 const DISK_FAULT = 'disk I/O error';
 const NO_SERVER = 'The server is out of reach';

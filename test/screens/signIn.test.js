@@ -1,6 +1,6 @@
 // Sign-in and the guards round the app.
 import { screen, waitFor } from '@testing-library/react-native';
-import { worksWith } from '../../services/passkeyDevice';
+import { worksWith } from '../../services/device/passkeyDevice';
 import {
   arriveAt,
   openApp,

@@ -3,7 +3,7 @@ import { ENTITIES } from '../../domain/entities/index.js';
 import { creation, send } from './quickChanges.js';
 
 // Setup comes first and the job next, because entries refer to both.
-const rank = ({ setup, scope }) => (setup ? 0 : { card: 1, site: 2, job: 3 }[scope]);
+const rank = ({ setup, belongsTo }) => (setup ? 0 : ({ site: 2, job: 3 }[belongsTo] ?? 1));
 export const WRITTEN = [...ENTITIES.values()]
   .filter(({ writers }) => writers)
   .sort((a, b) => rank(a) - rank(b));
@@ -49,7 +49,7 @@ export function validPayload(entity, made, words = 'Sample') {
     ...Object.fromEntries(
       wanted.map(([name, field]) => [name, BY_KIND[field.kind]?.({ field, made, words })]),
     ),
-    ...(entity.scope === 'job' && { jobId: made.job.id }),
+    ...(entity.belongsTo === 'job' && { jobId: made.job.id }),
     ...PARTICULAR[entity.name]?.({ made, words }),
   };
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { AppState } from 'react-native';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { router } from 'expo-router';
-import { keep } from '../../../services/deviceStorage';
+import { keep } from '../../../services/device/deviceStorage';
 import { useQueue } from '../../../stores/queueStore.js';
 import { useSession } from '../../../stores/sessionStore.js';
 import { phone, unboxPhone } from './phone.js';

@@ -30,8 +30,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 // The app keeps a site's store open, and each phone in a test needs its own.
-jest.mock('../../../services/siteStore.js', () => {
-  const real = jest.requireActual('../../../services/siteStore.js');
+jest.mock('../../../services/sqlite/siteStore.js', () => {
+  const real = jest.requireActual('../../../services/sqlite/siteStore.js');
   const { phone: current } = require('./phone.js');
   return { ...real, openSiteStore: (siteId) => real.openSiteStore(`${siteId}${current.serial}`) };
 });

@@ -1,7 +1,7 @@
 // What people do at a phone. Each action is given { dice, store, user, job, save }.
 import { entityNamed, opsOf } from '../../../domain/entities/index.js';
 import { stagesOf } from '../../../domain/rules/progress.js';
-import { readCard } from '../../../domain/rules/statusMove.js';
+import { readMoveFacts } from '../../../domain/rules/statusMove.js';
 import { stagesLeft, WORK_STAGES } from '../../../domain/stages.js';
 import { movesOpenTo } from '../../../domain/status.js';
 import { tendFurnace } from './furnace.js';
@@ -13,8 +13,8 @@ const writable = ({ user }, op) =>
     .filter((entity) => entity.writers.includes(user.role) && opsOf(entity).includes(op));
 
 async function add(turn, entity = turn.dice.pick(writable(turn, 'create'))) {
-  if (entity.scope === 'job' && !turn.job) return;
-  const jobId = entity.scope === 'job' ? turn.job.id : undefined;
+  if (entity.belongsTo === 'job' && !turn.job) return;
+  const jobId = entity.belongsTo === 'job' ? turn.job.id : undefined;
   await turn.save(entity.name, 'create', { ...(await SAMPLES[entity.name](turn)), jobId });
 }
 
@@ -41,7 +41,7 @@ async function decideStage(turn, name, state) {
 
 async function moveStatus(turn, wanted) {
   const job = await turn.store.get('job', turn.job.id);
-  const moves = movesOpenTo(turn.user.role, await readCard(turn.store, job));
+  const moves = movesOpenTo(turn.user.role, await readMoveFacts(turn.store, job));
   const status =
     wanted ??
     turn.dice.pick(moves.filter(({ to }) => to !== 'cancelled' || turn.dice.chance(20)))?.to;

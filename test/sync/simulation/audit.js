@@ -1,7 +1,7 @@
 // The promise, checked at the end of a run against a plain model that shares nothing with the rules.
 import assert from 'node:assert/strict';
 import { ENTITIES } from '../../../domain/entities/index.js';
-import { siteBooks } from '../../../server/records/books.js';
+import { siteReader } from '../../../server/records/siteReader.js';
 import { auditFurnace, isOwedToPhones } from './furnace.js';
 import { SAMPLES } from './samples.js';
 
@@ -40,33 +40,33 @@ function modelOf({ saved, applied }) {
   return model;
 }
 
-async function auditRecords(world, books) {
+async function auditRecords(world, reader) {
   const model = modelOf(world);
   for (const name of Object.keys(SAMPLES)) {
-    for (const { id } of await books.find(name)) {
+    for (const { id } of await reader.find(name)) {
       assert.ok(model.get(id) || !model.has(id), `deleted ${name} ${id} came back`);
     }
   }
   for (const [id, { entity, record } = {}] of model) {
     if (!entity || (record.jobId && !model.get(record.jobId))) continue;
-    const stored = await books.get(entity, id);
+    const stored = await reader.get(entity, id);
     assert.ok(stored, `${entity} ${id} is missing`);
     const held = Object.fromEntries(Object.keys(record).map((name) => [name, stored[name]]));
     assert.deepEqual(held, record, `${entity} ${id}`);
   }
 }
 
-async function auditHistory({ saved, applied }, books) {
+async function auditHistory({ saved, applied }, reader) {
   const authors = new Map([...applied].map((id) => [saved.get(id).at, saved.get(id).authorId]));
-  for (const event of await books.find('historyEvent')) {
+  for (const event of await reader.find('historyEvent')) {
     assert.equal(event.userId, authors.get(event.at), `the author of ${event.action}`);
   }
 }
 
-async function auditPhones({ phones }, books) {
+async function auditPhones({ phones }, reader) {
   for (const name of ENTITIES.keys()) {
-    const owed = await isOwedToPhones(books, name);
-    const onServer = byId((await books.find(name)).filter(owed));
+    const owed = await isOwedToPhones(reader, name);
+    const onServer = byId((await reader.find(name)).filter(owed));
     for (const phone of phones)
       assert.deepEqual(byId((await phone.store.find(name)).filter(owed)), onServer, name);
   }
@@ -76,10 +76,10 @@ async function auditPhones({ phones }, books) {
 }
 
 export async function audit(world) {
-  const books = siteBooks(world.server.db, world.phones[0].user.siteId);
+  const reader = siteReader(world.server.db, world.phones[0].user.siteId);
   auditFates(world);
-  await auditRecords(world, books);
-  await auditHistory(world, books);
-  await auditFurnace(world, books);
-  await auditPhones(world, books);
+  await auditRecords(world, reader);
+  await auditHistory(world, reader);
+  await auditFurnace(world, reader);
+  await auditPhones(world, reader);
 }

@@ -45,28 +45,28 @@ export async function tendFurnace(turn) {
 }
 
 /** Phones are owed every batch but those of loads whose jobs are all closed. */
-export async function isOwedToPhones(books, name) {
+export async function isOwedToPhones(reader, name) {
   if (name !== 'heatBatch') return () => true;
-  const entries = await books.find('heatTreatment');
+  const entries = await reader.find('heatTreatment');
   return ({ loadId }) => !isArchived(entries.filter((entry) => entry.loadId === loadId));
 }
 
-export async function auditFurnace({ saved, applied }, books) {
+export async function auditFurnace({ saved, applied }, reader) {
   const taken = [...applied]
     .map((id) => saved.get(id))
     .filter(({ entity, op }) => entity === 'heatBatch' && op === 'create');
-  assert.equal(await books.count('heatBatch'), taken.length, 'each round is stored once');
+  assert.equal(await reader.count('heatBatch'), taken.length, 'each round is stored once');
   for (const { payload } of taken) {
-    assert.deepEqual((await books.get('heatBatch', payload.id)).readings, payload.readings);
+    assert.deepEqual((await reader.get('heatBatch', payload.id)).readings, payload.readings);
   }
-  for (const load of await books.find('heatLoad')) {
-    const batches = await books.find('heatBatch', { loadId: load.id }, { bulky: true });
+  for (const load of await reader.find('heatLoad')) {
+    const batches = await reader.find('heatBatch', { loadId: load.id }, { bulky: true });
     assert.deepEqual(load.outcome, outcomeOf(load, batches), 'the verdict covers every reading');
-    for (const entry of await books.find('heatTreatment', { loadId: load.id })) {
-      assert.equal(Boolean(entry.frozen), isClosed(await books.get('job', entry.jobId)));
+    for (const entry of await reader.find('heatTreatment', { loadId: load.id })) {
+      assert.equal(Boolean(entry.frozen), isClosed(await reader.get('job', entry.jobId)));
       const { verdict } = (entry.frozen?.load ?? load).outcome;
       assert.equal(entry.verdict, entry.frozen && verdict === 'running' ? 'unfinished' : verdict);
-      const [stage] = await books.find('stage', { jobId: entry.jobId, stage: 'heat_treatment' });
+      const [stage] = await reader.find('stage', { jobId: entry.jobId, stage: 'heat_treatment' });
       if (verdict === 'running')
         assert.notEqual(stage.state, 'done', 'a running cycle is approved');
     }

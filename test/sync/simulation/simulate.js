@@ -14,7 +14,7 @@ const STEPS = 160;
 const DAY = 86_400_000;
 
 // A save is whatever reached the phone's queue, even if the app died before it could say so.
-function noteSaves(world, phone) {
+function trackSaves(world, phone) {
   for (const change of phone.changes()) {
     if (!world.saved.has(change.id)) {
       world.saved.set(change.id, { ...change, payload: JSON.parse(change.payload) });
@@ -29,7 +29,7 @@ async function attempt(world, phone, action) {
   } catch (error) {
     if (!(error instanceof Refusal || error instanceof Killed)) throw error;
   } finally {
-    noteSaves(world, phone);
+    trackSaves(world, phone);
   }
 }
 

@@ -12,7 +12,7 @@ const SELECTIONS = {
   countByJob: (query) => query.select(['jobId', countAll]).groupBy('jobId'),
 };
 
-export function siteBooks(db, siteId) {
+export function siteReader(db, siteId) {
   // [column, operator, value]
   function testOf([name, wanted]) {
     if (wanted === null) return [name, 'is', null];

@@ -1,9 +1,9 @@
 // The writes of one transaction on one site, numbered in sequence and stored together.
 import { entityNamed } from '../../domain/entities/index.js';
-import { Ledger } from '../../domain/rules/Ledger.js';
+import { WriteBuffer } from '../../domain/rules/WriteBuffer.js';
 import { layoutOf, toCell } from '../../domain/tables/rows.js';
 import { runCompiled } from '../database/compiled.js';
-import { siteBooks } from './books.js';
+import { siteReader } from './siteReader.js';
 import { insertRows } from './insertRows.js';
 import { withSharedReads } from './sharedReads.js';
 
@@ -31,13 +31,15 @@ const advanceSite = (trx, siteId, steps) =>
       .returning(['epoch', 'seq']),
   );
 
-export class SiteLedger extends Ledger {
+export class SiteTransaction extends WriteBuffer {
   // Locks the site's row first, so that writers take turns and sequence order is commit order.
   static async open(trx, siteId, { changes = [], recentCards } = {}) {
     const [site] = await advanceSite(trx, siteId, 0);
     recentCards?.startFrom(site);
-    const ledger = new SiteLedger(withSharedReads(siteBooks(trx, siteId), changes, recentCards));
-    return Object.assign(ledger, { trx, siteId, site, firstSeq: site.seq });
+    const buffer = new SiteTransaction(
+      withSharedReads(siteReader(trx, siteId), changes, recentCards),
+    );
+    return Object.assign(buffer, { trx, siteId, site, firstSeq: site.seq });
   }
 
   seqOf = new WeakMap();
@@ -46,7 +48,7 @@ export class SiteLedger extends Ledger {
   accept(writes) {
     for (const write of writes) this.site.seq += stepsFor(write);
     for (const write of writes) {
-      this.note(write);
+      this.keep(write);
       this.seqOf.set(this.written.get(write.entity).get(write.id), this.site.seq);
     }
   }

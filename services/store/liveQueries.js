@@ -3,9 +3,9 @@ import { inOrder } from '../../domain/order.js';
 import { readCard } from './card.js';
 import { EVERYTHING } from './connection.js';
 import { countJobs, listJobs, readJobList } from './jobList.js';
-import { readNote, rememberedNote } from './notes.js';
+import { readValue, rememberedKeyOf } from './keyValues.js';
 import { QUEUE_TOPIC, countUnsent, readJobMark, readMarks, readUnsent } from './pending.js';
-import { phoneBooks, topicOf } from './tables.js';
+import { tableReader, topicOf } from './tables.js';
 
 export function createReader(connection, onTopic = () => {}) {
   function ask(topic, question) {
@@ -20,13 +20,13 @@ export function createReader(connection, onTopic = () => {}) {
     topicOf(entity, typeof where?.jobId === 'string' && where.jobId);
 
   return {
-    get: (entity, id) => ask(id, (tx) => phoneBooks(tx).get(entity, id)),
+    get: (entity, id) => ask(id, (tx) => tableReader(tx).get(entity, id)),
     find: (entity, where, options) =>
       ask(listTopic(entity, where), async (tx) =>
-        inOrder(entity, await phoneBooks(tx).find(entity, where, options)),
+        inOrder(entity, await tableReader(tx).find(entity, where, options)),
       ),
     count: (entity, where) =>
-      ask(listTopic(entity, where), (tx) => phoneBooks(tx).count(entity, where)),
+      ask(listTopic(entity, where), (tx) => tableReader(tx).count(entity, where)),
     card(where) {
       [topicOf('stage', where.id), 'wps'].forEach((topic) => onTopic(topic));
       return ask(where.id ?? 'job', (tx) => readCard(tx, where));
@@ -41,7 +41,7 @@ export function createReader(connection, onTopic = () => {}) {
     marks: () => ask(QUEUE_TOPIC, readMarks),
     jobMark: (jobId) => ask(QUEUE_TOPIC, (tx) => readJobMark(tx, jobId)),
     countUnsent: (userId) => ask(QUEUE_TOPIC, (tx) => countUnsent(tx, userId)),
-    recall: (key) => ask(rememberedNote(key), (tx) => readNote(tx, rememberedNote(key))),
+    recall: (key) => ask(rememberedKeyOf(key), (tx) => readValue(tx, rememberedKeyOf(key))),
   };
 }
 

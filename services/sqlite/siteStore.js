@@ -2,7 +2,7 @@
 import { getRandomValues } from 'expo-crypto';
 import { v7 } from 'uuid';
 import { openSqlite } from './openSqlite';
-import { openStore } from './store/openStore.js';
+import { openStore } from '../store/openStore.js';
 
 const opened = new Map();
 

@@ -1,16 +1,18 @@
-// The ledger of one change: who makes it, when, and what it depends on.
+// One change as the rules see it: its writes, who makes it, when, and what it depends on.
 import { derivedId } from '../ids.js';
-import { Ledger } from './Ledger.js';
+import { WriteBuffer } from './WriteBuffer.js';
 
-export class Work extends Ledger {
-  constructor(books, { changeId, actor, at, receivedAt, seenAt, replaying }) {
-    super(books);
+export class ChangeContext extends WriteBuffer {
+  constructor(reader, { changeId, actor, at, receivedAt, seenAt, replaying }) {
+    super(reader);
     Object.assign(this, { changeId, actor, at, receivedAt, seenAt, replaying });
     this.idsMade = new Map();
     // Ids of records that must exist first, and of records whose present state it counts on.
     this.used = new Set();
     this.reliedOn = new Set();
     this.jobsToSettle = new Set();
+    // Costly steps, (buffer) => …, that need run only once for a series of like changes.
+    this.putOff = new Map();
     // What `stagesOf` found, by job: nearly every change asks three times.
     this.stagesByJob = new Map();
   }
@@ -20,7 +22,7 @@ export class Work extends Ledger {
     return super.get(entity, id);
   }
 
-  note(write) {
+  keep(write) {
     if (write.entity === 'stage') {
       const { jobId, stage } = write.after ?? write.before;
       const known = this.stagesByJob.get(jobId);
@@ -28,7 +30,7 @@ export class Work extends Ledger {
       const stages = known && write.after && Object.assign({ ...known }, { [stage]: write.after });
       this.stagesByJob.set(jobId, stages);
     }
-    return super.note(write);
+    return super.keep(write);
   }
 
   // The same on phone and server, since it comes from the change's id.

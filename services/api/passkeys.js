@@ -1,7 +1,7 @@
 // Making and using a passkey: the server's challenge, the device's answer.
 import { Platform } from 'react-native';
-import { passkeyWords } from '../locales/signIn.js';
-import { authenticator, worksWith } from './passkeyDevice';
+import { passkeyWords } from '../../locales/signIn.js';
+import { authenticator, worksWith } from '../device/passkeyDevice';
 
 export const passkeysWork = async (api) => worksWith(await api.get('/passkeys/available'));
 

@@ -1,6 +1,6 @@
 // Opens a SQLite file in the browser's private file system.
 import { openDatabaseAsync } from 'expo-sqlite';
-import { storeWords } from '../locales/store.js';
+import { storeWords } from '../../locales/store.js';
 import { filesFree } from './filesFree.web.js';
 import { keepQueries } from './keptQueries.js';
 

@@ -2,26 +2,16 @@
 import { scaleLinear, scaleTime } from 'd3-scale';
 import { line } from 'd3-shape';
 import { format } from 'date-fns';
-import { limitsOf } from '../domain/heat/procedure.js';
-import { traceOf } from '../domain/heat/soak.js';
-import { thinTrace } from '../domain/heat/thinning.js';
-import { MINUTE, fromCelsius } from '../domain/heat/units.js';
+import { bisectCenter } from 'd3-array';
+import { limitsOf } from '../../domain/heat/procedure.js';
+import { traceOf } from '../../domain/heat/soak.js';
+import { thinTrace } from '../../domain/heat/thinning.js';
+import { MINUTE, fromCelsius } from '../../domain/heat/units.js';
 
 const MARGIN = { left: 40, right: 12, top: 14, bottom: 24 };
 const TICK_SPACING = { x: 70, y: 44 };
 const MOST_DOTS = 40;
 export const MARK_RADIUS = 10;
-
-/** The index of the time nearest to `time` in ascending `times`. */
-export function nearestIndex(times, time) {
-  let [low, high] = [0, times.length - 1];
-  while (high - low > 1) {
-    const middle = (low + high) >> 1;
-    if (times[middle] < time) low = middle;
-    else high = middle;
-  }
-  return time - times[low] <= times[high] - time ? low : high;
-}
 
 /** The part of the log from just before any reading reached the band until just after; or null. */
 export function aroundSoak({ times, channels }, { soakLowC }) {
@@ -54,7 +44,7 @@ function marksOf(deviations, traces, x, y, plot) {
   deviations.forEach(({ at, channel }, index) => {
     const trace = traces.find(({ name }) => name === channel);
     if (!at || !trace?.times.includes(at)) return;
-    const point = { x: x(at), y: y(trace.values[nearestIndex(trace.times, at)]) };
+    const point = { x: x(at), y: y(trace.values[bisectCenter(trace.times, at)]) };
     const step = (point.y > plot.y + plot.height / 2 ? -1 : 1) * (2 * MARK_RADIUS + 2);
     let labelY = point.y + step * 1.2;
     const isInTheWay = (mark) =>

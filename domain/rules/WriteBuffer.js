@@ -1,7 +1,7 @@
-// Unsaved writes laid over some books, so that a refused change leaves nothing to undo.
+// Unsaved writes laid over a reader, so that a refused change leaves nothing to undo.
 //
-// "Books" are anything with get(entity, id), find(entity, where, { bulky }) and
-// count(entity, where): the server's database, the phone's, or another Ledger.
+// A reader is anything with get(entity, id), find(entity, where, { bulky }) and
+// count(entity, where): the server's database, the phone's, or another WriteBuffer.
 // A `where` maps columns to a value, or to an array of values.
 import { ENTITIES } from '../entities/index.js';
 import { layoutOf } from '../tables/rows.js';
@@ -22,35 +22,35 @@ function inner(maps, entity) {
   return maps.get(entity);
 }
 
-// The same books, asked each question once.
-function remembering(books) {
+// The same reader, asked each question once.
+function remembering(reader) {
   const [records, answers] = [new Map(), new Map()];
   function once(maps, entity, key, ask) {
     const known = inner(maps, entity);
     if (!known.has(key)) known.set(key, ask());
     return known.get(key);
   }
-  async function findAndNote(entity, where, options) {
-    const found = await books.find(entity, where, options);
+  async function findAndKeep(entity, where, options) {
+    const found = await reader.find(entity, where, options);
     if (!ENTITIES.get(entity).bulky) {
       for (const record of found) inner(records, entity).set(record.id, Promise.resolve(record));
     }
     return found;
   }
   return {
-    get: (entity, id) => once(records, entity, id, () => books.get(entity, id)),
+    get: (entity, id) => once(records, entity, id, () => reader.get(entity, id)),
     find: (entity, where, options) =>
       once(answers, entity, JSON.stringify([where, options]), () =>
-        findAndNote(entity, where, options),
+        findAndKeep(entity, where, options),
       ),
     count: (entity, where) =>
-      once(answers, entity, JSON.stringify(where), () => books.count(entity, where)),
+      once(answers, entity, JSON.stringify(where), () => reader.count(entity, where)),
   };
 }
 
-export class Ledger {
-  constructor(books) {
-    this.books = books instanceof Ledger ? books : remembering(books);
+export class WriteBuffer {
+  constructor(reader) {
+    this.reader = reader instanceof WriteBuffer ? reader : remembering(reader);
     this.written = new Map();
     this.writtenByJob = new Map();
   }
@@ -66,11 +66,11 @@ export class Ledger {
 
   get(entity, id) {
     const write = this.written.get(entity)?.get(id);
-    return write ? Promise.resolve(write.after) : this.books.get(entity, id);
+    return write ? Promise.resolve(write.after) : this.reader.get(entity, id);
   }
 
   async find(entity, where = {}, options) {
-    const stored = await this.books.find(entity, where, options);
+    const stored = await this.reader.find(entity, where, options);
     const writes = this.written.get(entity);
     if (!writes) return stored.slice();
     const found = stored.filter(({ id }) => !writes.has(id));
@@ -81,7 +81,7 @@ export class Ledger {
   }
 
   async count(entity, where = {}) {
-    let count = await this.books.count(entity, where);
+    let count = await this.reader.count(entity, where);
     for (const { before, after } of this.writesNear(entity, where)) {
       count += matches(after, where) - matches(before, where);
     }
@@ -89,7 +89,7 @@ export class Ledger {
   }
 
   // Keeps the first `before`, so that each record has one write however often it changed.
-  note({ entity, id, before, after }) {
+  keep({ entity, id, before, after }) {
     const writes = inner(this.written, entity);
     const earlier = writes.get(id);
     const write = Object.assign(earlier ?? { entity, id, before }, { after });
@@ -106,7 +106,7 @@ export class Ledger {
     const { columns, blank } = layoutOf(entity);
     const after = { ...blank };
     for (const name of columns) after[name] = (name in values ? values : before)?.[name] ?? null;
-    return this.note({ entity, id: after.id, before, after });
+    return this.keep({ entity, id: after.id, before, after });
   }
 
   // Adds the record, or changes the given fields of the one with its id.
@@ -116,7 +116,7 @@ export class Ledger {
 
   async remove(entity, id) {
     const before = await this.get(entity, id);
-    if (before) this.note({ entity, id, before, after: null });
+    if (before) this.keep({ entity, id, before, after: null });
   }
 
   get writes() {

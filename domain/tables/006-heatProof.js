@@ -1,0 +1,2 @@
+// What a heat treatment's proof rests on. Frozen once released.
+export const heatProofStep = { name: 'heat-proof' };

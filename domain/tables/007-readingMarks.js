@@ -1,0 +1,2 @@
+// Marks that stay on a dimension reading. Frozen once released.
+export const readingMarksStep = { name: 'reading-marks' };

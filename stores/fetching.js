@@ -1,0 +1,18 @@
+// What the signed-in person asks of the server now, without waiting for the next sync.
+import { fetchJob, fetchLoad, lookUpCard } from '../services/sync/lookUp.js';
+import { allArrived, useQueue } from './queueStore.js';
+import { currentShift } from './sessionStore.js';
+
+export const syncNow = () => currentShift().sync.run({ force: true });
+
+// `wanted` is { id } or { number }. A cached job is answered at once.
+export const findJob = async (wanted) => (await lookUpCard(currentShift(), wanted)).job;
+
+// Until the first sync ends, a cached job may lack entries, so it is fetched whole.
+export function refreshJob(id) {
+  const shift = currentShift();
+  if (allArrived(useQueue.getState())) return shift.sync.run();
+  return fetchJob(shift, { id }).catch(() => {});
+}
+
+export const refreshLoad = (id) => fetchLoad(currentShift(), id);
