@@ -35,6 +35,7 @@ export const heatLabels = {
   chartHeatRate: 'Fastest heating on the chart',
   chartCoolRate: 'Fastest cooling on the chart',
   chartSpread: 'Largest spread on the chart',
+  cut: 'Cut off the log',
   struckReason: 'Reason for striking out',
 };
 
@@ -57,6 +58,7 @@ export const heatRuleWords = {
   tooManyChannels: (most) => `A cycle holds at most ${most} thermocouples`,
   tooManyBatches: (most) => `A cycle holds at most ${most} sets of readings`,
   unknownRevision: 'This procedure has no such revision',
+  cutNeedsReason: 'A log that is cut while it is hot needs a reason',
   alreadyStruck: 'These readings are already struck out',
   alreadyInLoad: 'This job is already in the cycle',
   editTheLoad: 'This entry follows its furnace cycle. Change the cycle instead.',

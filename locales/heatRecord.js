@@ -37,6 +37,12 @@ export const recordWords = {
   unfinished: 'The job was closed while this cycle was running.',
   leftOut: (name, reason) => `${name} left out: ${reason}`,
   struck: (name, reason) => `Struck out by ${name}: ${reason}`,
+  cut: {
+    before: (span, highest) => `Cut off the log’s start: ${span}. ${highest}`,
+    after: (span, highest) => `Cut off the log’s end: ${span}. ${highest}`,
+  },
+  highest: (reading, channel, when) => `The highest was ${reading}, ${channel} on ${when}.`,
+  cutReason: (reason) => `Reason for the cut: ${reason}`,
   when: 'Time',
   recordedBy: 'Recorded by',
   readingsBetween: (count, from, to) => `${counted(count, 'reading')} from ${from} to ${to}`,

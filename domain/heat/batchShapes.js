@@ -45,6 +45,22 @@ export const readingsSchema = z
     if (problem) context.addIssue(problem);
   });
 
+const timeSchema = z.int().min(0).max(LAST_INSTANT);
+const cutSide = z.object({
+  count: z.int().positive(),
+  from: timeSchema,
+  to: timeSchema,
+  peak: z.number().refine(isTemperature, says.notATemperature),
+  channel: nameSchema,
+  at: timeSchema,
+});
+
+export const cutSchema = z.object({
+  before: cutSide.nullish(),
+  after: cutSide.nullish(),
+  reason: textSchema().optional(),
+});
+
 const optional = true;
 
 export const chartFigures = {

@@ -1,5 +1,6 @@
 // A cycle's figures beside what its procedure requires, and its batches in words.
 import { recordWords as words } from '../../locales/heatRecord.js';
+import { cutLines } from './cut.js';
 import { limitsOf } from './procedure.js';
 import { figure, scaleOf } from './wording.js';
 
@@ -92,11 +93,14 @@ export function batchText({ readings, chart, unit = 'C', valueCount }, showTime)
   return `${span}: ${names.join(', ')}`;
 }
 
-/** What a reader should know beside the findings: an abort, a closed job, thermocouples left out. */
-export const remarksOn = ({ entry, load }) =>
+/** What a reader should know beside the findings: an abort, a closed job, whatever was left out. */
+export const remarksOn = ({ entry, load, batches = [] }) =>
   [
     load?.abortReason && words.aborted(load.abortReason),
     entry.verdict === 'unfinished' && words.unfinished,
     load?.outcome.chartNumber && words.fromChart(load.outcome.chartNumber),
     ...(load?.leftOut ?? []).map(({ name, reason }) => words.leftOut(name, reason)),
+    ...inTimeOrder(batches)
+      .filter(({ struckReason }) => !struckReason)
+      .map((batch) => cutLines(batch).join('\n')),
   ].filter(Boolean);

@@ -1,4 +1,9 @@
 // A procedure's defaults, and starting values for carbon steel from a thickness.
+import { above, below } from './units.js';
+
+// A part starts from a warm shop, not from 0 °C.
+const COLD_C = 50;
+
 export const PROCEDURE_DEFAULTS = {
   cumulativeSoak: false,
   controlAboveC: 0,
@@ -18,6 +23,13 @@ export function limitsOf(procedure) {
     ...Object.fromEntries(given),
   };
 }
+
+/** At or below this, a part's readings may begin, pause or end. */
+export const coldAt = (limits) => Math.max(COLD_C, limits.controlAboveC);
+
+/** Whether the procedure has anything to say about a part this warm. */
+export const isHot = (celsius, limits) =>
+  above(celsius, coldAt(limits)) || !below(celsius, limits.soakLowC);
 
 /** After ASME VIII-1 UCS-56. Whole numbers, rounded to the safe side. */
 export function startingValues(thicknessMm) {
