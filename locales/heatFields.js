@@ -32,6 +32,7 @@ export const heatLabels = {
   chartNumber: 'Chart number',
   chartTemp: 'Actual soak temperature',
   chartSoak: 'Actual soak time',
+  chartPeak: 'Highest temperature on the chart',
   chartHeatRate: 'Fastest heating on the chart',
   chartCoolRate: 'Fastest cooling on the chart',
   chartSpread: 'Largest spread on the chart',

@@ -13,7 +13,16 @@ export const recordWords = {
     cooling_rate: 'Cooling rate',
     spread: 'Spread',
   },
-  states: { met: 'Met', missed: 'Not met', unknown: 'Not shown', open: 'So far' },
+  chartSoakTemp: 'Soak temperature',
+  states: {
+    met: 'Met',
+    missed: 'Not met',
+    unknown: 'Not shown',
+    partly: 'Shown in part',
+    open: 'So far',
+    stopped: 'Until aborted',
+    single: 'One thermocouple',
+  },
   band: (low, high, sign) => (high ? `${low}–${high} ${sign}` : `${low} ${sign} or above`),
   soakAt: (minutes, band) => `${minutes} min at ${band}`,
   atMost: (limit) => `At most ${limit}`,
@@ -25,6 +34,9 @@ export const recordWords = {
   key: { band: 'Band', soak: 'Counted soak', fault: 'Deviation', control: 'Control line' },
   findings: 'Deviations and gaps in the evidence',
   allMet: 'Every requirement of the procedure was met.',
+  allButSpread:
+    'The procedure was met. With one thermocouple, its limit on spread could not be checked.',
+  outside: (span) => `Dated outside the cycle, and so no proof: ${span}`,
   fromChart: (number) => `Read from paper chart ${number}`,
   noFurnace: 'Local heating, no furnace',
   calibration: (due) => `Calibration due ${due}`,
@@ -33,6 +45,7 @@ export const recordWords = {
   duration: 'Duration',
   startedBy: 'Started by',
   finishedBy: 'Finished by',
+  abortedBy: 'Aborted by',
   aborted: (reason) => `Aborted: ${reason}`,
   unfinished: 'The job was closed while this cycle was running.',
   leftOut: (name, reason) => `${name} left out: ${reason}`,
@@ -45,9 +58,11 @@ export const recordWords = {
   cutReason: (reason) => `Reason for the cut: ${reason}`,
   when: 'Time',
   recordedBy: 'Recorded by',
-  readingsBetween: (count, from, to) => `${counted(count, 'reading')} from ${from} to ${to}`,
+  readingsBetween: (count, from, to) =>
+    `${counted(count, 'reading')} ${from === to ? `on ${from}` : `from ${from} to ${to}`}`,
   sameAs: (name, heading) => `${name} (${heading})`,
   chartFigures: (number, figures) => `Chart ${number}: ${figures.join(', ')}`,
+  chartPeak: (reading) => `highest ${reading}`,
   chartParts: { heatRateCH: 'heating', coolRateCH: 'cooling', spreadC: 'spread' },
   total: 'Time at temperature',
   totalOver: (cycles) => `Across ${counted(cycles, 'stress relief or PWHT cycle')} of this job`,
@@ -63,7 +78,11 @@ export const recordWords = {
       p.cumulativeSoak ? 'Broken soak time adds up.' : 'The longest unbroken soak counts.',
       `Rates are measured from each reading to the first one at least ${p.rateWindowMin} min later. Rates and spread count above ${p.control}.`,
       'A value on its limit is allowed.',
-    ].join(' '),
+      p.ownTimes &&
+        'Readings outside the cycle’s times prove nothing, but a deviation in them counts.',
+    ]
+      .filter(Boolean)
+      .join(' '),
   chartMethod:
     "The soak was read from a paper chart by the person named, and checked against the procedure and the cycle's times.",
 };

@@ -35,20 +35,28 @@ export const verdictWords = {
       `Spread ${f.step}, limit ${f.limit}: ${f.channel ? `${f.channel} was the hottest at ${f.at}` : CHARTED}`,
     soak_outside: (f) =>
       `The soak from ${f.from} to ${f.at} is not within this cycle's start and end. Correct the times, or strike out the readings`,
-    no_readings: () => 'Recorded, but there are no readings to verify it',
+    no_readings: (f) =>
+      (f.allLeftOut && 'Every thermocouple is left out, so nothing verifies the soak') ||
+      (f.allOutside && 'No reading lies within the cycle’s times') ||
+      'Recorded, but there are no readings to verify it',
     soak_gap: (f) =>
       `Soak ${f.soak} min of ${f.required} required: the rest lies between readings over ${f.maxGap} min apart`,
     starts_hot: (f) =>
-      `The readings begin with ${f.channel} at ${f.reading}, so heating from ${f.control} is not shown`,
+      `The readings begin with ${f.channel} at ${f.reading}, so heating from ${f.cold} is not shown`,
     ends_hot: (f) =>
-      `The readings end with ${f.channel} at ${f.reading}, so cooling to ${f.control} is not shown`,
+      `The readings end with ${f.channel} at ${f.reading}, so cooling to ${f.cold} is not shown`,
     rate_gap: (f) =>
       `${f.channel} has no reading from ${f.from} to ${f.at}, so its rate is not shown. The longest gap allowed is ${f.maxGap} min`,
     steep_crossing: (f) =>
-      `${f.channel} crossed ${f.control} at ${f.step}/h from ${f.from} to ${f.at}, with no reading between to show its rate above that`,
-    never_together: () => 'The thermocouples were never read together, so the spread is not shown',
-    chart_limits: () =>
-      "The chart's soak meets the procedure, but not every rate and spread was read from it",
+      f.jump
+        ? `${f.channel} moved ${f.jump} from ${f.from} to ${f.at}. That is too brief to give a rate, but more than the ${f.allowed} allowed in ${f.window} min`
+        : `${f.channel} crossed ${f.control} at ${f.step}/h from ${f.from} to ${f.at}, with no reading between to show its rate above that`,
+    never_together: () =>
+      'The thermocouples were never all read at one time, so the spread is not shown',
+    chart_limits: (f) =>
+      f.missing
+        ? `Not read from the chart: ${f.missing.join(', ')}`
+        : 'Not every rate and spread was read from the chart',
   },
   duration: (hours, minutes) =>
     hours ? `${hours} h${minutes ? ` ${minutes} min` : ''}` : `${minutes} min`,

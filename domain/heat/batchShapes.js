@@ -68,6 +68,7 @@ export const chartFigures = {
     number: text(label.chartNumber),
     soakTempC: quantity(label.chartTemp, '°C'),
     soakMin: whole(label.chartSoak, 0, LIMITS.quantity, { unit: 'min' }),
+    peakC: quantity(label.chartPeak, '°C', { optional }),
     heatRateCH: quantity(label.chartHeatRate, '°C/h', { optional }),
     coolRateCH: quantity(label.chartCoolRate, '°C/h', { optional }),
     spreadC: quantity(label.chartSpread, '°C', { optional, zero: true }),

@@ -2,7 +2,7 @@
 import { recordWords as words } from '../../locales/heatRecord.js';
 import { cutLines } from './cut.js';
 import { limitsOf } from './procedure.js';
-import { figure, scaleOf } from './wording.js';
+import { dayAndClockOf, figure, scaleOf } from './wording.js';
 
 // The holes that leave each check unproved.
 const RATE_HOLES = ['no_readings', 'rate_gap', 'steep_crossing', 'chart_limits'];
@@ -21,6 +21,12 @@ export function bandOf({ soakLowC, soakHighC }, unit) {
 
 export const soakRequiredBy = (procedure, unit) =>
   words.soakAt(procedure.soakMin, bandOf(procedure, unit));
+
+const lacksSpread = ({ outcome, procedure }) =>
+  Boolean(procedure.maxSpreadC) && outcome.thermocoupleCount === 1 && outcome.spreadC === null;
+
+/** What a pass means for this load. */
+export const passNote = (load) => (lacksSpread(load) ? words.allButSpread : words.allMet);
 
 /** One row for the soak and each limit: `{ kind, label, required, actual, state }`. */
 export function comparisonOf({ outcome, procedure, unit }) {
@@ -44,32 +50,44 @@ export function comparisonOf({ outcome, procedure, unit }) {
     cooling_rate: step(limits.maxCoolRateCH, outcome.coolRateCH, words.perHour),
     spread: step(limits.maxSpreadC, outcome.spreadC),
   };
-  function stateOf(kind) {
+  function stateOf(kind, actual) {
     if (outcome.deviations.some((deviation) => deviation.kind === kind)) return 'missed';
+    if (kind === 'spread' && lacksSpread({ outcome, procedure })) return 'single';
     if (outcome.verdict === 'running') return 'open';
-    return outcome.holes.some((hole) => UNPROVED_BY[kind].includes(hole.kind)) ? 'unknown' : 'met';
+    if (outcome.verdict === 'aborted') return actual ? 'stopped' : 'unknown';
+    const leavesUnproved = (hole) =>
+      (hole.missing ?? [kind]).includes(kind) && UNPROVED_BY[kind].includes(hole.kind);
+    if (!outcome.holes.some(leavesUnproved)) return 'met';
+    return actual && !outcome.holes.some((hole) => hole.kind === 'no_readings')
+      ? 'partly'
+      : 'unknown';
   }
   return Object.entries(cells)
     .filter(([, [required]]) => required)
-    .map(([kind, [required, actual]]) => ({
-      kind,
-      label: words.checks[kind],
-      required,
-      actual: (outcome.peakC !== null && actual) || words.none,
-      state: stateOf(kind),
-    }));
+    .map(([kind, [required, figures]]) => {
+      const actual = outcome.peakC !== null && figures;
+      const isChartSoak = kind === 'over_temperature' && outcome.peakUnread;
+      return {
+        kind,
+        label: isChartSoak ? words.chartSoakTemp : words.checks[kind],
+        required,
+        actual: actual || words.none,
+        state: stateOf(kind, actual),
+      };
+    });
 }
 
 function chartText(chart, unit) {
   const scale = scaleOf(unit);
   const level = `${scale.limit(chart.soakTempC)} ${scale.sign}`;
+  const peak = chart.peakC ? [words.chartPeak(`${scale.limit(chart.peakC)} ${scale.sign}`)] : [];
   const others = Object.entries(words.chartParts)
     .filter(([name]) => Number.isFinite(chart[name]))
     .map(([name, part]) => {
       const text = `${part} ${scale.stepLimit(chart[name])} ${scale.sign}`;
       return name === 'spreadC' ? text : words.perHour(text);
     });
-  return words.chartFigures(chart.number, [words.soakAt(chart.soakMin, level), ...others]);
+  return words.chartFigures(chart.number, [words.soakAt(chart.soakMin, level), ...peak, ...others]);
 }
 
 /** When a batch's readings were taken, or for a paper chart when it was read. */
@@ -93,6 +111,9 @@ export function batchText({ readings, chart, unit = 'C', valueCount }, showTime)
   return `${span}: ${names.join(', ')}`;
 }
 
+const outsideText = ({ count, from, to }) =>
+  words.outside(words.readingsBetween(count, dayAndClockOf(from), dayAndClockOf(to)));
+
 /** What a reader should know beside the findings: an abort, a closed job, whatever was left out. */
 export const remarksOn = ({ entry, load, batches = [] }) =>
   [
@@ -100,6 +121,7 @@ export const remarksOn = ({ entry, load, batches = [] }) =>
     entry.verdict === 'unfinished' && words.unfinished,
     load?.outcome.chartNumber && words.fromChart(load.outcome.chartNumber),
     ...(load?.leftOut ?? []).map(({ name, reason }) => words.leftOut(name, reason)),
+    load?.outcome.outside && outsideText(load.outcome.outside),
     ...inTimeOrder(batches)
       .filter(({ struckReason }) => !struckReason)
       .map((batch) => cutLines(batch).join('\n')),

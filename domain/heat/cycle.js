@@ -1,81 +1,113 @@
 // Judges a cycle's readings against its procedure. The phone and the server both run this.
-import { limitsOf } from './procedure.js';
-import { soakOf, traceOf, whyShort } from './soak.js';
+import { coldAt, limitsOf } from './procedure.js';
+import { soakOf, tracesOf, whyShort } from './soak.js';
 import { HOUR, MINUTE, above, below } from './units.js';
 
+function extend(spans, from, to) {
+  const last = spans[spans.length - 1];
+  if (last && from >= last.from && from <= last.to + MINUTE) last.to = Math.max(last.to, to);
+  else spans.push({ from, to });
+  return spans;
+}
+
 /** Follows one quantity: its worst value, and every span in which it was past its limit. */
-function watch(kind, limit, floor = 0) {
-  let worst = { value: floor };
-  const spans = [];
-  return {
-    see(value, channel, from, at) {
-      if (value > worst.value) worst = { value, channel, from, at };
-      if (above(value, limit)) spans.push({ from, to: at });
-    },
-    worst: () => worst.value,
-    deviations: () => (spans.length ? [{ kind, limit, ...worst, spans: joined(spans) }] : []),
-  };
-}
-
-function joined(spans) {
-  const result = [];
-  for (const span of spans.sort((a, b) => a.from - b.from)) {
-    const last = result.at(-1);
-    if (last && span.from <= last.to + MINUTE) last.to = Math.max(last.to, span.to);
-    else result.push(span);
+class Watch {
+  constructor(kind, limit, floor = 0) {
+    Object.assign(this, { kind, limit, value: floor, spans: [] });
+    Object.assign(this, { channel: '', from: NaN, at: NaN });
   }
-  return result;
+
+  see(value, channel, from, at) {
+    if (value > this.value) {
+      this.value = value;
+      this.channel = channel;
+      this.from = from;
+      this.at = at;
+    }
+    if (above(value, this.limit)) extend(this.spans, from, at);
+  }
+
+  get deviations() {
+    const spans = this.spans
+      .sort((a, b) => a.from - b.from)
+      .reduce((joined, { from, to }) => extend(joined, from, to), []);
+    return spans.length > 0 ? [{ ...this, spans }] : [];
+  }
 }
 
-function watchRates({ name, times, values }, limits, heating, cooling) {
-  const raised = (index) => Math.max(values[index], limits.controlAboveC);
+function watchPeak({ name, times, values }, peak) {
+  for (let at = 0; at < times.length; at += 1) peak.see(values[at], name, times[at], times[at]);
+}
+
+function watchRates({ name, times, values }, limits, heating, cooling, jumps) {
+  const { controlAboveC, rateWindowMin } = limits;
   for (let from = 0, to = 1; from < times.length; from += 1) {
-    to = Math.max(to, from + 1);
-    while (below((times[to] - times[from]) / MINUTE, limits.rateWindowMin)) to += 1;
-    if (to >= times.length) return;
-    const rate = ((raised(to) - raised(from)) * HOUR) / (times[to] - times[from]);
-    (rate > 0 ? heating : cooling).see(Math.abs(rate), name, times[from], times[to]);
+    if (to <= from) to = from + 1;
+    while (to < times.length && below((times[to] - times[from]) / MINUTE, rateWindowMin)) to += 1;
+    const start = Math.max(values[from], controlAboveC);
+    if (to < times.length) {
+      const rate =
+        ((Math.max(values[to], controlAboveC) - start) * HOUR) / (times[to] - times[from]);
+      (rate > 0 ? heating : cooling).see(Math.abs(rate), name, times[from], times[to]);
+    }
+    // A quench can hide in a step that is too short to measure, yet more than a window allows.
+    const step = Math.max(values[to - 1], controlAboveC) - start;
+    const watched = step > 0 ? heating : cooling;
+    if (above((Math.abs(step) * 60) / rateWindowMin, watched.limit) && !jumps.has(watched)) {
+      jumps.set(watched, {
+        channel: name,
+        from: times[from],
+        at: times[to - 1],
+        stepC: Math.abs(step),
+      });
+    }
   }
 }
 
-/** Returns whether any two thermocouples were read together in the controlled range. */
+/** Answers the most thermocouples that were read together in the controlled range. */
 function watchSpread({ times, channels }, limits, spread) {
-  let compared = false;
-  times.forEach((time, index) => {
-    let hottest, coldest;
+  const columns = channels.map(({ values }) => values);
+  let together = 0;
+  for (let row = 0; row < times.length && columns.length > 1; row += 1) {
+    let high = -Infinity;
+    let low = Infinity;
+    let hottest = 0;
     let count = 0;
-    for (const channel of channels) {
-      const value = channel.values[index];
+    for (let column = 0; column < columns.length; column += 1) {
+      const value = columns[column][row];
       if (!Number.isFinite(value)) continue;
       count += 1;
-      if (!hottest || value > hottest.values[index]) hottest = channel;
-      if (!coldest || value < coldest.values[index]) coldest = channel;
+      if (value < low) low = value;
+      if (value > high) {
+        high = value;
+        hottest = column;
+      }
     }
-    if (count < 2 || !above(hottest.values[index], limits.controlAboveC)) return;
-    compared = true;
-    spread.see(hottest.values[index] - coldest.values[index], hottest.name, time, time);
-  });
-  return compared;
+    if (count < 2 || !above(high, limits.controlAboveC)) continue;
+    if (count > together) together = count;
+    spread?.see(high - low, channels[hottest].name, times[row], times[row]);
+  }
+  return together;
 }
 
-function* rateHoles({ name: channel, times, values }, limits) {
-  const heatLimited = limits.maxHeatRateCH < Infinity;
-  const coolLimited = limits.maxCoolRateCH < Infinity;
-  if (!heatLimited && !coolLimited) return;
-  const hot = (index) => above(values[index], limits.controlAboveC);
-  const reading = (index) => ({ channel, at: times[index], value: values[index] });
-  if (heatLimited && hot(0)) yield { kind: 'starts_hot', ...reading(0) };
-  if (coolLimited && hot(times.length - 1))
-    yield { kind: 'ends_hot', ...reading(times.length - 1) };
+function findRateHoles({ name: channel, times, values }, limits, hole) {
+  const { maxHeatRateCH, maxCoolRateCH, controlAboveC, maxGapMin, rateWindowMin } = limits;
+  const coldC = coldAt(limits);
+  const hotEnd = (kind, at) =>
+    above(values[at], coldC) && hole({ kind, channel, at: times[at], value: values[at], coldC });
+  if (maxHeatRateCH < Infinity) hotEnd('starts_hot', 0);
+  if (maxCoolRateCH < Infinity) hotEnd('ends_hot', times.length - 1);
   for (let to = 1; to < times.length; to += 1) {
     const minutes = (times[to] - times[to - 1]) / MINUTE;
-    if ((hot(to - 1) || hot(to)) && above(minutes, limits.maxGapMin)) {
-      yield { kind: 'rate_gap', channel, from: times[to - 1], at: times[to] };
+    if (above(minutes, maxGapMin) && above(Math.max(values[to - 1], values[to]), coldC)) {
+      hole({ kind: 'rate_gap', channel, from: times[to - 1], at: times[to] });
     }
-    if (hot(to - 1) === hot(to) || below(minutes, limits.rateWindowMin)) continue;
+    if (below(minutes, rateWindowMin)) continue;
+    const rising = above(values[to], controlAboveC);
     const slope = (Math.abs(values[to] - values[to - 1]) * 60) / minutes;
-    if (above(slope, hot(to) ? limits.maxHeatRateCH : limits.maxCoolRateCH)) {
-      yield { kind: 'steep_crossing', channel, from: times[to - 1], at: times[to], value: slope };
+    const crosses = rising !== above(values[to - 1], controlAboveC);
+    if (crosses && above(slope, rising ? maxHeatRateCH : maxCoolRateCH)) {
+      hole({ kind: 'steep_crossing', channel, from: times[to - 1], at: times[to], value: slope });
     }
   }
 }
@@ -84,24 +116,34 @@ export const verdictOf = ({ deviations, holes }) =>
   deviations.length ? 'fail' : holes.length ? 'unverified' : 'pass';
 
 /**
- * `log` is `{ times, channels: [{ name, values }] }`, in epoch milliseconds and °C. The result
- * has at most one deviation and one hole of each kind: the worst deviation, the first hole.
+ * `log` is `{ times, channels: [{ name, values }] }`, in epoch milliseconds and °C. Any reading in it
+ * can be a deviation, but only those in `proof`, a part of it, show that a requirement was met.
+ * The result has at most one deviation and one hole of each kind: the worst deviation, the first hole.
  */
-export function judgeCycle(log, procedure) {
+export function judgeCycle(log, procedure, { proof = log } = {}) {
   const limits = limitsOf(procedure);
-  const traces = log.channels.map((channel) => traceOf(log.times, channel));
-  const read = traces.some((trace) => trace.times.length);
+  const peak = new Watch('over_temperature', limits.soakHighC, -Infinity);
+  const heating = new Watch('heating_rate', limits.maxHeatRateCH);
+  const cooling = new Watch('cooling_rate', limits.maxCoolRateCH);
+  const spread = new Watch('spread', limits.maxSpreadC);
+  const jumps = new Map();
+  for (const trace of tracesOf(log)) {
+    watchPeak(trace, peak);
+    watchRates(trace, limits, heating, cooling, jumps);
+  }
+  const compared = watchSpread(log, limits, spread);
 
-  const peak = watch('over_temperature', limits.soakHighC, -Infinity);
-  const heating = watch('heating_rate', limits.maxHeatRateCH);
-  const cooling = watch('cooling_rate', limits.maxCoolRateCH);
-  const spread = watch('spread', limits.maxSpreadC);
   const holes = new Map();
   const hole = (found) => holes.has(found.kind) || holes.set(found.kind, found);
-
+  const traces = tracesOf(proof);
+  const read = traces.filter((trace) => trace.times.length > 0);
   const soak = soakOf(traces, limits);
   const shortSoak = [];
-  if (!read) hole({ kind: 'no_readings' });
+  const strayed = proof !== log && !soak.met && soakOf(tracesOf(log), limits);
+  if (strayed.met) {
+    hole({ kind: 'soak_outside', from: strayed.counted[0].from, at: strayed.counted.at(-1).to });
+  }
+  if (read.length === 0) hole({ kind: 'no_readings' });
   else if (!soak.met) {
     const figures = { soakMin: soak.countedMin, limit: limits.soakMin };
     if (soakOf(traces, { ...limits, maxGapMin: Infinity }).met) {
@@ -109,19 +151,22 @@ export function judgeCycle(log, procedure) {
     } else shortSoak.push({ kind: 'short_soak', ...figures, ...whyShort(traces, limits, soak) });
   }
 
-  for (const trace of traces) {
-    trace.times.forEach((time, index) => peak.see(trace.values[index], trace.name, time, time));
-    watchRates(trace, limits, heating, cooling);
-    for (const found of rateHoles(trace, limits)) hole(found);
+  if (limits.maxHeatRateCH < Infinity || limits.maxCoolRateCH < Infinity) {
+    for (const trace of read) findRateHoles(trace, limits, hole);
   }
-  const compared = watchSpread(log, limits, spread);
-  if (read && !compared && traces.length > 1 && limits.maxSpreadC < Infinity) {
-    hole({ kind: 'never_together' });
+  for (const [watched, jump] of jumps) {
+    const { limit, spans } = watched;
+    const value = (jump.stepC * HOUR) / (jump.at - jump.from);
+    if (spans.length === 0) hole({ kind: 'steep_crossing', ...jump, value, limit });
+  }
+  if (read.length > 0 && traces.length > 1 && limits.maxSpreadC < Infinity) {
+    const together = proof === log ? compared : watchSpread(proof, limits);
+    if (together < Math.max(2, read.length)) hole({ kind: 'never_together' });
   }
 
   const deviations = [
     ...shortSoak,
-    ...[peak, heating, cooling, spread].flatMap((watched) => watched.deviations()),
+    ...[peak, heating, cooling, spread].flatMap((watched) => watched.deviations),
   ];
   return {
     verdict: verdictOf({ deviations, holes: [...holes.values()] }),
@@ -129,10 +174,11 @@ export function judgeCycle(log, procedure) {
     soakTotalMin: soak.totalMin,
     soakCountedMin: soak.countedMin,
     soakSpans: soak.counted,
-    peakC: read ? peak.worst() : null,
-    heatRateCH: heating.worst(),
-    coolRateCH: cooling.worst(),
-    spreadC: spread.worst(),
+    peakC: peak.value > -Infinity ? peak.value : null,
+    heatRateCH: heating.value,
+    coolRateCH: cooling.value,
+    spreadC: spread.value,
+    readTogether: compared,
     deviations,
     holes: [...holes.values()],
   };

@@ -1,34 +1,47 @@
 // What a load's readings add up to, and a job's time at temperature across its cycles.
 import { judgeCycle, verdictOf } from './cycle.js';
-import { judgedLog, liveBatches } from './loadLog.js';
+import { countedThermocouples, liveBatches, logOfBatches } from './loadLog.js';
 import { judgeWithChart } from './paperChart.js';
 import { limitsOf } from './procedure.js';
 import { cycleProgress } from './progress.js';
-import { soakOf, traceOf } from './soak.js';
+import { splitProof } from './proof.js';
+import { soakOf, tracesOf } from './soak.js';
 import { MINUTE } from './units.js';
 
 export const minutesOf = ({ startAt, endAt }) => (Date.parse(endAt) - Date.parse(startAt)) / MINUTE;
 
 // Time above the band is no soak, but the steel has still had it.
-function minutesAtTemperature(log, limits) {
-  const traces = log.channels.map((channel) => traceOf(log.times, channel));
-  return soakOf(traces, { ...limits, soakHighC: Infinity, maxGapMin: Infinity }).totalMin;
+const minutesAtTemperature = (log, limits) =>
+  soakOf(tracesOf(log), { ...limits, soakHighC: Infinity, maxGapMin: Infinity }).totalMin;
+
+function judgeReadings(log, proof, limits) {
+  const { readTogether, heatRateCH, coolRateCH, spreadC, ...judged } = judgeCycle(log, limits, {
+    proof,
+  });
+  // What was never measured is not a zero.
+  return {
+    ...judged,
+    heatRateCH: heatRateCH || null,
+    coolRateCH: coolRateCH || null,
+    spreadC: readTogether > 1 ? spreadC : null,
+    thermocoupleCount: log.channels.length,
+  };
 }
 
 /** `{ log, judged }`, with the spans that a curve marks. */
-export function judgeLoad(load, batches) {
-  const log = judgedLog(load, batches);
+export function judgeLoad(load, batches, { allIsProof } = {}) {
+  const names = countedThermocouples(load, batches);
   const limits = limitsOf(load.procedure);
-  const span = [Date.parse(load.startAt), load.endAt ? Date.parse(load.endAt) : Infinity];
-  let judged = judgeCycle(log, limits);
-  judged.atTemperatureMin = judged.peakC === null ? null : minutesAtTemperature(log, limits);
-  // A log may hold several firings, and another one's soak proves nothing about this one.
-  const stray = judged.soakSpans.find(
-    ({ from, to }) => from < span[0] - MINUTE || to > span[1] + MINUTE,
-  );
-  if (stray) judged.holes.push({ kind: 'soak_outside', from: stray.from, at: stray.to });
+  const log = logOfBatches(batches, names);
+  const { proof: within, outside } = allIsProof ? {} : splitProof(load, batches, names);
+  const proof = outside ? logOfBatches(within, names) : log;
+  let judged = { ...judgeReadings(log, proof, limits), outside };
+  // Readings that were taken and then set aside do not earn the soak that the procedure states.
+  const nothingTaken = batches.length === 0 && names.length > 0;
+  judged.atTemperatureMin = nothingTaken ? null : minutesAtTemperature(proof, limits);
 
   // Where two charts stand, the worse one decides.
+  const span = [Date.parse(load.startAt), load.endAt ? Date.parse(load.endAt) : Infinity];
   const charted = liveBatches(batches)
     .filter(({ chart }) => chart)
     .map(({ chart }) => judgeWithChart(judged, chart, { log, limits, span }));
@@ -43,7 +56,7 @@ export function judgeLoad(load, batches) {
   }
   // The soak may yet be met and the holes filled, but other deviations have already happened.
   const deviations = judged.deviations.filter(({ kind }) => kind !== 'short_soak');
-  const progress = cycleProgress(log, limits);
+  const progress = cycleProgress(proof, limits);
   return { log, judged: { ...judged, verdict: 'running', deviations, holes: [], progress } };
 }
 
@@ -56,6 +69,13 @@ export function outcomeOf(load, batches) {
     batchCount: batches.length,
   };
 }
+
+/** An outcome that 0.1.0 stored took readings at any time as proof, and a closed job keeps it. */
+export const countsOnlyItsOwnTimes = (outcome) => 'outside' in outcome;
+
+/** `{ log, judged }` for the curve that goes with the load's stored outcome. */
+export const drawingOf = (load, batches) =>
+  judgeLoad(load, batches, { allIsProof: !countsOnlyItsOwnTimes(load.outcome) });
 
 /** `cycles` are `{ entry, load }`. A cycle with no readings adds its stated soak, as `statedMin`. */
 export function timeAtTemperature(cycles) {

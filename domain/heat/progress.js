@@ -1,6 +1,6 @@
 // Where a running cycle stands. It follows from stored times alone, so a restart loses nothing.
-import { limitsOf } from './procedure.js';
-import { inBand, runsInBand, soakOf, traceOf } from './soak.js';
+import { coldAt, limitsOf } from './procedure.js';
+import { inBand, runsInBand, soakOf, tracesOf } from './soak.js';
 import { MINUTE, above, below } from './units.js';
 
 function phaseOf(latest, limits, soak) {
@@ -19,7 +19,7 @@ function phaseOf(latest, limits, soak) {
  */
 export function cycleProgress(log, procedure) {
   const limits = limitsOf(procedure);
-  const traces = log.channels.map((channel) => traceOf(log.times, channel));
+  const traces = tracesOf(log);
   const soak = soakOf(traces, limits);
   const latest = traces.map((trace) => trace.values.at(-1));
   const phase = phaseOf(latest, limits, soak);
@@ -33,7 +33,7 @@ export function cycleProgress(log, procedure) {
     if (!limits.cumulativeSoak) soakedMin = Math.max(0, readUntil - since) / MINUTE;
     coolFrom = Math.max(since, readUntil) + (limits.soakMin - soakedMin) * MINUTE;
   }
-  const watched = !soak.met || latest.some((value) => above(value, limits.controlAboveC));
+  const watched = !soak.met || latest.some((value) => above(value, coldAt(limits)));
   return {
     phase,
     soakedMin,

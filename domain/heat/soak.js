@@ -2,31 +2,55 @@
 import { MINUTE, above, below } from './units.js';
 
 /** One thermocouple's own readings, without the times at which it has none. */
-export function traceOf(times, { name, values }) {
-  const trace = { name, times: [], values: [] };
-  times.forEach((time, index) => {
-    if (!Number.isFinite(values[index])) return;
-    trace.times.push(time);
-    trace.values.push(values[index]);
-  });
+function traceOf(times, { name, values }) {
+  let count = 0;
+  for (let row = 0; row < times.length; row += 1) if (Number.isFinite(values[row])) count += 1;
+  if (count === times.length) return { name, times, values, runs: {} };
+  const trace = { name, times: Array(count), values: Array(count), runs: {} };
+  for (let row = 0, at = 0; at < count; row += 1) {
+    if (!Number.isFinite(values[row])) continue;
+    trace.times[at] = times[row];
+    trace.values[at] = values[row];
+    at += 1;
+  }
   return trace;
+}
+
+// Judging, following and drawing one log all ask for its traces and their runs. A log never changes.
+const traced = new WeakMap();
+
+export function tracesOf(log) {
+  if (!traced.has(log))
+    traced.set(
+      log,
+      log.channels.map((channel) => traceOf(log.times, channel)),
+    );
+  return traced.get(log);
 }
 
 export const inBand = (value, limits) =>
   !below(value, limits.soakLowC) && !above(value, limits.soakHighC);
 
-/** Unbroken runs of readings in the band. A lone reading is a run of no length. */
-export function runsInBand({ times, values }, limits) {
+function findRuns({ times, values }, soakLowC, soakHighC, maxGapMin) {
   const runs = [];
-  values.forEach((value, index) => {
-    if (!inBand(value, limits)) return;
-    const run = runs.at(-1);
-    const joins =
-      run?.last === index - 1 && !above((times[index] - run.to) / MINUTE, limits.maxGapMin);
-    if (joins) Object.assign(run, { to: times[index], last: index });
-    else runs.push({ from: times[index], to: times[index], last: index });
-  });
+  let first = -1;
+  for (let at = 0; at < times.length; at += 1) {
+    const within = !below(values[at], soakLowC) && !above(values[at], soakHighC);
+    if (first >= 0 && (!within || above((times[at] - times[at - 1]) / MINUTE, maxGapMin))) {
+      runs.push({ from: times[first], to: times[at - 1] });
+      first = -1;
+    }
+    if (within && first < 0) first = at;
+  }
+  if (first >= 0) runs.push({ from: times[first], to: times.at(-1) });
   return runs;
+}
+
+/** Unbroken runs of readings in the band. A lone reading is a run of no length. */
+export function runsInBand(trace, { soakLowC, soakHighC, maxGapMin }) {
+  const key = `${soakLowC} ${soakHighC} ${maxGapMin}`;
+  trace.runs[key] ??= findRuns(trace, soakLowC, soakHighC, maxGapMin);
+  return trace.runs[key];
 }
 
 function overlap(left, right) {
@@ -67,7 +91,7 @@ function whyNoSoak(traces, limits) {
   const silent = traces.find((trace) => !trace.times.length);
   if (silent) return { cause: 'silent', channel: silent.name };
   const peaks = traces.map(({ name, times, values }) => {
-    const value = best(values, (reading) => reading);
+    const value = values.reduce((a, b) => (b > a ? b : a));
     return { channel: name, value, at: times[values.indexOf(value)] };
   });
   const coldest = best(peaks, (peak) => -peak.value);

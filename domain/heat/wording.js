@@ -42,19 +42,31 @@ export function durationOf(minutes) {
 }
 
 /** The deviations, then the holes, each with its `text`. Pass `showTime` to add the day. */
-export function findingsOf({ deviations, holes }, procedure, unit, showTime = clockOf) {
+export function findingsOf(outcome, procedure, unit, showTime = clockOf) {
+  const { deviations, outside, thermocoupleCount } = outcome;
+  // Nobody claims that an aborted cycle met its procedure, so nothing is missing from its proof.
+  const holes = outcome.verdict === 'aborted' ? [] : outcome.holes;
   const limits = limitsOf(procedure);
   const scale = scaleOf(unit);
   const level = (celsius) => `${scale.limit(celsius)} ${scale.sign}`;
   return [...deviations, ...holes].map((finding) => {
     const { kind, cause, channel, value = 0, limit = 0, soakMin = 0, from = 0, at = 0 } = finding;
+    const { stepC, coldC = limits.controlAboveC, missing } = finding;
+    const allowedC = (limit * limits.rateWindowMin) / 60;
     const facts = {
       channel,
+      jump: stepC && scale.step(stepC, allowedC),
+      allowed: scale.step(allowedC, stepC),
+      window: limits.rateWindowMin,
+      cold: level(coldC),
+      missing: missing?.map((check) => recordWords.checks[check].toLowerCase()),
+      allLeftOut: thermocoupleCount === 0,
+      allOutside: Boolean(outside),
       from: showTime(from),
       at: showTime(at),
       soak: figure(soakMin, limits.soakMin),
       required: limits.soakMin,
-      reading: scale.reading(value, limits.soakLowC, limits.soakHighC, limits.controlAboveC),
+      reading: scale.reading(value, limits.soakLowC, limits.soakHighC, coldC),
       step: scale.step(value, limit),
       limit: scale.stepLimit(limit),
       low: level(limits.soakLowC),
@@ -72,7 +84,7 @@ export function findingsOf({ deviations, holes }, procedure, unit, showTime = cl
 /** The findings of a job's cycle, be it a load or a quick entry. A clock alone suits up to a day. */
 export function findingsOfCycle({ entry, load }, showTime) {
   if (!load) {
-    const text = verdictWords.findings.no_readings();
+    const text = verdictWords.findings.no_readings({});
     return entry.verdict === 'unverified' ? [{ kind: 'no_readings', text }] : [];
   }
   const start = Date.parse(load.startAt);

@@ -42,9 +42,9 @@ export function Curve({ drawn, procedure, unit }) {
   const index = bisectCenter(log.times, touched ?? log.times.at(-1));
   const touch = ({ nativeEvent }) => setTouched(curve.timeAt(nativeEvent.locationX));
   const show = (value) =>
-    value === null
-      ? recordWords.none
-      : scaleOf(unit).reading(value, procedure.soakLowC, procedure.soakHighC);
+    Number.isFinite(value)
+      ? scaleOf(unit).reading(value, procedure.soakLowC, procedure.soakHighC)
+      : recordWords.none;
   const cursor = {
     left: curve.xOf(log.times[index]),
     top: curve.plot.y,

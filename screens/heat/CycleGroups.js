@@ -21,6 +21,7 @@ const STATES = {
   met: { icon: 'checkmark-circle', tone: 'success' },
   missed: { icon: 'close-circle', tone: 'danger' },
   unknown: { icon: 'help-circle', tone: 'warning' },
+  partly: { icon: 'help-circle', tone: 'warning' },
 };
 
 export const Figures = ({ load }) => (
@@ -159,7 +160,10 @@ export function Details({ cycle: { entry, load, nameOf } }) {
       {entry.endAt && (
         <Row
           title={fieldWords.endAt}
-          detail={by(recordWords.finishedBy, entry.finishedBy)}
+          detail={by(
+            load?.abortReason ? recordWords.abortedBy : recordWords.finishedBy,
+            entry.finishedBy,
+          )}
           value={showWhen(entry.endAt)}
         />
       )}

@@ -11,7 +11,7 @@ import {
 } from '../../components/kit/index.js';
 import { PrintActions } from '../../components/PrintActions.js';
 import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
-import { judgeLoad } from '../../domain/heat/outcome.js';
+import { drawingOf } from '../../domain/heat/outcome.js';
 import { choiceWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { stageNames } from '../../locales/workflow.js';
@@ -38,7 +38,7 @@ function Fetching({ loadId }) {
 }
 
 function Trace({ load, batches }) {
-  const drawn = useMemo(() => judgeLoad(load, batches), [load, batches]);
+  const drawn = useMemo(() => drawingOf(load, batches), [load, batches]);
   return (
     drawn.log.times.length > 0 && (
       <Curve drawn={drawn} procedure={load.procedure} unit={load.unit} />

@@ -26,7 +26,10 @@ function changesOf(typed) {
 
 function Chart({ cycle: { load, frame, mayChange } }) {
   const { procedure } = load;
-  const limited = Object.keys(LIMITED_BY).filter((name) => procedure[LIMITED_BY[name]]);
+  const applies = (name) => name !== 'spreadC' || load.outcome.thermocoupleCount !== 1;
+  const limited = Object.keys(LIMITED_BY).filter(
+    (name) => procedure[LIMITED_BY[name]] && applies(name),
+  );
   const asideOf = (name, unit) =>
     ({ soakTempC: bandOf(procedure, unit), soakMin: recordWords.minutes(procedure.soakMin) })[name];
   return (
@@ -35,7 +38,14 @@ function Chart({ cycle: { load, frame, mayChange } }) {
       entity={CHART}
       fixed={{ loadId: load.id }}
       initial={{ unit: load.unit }}
-      fields={['number', 'unit', 'soakTempC', 'soakMin', ...limited]}
+      fields={[
+        'number',
+        'unit',
+        'soakTempC',
+        'soakMin',
+        ...(procedure.soakHighC ? ['peakC'] : []),
+        ...limited,
+      ]}
       fieldProps={(name, values, form) => ({
         ...unitProps(CHART, name, values, form),
         aside: asideOf(name, values.unit),

@@ -11,7 +11,7 @@ import {
   ProgressBar,
   Type,
 } from '../../components/kit/index.js';
-import { remarksOn, soakRequiredBy } from '../../domain/heat/comparison.js';
+import { passNote, remarksOn, soakRequiredBy } from '../../domain/heat/comparison.js';
 import { MINUTE } from '../../domain/heat/units.js';
 import { durationOf, findingsOfCycle } from '../../domain/heat/wording.js';
 import { heatWords as words } from '../../locales/heat.js';
@@ -110,7 +110,7 @@ export function Standing({ cycle }) {
         </View>
       </Inline>
       {phase && <Progress load={load} />}
-      {entry.verdict === 'pass' && <Type>{recordWords.allMet}</Type>}
+      {entry.verdict === 'pass' && <Type>{load ? passNote(load) : recordWords.allMet}</Type>}
       <Findings findings={findingsOfCycle(cycle)} />
       {remarksOn(cycle).map((remark) => (
         <Type key={remark} tone="neutral">

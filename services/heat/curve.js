@@ -4,7 +4,7 @@ import { line } from 'd3-shape';
 import { format } from 'date-fns';
 import { bisectCenter } from 'd3-array';
 import { limitsOf } from '../../domain/heat/procedure.js';
-import { traceOf } from '../../domain/heat/soak.js';
+import { tracesOf } from '../../domain/heat/soak.js';
 import { thinTrace } from '../../domain/heat/thinning.js';
 import { MINUTE, fromCelsius } from '../../domain/heat/units.js';
 
@@ -15,7 +15,7 @@ export const MARK_RADIUS = 10;
 
 /** The part of the log from just before any reading reached the band until just after; or null. */
 export function aroundSoak({ times, channels }, { soakLowC }) {
-  const hot = (_, index) => channels.some(({ values }) => (values[index] ?? -Infinity) >= soakLowC);
+  const hot = (_, index) => channels.some(({ values }) => values[index] >= soakLowC);
   const [first, last] = [times.findIndex(hot), times.findLastIndex(hot)];
   if (last <= first) return null;
   const spare = Math.ceil((last - first) * 0.08);
@@ -65,7 +65,7 @@ export function layOutCurve({ log, judged, procedure, unit, width, height }) {
     width: width - MARGIN.left - MARGIN.right,
     height: height - MARGIN.top - MARGIN.bottom,
   };
-  const traces = log.channels.map((channel) => traceOf(log.times, channel));
+  const traces = tracesOf(log);
   const thinning = { columns: Math.ceil(plot.width / 2), gapMs: limits.maxGapMin * MINUTE };
   const thinned = traces.map((trace) => thinTrace(trace, thinning));
 

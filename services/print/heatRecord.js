@@ -4,10 +4,11 @@ import {
   batchText,
   comparisonOf,
   inTimeOrder,
+  passNote,
   remarksOn,
   timeOfBatch,
 } from '../../domain/heat/comparison.js';
-import { judgeLoad, minutesOf } from '../../domain/heat/outcome.js';
+import { countsOnlyItsOwnTimes, drawingOf, minutesOf } from '../../domain/heat/outcome.js';
 import { limitsOf } from '../../domain/heat/procedure.js';
 import {
   dayAndClockOf,
@@ -144,7 +145,10 @@ function factsOf({ job, entry, load, nameOf }) {
       fieldWords.endAt,
       entry.endAt && `${showInstant(entry.endAt)} (${durationOf(minutesOf(entry))})`,
     ],
-    [words.finishedBy, entry.finishedBy && nameOf(entry.finishedBy)],
+    [
+      load?.abortReason ? words.abortedBy : words.finishedBy,
+      entry.finishedBy && nameOf(entry.finishedBy),
+    ],
   ].map(
     ([name, value, kind]) =>
       html`<th>${name}</th>
@@ -175,7 +179,7 @@ function figuresOf(load) {
 }
 
 function curvesOf(load, batches) {
-  const drawn = { ...judgeLoad(load, batches), procedure: load.procedure, unit: load.unit };
+  const drawn = { ...drawingOf(load, batches), procedure: load.procedure, unit: load.unit };
   if (drawn.log.times.length === 0) return null;
   const soak = aroundSoak(drawn.log, load.procedure);
   return [
@@ -190,7 +194,7 @@ function methodOf({ procedure, unit, outcome }) {
   const control = `${limit(limits.controlAboveC)} ${sign}`;
   const texts = [
     outcome.chartNumber && words.chartMethod,
-    words.methodText({ ...limits, control }),
+    words.methodText({ ...limits, control, ownTimes: countsOnlyItsOwnTimes(outcome) }),
   ];
   return section(words.method, paragraphs(texts));
 }
@@ -229,7 +233,7 @@ export function heatRecord(cycle, paper) {
     </header>`,
     factsOf(cycle),
     load && figuresOf(load),
-    entry.verdict === 'pass' && html`<p style="margin-top: 2mm">${words.allMet}</p>`,
+    entry.verdict === 'pass' && html`<p style="margin-top: 2mm">${passNote(load)}</p>`,
     findings.length > 0 &&
       section(
         words.findings,

@@ -43,7 +43,7 @@ test('merging batches loses no reading, whatever order they arrive in', () => {
     const pointsOf = (log) =>
       log.channels.flatMap(({ name, values: list }) =>
         list.flatMap((value, at) =>
-          value === null ? [] : `${name} ${Math.floor(log.times[at] / 1000)} ${value}`,
+          Number.isFinite(value) ? `${name} ${Math.floor(log.times[at] / 1000)} ${value}` : [],
         ),
       );
     assert.deepEqual(
