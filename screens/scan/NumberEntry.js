@@ -11,7 +11,7 @@ import {
   useHaptics,
 } from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
-import { jobIdInPayload } from '../../domain/qrPayload.js';
+import { jobIdTyped, looksScanned } from '../../domain/qrPayload.js';
 import { useLive } from '../../hooks/useLive.js';
 import { useRecentJobs } from '../../hooks/useRecentJobs.js';
 import { scanWords as words } from '../../locales/scan.js';
@@ -75,17 +75,16 @@ export function NumberEntry({ label, autoFocus, onJob }) {
 
   async function submit(typed) {
     const mine = ++turn.current;
-    const id = jobIdInPayload(typed);
     setState(typed.trim() ? { busy: true } : { error: words.typeFirst });
     if (!typed.trim()) return;
     try {
-      const job = await findJob(id ? { id } : { number: typed });
+      const job = await findJob({ number: typed });
       if (mine === turn.current && field.current) open(job);
     } catch (error) {
       if (mine !== turn.current) return;
       buzz('error');
       // A scanner's next code must not be added to the end of this one.
-      if (id) setText('');
+      if (jobIdTyped(typed) || looksScanned(typed)) setText('');
       setState({ error: error.message });
     }
   }

@@ -1,6 +1,6 @@
 // Finds a scanned or typed job: on this phone first, and only on a miss from the server.
 import { jobKeyOf } from '../../domain/jobNumber.js';
-import { LIMITS } from '../../domain/limits.js';
+import { jobIdTyped, looksScanned } from '../../domain/qrPayload.js';
 import { Refusal } from '../../domain/refusal.js';
 import { noJob } from '../../domain/rules/guards.js';
 import { ruleWords } from '../../locales/workflow.js';
@@ -29,12 +29,13 @@ export async function fetchJob({ store, api, sync }, wanted) {
   if (!(await store.connection.write((tx) => takeAhead(tx, answer)))) await sync.run();
 }
 
-// `wanted` is { id } or { number }. Answers its card, or throws a Refusal whose message is the one to show.
-export async function lookUpCard(shop, wanted) {
-  const where = wanted.id ? { id: wanted.id } : { jobKey: jobKeyOf(wanted.number) };
-  if (where.jobKey?.length > LIMITS.shortText) throw noJob();
-  const cached = () => shop.store.card(where);
-  const card = (await cached()) ?? (await fetchJob(shop, wanted).then(cached));
+// Takes { id } or { number }, which may be a whole code from a keyboard-style scanner. Answers
+// its card, or throws a Refusal whose message is the one to show.
+export async function lookUpCard(shop, { number, id = jobIdTyped(number) }) {
+  const cached = () => shop.store.card(id ? { id } : { jobKey: jobKeyOf(number) });
+  const fetched = () =>
+    id || !looksScanned(number) ? fetchJob(shop, { id, number }).then(cached) : null;
+  const card = (await cached()) ?? (await fetched());
   if (!card) throw noJob();
   return card;
 }
