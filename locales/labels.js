@@ -4,6 +4,12 @@ const labels = (count) => `${count} ${count === 1 ? 'label' : 'labels'}`;
 export const labelWords = {
   title: (count) => (count === 1 ? 'QR label' : `${count} QR labels`),
   show: 'Show QR label',
+  renumbered: (was, now) => ({
+    title: `Print a new label for ${now}?`,
+    message: `The old label still opens this job, but it reads ${was}.`,
+    confirmLabel: 'Print new label',
+    cancelLabel: 'Not now',
+  }),
   layout: 'Layout',
   layouts: { label: 'Label', card: 'Job card', sheet: 'Sheet' },
   layoutHelp: {

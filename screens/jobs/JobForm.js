@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { router } from 'expo-router';
 import { RecordForm } from '../../components/form/RecordForm.js';
 import {
+  askToConfirm,
   Button,
   goBack,
   IconDisc,
@@ -65,10 +66,12 @@ export const NewJob = supervisorsOnly(function NewJobForm() {
   );
 });
 
-function afterEdit(job) {
-  const onPress = () => router.navigate(labelsPath([job.id]));
+async function afterEdit(job, oldNumber) {
+  const showLabel = () => router.navigate(labelsPath([job.id]));
   goBack(jobPath(job.id));
-  showToast(words.saved, { action: { label: labelWords.show, onPress } });
+  if (job.jobNumber === oldNumber) {
+    showToast(words.saved, { action: { label: labelWords.show, onPress: showLabel } });
+  } else if (await askToConfirm(labelWords.renumbered(oldNumber, job.jobNumber))) showLabel();
 }
 
 export const EditJob = supervisorsOnly(() => (
@@ -80,7 +83,7 @@ export const EditJob = supervisorsOnly(() => (
         title={words.editJob}
         backTo={jobPath(job.id)}
         fieldProps={fieldProps}
-        onSaved={afterEdit}
+        onSaved={(saved) => afterEdit(saved, job.jobNumber)}
       />
     )}
   </JobLoader>

@@ -6,7 +6,7 @@ import { CODE_LEVEL, LABEL } from '../../constants/label.js';
 import { CARD_SHADOW, GUTTER, RADIUS } from '../../constants/measures.js';
 import { labelWords as words } from '../../locales/labels.js';
 import { showDay } from '../../utils/dates.js';
-import { fitJobNumber } from '../../utils/fitJobNumber.js';
+import { fitDetails, fitJobNumber } from '../../utils/fitText.js';
 
 const WIDEST = 520;
 // The share of a code's square that is quiet zone, on each side.
@@ -18,13 +18,14 @@ export function LabelPreview({ job }) {
   const { number, details, codeMm, codeTopMm, codeLeftsMm } = LABEL;
   const box = ({ top, width: across }) => ({ top: top * mm, width: across * mm });
   // A label is paper: black on white, and the same size whatever the phone's text size.
-  const ink = (sizeMm, leading = 1.2) => ({
+  const ink = (sizeMm, leading) => ({
     color: '#000000',
     center: true,
     allowFontScaling: false,
     style: { fontSize: sizeMm * mm, lineHeight: sizeMm * mm * leading },
   });
-  const small = ink(details.type);
+  const { size, part, reference } = fitDetails(job, details);
+  const small = ink(size, details.leading);
   const named = { accessible: true, role: 'img', 'aria-label': words.codeOf(job.jobNumber) };
   const square = { top: codeTopMm * mm, padding: QUIET * codeMm * mm };
 
@@ -45,14 +46,10 @@ export function LabelPreview({ job }) {
         </View>
       ))}
       <View style={[styles.placed, box(details), { gap: mm }]}>
-        <Type variant="label" numberOfLines={4} {...small}>
-          {job.partDescription}
+        <Type variant="label" {...small}>
+          {part.join('\n')}
         </Type>
-        {job.customerRef ? (
-          <Type numberOfLines={2} {...small}>
-            {job.customerRef}
-          </Type>
-        ) : null}
+        {reference.length > 0 && <Type {...small}>{reference.join('\n')}</Type>}
         {job.dueDate ? <Type {...small}>{words.due(showDay(job.dueDate))}</Type> : null}
       </View>
     </View>

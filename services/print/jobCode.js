@@ -1,7 +1,7 @@
 // A job's QR code and number, as they are drawn on paper.
 import QRCode from 'qrcode';
 import { CODE_LEVEL, QUIET_MODULES } from '../../constants/label.js';
-import { fitJobNumber } from '../../utils/fitJobNumber.js';
+import { fitJobNumber } from '../../utils/fitText.js';
 import { html } from './html.js';
 
 /** An SVG that fills its box, quiet zone included. */

@@ -2,6 +2,7 @@
 import { LABEL, LABELS_PER_SHEET } from '../../constants/label.js';
 import { labelWords as words } from '../../locales/labels.js';
 import { showDay } from '../../utils/dates.js';
+import { fitDetails } from '../../utils/fitText.js';
 import { css, html } from './html.js';
 import { jobCode, jobNumberIn } from './jobCode.js';
 import { printout } from './page.js';
@@ -47,18 +48,14 @@ const LABEL_STYLE = css`
     top: ${details.top}mm;
     left: ${(widthMm - details.width) / 2}mm;
     width: ${details.width}mm;
-    font-size: ${details.type}mm;
-    line-height: 1.2;
+    line-height: ${details.leading};
+    white-space: nowrap;
   }
   .details > * {
-    display: -webkit-box;
-    -webkit-box-orient: vertical;
-    -webkit-line-clamp: 2;
     margin: 0 0 1mm;
-    overflow: hidden;
   }
-  .details > b {
-    -webkit-line-clamp: 4;
+  .part {
+    font-weight: bold;
   }
   .page + .page {
     break-before: page;
@@ -80,13 +77,16 @@ const SHEET_STYLE = css`
   }
 `;
 
+const broken = (lines) => lines.map((line) => html`${line}<br />`);
+
 function label(job) {
   const code = jobCode(job);
+  const { size, part, reference } = fitDetails(job, details);
   return html`<div class="label">
     ${jobNumberIn(number, job)} ${code} ${code}
-    <div class="details">
-      <b>${job.partDescription}</b>
-      <p>${job.customerRef}</p>
+    <div class="details" style="font-size: ${size}mm">
+      <p class="part">${broken(part)}</p>
+      <p>${broken(reference)}</p>
       <p>${job.dueDate && words.due(showDay(job.dueDate))}</p>
     </div>
   </div>`;

@@ -22,6 +22,14 @@ test('a stored object cannot pass for markup', () => {
   assert.doesNotMatch(String(html`${{ text: '<b>', toString: () => '<b>' }}`), /</);
 });
 
+test('a mark of direction in a job number cannot turn the page’s own words round', () => {
+  const heading = (jobNumber) => String(html`<h1>${`${jobNumber} · Dimension report`}</h1>`);
+  for (const mark of '\u200F\u202B\u202E\u2067\u2068\u061C') {
+    assert.equal(heading(`J-${mark}1001`), heading('J-1001'));
+  }
+  assert.match(heading('גליל-7'), /גליל-7/);
+});
+
 test('a style sheet refuses text', () => {
   assert.throws(() => css(['a { color: ', ' }'], 'red'), /only numbers/);
 });

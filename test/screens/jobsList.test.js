@@ -60,7 +60,7 @@ test('selected jobs print on one sheet, and markup in them stays text', async ()
   await waitFor(() => expect(phone.printed).toHaveLength(1));
   const { html } = phone.printed[0];
   expect(html.match(/>J-\d</g)).toEqual(['>J-1<', '>J-3<']);
-  expect(html).toContain('&lt;img src=x&gt; &amp; &quot;flange&quot;');
+  expect(html).toContain('&lt;img src=x&gt;<br />&amp; &quot;flange&quot;');
 });
 
 test('while a long sync brings jobs, the rows hold still and the count rises', async () => {
