@@ -35,6 +35,12 @@ const NOT_ON_A_PHONE = [
   ].map((selector) => unlikeAPhone(selector, 'Node or a browser has this, but Hermes may not.')),
 ];
 
+const UNGUARDED_BUTTONS = {
+  name: 'react-native',
+  importNames: ['Button', 'Pressable', 'Switch', 'TouchableHighlight', 'TouchableOpacity'],
+  message: 'Use the kit’s Tap, which ignores a double tap.',
+};
+
 export default [
   { ignores: ['dist', '.expo', 'ios', 'android', 'test-results', 'playwright-report'] },
   ...expo,
@@ -64,6 +70,11 @@ export default [
         { object: 'Date', property: 'now', message: "A device's clock may be wrong: use shopNow." },
       ],
     },
+  },
+  {
+    files: ['components/**', 'screens/**'],
+    ignores: ['components/kit/Tap.js'],
+    rules: { 'no-restricted-imports': ['error', UNGUARDED_BUTTONS] },
   },
   {
     files: ['domain/**', 'services/**'],

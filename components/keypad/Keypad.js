@@ -1,4 +1,6 @@
 // A number pad for gloves. A hardware keyboard or a wired gauge types into it too.
+import { useRef } from 'react';
+// eslint-disable-next-line no-restricted-imports -- the same digit twice is no double tap
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useIsFocused } from 'expo-router';
 import { KEY_HEIGHT, RADIUS } from '../../constants/measures.js';
@@ -9,6 +11,7 @@ import { useRoom } from '../../hooks/useRoom.js';
 import { keypadWords } from '../../locales/kit.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { Button } from '../kit/Button.js';
+import { DOUBLE_TAP_MS, forgetTap } from '../kit/doubleTap.js';
 import { Icon } from '../kit/Icon.js';
 import { Type } from '../kit/Type.js';
 import { KeyCatcher } from './KeyCatcher';
@@ -45,7 +48,24 @@ function Key({ name, face, ...handlers }) {
   );
 }
 
+// Some gauges end a reading with Enter twice.
+function useSingleEnter({ onChange, onEnter }) {
+  const enteredAt = useRef(-Infinity);
+  return {
+    onChange(text) {
+      enteredAt.current = -Infinity;
+      onChange(text);
+    },
+    onEnter(text) {
+      if (performance.now() - enteredAt.current < DOUBLE_TAP_MS) return;
+      enteredAt.current = performance.now();
+      onEnter(text);
+    },
+  };
+}
+
 export function Keypad({ value, onChange, onEnter, enterLabel, minus, extraKey }) {
+  const wired = useSingleEnter({ onChange, onEnter });
   const buzz = useHaptics();
   const { tall, largeText } = useRoom();
   // Beside the digits, the actions leave one more row for the reading and its verdict.
@@ -61,6 +81,7 @@ export function Keypad({ value, onChange, onEnter, enterLabel, minus, extraKey }
       face={faces[name] ?? name}
       onPress={() => {
         buzz();
+        forgetTap();
         onChange(pressKey(value, name, mark));
       }}
       onLongPress={name === 'erase' ? () => onChange('') : undefined}
@@ -84,7 +105,7 @@ export function Keypad({ value, onChange, onEnter, enterLabel, minus, extraKey }
           style={[styles.enter, beside && styles.tallEnter]}
         />
       </View>
-      {focused && !prompting && <KeyCatcher value={value} onChange={onChange} onEnter={onEnter} />}
+      {focused && !prompting && <KeyCatcher value={value} {...wired} />}
     </View>
   );
 }

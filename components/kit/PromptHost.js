@@ -1,27 +1,17 @@
 // Draws the open prompt: a sheet within thumb's reach on a phone, a dialog on a wide window.
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOAT_SHADOW, GAP, RADIUS } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { usePrompts } from '../../stores/promptStore.js';
 import { useRoom } from '../../hooks/useRoom.js';
+import { onFirstTap } from './doubleTap.js';
+import { DoubleTapShield } from './DoubleTapShield.js';
 import { KeyboardRoom } from './KeyboardRoom.js';
 import { Overlay } from './Overlay';
 import { PROMPT_BODIES } from './PromptBodies.js';
 import { Rise } from './Rise.js';
-
-const DOUBLE_TAP_MS = 400;
-
-// A glove often taps twice, and the second tap would answer a question that nobody has read.
-function DoubleTapShield() {
-  const [up, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return up && <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />;
-}
 
 function Sheet({ prompt }) {
   const palette = usePalette();
@@ -35,7 +25,7 @@ function Sheet({ prompt }) {
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
         // A stray touch must not throw away a typed note.
         onStartShouldSetResponder={() => prompt.kind !== 'note'}
-        onResponderRelease={cancel}
+        onResponderRelease={onFirstTap(cancel)}
       />
       <KeyboardRoom style={[styles.stage, wide && styles.centred]}>
         <Rise
@@ -47,7 +37,8 @@ function Sheet({ prompt }) {
           <Body {...prompt} />
         </Rise>
       </KeyboardRoom>
-      {prompt.kind === 'confirm' && <DoubleTapShield />}
+      {/* In a browser a prompt lies above the app's own shield. */}
+      <DoubleTapShield />
     </Overlay>
   );
 }

@@ -7,8 +7,11 @@ import { useBottomClearance } from '../../contexts/TabBarContext.js';
 import { Header } from './Header.js';
 import { KeyboardRoom } from './KeyboardRoom.js';
 import { ReachBanner } from './ReachBanner.js';
+import { ToastPlace } from './Toast.js';
 
-export function Screen({ scroll = true, scrollRef, footer, contentStyle, children, ...header }) {
+/** `toastOnTop` is for a screen whose content ends in its main controls. */
+export function Screen(props) {
+  const { scroll = true, scrollRef, footer, contentStyle, toastOnTop, children, ...header } = props;
   const palette = usePalette();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomClearance();
@@ -25,17 +28,20 @@ export function Screen({ scroll = true, scrollRef, footer, contentStyle, childre
       <KeyboardRoom style={styles.fill}>
         <ReachBanner />
         {header.title ? <Header {...header} /> : null}
-        {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[READABLE, styles.content, contentStyle]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[READABLE, styles.fill, styles.fixed, contentStyle]}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[READABLE, styles.content, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[READABLE, styles.fill, styles.fixed, contentStyle]}>{children}</View>
+          )}
+          <ToastPlace top={toastOnTop ? 0 : undefined} />
+        </View>
         {footer ? (
           <View style={[styles.footer, { borderColor: palette.border }]}>
             <View style={[READABLE, styles.actions]}>{footer}</View>

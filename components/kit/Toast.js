@@ -1,7 +1,7 @@
-// A floating message, clear of Back, the keypad and the main action.
+// A floating message, clear of the job's number, the keypad and the main action.
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from 'expo-router';
 import { FLOAT_SHADOW, GAP, GUTTER, RADIUS } from '../../constants/measures.js';
 import { useLook } from '../../contexts/LookContext.js';
 import { hideToast, usePrompts } from '../../stores/promptStore.js';
@@ -12,15 +12,13 @@ import { Type } from './Type.js';
 
 const BRIEF_MS = 2500;
 const LONG_MS = 6000;
-const BELOW_HEADER = 72;
-const ON_TITLE = 6;
 
 export function Toast({ message, detail, tone = 'success', icon, action, style }) {
   const { palette, dark } = useLook();
   const backgroundColor = dark ? palette.field : palette.surface;
   return (
     <Rise
-      from={-16}
+      from={12}
       role="alert"
       style={[styles.toast, !action && styles.passive, { backgroundColor }, style]}
     >
@@ -40,13 +38,11 @@ export function Toast({ message, detail, tone = 'success', icon, action, style }
   );
 }
 
-// A plain success covers only the title, since the result that it announces is just beneath.
 const isBrief = ({ tone, action, detail }) => tone === 'success' && !action && !detail;
 
-export function ToastHost() {
+/** Mounted once, so that a toast outlives the screen that raised it. */
+export function ToastTimer() {
   const toast = usePrompts((state) => state.toast);
-  const { top } = useSafeAreaInsets();
-
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -54,27 +50,34 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
   useEffect(() => hideToast, []);
+  return null;
+}
 
-  if (!toast) return null;
-  const brief = isBrief(toast);
+function Floating({ toast, top }) {
+  if (!useIsFocused()) return null;
   const act = () => {
     hideToast();
     toast.action.onPress();
   };
   return (
-    <View style={[styles.host, { top: top + (brief ? ON_TITLE : BELOW_HEADER) }]}>
+    <View style={[styles.place, top === undefined ? { bottom: GAP } : { top }]}>
       <Toast
-        key={toast.id}
         {...toast}
-        style={brief && styles.brief}
+        style={isBrief(toast) && styles.brief}
         action={toast.action && { ...toast.action, onPress: act }}
       />
     </View>
   );
 }
 
+/** Shows the toast while its screen is in front: at the foot of its parent, or at `top`. */
+export function ToastPlace({ top }) {
+  const toast = usePrompts((state) => state.toast);
+  return toast && <Floating key={toast.id} {...{ toast, top }} />;
+}
+
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
+  place: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
   toast: {
     width: '100%',
     maxWidth: 480,

@@ -27,6 +27,6 @@ export { EmptyState, ErrorNotice, ErrorState, LoadingState, ProgressBar } from '
 export { LoadingScreen, LockedScreen } from './StateScreens.js';
 export { Tap } from './Tap.js';
 export { SearchField, TextField } from './TextField.js';
-export { Toast } from './Toast.js';
+export { Toast, ToastPlace } from './Toast.js';
 export { GrowthLimit, Type } from './Type.js';
 export { DayField, InstantField } from './WhenField.js';

@@ -136,6 +136,7 @@ function Measuring({ job, stage, refusal, sheet, before, header, params, draft, 
     <Screen
       {...header}
       scroll={false}
+      toastOnTop
       title={stageNames[stage.stage]}
       subtitle={`${progress} · ${job.jobNumber}`}
       actions={actions}

@@ -1,5 +1,5 @@
 // Taking one reading after another. The next spot shows at once, and a failed save comes back.
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { askToConfirm, showToast, useHaptics } from '../../components/kit/index.js';
 import { readMeasured, spotFields, traceFields } from '../../domain/dimensions/readings.js';
 import { isWild } from '../../domain/dimensions/requirement.js';
@@ -11,9 +11,6 @@ import { dayOf } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { shopNow } from '../../utils/shopClock.js';
 import { mayReopen } from '../stage/stageActions.js';
-
-const DOUBLE_TAP_MS = 600;
-const now = () => performance.now();
 
 export const confirmIfWild = async (result) =>
   !isWild(result.requirement, result.reading.measuredMm) ||
@@ -51,7 +48,6 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
   const buzz = useHaptics();
   const [place, setPlace] = useState(() => startingPlace(sheet, params, draft.found));
   const [steps, setSteps] = useState([]);
-  const entered = useRef({ place: null, at: 0 });
   const spot = sheet.spotAt.get(place.key);
   const single = Boolean(params.again);
   // Someone who may no longer write here gets the rules' reason, not a question.
@@ -92,15 +88,11 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
   }
 
   async function enter(text) {
-    // A glove taps twice, and some gauges send Enter twice.
-    const { place: last, at } = entered.current;
-    if (last === place || (!text && now() - at < DOUBLE_TAP_MS)) return;
     const { result, problem } = typedResult(text, spot);
     if (problem) {
       buzz('warning');
       return setPlace({ ...place, text, problem });
     }
-    entered.current = { place, at: now() };
     // Only a question may wait: a gauge's next digits can follow within milliseconds.
     const asks = reopens || isWild(spot.requirement, result.reading.measuredMm);
     if (asks) buzz('warning');

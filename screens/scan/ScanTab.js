@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { router, useNavigation } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen, Tap, useBottomClearance } from '../../components/kit/index.js';
+import { Screen, Tap, ToastPlace, useBottomClearance } from '../../components/kit/index.js';
 import { CameraOff } from '../../components/scanner/CameraOff.js';
 import { Glass } from '../../components/scanner/Glass.js';
 import { Viewfinder } from '../../components/scanner/Viewfinder.js';
@@ -68,6 +68,7 @@ export function ScanTab() {
     >
       {camera.focused && <StatusBar style="light" />}
       <OtherWaysIn />
+      <ToastPlace top={paddingTop + CONTROL_HEIGHT + GAP} />
     </Viewfinder>
   );
 }

@@ -5,8 +5,9 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { EmptyState, Screen } from '../../components/kit/index.js';
+import { DoubleTapShield } from '../../components/kit/DoubleTapShield.js';
 import { PromptHost } from '../../components/kit/PromptHost.js';
-import { ToastHost } from '../../components/kit/Toast.js';
+import { ToastTimer } from '../../components/kit/Toast.js';
 import { LookProvider, useLook } from '../../contexts/LookContext.js';
 import { usePrompts } from '../../stores/promptStore.js';
 import { useBundledFonts } from '../../hooks/useBundledFonts.js';
@@ -35,7 +36,8 @@ function Themed({ children }) {
           {children}
         </View>
         <PromptHost />
-        <ToastHost />
+        <ToastTimer />
+        <DoubleTapShield />
       </View>
     </ThemeProvider>
   );

@@ -1,7 +1,8 @@
 // What goes wrong with scanners in the field, and typing a number instead.
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { DOUBLE_TAP_MS } from '../../components/kit/doubleTap.js';
 import { FOREIGN_WAIT_MS } from '../../hooks/useCardReader.js';
 import { useSession } from '../../stores/sessionStore.js';
 import {
@@ -125,6 +126,44 @@ test('a typed number ignores case and spaces, finds a closed job, and takes a wh
   await typeInto('Job number', '100');
   await tap('J-1001, Valve body');
   await arriveAt(`/job/${job.id}`);
+});
+
+test('a scanner with the wrong layout opens the job, and a foreign code asks nobody', async () => {
+  const job = await shop.addJob();
+  await openApp('operator', { at: '/job-number' });
+  // Asking the server would now give "Job not available offline".
+  await setOnline(false);
+  for (const foreign of ['https://example.com/a', `WJ2Ö${job.id}-7`, 'WJ1:0123']) {
+    await typeInto('Job number', foreign, { enter: true });
+    await screen.findByText(NO_JOB);
+    expect(screen.getByLabelText('Job number').props.value).toBe('');
+  }
+  await typeInto('Job number', `WJ1Ö${job.id.replaceAll('-', 'ß')}`, { enter: true });
+  await arriveAt(`/job/${job.id}`);
+});
+
+test('a renumbered job offers its label again', async () => {
+  const job = await shop.addJob();
+  await openApp('supervisor', { at: `/job/${job.id}` });
+  await tap('Edit job');
+  await typeInto('Job number', 'J-2001');
+  await tap('Save');
+  await screen.findByText('The old label still opens this job, but it reads J-1001.');
+  await tap('Print new label');
+  await screen.findByLabelText('QR code of J-2001');
+});
+
+test('of two taps that a busy phone hands over late, only the first acts', async () => {
+  await openApp('operator');
+  const torch = await screen.findByRole('switch', { name: 'Torch' });
+  const touch = (timestamp, pageX) =>
+    act(async () => fireEvent.press(torch, { nativeEvent: { timestamp, pageX, pageY: 80 } }));
+  await touch(1000, 40);
+  await pause(DOUBLE_TAP_MS);
+  await touch(1200, 50);
+  expect(torch).toBeChecked();
+  await touch(1000 + DOUBLE_TAP_MS, 40);
+  expect(torch).not.toBeChecked();
 });
 
 test('a job opened before is one tap away', async () => {

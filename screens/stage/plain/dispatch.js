@@ -1,10 +1,10 @@
 // The dispatch stage: the checklist, and the Dispatch button that it gates.
-import { useRef } from 'react';
 import { router } from 'expo-router';
 import { RecordForm } from '../../../components/form/RecordForm.js';
 import { byName } from '../../../components/form/showValue.js';
 import { askToChoose, Button, EmptyState, Notice } from '../../../components/kit/index.js';
 import { isClosed, movesOpenTo, planMove } from '../../../domain/status.js';
+import { useAttempt } from '../../../hooks/useAttempt.js';
 import { fieldWords } from '../../../locales/fields.js';
 import { formWords } from '../../../locales/form.js';
 import { detailWords, markWords, moveWords } from '../../../locales/jobDetail.js';
@@ -33,13 +33,8 @@ async function startChecklist({ job, entity, extra: { templates } }) {
 }
 
 function NoChecklist({ view }) {
-  // A second tap, before the first checklist is drawn, must not start another.
-  const started = useRef(false);
-  async function start() {
-    if (started.current) return;
-    started.current = true;
-    started.current = await startChecklist(view);
-  }
+  const starting = useAttempt();
+  const start = () => starting.attempt('start', () => startChecklist(view));
   const toSetup = () => router.navigate('/setup-list/checklistTemplate/new');
   const offer =
     view.extra.templates.length > 0

@@ -10,6 +10,8 @@ const SIZES = {
   desk: { width: 1280, height: 800 },
 };
 
+const KEY = /^(\d|Decimal mark|Erase|Minus)$/;
+
 /** Adds to `faults` each request to another origin, and each error that the page leaves uncaught. */
 async function watchForFaults(context, origin, faults) {
   context.on('request', (request) => {
@@ -54,7 +56,8 @@ export async function openPhone({ browser, shop, faults }, who, options = {}) {
     user: colleague?.user,
     open: (route) => page.goto(`${shop.url}/app${route}`),
     control,
-    press: (name, role) => control(name, role).click(),
+    // As a glove does, twice. Only a keypad's keys may repeat.
+    press: (name, role) => control(name, role).click({ clickCount: KEY.test(name) ? 1 : 2 }),
     tab: (name) => control(name, 'tab').click(),
     field: (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }),
     // Screens beneath the top one stay in the page, so only what is visible counts.
