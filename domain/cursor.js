@@ -1,4 +1,5 @@
-// A sync cursor: a place in one site's sequence of changes. A restore starts a new epoch.
+// A sync cursor: a place in one site's sequence of changes. The epoch names the run of writes
+// that the place lies in, and only the server can tell whether two epochs share a past.
 export const writeCursor = ({ epoch, seq }) => `${epoch}.${seq}`;
 
 export function readCursor(text) {

@@ -63,7 +63,9 @@ export const logWords = {
   job_created: () => 'Job card created',
   job_edited: () => 'Job card edited',
   status_changed: ({ fromStatus, toStatus }) =>
-    `${statusNames[fromStatus]} → ${statusNames[toStatus]}`,
+    fromStatus === toStatus
+      ? 'Put on hold again'
+      : `${statusNames[fromStatus]} → ${statusNames[toStatus]}`,
   stage_changed: ({ detail: { stage, fromState, toState } }) => {
     const verbs = {
       done: stage === 'dispatch' ? 'completed' : 'approved',
@@ -72,6 +74,11 @@ export const logWords = {
     };
     return `${stageNames[stage]} ${verbs[toState]}`;
   },
+  ticks_cleared: () => 'Checklist ticks cleared by rework',
+  sent_late: ({ detail: { sentBy } }, what, nameOf) =>
+    sentBy
+      ? `${what} sent by ${nameOf(sentBy)}, on its author’s behalf`
+      : `${what} sent after its author’s access was restored`,
   entry_edited: (event, what) => `${what} edited`,
   entry_deleted: (event, what) => `${what} deleted`,
 };

@@ -1,7 +1,10 @@
 // What can go wrong with the records kept on this phone.
 export const storeWords = {
-  newerRelease: 'This phone holds data from a newer release. Update the app to open it.',
   notLoaded: 'Part of the app did not load. Check the connection, then reload this page.',
+  lookAgain: 'Open it, look at what it now holds, and decide again',
+  damaged: 'The records on this device are damaged, and are being rebuilt. Try again in a moment.',
+  full: 'This device could not store it, most likely because it is full. Free some space and try again.',
+  privateWindow: 'A private window cannot keep job cards. Open this page in an ordinary window.',
   notInReview: 'This change is no longer waiting for review',
 };
 

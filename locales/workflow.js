@@ -40,6 +40,10 @@ export const ruleWords = {
   tooManyChanges: (limit) => `A batch holds at most ${limit} changes`,
   unreachable: 'The server is out of reach',
   awaitingResend: 'The server was restored. Waiting for other phones to send their changes again.',
+  serverBehind:
+    'The server runs an older release than this app. Changes are kept on this device until the server is updated.',
+  noAuthor: 'The person who saved this is not known at this site',
+  oneChecklist: 'This job already has a checklist',
   notOurServer: 'No Welding Job Tracker server answered at this address',
   badCursor: '"since" must be empty or a cursor from this server',
   unknownChange: 'This kind of change is not known',

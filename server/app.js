@@ -59,6 +59,7 @@ export async function buildServer({
   https,
   webDir,
   version = 'unreleased',
+  now = () => Date.now(),
 }) {
   const app = Fastify({
     https,
@@ -72,6 +73,7 @@ export async function buildServer({
   app.decorate('db', db);
   app.decorate('settings', settings);
   app.decorate('output', output);
+  app.decorate('now', now);
   app.decorateRequest('user', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

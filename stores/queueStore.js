@@ -13,6 +13,10 @@ export const IDLE_QUEUE = {
   progress: null,
   lastSyncAt: null,
   error: null,
+  // 'ahead' of the server's release or 'behind' it; otherwise null.
+  release: null,
+  // How far this device's clock is ahead of the server's, in milliseconds.
+  clockError: 0,
 };
 
 export const useQueue = create(() => IDLE_QUEUE);

@@ -26,4 +26,8 @@ export const applyAgain = (changeId, edits) =>
 
 export const discardChange = (changeId) => currentShift().store.discard(changeId);
 
+export const sendFor = (authorId) => thenSync((store, user) => store.sendFor(user, authorId));
+
+export const discardFor = (authorId) => thenSync((store, user) => store.discardFor(user, authorId));
+
 export const remember = (key, value) => currentShift().store.remember(key, value);

@@ -5,7 +5,7 @@ import { PRESET_SERVER_URL } from '../config/presetServer';
 import { createApi } from '../services/api/client.js';
 import { checkAddress } from '../services/api/serverAddress.js';
 import { forget, keep, readKept } from '../services/device/deviceStorage';
-import { startShift } from './shift.js';
+import { endAccess, startShift } from './shift.js';
 
 // `shift` is { store, api, sync }, once a user with a role has their site's store open.
 export const useSession = create(() => ({
@@ -24,18 +24,33 @@ export const currentShift = () => getState().shift;
 
 export const publicApi = () => createApi({ serverUrl: getState().serverUrl });
 
+async function beginShift(user, api) {
+  const onUser = (current) => becomeUser(current, api).catch((fault) => setState({ fault }));
+  const shift = await startShift({ user, api, onUser, onDamage: reopenStore });
+  if (getState().api !== api) return shift.end();
+  getState().shift?.end();
+  setState({ user, shift, expired: false });
+}
+
+async function reopenStore() {
+  const { user, api, shift } = getState();
+  shift?.end();
+  setState({ shift: null, ready: false });
+  await beginShift(user, api).catch((fault) => setState({ fault }));
+  setState({ ready: true });
+}
+
 // Each answer from the server names the user, so a new role applies at once.
 async function becomeUser(user, api) {
   const before = getState();
   if (before.api !== api || dequal(user, before.user)) return;
   keep('user', user);
   if (before.shift && user.role && user.siteId === before.user.siteId) return setState({ user });
-  before.shift?.end();
-  const onUser = (current) => becomeUser(current, api);
-  const shift = user.role ? await startShift({ user, api, onUser }) : null;
-  if (getState().api !== api) return shift?.end();
-  getState().shift?.end();
-  setState({ user, shift, expired: false });
+  const ended = before.shift?.end();
+  if (user.role) return beginShift(user, api);
+  setState({ user, shift: null, expired: false });
+  // Whether or not this device saw the role go, it may hold the site's records.
+  if (user.siteId) endAccess(user, ended).catch(() => {});
 }
 
 async function endSession(expired) {

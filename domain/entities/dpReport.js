@@ -22,6 +22,7 @@ export const dpReport = {
     result: choice(label.result, choiceWords.result),
   },
   flagged: isReject,
+  urgent: isReject,
 
   async afterWrite(context, before, after) {
     if (!isReject(after) || isReject(before)) return;

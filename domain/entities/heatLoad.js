@@ -89,6 +89,8 @@ export const heatLoad = {
     endAt:
       endProblem(values) || (values.abortReason && values.endAt === null && says.abortNeedsEnd),
   }),
+  startsApart: true,
+  countsOn: (payload) => Object.keys(payload).filter((name) => name in heatLoad.fields),
   uses: ({ id, procedureId, furnaceId }) => [id, procedureId, furnaceId],
 
   derive: async (context, record, before) => ({

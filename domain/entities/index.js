@@ -11,6 +11,12 @@
 // laneOf(payload)     whose order it keeps in the queue; by default its job's, or its own
 // uses(payload)       ids of the only records whose unsent creation it must wait for; by default all read
 // inPull(reader, rows) the changed rows that phones need ahead of time; by default all
+// idFor(payload)      the id that a phone gives a new one; by default a random one
+// asSeen(reader, payload)  values that pin what the author of a new one saw on their phone
+// countsOn(payload)   the fields over which an edit conflicts; by default any change does
+// rebase(current, payload, saw), join(existing, values)  merge an edit, or a second create
+// startsApart         other records come between its creation and its edits, so review keeps them apart
+// urgent(payload, op) whether it is a reject, which waits for nobody
 // flagged(record)     whether approving its stage needs a note
 // derive(context, record, before, payload)  computed fields; may refuse
 // beforeDelete(context, record), afterWrite(context, before, after), whenJobCloses(context, job)

@@ -22,6 +22,8 @@ export const job = {
     wpsId: reference(label.wps, 'wps', { optional: true }),
     dueDate: day(label.dueDate, { optional: true }),
   },
+  // A status move raises the version too, and is no edit of the card.
+  countsOn: () => Object.keys(job.fields),
 
   async derive(context, record, before) {
     const jobKey = jobKeyOf(record.jobNumber);

@@ -20,5 +20,10 @@ export const rework = {
     action: text(label.action, { optional: true, multiline: true }),
     closed: yesOrNo(label.closed, false),
   },
-  afterWrite: (context, before, after) => followRework(context, (after ?? before).jobId),
+  urgent: (payload, op) => op === 'create',
+
+  afterWrite(context, before, after) {
+    const raised = after && (after.stage !== before?.stage || (before.closed && !after.closed));
+    return followRework(context, (after ?? before).jobId, raised && after.stage);
+  },
 };

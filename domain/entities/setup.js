@@ -2,7 +2,7 @@
 import { entityNames, fieldWords as label, problemWords } from '../../locales/fields.js';
 import { lines, quantity, text, yesOrNo } from '../fields.js';
 import { SUPERVISORS } from '../roles.js';
-import { WPS_PARAMETERS } from '../wpsRanges.js';
+import { rangesOf, WPS_PARAMETERS } from '../wpsRanges.js';
 
 export const setupList = ({ name, fields, ...rest }) => ({
   name,
@@ -48,6 +48,13 @@ export const wps = setupList({
         ({ min }) => [min, problemWords.minAboveMax],
       ),
     ),
+  // A reading taken offline is judged by the revision on that phone.
+  derive: (context, record, before) => ({
+    revisions: before && [
+      ...(before.revisions ?? []),
+      { version: before.version, ranges: rangesOf(before) },
+    ],
+  }),
 });
 
 export const checklistTemplate = setupList({

@@ -23,10 +23,11 @@ export const roundInto = (loadId, time, values, unit = 'C') =>
     },
   });
 
-export const editOfLoad = ({ id, version }, values) => ({
+export const editOfLoad = (load, values) => ({
   entity: 'heatLoad',
   op: 'update',
-  payload: { id, version, ...values },
+  payload: { id: load.id, version: load.version, ...values },
+  seen: load,
 });
 
 export const strikeOut = ({ id, version, loadId }, struckReason) => ({

@@ -3,9 +3,10 @@ import { derivedId } from '../ids.js';
 import { WriteBuffer } from './WriteBuffer.js';
 
 export class ChangeContext extends WriteBuffer {
-  constructor(reader, { changeId, actor, at, receivedAt, seenAt, replaying }) {
+  /** `facts` are { changeId, actor, at, receivedAt, seenAt, saw, replaying }. */
+  constructor(reader, facts) {
     super(reader);
-    Object.assign(this, { changeId, actor, at, receivedAt, seenAt, replaying });
+    Object.assign(this, facts);
     this.idsMade = new Map();
     // Ids of records that must exist first, and of records whose present state it counts on.
     this.used = new Set();

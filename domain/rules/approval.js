@@ -21,6 +21,10 @@ export const stageDecision = {
     state: choice(label.state, DECISIONS),
     note: text(label.note, { optional: true, multiline: true }),
   },
+  decide: decideStage,
+  urgent: ({ state }) => state === 'rejected',
+  // An approval covers just what its author saw. A reject stands whatever came since.
+  countsOn: ({ state }) => (state === 'rejected' ? [] : null),
 };
 
 // `concerns` make a note necessary; `blocks` forbid the approval.
@@ -56,7 +60,7 @@ export function decisionsOpenTo(user, job, stage) {
   return states.filter((state) => !decisionRefusal(stage, state));
 }
 
-export async function decideStage(context, payload) {
+async function decideStage(context, payload) {
   refuse(wrongRole(context.actor, INSPECTORS));
   const job = await requireJob(context, validValues(JOB_ID, payload).jobId);
   refuse(readOnly(job));

@@ -2,57 +2,84 @@
 import { ruleWords } from '../../locales/workflow.js';
 import { entityNamed, opsOf, withoutBulk } from '../entities/index.js';
 import { Refusal } from '../refusal.js';
-import { stageId } from '../stages.js';
-import { decideStage, stageDecision } from './approval.js';
+import { ChangeContext } from './ChangeContext.js';
+import { describeChange, isDecision } from './changes.js';
 import { settleJob } from './progress.js';
 import { changeRecord } from './records.js';
-import { moveStatus, statusMove } from './statusMove.js';
-import { ChangeContext } from './ChangeContext.js';
+import { WriteBuffer } from './WriteBuffer.js';
 
-// Changes that ask for a decision, as against those that carry a record's values.
-const DECISIONS = new Map([
-  ['jobStatus', { description: statusMove, run: moveStatus }],
-  ['stage', { description: stageDecision, run: decideStage }],
-]);
-
-export const isDecision = (change) => DECISIONS.has(change.entity);
-
-// The label and fields of whatever a change carries.
-export const describeChange = ({ entity }) =>
-  DECISIONS.get(entity)?.description ?? entityNamed(entity);
-
-// The record whose version a change carries.
-export function targetOf({ entity, payload }) {
-  if (entity === 'jobStatus') return { entity: 'job', id: payload.jobId };
-  if (entity === 'stage') return { entity, id: stageId(payload.jobId, payload.stage) };
-  return { entity, id: payload.id };
-}
-
-// Changes in one lane reach the server in order. Lanes do not wait for each other.
-export const laneOf = ({ entity, payload }) =>
-  entityNamed(entity)?.laneOf?.(payload) ?? payload.jobId ?? payload.id;
-
-function run(context, { entity: name, op, payload }) {
-  if (DECISIONS.has(name) && op !== 'delete') return DECISIONS.get(name).run(context, payload);
-  const entity = entityNamed(name);
-  if (!entity?.writers || !opsOf(entity).includes(op)) {
+function run(context, change) {
+  const { op, payload } = change;
+  const described = describeChange(change);
+  if (isDecision(change) && op !== 'delete') return described.decide(context, payload);
+  if (!described?.writers || !opsOf(described).includes(op)) {
     throw new Refusal(422, 'unknown_change', ruleWords.unknownChange);
   }
-  return changeRecord(context, entity, op, payload);
+  return changeRecord(context, described, op, payload);
+}
+
+// Work that did not come straight from its author says so in the history of each job that it touches.
+async function logDetour(context, { entity, lapsed }, sentBy) {
+  const jobIdOf = (write) => (write.entity === 'job' ? write.id : write.after?.jobId);
+  for (const jobId of new Set(context.writes.map(jobIdOf))) {
+    if (!jobId || !(await context.get('job', jobId))) continue;
+    await context.log(jobId, 'sent_late', { entity, sentBy, lapsed });
+  }
+}
+
+async function decideOne(reader, change, { actor, sentBy, receivedAt = null, replaying }) {
+  const { id: changeId, seenAt, saw } = change;
+  const at = change.at ?? receivedAt;
+  const facts = { changeId, actor, at, receivedAt, seenAt, saw, replaying };
+  const context = new ChangeContext(reader, facts);
+  const target = await run(context, change);
+  for (const jobId of context.jobsToSettle) await settleJob(context, jobId);
+  if (sentBy || change.lapsed) await logDetour(context, change, sentBy);
+  return { context, target };
+}
+
+async function resultOf(change, { context, target: { entity, id } }) {
+  const saved = change.op === 'delete' ? null : await context.get(entity, id);
+  const { writes, reliedOn } = context;
+  const used = entityNamed(change.entity)?.uses?.(change.payload).filter(Boolean) ?? context.used;
+  return { record: saved ? withoutBulk(entity, saved) : { id }, writes, used, reliedOn };
 }
 
 // Asks `reader` and writes nothing: the answer lists the writes. Throws a Refusal.
 // `replaying` is for a change that a phone has already saved: clashes with other records are
 // left for the server to find, so that the work stays on screen until then.
-export async function decideChange(reader, change, { actor, receivedAt = null, replaying }) {
-  const at = change.at ?? receivedAt;
-  const { id: changeId, seenAt } = change;
-  const context = new ChangeContext(reader, { changeId, actor, at, receivedAt, seenAt, replaying });
-  const { entity, id } = await run(context, change);
-  for (const jobId of context.jobsToSettle) await settleJob(context, jobId);
-  for (const step of context.putOff.values()) await step(context);
-  const saved = change.op === 'delete' ? null : await context.get(entity, id);
-  const { writes, reliedOn } = context;
-  const used = entityNamed(change.entity)?.uses?.(change.payload).filter(Boolean) ?? context.used;
-  return { record: saved ? withoutBulk(entity, saved) : { id }, writes, used, reliedOn };
+export async function decideChange(reader, change, options) {
+  const decided = await decideOne(reader, change, options);
+  for (const step of decided.context.putOff.values()) await step(decided.context);
+  return resultOf(change, decided);
+}
+
+/**
+ * Decides changes one after another. `keep(writes, change)` must lay each one's writes over
+ * `buffer`. What they put off is done before a change of another entity, and by `finish`.
+ */
+export function startSeries(buffer, keep) {
+  const putOff = new Map();
+  let lastEntity;
+
+  async function finish() {
+    for (const { step, change } of putOff.values()) {
+      const draft = new WriteBuffer(buffer);
+      await step(draft);
+      keep(draft.writes, change);
+    }
+    putOff.clear();
+  }
+
+  async function decide(change, options) {
+    if (change.entity !== lastEntity) await finish();
+    lastEntity = change.entity;
+    const decided = await decideOne(buffer, change, options);
+    const result = await resultOf(change, decided);
+    keep(result.writes, change);
+    for (const [key, step] of decided.context.putOff) putOff.set(key, { step, change });
+    return result;
+  }
+
+  return { decide, finish };
 }

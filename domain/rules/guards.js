@@ -1,4 +1,5 @@
 // The checks that come before any write: role, job, version.
+import { dequal } from 'dequal/lite';
 import { ruleWords } from '../../locales/workflow.js';
 import { Refusal } from '../refusal.js';
 import { isClosed } from '../status.js';
@@ -24,10 +25,13 @@ export async function requireJob(reader, jobId) {
 }
 
 // A version can match by chance, after a refusal or a restore, so phones also say which edit they saw.
-export function requireVersion(context, current, version) {
+// An action may name in `saw` the values that it counts on. It then conflicts only over those.
+export function requireVersion(context, current, version, saw = context.saw) {
   context.reliedOn.add(current.id);
   const sameEdit = !context.seenAt || context.seenAt === current.updatedAt;
-  if (version !== current.version || !sameEdit) throw conflict(current);
+  if (version === current.version && sameEdit) return;
+  const stands = ([name, value]) => dequal(current[name] ?? null, value);
+  if (!saw || !Object.entries(saw).every(stands)) throw conflict(current);
 }
 
 // Why this user may not add an entry, or change `entry`; null if they may. Screens ask this too.

@@ -3,8 +3,9 @@ import { dequal } from 'dequal/lite';
 import { ruleWords } from '../../locales/workflow.js';
 import { ENTRY_ENTITIES, JOB_ENTITIES, stageOfEntry, withoutBulk } from '../entities/index.js';
 import { LIMITS } from '../limits.js';
+import { inOrder } from '../order.js';
 import { Refusal } from '../refusal.js';
-import { layoutOf } from '../tables/rows.js';
+import { layoutOf, requireColumns } from '../tables/rows.js';
 import { invalidField, validValues } from '../validation.js';
 import { OWN_JOB_ID, decimalsSchema, JOB_ID, RECORD_ID, VERSION } from './address.js';
 import {
@@ -67,6 +68,7 @@ async function keepOldValues(context, entity, before, after) {
     stage: stageOfEntry(entity, before) ?? null,
     old: pick(old),
     new: fresh && pick(fresh),
+    ...(!after && { origin: { createdBy: before.createdBy, createdAt: before.createdAt } }),
   });
 }
 
@@ -84,7 +86,7 @@ function editOf(before, payload) {
   return { ...before, ...Object.fromEntries(given) };
 }
 
-async function write(context, entity, address, payload, before) {
+async function write(context, entity, address, payload, before, origin) {
   const values = validValues(entity, before ? editOf(before, payload) : payload);
   for (const name of (before && entity.fixed) ?? []) {
     if (!dequal(values[name], before[name])) throw invalidField(entity, name, ruleWords.fixedField);
@@ -92,24 +94,51 @@ async function write(context, entity, address, payload, before) {
   if (!context.replaying) await checkReferences(context, entity, values, before);
   const decimals = decimalsOf(values, payload, before);
   const start = before ?? layoutOf(entity.name).blank;
-  const record = Object.assign({ ...start }, values, address, { decimals }, context.stamp(before));
-  Object.assign(record, await entity.derive?.(context, record, before, payload));
+  const record = Object.assign(
+    { ...start },
+    values,
+    address,
+    { decimals },
+    context.stamp(before),
+    origin,
+  );
+  const derived = await entity.derive?.(context, record, before, payload);
+  requireColumns(entity.table, derived);
+  Object.assign(record, derived);
   await followWrite(context, entity, before, await context.put(entity.name, record));
+}
+
+// An entry that is brought back is still the work of whoever first recorded it.
+async function originOf(context, { id, jobId }) {
+  const deletions = await context.find('historyEvent', { jobId, action: 'entry_deleted' });
+  return inOrder('historyEvent', deletions).findLast(({ detail }) => detail.entryId === id)?.detail
+    .origin;
 }
 
 async function create(context, entity, address, payload, existing) {
   const { jobId } = address;
-  await checkAccess(context, entity, jobId, payload);
-  if (existing) throw conflict(withoutBulk(entity.name, existing));
+  const origin = payload.restore && jobId ? await originOf(context, address) : undefined;
+  await checkAccess(context, entity, jobId, payload, origin);
+  if (existing) {
+    const joined =
+      existing.jobId === jobId && entity.join?.(existing, validValues(entity, payload));
+    if (!joined) throw conflict(withoutBulk(entity.name, existing));
+    return write(context, entity, address, joined, existing);
+  }
   if (jobId && (await context.count(entity.name, { jobId })) >= LIMITS.entriesPerType) {
     throw new Refusal(422, 'too_many', ruleWords.tooManyEntries(LIMITS.entriesPerType));
   }
-  await write(context, entity, address, payload, null);
+  return write(context, entity, address, payload, null, origin);
 }
 
-async function checkExisting(context, entity, { jobId }, payload, before) {
-  await checkAccess(context, entity, jobId, before, before);
-  requireVersion(context, withoutBulk(entity.name, before), validValues(VERSION, payload).version);
+async function alter(context, entity, op, address, given, before) {
+  await checkAccess(context, entity, address.jobId, before, before);
+  const { version } = validValues(VERSION, given);
+  const { payload = given, saw = context.saw } =
+    (context.saw && entity.rebase?.(before, given, context.saw)) || {};
+  requireVersion(context, withoutBulk(entity.name, before), version, saw);
+  if (op === 'update') await write(context, entity, address, payload, before);
+  else await remove(context, entity, before);
 }
 
 async function removeJob(context, job) {
@@ -141,9 +170,7 @@ export async function changeRecord(context, entity, op, payload) {
   if (op === 'create') {
     await create(context, entity, address, payload, stored);
   } else if (before) {
-    await checkExisting(context, entity, address, payload, before);
-    if (op === 'update') await write(context, entity, address, payload, before);
-    else await remove(context, entity, before);
+    await alter(context, entity, op, address, payload, before);
   } else {
     if (address.jobId) await requireJob(context, address.jobId);
     // Deleting what is already gone succeeds.

@@ -16,6 +16,9 @@ export const statusMove = {
     status: choice(label.status, statusNames),
     note: text(label.note, { optional: true, multiline: true }),
   },
+  decide: moveStatus,
+  urgent: ({ status }) => status === 'on_hold',
+  countsOn: ({ status }) => (status === 'on_hold' ? [] : ['movedAt']),
 };
 
 // What the status machine needs to know about a job.
@@ -25,13 +28,23 @@ export const readMoveFacts = async (reader, job) => ({
   checklists: await reader.find('dispatchChecklist', { jobId: job.id }),
 });
 
-export async function moveStatus(context, payload) {
+// Two people may each have a reason to hold it, and a resume must have seen the later one.
+async function holdAgain(context, job, note) {
+  await walkStatus(context, job, ['on_hold'], note);
+  const movedAt = job.movedAt > context.at ? job.movedAt : context.at;
+  await context.put('job', { id: job.id, movedAt, ...context.stamp(job) });
+  return { entity: 'job', id: job.id };
+}
+
+async function moveStatus(context, payload) {
   const job = await requireJob(context, validValues(JOB_ID, payload).jobId);
   const { status: wanted, note } = validValues(statusMove, payload);
   const card = await readMoveFacts(context, job);
   const move = planMove(card, wanted);
   refuse(wrongRole(context.actor, move.roles) ?? readOnly(job));
   requireVersion(context, job, validValues(VERSION, payload).version);
+  if (context.saw && wanted === 'on_hold' && job.status === wanted)
+    return holdAgain(context, job, note);
   if (move.blocked) throw new Refusal(422, 'move_blocked', move.blocked);
 
   if (move.name === 'ready' || move.name === 'dispatch') {
@@ -40,7 +53,13 @@ export async function moveStatus(context, payload) {
   if (move.name === 'dispatch') await moveStage(context, card.stages.dispatch, 'done');
   const status = await walkStatus(context, job, move.path, note);
   const heldFrom = status === 'on_hold' ? job.status : null;
-  const moved = await context.put('job', { id: job.id, status, heldFrom, ...context.stamp(job) });
+  const moved = await context.put('job', {
+    id: job.id,
+    status,
+    heldFrom,
+    movedAt: context.at,
+    ...context.stamp(job),
+  });
   if (isClosed(moved)) {
     for (const entity of ENTITIES.values()) await entity.whenJobCloses?.(context, moved);
   }

@@ -19,6 +19,9 @@ export const TABLE_STEPS = [
   readingMarksStep,
 ];
 
+// Phone and server tell each other this, since they are upgraded on different days.
+export const TABLE_STEP = TABLE_STEPS.length;
+
 const columns = {};
 for (const step of TABLE_STEPS) {
   for (const [table, added] of Object.entries({ ...step.create, ...step.add })) {

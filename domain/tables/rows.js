@@ -8,7 +8,15 @@ export function toCell(value) {
   return typeof value === 'object' ? JSON.stringify(value) : value;
 }
 
-function layOut({ table, bulky = [] }) {
+/** A value with no column would be answered as saved, and lost. */
+export function requireColumns(table, values) {
+  for (const name in values) {
+    if (!(name in columnsOf(table))) throw new Error(`${table}.${name} needs a table step`);
+  }
+}
+
+function layOut({ table, fields, bulky = [] }) {
+  requireColumns(table, fields);
   const types = columnsOf(table);
   const columns = Object.keys(types);
   const booleans = columns.filter((name) => types[name] === 'boolean');

@@ -5,6 +5,7 @@ import { STATE_LOOKS } from '../../components/job/StageState.js';
 import { IconDisc, Type } from '../../components/kit/index.js';
 import { GAP } from '../../constants/measures.js';
 import { entityNamed } from '../../domain/entities/index.js';
+import { describeChange } from '../../domain/rules/changes.js';
 import { formWords } from '../../locales/form.js';
 import { logWords } from '../../locales/jobDetail.js';
 import { showWhen } from '../../utils/dates.js';
@@ -12,6 +13,8 @@ import { showWhen } from '../../utils/dates.js';
 const LOOKS = {
   job_created: { icon: 'add', tone: 'primary' },
   status_changed: { icon: 'swap-horizontal', tone: 'primary' },
+  ticks_cleared: { icon: 'checkbox-outline', tone: 'warning' },
+  sent_late: { icon: 'people-outline', tone: 'warning' },
   entry_deleted: { icon: 'trash-outline', tone: 'danger' },
 };
 const EDIT = { icon: 'pencil', tone: 'neutral' };
@@ -66,7 +69,8 @@ export function LogEvent({ event, nameOf }) {
       <IconDisc name={icon} tone={tone} size={30} />
       <View style={styles.words}>
         <Type variant="label">
-          {logWords[event.action]?.(event, entityNamed(entity)?.label) ?? event.action}
+          {logWords[event.action]?.(event, describeChange({ entity })?.label, nameOf) ??
+            event.action}
         </Type>
         {note ? <Type style={styles.note}>{note}</Type> : null}
         {event.lines.map(({ label, was, now }, index) => (

@@ -15,12 +15,12 @@ import {
   Type,
 } from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
-import { describeChange, isDecision, targetOf } from '../../domain/rules/decide.js';
+import { describeChange, isDecision, targetOf } from '../../domain/rules/changes.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLive } from '../../hooks/useLive.js';
 import { fieldWords } from '../../locales/fields.js';
 import { reviewWords as words } from '../../locales/profile.js';
-import { valuesToApply } from '../../services/store/review.js';
+import { intendedRecord } from '../../services/store/review.js';
 import { applyAgain, discardChange } from '../../stores/saving.js';
 import { showWhen } from '../../utils/dates.js';
 
@@ -105,7 +105,7 @@ export function ChangeCard({ change }) {
   // What is in dispute comes last, next to the values that it is held against.
   const yours = [...filled(payload).filter((name) => !theirs.includes(name)), ...theirs];
   const merges = mark === 'review' && op === 'update' && current && !isDecision(change);
-  const result = merges ? { ...current, ...valuesToApply(change, current) } : payload;
+  const result = merges ? intendedRecord(change, current) : payload;
   const facts = [job?.jobNumber, !isDecision(change) && words.ops[op], showWhen(change.at)];
 
   return (

@@ -21,7 +21,8 @@ export async function admit(trx, email) {
   return addSite(trx, accountWords.firstSiteName, { email });
 }
 
-/** A new epoch tells every phone that its cursor is void and that it must send its work again. */
+/** Voids every cursor, so that phones sync from the start and send their work again. */
 export async function renewEpochs(db) {
+  await db.deleteFrom('pastEpochs').execute();
   await db.updateTable('sites').set({ epoch: randomUUID() }).execute();
 }

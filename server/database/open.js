@@ -6,8 +6,8 @@ import { checkReachable, openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
 
 async function openDatabase(settings) {
-  const { databaseUrl, databaseFile, flushAside } = settings;
-  const db = databaseUrl ? openPostgres(databaseUrl) : openSqlite(databaseFile, { flushAside });
+  const { databaseUrl, databaseFile } = settings;
+  const db = databaseUrl ? openPostgres(databaseUrl) : openSqlite(databaseFile);
   const backUp = () => snapshot(databaseFile, backupPath(settings, 'before-upgrade'));
   try {
     if (databaseUrl) await checkReachable(db);

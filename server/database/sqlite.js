@@ -4,7 +4,6 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { SetupError } from '../SetupError.js';
-import { createLogFlusher } from './logFlusher.js';
 
 const IN_MEMORY = ':memory:';
 const STATEMENTS_KEPT = 500;
@@ -28,15 +27,13 @@ function watchFile(file) {
 }
 
 // Preparing a statement costs more than running most of ours.
-function withStatementCache(database, onWrite) {
+function withStatementCache(database) {
   const statements = new Map();
   return {
     prepare(sql) {
       if (statements.size >= STATEMENTS_KEPT) statements.clear();
       if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
-      const statement = statements.get(sql);
-      if (!statement.readonly) onWrite();
-      return statement;
+      return statements.get(sql);
     },
     close: () => database.close(),
     get inTransaction() {
@@ -46,26 +43,15 @@ function withStatementCache(database, onWrite) {
 }
 
 class DurableDriver extends SqliteDriver {
-  constructor(database, { checkFile, log }) {
-    super({ database: withStatementCache(database, () => log?.noteWrite()) });
+  constructor(database, checkFile) {
+    super({ database: withStatementCache(database) });
     // A deferred transaction fails, rather than waits, if a command writes while the server reads.
-    Object.assign(this, { begin: database.prepare('begin immediate'), checkFile, log });
+    Object.assign(this, { begin: database.prepare('begin immediate'), checkFile });
   }
 
   async acquireConnection() {
     this.checkFile();
     return super.acquireConnection();
-  }
-
-  // Kysely hands a result over only after this, so nobody learns of a write that could be lost.
-  async releaseConnection() {
-    const flushed = this.log?.flushed();
-    await Promise.all([super.releaseConnection(), flushed]);
-  }
-
-  async destroy() {
-    await this.log?.close();
-    await super.destroy();
   }
 
   async beginTransaction() {
@@ -85,18 +71,14 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-/**
- * With `flushAside`, a commit is flushed on another thread. Other processes can see it before then,
- * so commands, whose writes a running server would pass on, go without.
- */
-export function openSqlite(file = IN_MEMORY, { flushAside = false } = {}) {
+export function openSqlite(file = IN_MEMORY) {
   const onDisk = file !== IN_MEMORY;
   // Closing a second descriptor would drop this process's locks on a file that is already open.
   if (onDisk && !existsSync(file)) makePrivateFile(file);
   const database = new Database(file);
   try {
     database.pragma('journal_mode = WAL');
-    database.pragma(`synchronous = ${flushAside ? 'NORMAL' : 'FULL'}`);
+    database.pragma('synchronous = FULL');
     database.pragma('fullfsync = ON');
     // A longer log copies a busy page to the main file once, not every few commits.
     database.pragma('wal_autocheckpoint = 8000');
@@ -107,9 +89,8 @@ export function openSqlite(file = IN_MEMORY, { flushAside = false } = {}) {
     throw error;
   }
   const checkFile = onDisk ? watchFile(file) : () => {};
-  const log = flushAside ? createLogFlusher(file) : null;
   const dialect = Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new DurableDriver(database, { checkFile, log }),
+    createDriver: () => new DurableDriver(database, checkFile),
     createAdapter: () => new AtomicMigrationAdapter(),
   });
   return new Kysely({ dialect });

@@ -3,6 +3,7 @@ import { entityNamed } from '../../domain/entities/index.js';
 import { WriteBuffer } from '../../domain/rules/WriteBuffer.js';
 import { layoutOf, toCell } from '../../domain/tables/rows.js';
 import { runCompiled } from '../database/compiled.js';
+import { epochFor, leaveEpoch } from './epochs.js';
 import { siteReader } from './siteReader.js';
 import { insertRows } from './insertRows.js';
 import { withSharedReads } from './sharedReads.js';
@@ -33,13 +34,10 @@ const advanceSite = (trx, siteId, steps) =>
 
 export class SiteTransaction extends WriteBuffer {
   // Locks the site's row first, so that writers take turns and sequence order is commit order.
-  static async open(trx, siteId, { changes = [], recentCards } = {}) {
+  static async open(trx, siteId, changes = []) {
     const [site] = await advanceSite(trx, siteId, 0);
-    recentCards?.startFrom(site);
-    const buffer = new SiteTransaction(
-      withSharedReads(siteReader(trx, siteId), changes, recentCards),
-    );
-    return Object.assign(buffer, { trx, siteId, site, firstSeq: site.seq });
+    const opened = new SiteTransaction(withSharedReads(siteReader(trx, siteId), changes));
+    return Object.assign(opened, { trx, siteId, site, start: { ...site } });
   }
 
   seqOf = new WeakMap();
@@ -62,6 +60,9 @@ export class SiteTransaction extends WriteBuffer {
 
   async store() {
     const { trx, siteId } = this;
+    const steps = this.site.seq - this.start.seq;
+    if (steps === 0) return;
+    this.site.epoch = await epochFor(trx, siteId, this.start);
     const deletions = [];
     for (const [entity, writes] of this.written) {
       const { table, columns, toRow } = layoutOf(entity);
@@ -84,6 +85,7 @@ export class SiteTransaction extends WriteBuffer {
       await insertRows(trx, { ...into, key: ['siteId', 'id'], unchanged }, rows.changed);
     }
     await insertRows(trx, DELETIONS, deletions);
-    await advanceSite(trx, siteId, this.site.seq - this.firstSeq);
+    await advanceSite(trx, siteId, steps);
+    leaveEpoch(siteId, this.site);
   }
 }

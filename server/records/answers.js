@@ -28,8 +28,12 @@ const listsOf = (entities) =>
 const job = recordAnswer('job').extend(listsOf(JOB_ENTITIES));
 const cursor = z.string();
 const reset = z.boolean().optional().describe('The server was restored since the cursor given');
+const about = {
+  step: z.int().describe("The server's table step"),
+  now: z.string().describe("The server's time"),
+};
 
-export const wholeJobAnswer = job.extend({ cursor });
+export const wholeJobAnswer = job.extend({ cursor, reset });
 
 export const setupAnswer = z.object(listsOf(SETUP_ENTITIES));
 
@@ -50,6 +54,7 @@ export const pageAnswer = z
     cursor,
     more: z.boolean(),
     reset,
+    ...about,
   })
   .partial()
   .required({ cursor: true });
@@ -62,4 +67,4 @@ const result = z.looseObject({
   message: z.string().optional(),
 });
 
-export const batchAnswer = z.object({ results: z.array(result), cursor, reset });
+export const batchAnswer = z.object({ results: z.array(result), cursor, reset, ...about });

@@ -2,40 +2,52 @@
 import { entityNamed, withoutBulk } from '../../domain/entities/index.js';
 import { idSchema } from '../../domain/fields.js';
 import { Refusal } from '../../domain/refusal.js';
-import { decideChange, isDecision, laneOf, targetOf } from '../../domain/rules/decide.js';
-import { noJob } from '../../domain/rules/guards.js';
+import { SUPERVISORS } from '../../domain/roles.js';
+import { isDecision, isUrgent, laneOf, targetOf } from '../../domain/rules/changes.js';
+import { noJob, refuse, wrongRole } from '../../domain/rules/guards.js';
 import { ruleWords } from '../../locales/workflow.js';
+
+const AHEAD_AT_MOST_MS = 10 * 60 * 1000;
 
 const answerOf = (refusal) => ({ status: refusal.status, ...refusal.body });
 
 // The rules never see this change, so nothing else has checked the parts that name its record.
-async function currentTarget(buffer, change) {
+async function currentTarget(site, change) {
   const { id, jobId, stage } = change.payload;
   const isId = (part) => part === undefined || idSchema.safeParse(part).success;
   if (![id, jobId, stage].every(isId)) return null;
   const target = targetOf(change);
-  const found =
-    entityNamed(target.entity) && target.id && (await buffer.get(target.entity, target.id));
+  const found = entityNamed(target.entity) && (await site.get(target.entity, target.id));
   return found ? withoutBulk(target.entity, found) : null;
 }
 
-async function earlierRefused(buffer, change) {
-  return new Refusal(409, 'earlier_refused', ruleWords.earlierRefused, {
-    current: await currentTarget(buffer, change),
-  });
+// A supervisor may send what someone else left on a phone. It stays that person's work.
+async function actorOf(site, user, { author }) {
+  if (!author || author.id === user.id) return { actor: user };
+  refuse(wrongRole(user, SUPERVISORS));
+  if (!(await site.get('person', author.id))) throw new Refusal(422, 'invalid', ruleWords.noAuthor);
+  return { actor: author, sentBy: user.id };
 }
 
-async function decide({ buffer, outcomes }, user, change) {
-  if (!(change.after ?? []).every((id) => outcomes.get(id)?.status < 300)) {
-    return answerOf(await earlierRefused(buffer, change));
-  }
+// A phone's clock can jump while it is offline. The work is kept, under the time that it arrived.
+function withPossibleTimes(change, now) {
+  const possible = (instant) => (Date.parse(instant) > now + AHEAD_AT_MOST_MS ? null : instant);
+  return { ...change, at: possible(change.at), seenAt: possible(change.seenAt) };
+}
+
+async function decide({ site, series, outcomes, now }, user, change) {
   try {
-    const receivedAt = new Date().toISOString();
-    const { record, writes } = await decideChange(buffer, change, { actor: user, receivedAt });
+    if (!(change.after ?? []).every((id) => outcomes.get(id)?.status < 300)) {
+      const current = await currentTarget(site, change);
+      throw new Refusal(409, 'earlier_refused', ruleWords.earlierRefused, { current });
+    }
+    const { record, writes } = await series.decide(withPossibleTimes(change, now), {
+      ...(await actorOf(site, user, change)),
+      receivedAt: new Date(now).toISOString(),
+    });
     // Deleting what is gone succeeds, but a job that this site never had is not "gone".
-    const deletedNoJob = change.entity === 'job' && writes.length === 0;
-    if (deletedNoJob && !(await buffer.wasDeleted('job', record.id))) throw noJob();
-    buffer.accept(writes);
+    const deletedNoJob = change.entity === 'job' && change.op === 'delete' && writes.length === 0;
+    if (deletedNoJob && !(await site.wasDeleted('job', record.id))) throw noJob();
     return { status: change.op === 'create' && !isDecision(change) ? 201 : 200, record };
   } catch (error) {
     if (error instanceof Refusal) return answerOf(error);
@@ -43,39 +55,53 @@ async function decide({ buffer, outcomes }, user, change) {
   }
 }
 
-function repeat(outcome, user) {
-  if (outcome.userId === user.id) return { status: outcome.status, ...JSON.parse(outcome.body) };
-  return { status: 422, code: 'key_in_use', message: ruleWords.keyOfAnother };
+const ownerOf = (user, { author }) =>
+  (author && SUPERVISORS.includes(user.role) ? author : user).id;
+
+async function repeat(site, { user, brief }, change, { userId, status, body }) {
+  if (userId !== ownerOf(user, change)) {
+    return { status: 422, code: 'key_in_use', message: ruleWords.keyOfAnother };
+  }
+  if (body || brief) return { status, ...JSON.parse(body) };
+  return { status, record: (await currentTarget(site, change)) ?? { id: targetOf(change).id } };
 }
 
 // A change left undecided holds back the rest of its lane, and whatever builds on it.
-export async function decideBatch(desk, user, changes) {
-  const heldLanes = new Set();
-  const heldIds = new Set();
-  const results = [];
-  for (const change of changes) {
-    const { id, after = [] } = change;
-    const lane = laneOf(change);
+function isHeld(change, undecided) {
+  const after = undecided.length > 0 && new Set(change.after);
+  return undecided.some(
+    (earlier) =>
+      after.has(earlier.id) ||
+      (laneOf(earlier) === laneOf(change) && (change.resent || !isUrgent(change))),
+  );
+}
+
+/**
+ * Goes on from `request.results`, and answers { results, undecided } as they then stand. It stops
+ * early once `desk.isOverTime()`.
+ */
+export async function decideBatch(desk, request) {
+  const { user, changes, brief, unrepeatable } = request;
+  const [results, undecided] = [[...request.results], [...request.undecided]];
+  for (const change of changes.slice(results.length)) {
+    const { id } = change;
     const outcome = desk.outcomes.get(id);
     let answer;
-    let decided = true;
     if (outcome) {
-      answer = repeat(outcome, user);
-    } else if (heldLanes.has(lane) || after.some((earlier) => heldIds.has(earlier))) {
+      answer = await repeat(desk.site, request, change, outcome);
+    } else if (isHeld(change, undecided)) {
       answer = { status: 503, code: 'held_back', message: ruleWords.heldBack };
-      decided = false;
+      undecided.push(change);
     } else {
       answer = await decide(desk, user, change);
       // After a restore it may only be waiting for another phone's resend, so "no" is not final.
-      decided = answer.status < 300 || !change.resent;
-      if (decided) desk.outcomes.keep(id, user.id, answer);
-      else answer = { ...answer, final: false };
-    }
-    if (!decided) {
-      heldLanes.add(lane);
-      heldIds.add(id);
+      if (answer.status >= 300 && change.resent) {
+        answer.final = false;
+        undecided.push(change);
+      } else if (!unrepeatable) desk.outcomes.keep(id, ownerOf(user, change), answer, brief);
     }
     results.push({ id, ...answer });
+    if (desk.isOverTime()) break;
   }
-  return results;
+  return { results, undecided };
 }

@@ -1,4 +1,5 @@
 // The server's record tables: the shared steps, with a site and a sequence number on every row.
+import { randomUUID } from 'node:crypto';
 import { indexesOf, TABLE_STEPS } from '../../domain/tables/index.js';
 
 const SQL_TYPES = {
@@ -45,8 +46,34 @@ async function createSyncTables(db) {
   await index(db, 'deletions', ['seq']);
 }
 
+async function keepEpochs(db) {
+  await createTable(db, 'pastEpochs', { lastSeq: 'bigint' });
+  // The data from before the upgrade may be put back, and must then not pass for this.
+  for (const { id, epoch, seq } of await db.selectFrom('sites').selectAll().execute()) {
+    await db.insertInto('pastEpochs').values({ siteId: id, id: epoch, lastSeq: seq }).execute();
+    await db.updateTable('sites').set({ epoch: randomUUID() }).where('id', '=', id).execute();
+  }
+}
+
+async function ageOutcomes(db) {
+  await db.schema.alterTable('outcomes').addColumn('bodySince', 'bigint').execute();
+  await db
+    .updateTable('outcomes')
+    .set({ bodySince: Date.now() })
+    .where('status', '<', 300)
+    .execute();
+  await db.schema
+    .createIndex('outcomes_bodySince')
+    .on('outcomes')
+    .columns(['siteId', 'bodySince'])
+    .where('bodySince', 'is not', null)
+    .execute();
+}
+
 export const recordMigrations = {
   '100-sync': { up: createSyncTables },
+  '200-epochs': { up: keepEpochs },
+  '201-outcome-age': { up: ageOutcomes },
   ...Object.fromEntries(
     TABLE_STEPS.map((step, n) => [`${101 + n}-${step.name}`, { up: (db) => applyStep(db, step) }]),
   ),

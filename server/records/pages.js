@@ -3,6 +3,7 @@ import { readCursor, writeCursor } from '../../domain/cursor.js';
 import { JOB_ENTITIES, SETUP_ENTITIES, SITE_ENTITIES } from '../../domain/entities/index.js';
 import { inOrder } from '../../domain/order.js';
 import { runCompiled } from '../database/compiled.js';
+import { isUndone } from './epochs.js';
 import { siteReader } from './siteReader.js';
 
 // About one step for each row written, so this bounds the size of a page.
@@ -14,10 +15,6 @@ async function readSite(db, siteId) {
   const build = () => db.selectFrom('sites').select(['epoch', 'seq']).where('id', '=', siteId);
   return (await runCompiled(db, 'site', [siteId], build))[0];
 }
-
-// A cursor from the future means that the database was replaced by hand with an older copy.
-export const isFromLostEpoch = (since, site) =>
-  Boolean(since) && (since.epoch !== site.epoch || since.seq > site.seq);
 
 const inSnapshot = (db, siteId, read) =>
   db
@@ -52,15 +49,25 @@ export async function changedRecords({ reader, from, to }, { name, inPull }) {
   return inPull && records.length > 0 ? inPull(reader, records) : records;
 }
 
-function startOf(sinceText, site) {
-  const since = sinceText ? readCursor(sinceText) : null;
-  const reset = isFromLostEpoch(since, site);
-  return { reset, from: since && !reset ? since.seq : 0 };
+const wasUndone = (db, siteId, site, text) => isUndone(db, siteId, site, text && readCursor(text));
+
+// `since` is where the caller's rows end. `newest` is the furthest that it has heard of, as when
+// a change was acknowledged and the pull that would have brought its rows never came.
+async function startOf(db, siteId, site, { since, newest }) {
+  const reset =
+    (await wasUndone(db, siteId, site, since)) || (await wasUndone(db, siteId, site, newest));
+  return { reset, from: since && !reset ? readCursor(since).seq : 0 };
 }
 
-export async function isFarBehind(db, siteId, sinceText) {
+export async function isFarBehind(db, siteId, asked) {
   const site = await readSite(db, siteId);
-  return site.seq - startOf(sinceText, site).from > SHORT_SPAN;
+  return site.seq - (await startOf(db, siteId, site, asked)).from > SHORT_SPAN;
+}
+
+// How fresh an answer is, so that a phone never lays it over newer rows.
+async function freshnessOf(db, siteId, site, newest) {
+  const reset = await wasUndone(db, siteId, site, newest);
+  return { cursor: writeCursor(site), ...(reset && { reset }) };
 }
 
 const placeOf = (site, seq) => ({
@@ -70,12 +77,14 @@ const placeOf = (site, seq) => ({
 });
 
 // What both forms of a page share. `rows` is what `readRows(span)` gives, unless nothing is new.
-export async function readSpan(db, siteId, sinceText, readRows, longest = PAGE_SPAN) {
+export async function readSpan(db, siteId, asked, readRows, longest = PAGE_SPAN) {
   const head = await readSite(db, siteId);
-  if (sinceText === writeCursor(head)) return { deleted: [], ...placeOf(head, head.seq) };
+  const isAtHead = (cursor) => cursor === writeCursor(head);
+  if ([asked.since, asked.newest || asked.since].every(isAtHead))
+    return { deleted: [], ...placeOf(head, head.seq) };
 
   return inSnapshot(db, siteId, async (reader, site, trx) => {
-    const { reset, from } = startOf(sinceText, site);
+    const { reset, from } = await startOf(trx, siteId, site, asked);
     const to = Math.min(from + longest, site.seq);
     const place = placeOf(site, to);
     const rows = await readRows({ reader, trx, siteId, from, to, more: place.more });
@@ -95,8 +104,8 @@ const NO_RECORDS = {
   ...Object.fromEntries(SITE_ENTITIES.map(({ table }) => [table, []])),
 };
 
-export async function readPage(db, siteId, sinceText) {
-  const { rows, ...page } = await readSpan(db, siteId, sinceText, async (span) => {
+export async function readPage(db, siteId, asked) {
+  const { rows, ...page } = await readSpan(db, siteId, asked, async (span) => {
     const lists = { jobs: await changedJobs(span) };
     for (const entity of SITE_ENTITIES) lists[entity.table] = await changedRecords(span, entity);
     return lists;
@@ -104,28 +113,27 @@ export async function readPage(db, siteId, sinceText) {
   return { ...NO_RECORDS, ...rows, ...page };
 }
 
-// `cursor` says how fresh the answer is, so that a phone never lays it over newer rows.
-export const readWholeJobs = (db, siteId, where) =>
-  inSnapshot(db, siteId, async (reader, site) => {
+export const readWholeJobs = (db, siteId, where, newest) =>
+  inSnapshot(db, siteId, async (reader, site, trx) => {
     const jobs = await reader.find('job', where);
     for (const job of jobs) {
       for (const { name, table } of JOB_ENTITIES) {
         job[table] = inOrder(name, await reader.find(name, { jobId: job.id }, { bulky: true }));
       }
     }
-    return { jobs, cursor: writeCursor(site) };
+    return { jobs, ...(await freshnessOf(trx, siteId, site, newest)) };
   });
 
 // Shaped like a page. The pull leaves out the batches of loads whose jobs are all closed.
-export const readWholeLoad = (db, siteId, id) =>
-  inSnapshot(db, siteId, async (reader, site) => ({
+export const readWholeLoad = (db, siteId, id, newest) =>
+  inSnapshot(db, siteId, async (reader, site, trx) => ({
     jobs: [],
     heatLoads: await reader.find('heatLoad', { id }),
     heatBatches: inOrder(
       'heatBatch',
       await reader.find('heatBatch', { loadId: id }, { bulky: true }),
     ),
-    cursor: writeCursor(site),
+    ...(await freshnessOf(trx, siteId, site, newest)),
   }));
 
 export const readSetup = (db, siteId) =>

@@ -10,10 +10,11 @@ import { Refusal } from '../../domain/refusal.js';
 import { stageDecision } from '../../domain/rules/approval.js';
 import { noJob } from '../../domain/rules/guards.js';
 import { statusMove } from '../../domain/rules/statusMove.js';
+import { TABLE_STEP } from '../../domain/tables/index.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { batchAnswer, pageAnswer, recordAnswer, setupAnswer, wholeJobAnswer } from './answers.js';
 import { readPage, readSetup, readWholeJobs, readWholeLoad } from './pages.js';
-import { anyObject, batchBody, changeId, describedBody, since } from './schemas.js';
+import { anyObject, batchBody, changeId, describedBody, newest, since } from './schemas.js';
 import { createTablePager } from './tablePages.js';
 import { createWriter } from './writer.js';
 
@@ -49,7 +50,8 @@ function addWriteRoutes(app, write) {
       schema,
       validatorCompiler: () => (value) => ({ value }),
       async handler(request, reply) {
-        const key = changeId.safeParse(request.headers['idempotency-key'] ?? v7());
+        const givenKey = request.headers['idempotency-key'];
+        const key = changeId.safeParse(givenKey ?? v7());
         if (!key.success) throw new Refusal(422, 'invalid', ruleWords.badKey);
         const { version } = request.query;
         const payload = {
@@ -57,7 +59,11 @@ function addWriteRoutes(app, write) {
           ...anyObject.safeParse(request.body).data,
           ...address(request.params),
         };
-        const { results } = await write(request.user, [{ id: key.data, entity, op, payload }]);
+        const { results } = await write({
+          user: request.user,
+          changes: [{ id: key.data, entity, op, payload }],
+          unrepeatable: !givenKey,
+        });
         const [{ id, status, record, ...refusal }] = results;
         return reply.code(status).send(record ?? refusal);
       },
@@ -114,7 +120,8 @@ async function refuseLongBatch({ body }) {
 const withoutRecord = ({ record, ...result }) => result;
 
 export async function recordRoutes(app) {
-  const write = createWriter(app.db);
+  const write = createWriter(app.db, app.now);
+  const about = () => ({ step: TABLE_STEP, now: new Date(app.now()).toISOString() });
   addWriteRoutes(app, write);
 
   const batch = {
@@ -127,46 +134,58 @@ export async function recordRoutes(app) {
     '/changes',
     { schema: batch, preValidation: refuseLongBatch },
     async ({ user, body }) => {
-      const answer = await write(user, body.changes, body.since && readCursor(body.since));
-      return body.brief ? { ...answer, results: answer.results.map(withoutRecord) } : answer;
+      const { changes, brief, step } = body;
+      if (step > TABLE_STEP) throw new Refusal(426, 'server_behind', ruleWords.serverBehind);
+      const answer = await write({
+        user,
+        changes,
+        brief,
+        since: body.since && readCursor(body.since),
+      });
+      if (brief) answer.results = answer.results.map(withoutRecord);
+      return { ...answer, ...about() };
     },
   );
 
-  const querystring = z.object({
+  const freshness = z.object({ newest });
+  const querystring = freshness.extend({
     since: since.optional(),
     number: textSchema().optional(),
     form: z.literal('tables').optional().describe('Answer with `tables` in place of the lists'),
   });
   const summary = 'What changed since a cursor, or the job with a number';
   const page = { tags: ['Sync'], summary, querystring, answer: pageAnswer };
-  const answerInTables = createTablePager(app.db);
+  const answerInTables = createTablePager(app.db, about);
   app.get('/jobs', { schema: page }, async (request, reply) => {
     const { user, query } = request;
     if (query.number !== undefined) {
-      return readWholeJobs(app.db, user.siteId, { jobKey: jobKeyOf(query.number) });
+      return readWholeJobs(app.db, user.siteId, { jobKey: jobKeyOf(query.number) }, query.newest);
     }
     if (query.form) return answerInTables(request, reply);
-    return { ...(await readPage(app.db, user.siteId, query.since)), user };
+    return { ...(await readPage(app.db, user.siteId, query)), ...about(), user };
   });
 
   const wholeJob = {
     tags: ['Jobs'],
     summary: 'A job with its stages, history and entries',
+    querystring: freshness,
     answer: wholeJobAnswer,
   };
-  app.get('/jobs/:id', { schema: wholeJob }, async ({ user, params }) => {
-    const { jobs, cursor } = await readWholeJobs(app.db, user.siteId, { id: jobIdIn(params.id) });
+  app.get('/jobs/:id', { schema: wholeJob }, async ({ user, params, query }) => {
+    const where = { id: jobIdIn(params.id) };
+    const { jobs, ...fresh } = await readWholeJobs(app.db, user.siteId, where, query.newest);
     if (jobs.length === 0) throw noJob();
-    return { ...jobs[0], cursor };
+    return { ...jobs[0], ...fresh };
   });
 
   const wholeLoad = {
     tags: ['Entries'],
     summary: 'A furnace cycle with all of its readings',
     params: z.object({ id: idSchema }),
+    querystring: freshness,
   };
-  app.get('/heat-loads/:id', { schema: wholeLoad }, async ({ user, params }) => {
-    const answer = await readWholeLoad(app.db, user.siteId, params.id);
+  app.get('/heat-loads/:id', { schema: wholeLoad }, async ({ user, params, query }) => {
+    const answer = await readWholeLoad(app.db, user.siteId, params.id, query.newest);
     if (answer.heatLoads.length > 0) return answer;
     throw new Refusal(404, 'gone', ruleWords.gone(entityNamed('heatLoad').label));
   });

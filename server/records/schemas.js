@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { readCursor } from '../../domain/cursor.js';
 import { idSchema, instantSchema, textSchema } from '../../domain/fields.js';
 import { LIMITS } from '../../domain/limits.js';
+import { ROLES } from '../../domain/roles.js';
 import { ruleWords } from '../../locales/workflow.js';
 
 // An approval lists every unsent change to its stage.
@@ -19,8 +20,13 @@ const earlierIds = z
   .meta({ type: 'array', items: { type: 'string' }, maxItems: MOST_AFTER });
 export const anyObject = z.record(z.string(), z.unknown());
 export const since = textSchema().refine((text) => !text || readCursor(text), ruleWords.badCursor);
+export const newest = since.optional().describe('The newest cursor in any answer so far');
 
 const batch = z.object({
+  step: z
+    .int()
+    .optional()
+    .describe("The sender's table step. A server that is behind it takes nothing"),
   since: since.optional().describe('The last cursor, so that a restore is noticed before writing'),
   brief: z.boolean().optional().describe('Leave `record` out of the results'),
   changes: z
@@ -33,6 +39,17 @@ const batch = z.object({
         after: earlierIds.optional(),
         at: instantSchema.optional().describe('When it was recorded'),
         seenAt: instantSchema.optional().describe('The `updatedAt` that an edit was made on'),
+        saw: anyObject
+          .optional()
+          .describe('The values that an action counts on, whatever the version'),
+        author: z
+          .object({ id: idSchema, role: z.enum(ROLES) })
+          .optional()
+          .describe('Whose work it is, when a supervisor sends it for them'),
+        lapsed: z
+          .boolean()
+          .optional()
+          .describe("Its author's access ended before it could be sent"),
         resent: z.boolean().optional().describe('Sent again after a restore'),
       }),
     )

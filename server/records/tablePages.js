@@ -68,20 +68,20 @@ async function readTables(span) {
   return tables;
 }
 
-async function pageText(db, user, since, longest) {
-  const { rows = [], ...page } = await readSpan(db, user.siteId, since, readTables, longest);
-  return writeTablePage(rows, { ...page, user });
+async function pageText(db, user, asked, longest, about) {
+  const { rows = [], ...page } = await readSpan(db, user.siteId, asked, readTables, longest);
+  return writeTablePage(rows, { ...page, ...about(), user });
 }
 
-/** Answers a route's handler. */
-export function createTablePager(db) {
+/** Answers a route's handler. `about()` gives what every sync answer says of the server. */
+export function createTablePager(db, about) {
   let line = Promise.resolve();
   let waiting = 0;
 
   return async ({ user, query, headers }, reply) => {
     reply.type('application/json');
-    const read = () => pageText(db, user, query.since, waiting > 1 ? CROWDED_SPAN : undefined);
-    if (!(await isFarBehind(db, user.siteId, query.since))) return read();
+    const read = () => pageText(db, user, query, waiting > 1 ? CROWDED_SPAN : undefined, about);
+    if (!(await isFarBehind(db, user.siteId, query))) return read();
     // Long pages are made and shrunk one at a time, which bounds the memory that a crowd of new
     // phones can take, and lets saves through in between.
     const shrink = new Negotiator({ headers }).encoding(['gzip']);

@@ -24,5 +24,10 @@ export function keepQueries(sqlite) {
     getAllAsync,
     execAsync: (sql) => sqlite.execAsync(sql),
     runAsync: (sql, values) => sqlite.runAsync(sql, values),
+    async closeAsync() {
+      for (const statement of [...idle.values()].flat()) await statement.finalizeAsync();
+      idle.clear();
+      await sqlite.closeAsync();
+    },
   };
 }

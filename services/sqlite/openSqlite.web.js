@@ -16,6 +16,10 @@ const openOrGiveUp = (name) =>
   });
 
 export async function openSqlite(name) {
+  // A private window has no file system, and each browser says so in its own way.
+  await navigator.storage?.getDirectory().catch((cause) => {
+    throw new Error(storeWords.privateWindow, { cause });
+  });
   await filesFree();
   const sqlite = await openOrGiveUp(name);
   // There is no shared memory here, so the write-ahead log works only under an exclusive lock.

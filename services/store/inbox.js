@@ -1,22 +1,13 @@
 // Taking in what the server sends: a page and its cursor commit together.
-import { readCursor, writeCursor } from '../../domain/cursor.js';
+import { readCursor } from '../../domain/cursor.js';
 import { ENTITIES, JOB_ENTITIES, SITE_ENTITIES } from '../../domain/entities/index.js';
 import { EVERYTHING } from './connection.js';
-import { readValue, writeValue } from './keyValues.js';
 import { QUEUE_TOPIC } from './pending.js';
-import { underPredictions } from './prediction.js';
+import { hearOf, movePlace, readPlace } from './place.js';
+import { layAllAgain, underPredictions } from './prediction.js';
 import { keysIn, writeRows, writeTable } from './tables.js';
 
 const KEPT_FOR_RESEND_MS = 30 * 24 * 60 * 60 * 1000;
-
-export const readSince = async (tx) => (await readValue(tx, 'cursor')) ?? '';
-
-const startOf = (cursor) => writeCursor({ ...readCursor(cursor), seq: 0 });
-
-// A phone that has not pulled yet must still notice a restore.
-export async function adoptEpoch(tx, cursor) {
-  if (!(await readSince(tx))) await writeValue(tx, 'cursor', startOf(cursor));
-}
 
 // A newer server may send entities that this release has no table for.
 const known = (list = []) => list.filter(({ entity }) => ENTITIES.has(entity));
@@ -52,7 +43,7 @@ export async function takePage(tx, page, now) {
   const seen = page.more
     ? []
     : await tx.all(
-        `UPDATE pendingChanges SET state = 'done'
+        `UPDATE savedChanges SET state = 'done'
          WHERE state = 'sent' AND visibleAt <= ? RETURNING lane`,
         readCursor(page.cursor).seq,
       );
@@ -61,41 +52,50 @@ export async function takePage(tx, page, now) {
     page,
     seen.map(({ lane }) => lane),
   );
-  await writeValue(tx, 'cursor', page.cursor);
-  if (!page.more) await writeValue(tx, 'lastSyncAt', new Date(now).toISOString());
+  const caughtUp = !page.more && { syncedAt: new Date(now).toISOString() };
+  await hearOf(tx, page.head, { since: page.cursor, ...caughtUp });
 }
 
-// Jobs fetched ahead of the pull. False if the pull has passed them, or the epoch has changed.
-export async function takeAhead(tx, answer) {
-  await adoptEpoch(tx, answer.cursor);
-  const [mine, theirs] = [readCursor(await readSince(tx)), readCursor(answer.cursor)];
-  if (mine.epoch !== theirs.epoch || mine.seq > theirs.seq) return false;
+/**
+ * A job or a load fetched ahead of the pull, by a request that named the cursor `asked`. False if the
+ * pull has passed it, or if the server may have been restored.
+ */
+export async function takeAhead(tx, answer, asked) {
+  const { since, newest } = await readPlace(tx);
+  const [theirs, mine] = [answer.cursor, newest].map(readCursor);
+  const unchecked = newest !== asked && mine?.epoch !== theirs.epoch;
+  if (answer.reset || unchecked || readCursor(since)?.seq > theirs.seq) return false;
   await takeRows(tx, answer);
+  await hearOf(tx, answer.cursor);
   return true;
+}
+
+/** Empties the record tables. The queue and drafts stay. */
+export async function forgetRecords(tx) {
+  const tables = [...ENTITIES.values()].map(({ table }) => table);
+  for (const table of [...tables, 'touches', 'serverCopies'])
+    await tx.run(`DELETE FROM "${table}"`);
+  await movePlace(tx, { since: '', syncedAt: null });
+  tx.changed.add(EVERYTHING);
 }
 
 // The server was restored: forget its rows, and queue again all that it may have lost.
 export async function startOver(tx, cursor, now) {
-  const tables = [...ENTITIES.values()].map(({ table }) => table);
-  for (const table of [...tables, 'touches', 'serverCopies'])
-    await tx.run(`DELETE FROM "${table}"`);
+  await forgetRecords(tx);
   await tx.run(
-    `UPDATE pendingChanges SET state = 'queued', tries = 0, resentAt = ? WHERE state != 'review'`,
+    `UPDATE savedChanges SET state = 'queued', tries = 0, resentAt = ? WHERE state != 'review'`,
     now,
   );
-  await writeValue(tx, 'cursor', startOf(cursor));
-  const queued = await tx.all(`SELECT DISTINCT lane FROM pendingChanges WHERE state = 'queued'`);
-  await underPredictions(tx, () => queued.map(({ lane }) => lane));
-  tx.changed.add(EVERYTHING).add(QUEUE_TOPIC);
+  await movePlace(tx, { newest: cursor });
+  await layAllAgain(tx);
+  tx.changed.add(QUEUE_TOPIC);
 }
 
 export const forgetOldChanges = (tx, now) =>
   tx.run(
-    `DELETE FROM pendingChanges WHERE state = 'done' AND settledAt < ?`,
+    `DELETE FROM savedChanges WHERE state = 'done' AND settledAt < ?`,
     now - KEPT_FOR_RESEND_MS,
   );
 
 export const hasSent = async (tx) =>
-  (await tx.all(`SELECT 1 FROM pendingChanges WHERE state = 'sent' LIMIT 1`)).length > 0;
-
-export const readLastSync = (tx) => readValue(tx, 'lastSyncAt');
+  (await tx.all(`SELECT 1 FROM savedChanges WHERE state = 'sent' LIMIT 1`)).length > 0;

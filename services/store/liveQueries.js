@@ -4,8 +4,9 @@ import { readCard } from './card.js';
 import { EVERYTHING } from './connection.js';
 import { countJobs, listJobs, readJobList } from './jobList.js';
 import { readValue, rememberedKeyOf } from './keyValues.js';
-import { QUEUE_TOPIC, countUnsent, readJobMark, readMarks, readUnsent } from './pending.js';
+import { QUEUE_TOPIC } from './pending.js';
 import { tableReader, topicOf } from './tables.js';
+import { countUnsent, readJobMark, readMarks, readUnsent } from './unsent.js';
 
 export function createReader(connection, onTopic = () => {}) {
   function ask(topic, question) {

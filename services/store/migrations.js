@@ -1,6 +1,9 @@
-// The phone's database, in frozen steps. SQLite's user_version counts those applied.
+// The phone's database, in frozen steps. Steps only add, so an app that is rolled back still opens it.
 import { indexesOf, TABLE_STEPS } from '../../domain/tables/index.js';
-import { storeWords } from '../../locales/store.js';
+import { readValue, writeValue } from './keyValues.js';
+
+// Release 0.1.0 refuses a store whose user_version is past this, so later steps are counted apart.
+const FIRST_RELEASE_STEP = 4;
 
 const SQL_TYPES = {
   text: 'TEXT',
@@ -62,14 +65,25 @@ const OWN_SQL = {
     CREATE INDEX jobs_counted ON jobs (
       status, currentStage, jobKey,
       jobKey || char(10) || partDescription || char(10) || coalesce(customerRef, ''))`,
+  // The queue leaves pendingChanges, or a 0.1.0 app would send it without the fields that it lacks.
+  'safe-sync': `
+    CREATE TABLE savedChanges (
+      position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, state TEXT NOT NULL,
+      entity TEXT, op TEXT, "after" TEXT, at TEXT, tries INTEGER NOT NULL DEFAULT 0,
+      lane TEXT, recordId TEXT, authorId TEXT, authorRole TEXT, senderId TEXT, size INTEGER,
+      step INTEGER, urgent INTEGER, lapsed INTEGER,
+      code TEXT, message TEXT, visibleAt INTEGER, settledAt INTEGER, resentAt INTEGER,
+      seenAt TEXT, saw TEXT, base TEXT, patch TEXT, payload TEXT);
+    CREATE INDEX savedChanges_state ON savedChanges (state, position)`,
 };
 
-export async function migrateStore(db) {
-  const [{ user_version: applied }] = await db.getAllAsync('PRAGMA user_version');
-  if (applied > TABLE_STEPS.length) throw new Error(storeWords.newerRelease);
+export async function migrateStore(tx, sqlite) {
+  const [{ user_version: early }] = await tx.all('PRAGMA user_version');
+  const applied = (early > 0 && (await readValue(tx, 'tableStep'))) || early;
+  if (applied >= TABLE_STEPS.length) return;
   for (const step of TABLE_STEPS.slice(applied)) {
-    await db.execAsync(`${sqlOf(step)};${OWN_SQL[step.name] ?? ''}`);
+    await sqlite.execAsync(`${sqlOf(step)};${OWN_SQL[step.name] ?? ''}`);
   }
-  if (applied < TABLE_STEPS.length)
-    await db.execAsync(`PRAGMA user_version = ${TABLE_STEPS.length}`);
+  await sqlite.execAsync(`PRAGMA user_version = ${FIRST_RELEASE_STEP}`);
+  await writeValue(tx, 'tableStep', TABLE_STEPS.length);
 }

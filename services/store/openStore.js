@@ -1,15 +1,22 @@
 // One site's records on this phone. Screens read and save here, and never wait for the network.
+import { entityNamed } from '../../domain/entities/index.js';
+import { openClock } from './clock.js';
 import { connect } from './connection.js';
-import { forgetOldChanges } from './inbox.js';
+import { withPlainFaults } from './faults.js';
 import { migrateStore } from './migrations.js';
 import { draftKeyOf, readValue, rememberedKeyOf, writeValue } from './keyValues.js';
-import { dropFromReview } from './pending.js';
+import { admit, discardFor, endAccess, sendFor } from './people.js';
 import { createReader, watch } from './liveQueries.js';
-import { applyAgain } from './review.js';
+import { applyAgain, discard } from './review.js';
 import { createRightOfWay } from './rightOfWay.js';
 import { saveChange } from './saving.js';
+import { upgradeStore } from './upgrade.js';
 
-export async function openStore(sqlite, { newId, now = Date.now }) {
+export async function openStore(
+  database,
+  { newId, now: deviceNow = () => Date.now(), ticks = () => performance.now(), onDamage },
+) {
+  const sqlite = withPlainFaults(database, onDamage);
   await sqlite.execAsync('PRAGMA journal_mode = WAL');
   // A long insert would otherwise keep its undo log in a temporary file.
   await sqlite.execAsync('PRAGMA temp_store = MEMORY');
@@ -20,9 +27,11 @@ export async function openStore(sqlite, { newId, now = Date.now }) {
   const connection = connect(sqlite);
   const { read, write } = connection;
   await write(async (tx) => {
-    await migrateStore(sqlite);
-    await forgetOldChanges(tx, now());
+    await migrateStore(tx, sqlite);
+    await upgradeStore(tx);
   });
+  const clock = await openClock(connection, deviceNow, ticks);
+  const instant = () => new Date(clock.now()).toISOString();
 
   const reader = createReader(connection);
   const way = createRightOfWay();
@@ -35,9 +44,9 @@ export async function openStore(sqlite, { newId, now = Date.now }) {
   }
 
   function stamp({ entity, op, payload, seen }) {
-    const id = op === 'create' && !payload.id ? { id: newId() } : {};
-    const at = new Date(now()).toISOString();
-    return { id: newId(), at, entity, op, payload: { ...payload, ...id }, seen };
+    const idOfNew = () => entityNamed(entity)?.idFor?.(payload) ?? newId();
+    const id = op === 'create' && !payload.id ? { id: idOfNew() } : {};
+    return { id: newId(), at: instant(), entity, op, payload: { ...payload, ...id }, seen };
   }
 
   // All or none. The form's draft goes in the same transaction, so a crash cannot save it twice.
@@ -56,13 +65,22 @@ export async function openStore(sqlite, { newId, now = Date.now }) {
     card: (where) => way.take(() => reader.card(where)),
     giveWay: way.give,
     connection,
-    now,
+    clock,
+    now: clock.now,
     watch: watchFromNow,
     saveAll,
     save: async (author, change) => (await saveAll(author, [change], change.draftKey))[0],
     applyAgain: (author, changeId, edits) =>
-      write((tx) => applyAgain(tx, author, { changeId, edits, newId })),
-    discard: (changeId) => write((tx) => dropFromReview(tx, [changeId])),
+      write((tx) => applyAgain(tx, author, { changeId, edits, newId, at: instant() })),
+    discard: (changeId) => write((tx) => discard(tx, changeId)),
+    admit: (userId) => write((tx) => admit(tx, userId)),
+    async endAccess(userId) {
+      if (!(await write((tx) => endAccess(tx, userId)))) return;
+      // Deleted rows otherwise linger in the file. A full disk may forbid this, and that is no fault.
+      await read(() => sqlite.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => {});
+    },
+    sendFor: (supervisor, authorId) => write((tx) => sendFor(tx, supervisor, authorId)),
+    discardFor: (supervisor, authorId) => write((tx) => discardFor(tx, supervisor, authorId)),
     remember: (key, value) => write((tx) => writeValue(tx, rememberedKeyOf(key), value)),
     drafts: {
       get: (key) => read((tx) => readValue(tx, draftKeyOf(key))),

@@ -3,8 +3,8 @@ import { readCursor } from '../../domain/cursor.js';
 import { LIMITS } from '../../domain/limits.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { asList, IN_LIST } from './connection.js';
-import { adoptEpoch, readSince } from './inbox.js';
-import { dependentsOf, readChanges, updateChanges } from './pending.js';
+import { dependentsOf, isHandledBy, readChanges, UNDERSTOOD, updateChanges } from './pending.js';
+import { hearOf, readPlace } from './place.js';
 import { underPredictions } from './prediction.js';
 
 // Small enough to get through a weak signal before the time-out.
@@ -12,17 +12,24 @@ const BATCH_BYTES = 1024 * 1024;
 const BYTES_PER_ID = 40;
 const RESEND_PATIENCE_MS = 24 * 60 * 60 * 1000;
 
-const queuedHeads = (tx) =>
-  readChanges(tx, { columns: 'id, lane, authorId, "after", size', where: `state = 'queued'` });
+const HEAD = `id, lane, authorId, senderId, "after", size, urgent, resentAt, ${UNDERSTOOD} AS understood`;
+const queuedHeads = (tx) => readChanges(tx, { columns: HEAD, where: `state = 'queued'` });
 
-// An author's changes keep their order within a lane, and wait for those they build on.
-function pick(queued, authorId, mayGo) {
+// A person's changes keep their order within a lane, and wait for those they build on. One that waits
+// for a colleague, who may never come back, holds up only what builds on it.
+function pick(queued, userId, mayGo) {
+  const notOurs = queued.filter((change) => !isHandledBy(change, userId) || !change.understood);
   const waiting = new Set(queued.map(({ id }) => id));
+  const ids = notOurs.map(({ id }) => id);
+  const setAside = new Set([...ids, ...dependentsOf(ids, queued).map(({ id }) => id)]);
   const heldLanes = new Set();
   const picked = [];
   let bytes = 0;
   for (const change of queued) {
-    if (change.authorId !== authorId || heldLanes.has(change.lane)) continue;
+    if (setAside.has(change.id)) continue;
+    // A resend is history, and keeps its place.
+    const passes = change.urgent && !change.resentAt;
+    if (heldLanes.has(change.lane) && !passes) continue;
     if (change.after.some((id) => waiting.has(id)) || !mayGo(change.lane, picked[0]?.lane)) {
       heldLanes.add(change.lane);
       continue;
@@ -35,15 +42,17 @@ function pick(queued, authorId, mayGo) {
   return picked;
 }
 
-export async function nextBatch(tx, authorId, mayGo, now) {
-  const ids = pick(await queuedHeads(tx), authorId, mayGo).map(({ id }) => id);
+const SENT =
+  'id, entity, op, payload, "after", at, seenAt, saw, lapsed, authorId, authorRole, lane, tries, resentAt';
+
+export async function nextBatch(tx, userId, mayGo, now) {
+  const ids = pick(await queuedHeads(tx), userId, mayGo).map(({ id }) => id);
   if (ids.length === 0) return { changes: [] };
-  const columns = 'id, entity, op, payload, "after", at, seenAt, lane, tries, resentAt';
-  const changes = await readChanges(tx, { columns, where: `id ${IN_LIST}` }, asList(ids));
+  const changes = await readChanges(tx, { columns: SENT, where: `id ${IN_LIST}` }, asList(ids));
   for (const change of changes) {
     change.resent = change.resentAt !== null && now - change.resentAt < RESEND_PATIENCE_MS;
   }
-  return { changes, since: await readSince(tx) };
+  return { changes, ...(await readPlace(tx)) };
 }
 
 export const countTry = (tx, ids, message) =>
@@ -58,13 +67,9 @@ const sendToReview = (tx, ids, { code, message }) =>
     message,
   );
 
-// `refused` are the server's results. Whatever builds on one of them follows it to review.
-export async function settleBatch(tx, { accepted, refused, cursor, now }) {
-  await adoptEpoch(tx, cursor);
-  const sent = { set: `state = 'sent', visibleAt = ?, settledAt = ?`, state: 'queued' };
-  await updateChanges(tx, accepted, sent, readCursor(cursor).seq, now);
+/** `refused` are { id, code, message }. Whatever builds on one of them follows it to review. */
+export async function refuseChanges(tx, refused) {
   if (refused.length === 0) return;
-
   const queued = await queuedHeads(tx);
   const refusedIds = refused.map(({ id }) => id);
   const dependents = dependentsOf(refusedIds, queued).map(({ id }) => id);
@@ -77,4 +82,11 @@ export async function settleBatch(tx, { accepted, refused, cursor, now }) {
   await underPredictions(tx, () =>
     queued.filter(({ id }) => leaving.has(id)).map(({ lane }) => lane),
   );
+}
+
+export async function settleBatch(tx, { accepted, refused, cursor, now }) {
+  await hearOf(tx, cursor);
+  const sent = { set: `state = 'sent', visibleAt = ?, settledAt = ?`, state: 'queued' };
+  await updateChanges(tx, accepted, sent, readCursor(cursor).seq, now);
+  await refuseChanges(tx, refused);
 }

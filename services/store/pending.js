@@ -1,17 +1,20 @@
-// The PendingChange table. A change's `state` is one of:
+// The queue, which the specification calls PendingChange. A change's `state` is one of:
 //   queued  not yet accepted by the server
 //   sent    accepted, and laid over the tables until a pull brings its rows
 //   done    kept for a while, in case the server is restored from a backup
 //   review  refused, and waiting for its author to apply it again or discard it
+import { TABLE_STEP } from '../../domain/tables/index.js';
 import { asList, IN_LIST } from './connection.js';
 
 export const QUEUE_TOPIC = 'queue';
-const STUCK_AFTER_TRIES = 5;
 
-const JSON_COLUMNS = ['payload', 'after', 'patch'];
+// What a newer app saved, before a rollback, is kept untouched until that app is back.
+export const UNDERSTOOD = `coalesce(step, 0) <= ${TABLE_STEP}`;
+
+const JSON_COLUMNS = ['payload', 'after', 'patch', 'saw', 'base'];
 
 export async function readChanges(tx, { columns = '*', where }, ...values) {
-  const sql = `SELECT ${columns} FROM pendingChanges WHERE ${where} ORDER BY position`;
+  const sql = `SELECT ${columns} FROM savedChanges WHERE ${where} ORDER BY position`;
   const changes = await tx.all(sql, ...values);
   for (const change of changes) {
     for (const name of JSON_COLUMNS) if (change[name]) change[name] = JSON.parse(change[name]);
@@ -22,8 +25,8 @@ export async function readChanges(tx, { columns = '*', where }, ...values) {
 export async function queueChange(tx, row) {
   const names = Object.keys(row);
   await tx.run(
-    `INSERT INTO pendingChanges (state, "${names.join('","')}")
-     VALUES ('queued', ${names.map(() => '?')})`,
+    `INSERT INTO savedChanges (state, step, "${names.join('","')}")
+     VALUES ('queued', ${TABLE_STEP}, ${names.map(() => '?')})`,
     ...Object.values(row),
   );
   tx.changed.add(QUEUE_TOPIC);
@@ -31,15 +34,19 @@ export async function queueChange(tx, row) {
 
 export async function updateChanges(tx, ids, { set, state }, ...values) {
   if (ids.length === 0) return;
-  const sql = `UPDATE pendingChanges SET ${set} WHERE id ${IN_LIST} AND +state = '${state}'`;
+  const sql = `UPDATE savedChanges SET ${set} WHERE id ${IN_LIST} AND +state = '${state}'`;
   await tx.run(sql, ...values, asList(ids));
   tx.changed.add(QUEUE_TOPIC);
 }
 
 export async function dropFromReview(tx, ids) {
-  await tx.run(`DELETE FROM pendingChanges WHERE id ${IN_LIST} AND +state = 'review'`, asList(ids));
+  await tx.run(`DELETE FROM savedChanges WHERE id ${IN_LIST} AND +state = 'review'`, asList(ids));
   tx.changed.add(QUEUE_TOPIC);
 }
+
+/** Theirs to send and to review: their own, and what they took over as a supervisor. */
+export const isHandledBy = (change, userId) =>
+  change.authorId === userId || change.senderId === userId;
 
 // The changes in `candidates` that build on any of `ids`, however indirectly.
 export function dependentsOf(ids, candidates) {
@@ -48,48 +55,4 @@ export function dependentsOf(ids, candidates) {
     ({ id, after }) =>
       !roots.has(id) && after.some((earlier) => roots.has(earlier)) && roots.add(id),
   );
-}
-
-const markOf = ({ state, tries }) =>
-  state === 'review' ? 'review' : tries >= STUCK_AFTER_TRIES ? 'stuck' : 'local';
-
-export async function readUnsent(tx) {
-  const changes = await readChanges(tx, { where: `state IN ('queued', 'review')` });
-  return changes.map((change) => ({ ...change, mark: markOf(change) }));
-}
-
-// By record id. A record with no mark is synced.
-export async function readMarks(tx) {
-  const rows = await tx.all(`
-    SELECT recordId, state, tries FROM pendingChanges WHERE state IN ('queued', 'review')
-    UNION ALL SELECT touches.recordId, state, tries FROM touches
-      JOIN pendingChanges ON id = changeId WHERE effect = 'created' AND +state = 'queued'`);
-  const marks = new Map();
-  for (const row of rows)
-    if (marks.get(row.recordId) !== 'review') marks.set(row.recordId, markOf(row));
-  return marks;
-}
-
-// The gravest mark among everything unsent on one job.
-export async function readJobMark(tx, jobId) {
-  const [worst] = await tx.all(
-    `SELECT state, tries FROM pendingChanges WHERE state IN ('queued', 'review') AND lane = ?
-     ORDER BY state = 'review' DESC, tries DESC LIMIT 1`,
-    jobId,
-  );
-  return worst ? markOf(worst) : 'synced';
-}
-
-export async function countUnsent(tx, userId) {
-  const [counts] = await tx.all(
-    `SELECT count(*) FILTER (WHERE mine AND state = 'queued') AS queued,
-       count(*) FILTER (WHERE mine AND state = 'queued' AND tries >= ?) AS stuck,
-       count(*) FILTER (WHERE mine AND state = 'review') AS review,
-       count(*) FILTER (WHERE NOT mine) AS others
-     FROM (SELECT authorId = ? AS mine, state, tries FROM pendingChanges
-       WHERE state IN ('queued', 'review'))`,
-    STUCK_AFTER_TRIES,
-    userId,
-  );
-  return counts;
 }

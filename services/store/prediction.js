@@ -1,9 +1,11 @@
 // Lays unsent changes over the server's rows, and lifts them off again when those rows change.
 // `serverCopies` holds what each predicted row covers; `touches` says which change wrote it.
-import { decideChange, isDecision } from '../../domain/rules/decide.js';
+import { ENTITIES } from '../../domain/entities/index.js';
+import { isDecision } from '../../domain/rules/changes.js';
+import { startSeries } from '../../domain/rules/decide.js';
 import { WriteBuffer } from '../../domain/rules/WriteBuffer.js';
 import { asList, IN_LIST, insertAll } from './connection.js';
-import { readChanges } from './pending.js';
+import { readChanges, UNDERSTOOD } from './pending.js';
 import { tableReader, writeRows } from './tables.js';
 
 function effectOf({ before, after }) {
@@ -47,22 +49,11 @@ async function keepTyped(buffer, change) {
   }));
 }
 
-async function predictAgain(buffer, change) {
-  try {
-    const actor = { id: change.authorId, role: change.authorRole };
-    return (await decideChange(buffer, change, { actor, replaying: true })).writes;
-  } catch {
-    // Between pages a job may lack a stage, or a reading its gauge. Failing here would undo the
-    // page, and the next pull would fail on it again. A database fault still does undo it.
-    return keepTyped(buffer, change);
-  }
-}
-
 // The lanes that `ids` (of lanes or records) concern, with every lane that shares a row with those.
 async function lanesAround(tx, ids) {
   const links = await tx.all(`
     SELECT lane, recordId FROM touches UNION
-    SELECT lane, recordId FROM pendingChanges WHERE state IN ('queued', 'sent')`);
+    SELECT lane, recordId FROM savedChanges WHERE state IN ('queued', 'sent')`);
   const reached = new Set(links.length > 0 ? ids() : []);
   const lanes = new Set();
   for (let size = -1; size < reached.size;) {
@@ -85,7 +76,9 @@ async function lift(tx, lanes) {
   await tx.run(`DELETE FROM touches WHERE lane ${IN_LIST}`, lanes);
   await writeRows(
     tx,
-    rows.map(({ entity, id, copy }) => ({ entity, id, after: JSON.parse(copy) })),
+    rows
+      .filter(({ entity }) => ENTITIES.has(entity))
+      .map(({ entity, id, copy }) => ({ entity, id, after: JSON.parse(copy) })),
   );
 }
 
@@ -105,14 +98,23 @@ async function withStoredRows(reader, writes) {
 }
 
 async function layAgain(tx, lanes) {
-  const where = `state IN ('queued', 'sent') AND lane ${IN_LIST}`;
+  const where = `state IN ('queued', 'sent') AND lane ${IN_LIST} AND ${UNDERSTOOD}`;
   const buffer = new WriteBuffer(tableReader(tx));
   const touches = [];
-  for (const change of await readChanges(tx, { where }, lanes)) {
-    const writes = await predictAgain(buffer, change);
+  function keep(writes, change) {
     for (const write of writes) buffer.keep(write);
     touches.push(...touchesOf(change, writes));
   }
+  const series = startSeries(buffer, keep);
+  for (const change of await readChanges(tx, { where }, lanes)) {
+    const actor = { id: change.authorId, role: change.authorRole };
+    // Between pages a job may lack a stage, or a reading its gauge. Failing here would undo the
+    // page, and the next pull would fail on it again. A database fault still does undo it.
+    await series
+      .decide(change, { actor, replaying: true })
+      .catch(async () => keep(await keepTyped(buffer, change), change));
+  }
+  await series.finish();
   await storePrediction(tx, await withStoredRows(buffer.reader, buffer.writes), touches);
 }
 
@@ -122,4 +124,10 @@ export async function underPredictions(tx, ids, action) {
   if (lanes.size > 0) await lift(tx, asList(lanes));
   await action?.();
   if (lanes.size > 0) await layAgain(tx, asList(lanes));
+}
+
+export async function layAllAgain(tx) {
+  const rows = await tx.all(`SELECT lane FROM savedChanges WHERE state IN ('queued', 'sent')
+    UNION SELECT lane FROM touches`);
+  await underPredictions(tx, () => rows.map(({ lane }) => lane));
 }

@@ -1,9 +1,11 @@
 // Sends the signed-in person's queued changes, a batch at a time.
 import { readCursor } from '../../domain/cursor.js';
+import { TABLE_STEP } from '../../domain/tables/index.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { Unreachable } from '../api/client.js';
 import { startOver } from '../store/inbox.js';
 import { countTry, nextBatch, settleBatch } from '../store/outbox.js';
+import { contact } from './contact.js';
 
 const PUSH_TIMEOUT_MS = 60_000;
 
@@ -11,14 +13,25 @@ const idsOf = (changes) => changes.map(({ id }) => id);
 const isRefusal = ({ status, final }) => status >= 400 && status < 500 && final !== false;
 const isUndecided = (result) => result.status >= 300 && !isRefusal(result);
 
-async function post(api, { changes, since }) {
-  const wire = changes.map(({ id, entity, op, payload, after, at, seenAt, resent }) => ({
+const onWire =
+  (userId) =>
+  ({ id, entity, op, payload, after, at, seenAt, saw, ...rest }) => ({
     ...{ id, entity, op, payload, after, at },
     ...(seenAt && { seenAt }),
-    ...(resent && { resent }),
-  }));
+    ...(saw && { saw }),
+    ...(rest.resent && { resent: true }),
+    ...(rest.lapsed && { lapsed: true }),
+    ...(rest.authorId !== userId && { author: { id: rest.authorId, role: rest.authorRole } }),
+  });
+
+async function post({ api, userId }, { changes, newest }) {
   // The next pull brings the saved records.
-  const body = { since, brief: true, changes: wire };
+  const body = {
+    step: TABLE_STEP,
+    since: newest,
+    brief: true,
+    changes: changes.map(onWire(userId)),
+  };
   const answer = await api.post('/changes', body, { timeout: PUSH_TIMEOUT_MS });
   const whole = answer.reset || changes.every(({ id }, n) => answer.results?.[n]?.id === id);
   if (!whole || !readCursor(answer.cursor)) throw new Unreachable();
@@ -47,19 +60,22 @@ async function onResults({ store, backOff, onRefused }, changes, { results, curs
   if (refused.length > 0) onRefused?.(refused);
 }
 
+/** False if changes wait because the server is not known to have the tables for them. */
 export async function push(link) {
-  const { store, api, userId, backOff } = link;
+  const { store, userId, backOff } = link;
   // Each change goes once a round, however long the round takes.
   const tried = new Set();
   const mayGo = (lane, leader) => !tried.has(lane) && backOff.mayGo(lane, leader);
   while (!link.stopped) {
     const batch = await store.connection.read((tx) => nextBatch(tx, userId, mayGo, store.now()));
     const { changes } = batch;
-    if (changes.length === 0) return;
+    if (changes.length === 0) break;
+    if (!(batch.serverStep >= TABLE_STEP)) return false;
     let answer;
     try {
-      answer = await post(api, batch);
+      answer = await contact(link, () => post(link, batch));
     } catch (error) {
+      if (error.code === 'server_behind') return false;
       await onFailure(link, changes, error);
     }
     if (answer?.reset) {
@@ -72,4 +88,5 @@ export async function push(link) {
       if (!result || isUndecided(result)) tried.add(lane);
     });
   }
+  return true;
 }

@@ -4,17 +4,32 @@ import { createBackOff } from './backOff.js';
 import { pullPage } from './pull.js';
 import { push } from './push.js';
 
-// `onState` is given any of { syncing, reachable, progress, lastSyncAt, error }.
-export function createSync({ isOnline = () => true, onState = () => {}, ticks, ...session }) {
-  const link = { ...session, isOnline, backOff: createBackOff(ticks), stopped: false };
+// `onState` is given any of { syncing, reachable, progress, lastSyncAt, error, release, clockError }.
+// `onUser` is given the user as the server now has them.
+export function createSync({
+  isOnline = () => true,
+  onState = () => {},
+  ticks = () => performance.now(),
+  ...session
+}) {
+  const link = {
+    ...session,
+    isOnline,
+    onState,
+    ticks,
+    backOff: createBackOff(ticks),
+    stopped: false,
+  };
   let running = null;
   let again = false;
   let reachable = true;
 
   async function round() {
-    await push(link);
+    const stepBefore = link.serverStep;
+    const pushed = await push(link);
     if (link.stopped) return;
     const progress = await pullPage(link);
+    if (!pushed && link.serverStep !== stepBefore) again = true;
     // Pushing between pages lets a save through during a long first sync.
     if (progress < 1) again = true;
     if (!reachable) {
@@ -33,6 +48,7 @@ export function createSync({ isOnline = () => true, onState = () => {}, ticks, .
       try {
         await round();
       } catch (error) {
+        if (error.code === 'no_role') link.onAccessEnded?.();
         reachable = !(error instanceof Unreachable);
         onState({ reachable, error: reachable ? error : null });
       }

@@ -40,7 +40,11 @@ const SITUATIONS = [
   [
     'one unticked',
     'ready_for_dispatch',
-    (job) => makeReady(job).then(() => job.tick(true, false)),
+    (job) =>
+      job
+        .approveAll()
+        .then(() => job.tick(true, false))
+        .then(() => job.move('inspector', 'ready_for_dispatch')),
     HOLD_OR_CANCEL,
   ],
   ['from open', 'on_hold', held(() => {}), { open: ANYONE, cancelled: SUPERVISOR }],

@@ -29,6 +29,7 @@ export async function openDevice(server, options = {}) {
     createApi({ ...(serverUrl ? { serverUrl } : { adapter }), ...session });
 
   function startWorker() {
+    const { id } = device.user;
     device.api = apiWith({
       tokens: device.tokens,
       onTokens: (tokens) => void (device.tokens = tokens),
@@ -37,32 +38,34 @@ export async function openDevice(server, options = {}) {
     worker = createSync({
       store: device.store,
       api: device.api,
-      userId: device.user.id,
+      userId: id,
       ticks,
       isOnline: () => device.online,
       onState: (state) => Object.assign(device.state, state),
+      onAccessEnded: () => void (device.accessEnded = device.store.endAccess(id)),
       onRefused: (results) => device.refusals.push(...results),
     });
   }
 
   return Object.assign(device, {
-    store: await openStore(sqlite, { newId, now }),
+    store: await openStore(sqlite, { newId, now, ticks }),
     // `who` is a member of the stand-in's staff, or a session from POST /auth/verify.
     async signIn(who) {
       await worker?.stop();
       const { user, ...tokens } = who.token
         ? who
         : await apiWith().post('/auth/verify', { email: emailOf(who), code: '000000' });
-      Object.assign(device, { user, tokens });
+      Object.assign(device, { user, tokens, accessEnded: null });
+      if (user.role) await device.store.admit(user.id);
       startWorker();
       return device;
     },
     async restart() {
       await worker?.stop();
-      device.store = await openStore(sqlite, { newId, now });
+      device.store = await openStore(sqlite, { newId, now, ticks });
       if (device.user) startWorker();
     },
-    sync: (how = { force: true }) => worker.run(how),
+    sync: (how = { force: true }) => worker.run(how).then(() => device.accessEnded),
     save: (entity, op, payload) => device.store.save(device.user, { entity, op, payload }),
     findJob: async (wanted) =>
       (await lookUpCard({ store: device.store, api: device.api, sync: worker }, wanted)).job,

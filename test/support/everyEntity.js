@@ -37,7 +37,7 @@ const PARTICULAR = {
     readings: { times: [Date.UTC(2027, 0, 4, 9)], channels: [{ name: 'TC1', values: [412.5] }] },
   }),
   wpsReading: () => ({ ampsA: 140 }),
-  dispatchChecklist: ({ words }) => ({ items: [{ label: words, checked: true }] }),
+  dispatchChecklist: ({ words }) => ({ items: [{ label: words, checked: false }] }),
 };
 
 /** `made` holds the records made so far, by entity. `words` goes into every free text field. */

@@ -1,6 +1,7 @@
 // The stand-in: the real server on a throw-away database, with fixed users and any code accepted.
 import { conflict } from '../../domain/rules/guards.js';
 import { ROLES } from '../../domain/roles.js';
+import { TABLE_STEP } from '../../domain/tables/index.js';
 import { inTurn } from '../../server/accounts/inTurn.js';
 import { addSite } from '../../server/accounts/sites.js';
 import { addUser } from '../../server/accounts/users.js';
@@ -37,7 +38,7 @@ function addSwitches(app) {
         status: 409,
         ...conflict().body,
       }));
-      return reply.send({ results, cursor: `${site.epoch}.${site.seq}` });
+      return reply.send({ results, cursor: `${site.epoch}.${site.seq}`, step: TABLE_STEP });
     }
   });
 }

@@ -127,5 +127,5 @@ test('a disk fault while unsent work is replayed over a page does not skip that 
   await phone.sync();
   const points = await phone.store.find('deposition');
   assert.deepEqual(points.map((entry) => entry.point).sort(), ['Mine', 'Theirs']);
-  assert.equal(error.message, 'disk I/O error');
+  assert.equal(error.cause.message, 'disk I/O error');
 });

@@ -1,6 +1,7 @@
 // A simulated phone: a real device with a wrong clock, a bad network, and an app that gets killed.
 import { openDevice } from '../../support/device.js';
 import { openNodeSqlite } from '../../support/nodeSqlite.js';
+import { firstRelease } from '../../support/releases.js';
 
 const HOUR = 3_600_000;
 
@@ -58,25 +59,41 @@ function faultyWire(world) {
   };
 }
 
-export async function openPhone(world) {
+const QUEUE = (isOld) => `SELECT * FROM ${isOld ? 'pendingChanges' : 'savedChanges'}`;
+
+/** An `isOld` phone runs release 0.1.0, until `upgrade` puts another in its place. */
+export async function openPhone(world, { isOld, sqlite = mortalSqlite(), clock = { skew: 0 } }) {
   const { dice } = world;
-  const clock = { skew: 0 };
-  const sqlite = mortalSqlite();
-  const phone = await openDevice(world.server, {
+  const server = {
+    get app() {
+      return world.server.app;
+    },
+  };
+  const phone = await (isOld ? firstRelease.openDevice : openDevice)(server, {
     sqlite,
     newId: dice.id,
     now: () => (world.time += 1) + clock.skew,
     ticks: () => world.time,
   });
   return Object.assign(phone, {
+    isOld,
     wire: faultyWire(world),
-    setClockWrong: () => (clock.skew = (dice.below(96) - 48) * HOUR),
+    // Release 0.1.0 forgets what it sent when its clock is weeks out.
+    setClockWrong() {
+      const hours = dice.below(96) - 48;
+      clock.skew = (isOld ? hours : dice.pick([hours, hours, 40 * 24, -7 * 365 * 24])) * HOUR;
+    },
     async killDuring(action) {
       sqlite.fuse = dice.below(60);
       await action();
       sqlite.fuse = Infinity;
       await phone.restart();
     },
-    changes: () => sqlite.database.prepare('SELECT * FROM pendingChanges').all(),
+    changes: () => sqlite.database.prepare(QUEUE(isOld)).all(),
+    async upgrade() {
+      const next = await openPhone(world, { isOld: false, sqlite, clock });
+      if (phone.user) await next.signIn({ user: phone.user, ...phone.tokens });
+      return (world.phones[world.phones.indexOf(phone)] = next);
+    },
   });
 }

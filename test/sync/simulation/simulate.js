@@ -1,47 +1,79 @@
 // One seeded day in a shop: four phones on the real sync code and the real server, and bad luck.
 import assert from 'node:assert/strict';
-import { Refusal } from '../../../domain/refusal.js';
-import { renewEpochs } from '../../../server/accounts/sites.js';
-import { insertRows } from '../../../server/records/insertRows.js';
-import { openStandIn, STAFF } from '../../support/standIn.js';
+import { ENTITIES } from '../../../domain/entities/index.js';
+import { firstRelease } from '../../support/releases.js';
+import { emailOf, STAFF } from '../../support/standIn.js';
 import { ACTIONS } from './actions.js';
 import { audit } from './audit.js';
 import { createDice } from './dice.js';
 import { Killed, openPhone } from './phone.js';
+import { backUp, openServer, restore, upgradeServer } from './server.js';
 
 const FIRST_USERS = ['supervisor', 'inspector', 'operator', 'supervisor2'];
-const STEPS = 160;
+const STEPS = 180;
+const AHEAD_AT_MOST = 9 * 60_000;
 const DAY = 86_400_000;
+
+// By name, since each release has its own class.
+const isExpected = (error) => error.name === 'Refusal' || error instanceof Killed;
 
 // A save is whatever reached the phone's queue, even if the app died before it could say so.
 function trackSaves(world, phone) {
   for (const change of phone.changes()) {
     if (!world.saved.has(change.id)) {
-      world.saved.set(change.id, { ...change, payload: JSON.parse(change.payload) });
+      world.saved.set(change.id, {
+        ...change,
+        payload: JSON.parse(change.payload),
+        saw: JSON.parse(change.saw ?? null),
+      });
     }
   }
 }
 
 // A refusal on the spot is an honest answer. Anything else is a fault.
 async function attempt(world, phone, action) {
+  const inReview = phone.changes().filter(({ state }) => state === 'review');
   try {
     await action();
   } catch (error) {
-    if (!(error instanceof Refusal || error instanceof Killed)) throw error;
+    if (!isExpected(error)) throw error;
   } finally {
     trackSaves(world, phone);
+    const left = new Set(phone.changes().map(({ id }) => id));
+    for (const { id } of inReview) if (!left.has(id)) world.reviewed.add(id);
   }
+}
+
+// An old app has no screen for a newer entity or field.
+const asOldStore = (store) => ({
+  ...store,
+  find: async (entity, ...rest) =>
+    firstRelease.ENTITIES.has(entity) ? store.find(entity, ...rest) : [],
+});
+
+function oldFields(entity, payload) {
+  const [old, current] = [firstRelease.ENTITIES, ENTITIES].map(
+    (all) => all.get(entity)?.fields ?? {},
+  );
+  return Object.fromEntries(
+    Object.entries(payload).filter(([name]) => name in old || !(name in current)),
+  );
 }
 
 const work = (world, phone) =>
   attempt(world, phone, async () => {
     const { dice } = world;
-    const { store, user } = phone;
-    if (!user) return;
+    const { user, isOld } = phone;
+    if (!user || phone.accessEnded) return;
+    const store = isOld ? asOldStore(phone.store) : phone.store;
     async function save(entity, op, payload) {
-      const before = phone.changes().length;
-      const record = await store.save(user, { entity, op, payload });
-      assert.equal(phone.changes().length, before + 1, 'a save that returned is in the queue');
+      const before = phone.changes().at(-1)?.position ?? 0;
+      const record = await store.save(user, {
+        entity,
+        op,
+        payload: isOld ? oldFields(entity, payload) : payload,
+      });
+      assert.ok(phone.changes().at(-1).position > before, 'a save that returned is in the queue');
       assert.equal(phone.changes().at(-1).authorId, user.id);
       return record;
     }
@@ -50,9 +82,9 @@ const work = (world, phone) =>
   });
 
 async function goThroughReview(world, phone) {
-  const inReview = () => phone.changes().filter(({ state }) => state === 'review');
-  const before = inReview();
-  const change = world.dice.pick(before.filter(({ authorId }) => authorId === phone.user.id));
+  const isTheirs = ({ state, authorId, senderId }) =>
+    state === 'review' && [authorId, senderId].includes(phone.user.id);
+  const change = world.dice.pick(phone.changes().filter(isTheirs));
   if (!change) return;
   const edits = change.code === 'duplicate_job_number' && { jobNumber: world.dice.id() };
   await attempt(world, phone, () =>
@@ -60,42 +92,40 @@ async function goThroughReview(world, phone) {
       ? phone.store.applyAgain(phone.user, change.id, edits)
       : phone.store.discard(change.id),
   );
-  const left = new Set(inReview().map(({ id }) => id));
-  for (const { id } of before) if (!left.has(id)) world.reviewed.add(id);
+}
+
+const unsent = (phone) => phone.changes().filter(({ state }) => ['queued', 'sent'].includes(state));
+
+async function actForAbsent(world, phone) {
+  const { dice } = world;
+  const { authorId } =
+    dice.pick(unsent(phone).filter((one) => one.authorId !== phone.user.id)) ?? {};
+  if (!authorId || phone.isOld) return;
+  const theirs = unsent(phone).filter((one) => one.authorId === authorId);
+  const how = dice.chance(80) ? 'sendFor' : 'discardFor';
+  await attempt(world, phone, async () => {
+    await phone.store[how](phone.user, authorId);
+    world.happened.add(how);
+    if (how === 'discardFor') for (const { id } of theirs) world.discarded.add(id);
+  });
+}
+
+// The first supervisor keeps their role, as a site always has one.
+async function setAccess(world, { who, role }, given) {
+  const user = world.server.db.updateTable('users').where('email', '=', emailOf(who));
+  await user.set({ role: given || who === 'supervisor' ? role : null }).execute();
+}
+
+async function signIn(phone, who) {
+  await phone.signIn(who);
+  // With no role there is nothing to do but to hand the phone on.
+  if (!phone.user.role) phone.user = null;
 }
 
 async function sync(phone, how) {
-  await phone.sync(how);
+  await phone.sync(how).catch((error) => isExpected(error) || Promise.reject(error));
   const { error } = phone.state;
-  if (error && !(error instanceof Refusal || error instanceof Killed)) throw error;
-}
-
-async function backUp(world) {
-  const { db } = world.server;
-  world.backup = { applied: [...world.applied], tables: [] };
-  world.tables ??= (await db.introspection.getTables())
-    .filter(({ columns }) => columns.some(({ name }) => name === 'siteId' || name === 'epoch'))
-    .map(({ name }) => name)
-    .filter((name) => !['users', 'accountEvents'].includes(name));
-  for (const table of new Set(world.tables)) {
-    world.backup.tables.push([table, await db.selectFrom(table).selectAll().execute()]);
-  }
-}
-
-async function restore(world) {
-  const { db } = world.server;
-  for (const [table, rows] of world.backup.tables) {
-    if (table === 'sites') await db.updateTable(table).set({ seq: rows[0].seq }).execute();
-    else
-      await db
-        .deleteFrom(table)
-        .execute()
-        .then(() =>
-          insertRows(db, { table, columns: Object.keys(rows[0] ?? {}) }, rows.map(Object.values)),
-        );
-  }
-  await renewEpochs(db);
-  Object.assign(world, { applied: new Set(world.backup.applied), stragglers: [] });
+  if (error && !isExpected(error)) throw error;
 }
 
 const someone = ({ dice }) => dice.pick(STAFF).who;
@@ -107,7 +137,11 @@ const EVENTS = [
   [6, (world, phone) => phone.killDuring(() => work(world, phone))],
   [8, (world, phone) => phone.killDuring(() => sync(phone))],
   [8, (world, phone) => (phone.online = world.dice.chance(60))],
-  [5, (world, phone) => phone.online && phone.signIn(someone(world))],
+  [5, (world, phone) => phone.online && signIn(phone, someone(world))],
+  [3, actForAbsent],
+  [3, (world) => setAccess(world, world.dice.pick(STAFF), world.dice.chance(60))],
+  [3, (world, phone) => phone.isOld && phone.upgrade()],
+  [3, upgradeServer],
   [3, (world, phone) => phone.setClockWrong()],
   [3, (world) => world.stragglers.shift()?.()],
   [2, (world) => world.server.expireSessions()],
@@ -118,15 +152,17 @@ const EVENTS = [
       attempt(world, phone, () => phone.findJob({ number: `j-${world.dice.below(12)}` })),
   ],
   [2, backUp],
-  [1, (world) => world.backup && world.dice.chance(50) && restore(world)],
+  [1, (world) => world.backup && restore(world)],
 ];
 
-// The network heals, and everyone returns to each phone that they used.
+// The network heals and all is upgraded. Everyone returns to each phone that they used, or a
+// supervisor sends their work for them.
 async function calmDown(world) {
   world.calm = true;
   for (const deliver of world.stragglers) await deliver();
-  const unsent = (phone) =>
-    phone.changes().filter(({ state }) => ['queued', 'sent'].includes(state));
+  await upgradeServer(world);
+  for (const phone of world.phones.filter(({ isOld }) => isOld)) await phone.upgrade();
+  for (const person of STAFF) await setAccess(world, person, true);
   for (const phone of world.phones) {
     phone.online = true;
     await sync(await phone.signIn('supervisor'));
@@ -136,7 +172,10 @@ async function calmDown(world) {
     if (round > 5) world.time += 2 * DAY;
     for (const phone of world.phones) {
       for (const authorId of new Set(unsent(phone).map((change) => change.authorId))) {
-        await sync(await phone.signIn(world.staff.get(authorId)));
+        const absent = world.dice.chance(30);
+        await phone.signIn(absent ? 'supervisor' : world.staff.get(authorId));
+        if (absent) await phone.store.sendFor(phone.user, authorId);
+        await sync(phone);
       }
     }
   }
@@ -144,16 +183,17 @@ async function calmDown(world) {
 }
 
 async function openWorld(seed, idempotent) {
-  const server = await openStandIn();
-  const people = await server.db.selectFrom('users').select(['id', 'email']).execute();
+  const dice = createDice(seed);
   const world = {
-    server,
-    dice: createDice(seed),
+    dice,
     time: Date.UTC(2027, 0, 6),
-    staff: new Map(people.map(({ id, email }) => [id, email.split('@')[0]])),
     saved: new Map(),
     applied: new Set(),
     reviewed: new Set(),
+    discarded: new Set(),
+    // Changes that a wrong clock dated ahead of the server's.
+    early: new Set(),
+    happened: new Set(),
     stragglers: [],
     phones: [],
     // Errors thrown inside a request would look like a lost connection, so they are collected.
@@ -161,19 +201,30 @@ async function openWorld(seed, idempotent) {
     meanwhile: () =>
       work(world, world.dice.pick(world.phones)).catch((error) => world.faults.push(error)),
     async observe(deliver, { url, payload }) {
-      if (url === '/changes' && !idempotent) {
-        const ids = JSON.parse(payload).changes.map(({ id }) => id);
-        await server.db.deleteFrom('outcomes').where('id', 'in', ids).execute();
+      const changes = url === '/changes' ? JSON.parse(payload).changes : [];
+      const isAhead = (instant) => Date.parse(instant) > world.time + AHEAD_AT_MOST;
+      for (const { id, at, seenAt } of changes)
+        if (isAhead(at) || isAhead(seenAt)) world.early.add(id);
+      if (changes.length > 0 && !idempotent) {
+        const ids = changes.map(({ id }) => id);
+        await world.server.db.deleteFrom('outcomes').where('id', 'in', ids).execute();
       }
       const reply = await deliver();
+      if (reply.status === 403) world.happened.add('noAccess');
       if (reply.status >= 500) world.faults.push(reply.data);
       const results = (url === '/changes' && JSON.parse(reply.data).results) || [];
       for (const { id, status } of results) if (status < 300) world.applied.add(id);
       return reply;
     },
   };
+  const mixed = dice.chance(50) && Boolean(firstRelease);
+  if (mixed) world.happened.add('mixedReleases');
+  world.server = await openServer(world, mixed && dice.chance(50));
+  const people = await world.server.db.selectFrom('users').select(['id', 'email']).execute();
+  world.staff = new Map(people.map(({ id, email }) => [id, email.split('@')[0]]));
   for (const who of FIRST_USERS) {
-    world.phones.push(await (await openPhone(world)).signIn(who));
+    const phone = await openPhone(world, { isOld: mixed && dice.chance(60) });
+    world.phones.push(await phone.signIn(who));
   }
   return world;
 }
@@ -186,19 +237,20 @@ export async function simulate(seed, { idempotent = true } = {}) {
     for (let step = 0; step < STEPS; step += 1) {
       const phone = dice.pick(world.phones);
       world.time += dice.below(5000);
-      if (phone.user) await dice.weighted(EVENTS)(world, phone);
-      else await Object.assign(phone, { online: true }).signIn(someone(world));
+      if (phone.user && !phone.accessEnded) await dice.weighted(EVENTS)(world, phone);
+      else await signIn(Object.assign(phone, { online: true }), someone(world));
     }
     await calmDown(world);
     assert.deepEqual(world.faults, []);
     await audit(world);
     const applied = [...world.applied].map((id) => world.saved.get(id));
-    return { saved: world.saved.size, applied };
+    return { saved: world.saved.size, applied, happened: world.happened };
   } catch (error) {
     error.message = `Seed ${seed}: ${error.message}`;
     throw error;
   } finally {
     await world.server.close();
+    await world.server.db.destroy();
     for (const { sqlite } of world.phones) sqlite.database.close();
   }
 }
