@@ -37,6 +37,7 @@ export const heatLabels = {
   chartCoolRate: 'Fastest cooling on the chart',
   chartSpread: 'Largest spread on the chart',
   cut: 'Cut off the log',
+  lateReason: 'Reason for joining late',
   struckReason: 'Reason for striking out',
 };
 
@@ -61,6 +62,10 @@ export const heatRuleWords = {
   unknownRevision: 'This procedure has no such revision',
   cutNeedsReason: 'A log that is cut while it is hot needs a reason',
   alreadyStruck: 'These readings are already struck out',
+  lateNeedsReason: 'This cycle has ended. A job that joins it now needs a reason.',
+  noReasonGiven: 'No reason was given',
+  datedAhead: 'These readings are dated in the future. Check their date and time.',
+  controlNeeded: 'Say above what temperature the rates count. With 0, they always do.',
   alreadyInLoad: 'This job is already in the cycle',
   editTheLoad: 'This entry follows its furnace cycle. Change the cycle instead.',
   stillRunning: 'A cycle is still running. Finish or abort it first.',

@@ -46,12 +46,29 @@ const fields = {
   maxGapMin: minutes(label.maxGap, PROCEDURE_DEFAULTS.maxGapMin),
 };
 
-const copyOf = (procedure) =>
-  Object.fromEntries([...Object.keys(fields), 'version'].map((name) => [name, procedure[name]]));
+// 0.1.0 counted every save as a revision.
+const copyOf = (procedure) => ({
+  ...Object.fromEntries([...Object.keys(fields), 'version'].map((name) => [name, procedure[name]])),
+  revision: procedure.revision ?? procedure.version,
+});
 
 /** The procedure as it stood at `version`; undefined if it never had one. */
-export const revisionOf = (procedure, version) =>
-  [...procedure.revisions, copyOf(procedure)].find((copy) => copy.version === version);
+export function revisionOf(procedure, version) {
+  // Each copy bears the last version at which it stood.
+  const copy = [...procedure.revisions, copyOf(procedure)].find((each) => each.version >= version);
+  return copy && { ...copy, version };
+}
+
+// A form shows a limit to four decimals of its own unit, and converts it back.
+const isSame = (a, b) => a === b || (typeof a === 'number' && b !== null && Math.abs(a - b) < 1e-4);
+
+// A cycle started offline ran under the revision on that phone, whatever was edited since.
+function revise(context, record, before) {
+  if (!before) return { revision: 1, revisions: [] };
+  const { version, ...kept } = copyOf(before);
+  if (Object.keys(fields).every((name) => isSame(record[name], before[name]))) return kept;
+  return { revision: kept.revision + 1, revisions: [...before.revisions, copyOf(before)] };
+}
 
 export const heatProcedure = setupList({
   name: 'heatProcedure',
@@ -62,8 +79,5 @@ export const heatProcedure = setupList({
   check: ({ soakLowC, soakHighC }) => ({
     soakHighC: soakLowC >= (soakHighC ?? Infinity) && heatRuleWords.bandReversed,
   }),
-  // A cycle started offline ran under the revision on that phone, whatever was edited since.
-  derive: (context, record, before) => ({
-    revisions: before ? [...before.revisions, copyOf(before)] : [],
-  }),
+  derive: revise,
 });

@@ -1,32 +1,14 @@
 // One heating cycle of a job: a quick entry, or the job's place in a furnace load.
 import { choiceWords, entityNames, fieldWords as label } from '../../locales/fields.js';
-import { heatNames, heatRuleWords as says } from '../../locales/heatFields.js';
-import { choice, instant, quantity, reference, whole } from '../fields.js';
-import {
-  HEAT_STAGE,
-  freezeEntries,
-  isArchived,
-  mirrorOf,
-  requireRecord,
-} from '../heat/loadRules.js';
+import { heatLabels, heatNames, heatRuleWords as says } from '../../locales/heatFields.js';
+import { choice, instant, quantity, reference, text, whole } from '../fields.js';
+import { joinLoad } from '../heat/joining.js';
+import { HEAT_STAGE, endIfEmpty, freezeEntries } from '../heat/loadRules.js';
 import { minutesOf } from '../heat/outcome.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { INSPECTORS } from '../roles.js';
 import { endProblem } from './heatLoad.js';
-
-async function joinLoad(context, { jobId, loadId }) {
-  const entries = await context.find('heatTreatment', { loadId });
-  if (entries.some((entry) => entry.jobId === jobId)) {
-    throw new Refusal(422, 'already_in_load', says.alreadyInLoad);
-  }
-  // Pulls have been leaving these batches out. Writing them again sends them to every phone.
-  if (isArchived(entries)) {
-    for (const { id } of await context.find('heatBatch', { loadId }))
-      await context.put('heatBatch', { id });
-  }
-  return mirrorOf(await requireRecord(context, 'heatLoad', loadId));
-}
 
 export const heatTreatment = {
   name: 'heatTreatment',
@@ -43,6 +25,7 @@ export const heatTreatment = {
     startAt: instant(label.startAt),
     endAt: instant(label.endAt, { optional: true }),
     loadId: reference(heatNames.heatLoad, 'heatLoad', { optional: true, hidden: true }),
+    lateReason: text(heatLabels.lateReason, { optional: true, hidden: true, blank: null }),
   },
   fixed: ['loadId'],
   // A load's soak is the one required, which an aborted or failed cycle may well fall short of.
@@ -61,6 +44,12 @@ export const heatTreatment = {
       verdict: record.endAt ? 'unverified' : 'running',
       finishedBy: record.endAt && (before?.finishedBy ?? context.actor.id),
     };
+  },
+
+  async afterWrite(context, before, after) {
+    if (after?.loadId && after.lateReason)
+      await context.log(after.jobId, 'joined_late', { note: after.lateReason });
+    if (!after && before.loadId) await endIfEmpty(context, before.loadId);
   },
 
   review(reader, job, stage, entries) {

@@ -119,6 +119,9 @@ export const remarksOn = ({ entry, load, batches = [] }) =>
   [
     load?.abortReason && words.aborted(load.abortReason),
     entry.verdict === 'unfinished' && words.unfinished,
+    load &&
+      entry.lateReason &&
+      words.joinedLate(dayAndClockOf(Date.parse(entry.createdAt)), entry.lateReason),
     load?.outcome.chartNumber && words.fromChart(load.outcome.chartNumber),
     ...(load?.leftOut ?? []).map(({ name, reason }) => words.leftOut(name, reason)),
     load?.outcome.outside && outsideText(load.outcome.outside),

@@ -13,13 +13,16 @@ export async function cyclesOfJob(reader, jobId) {
   return cycles.sort((a, b) => Date.parse(a.entry.startAt) - Date.parse(b.entry.startAt));
 }
 
-/** One cycle in full. `complete` is false while some of its readings are only on the server. */
-export async function readCycle(reader, entryId) {
+/**
+ * One cycle in full, or without `bulky` its batches but not their readings. `complete` is false
+ * while some of them are only on the server.
+ */
+export async function readCycle(reader, entryId, { bulky = true } = {}) {
   const entry = await reader.get('heatTreatment', entryId);
   if (!entry) return null;
   const { jobId, loadId } = entry;
   const load = await loadOf(reader, entry);
-  const stored = load ? await reader.find('heatBatch', { loadId }, { bulky: true }) : [];
+  const stored = load ? await reader.find('heatBatch', { loadId }, { bulky }) : [];
   const batches = batchesSeenBy(entry, stored);
   const members = loadId ? await reader.find('heatTreatment', { loadId }) : [entry];
   const jobs = await reader.find('job', { id: members.map((member) => member.jobId) });

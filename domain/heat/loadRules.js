@@ -3,6 +3,7 @@ import { ruleWords } from '../../locales/workflow.js';
 import { Refusal } from '../refusal.js';
 import { touchStage } from '../rules/progress.js';
 import { outcomeOf } from './outcome.js';
+import { MINUTE } from './units.js';
 
 export const HEAT_STAGE = 'heat_treatment';
 
@@ -12,6 +13,10 @@ export async function requireRecord(context, entity, id) {
   if (!record) throw new Refusal(422, 'invalid', ruleWords.unknownReference);
   return record;
 }
+
+/** Whether the change was saved earlier, on a phone. A refusal now would come too late to answer. */
+export const wasQueued = ({ at, receivedAt, replaying }) =>
+  Boolean(replaying || (receivedAt && at !== receivedAt));
 
 /** The fields of a job's entry that follow its load. */
 export const mirrorOf = ({ procedure, setTempC, startAt, endAt, finishedBy, outcome }) => ({
@@ -35,6 +40,21 @@ async function judgeAgain(buffer, loadId) {
   for (const { id } of await openEntries(buffer, loadId)) {
     await buffer.put('heatTreatment', { id, ...mirrorOf(load) });
   }
+  return load;
+}
+
+/** Nobody's edit, so no version rises and a colleague's unsent finish still holds. */
+export async function setEnd(context, { id }, endAt) {
+  await context.put('heatLoad', { id, endAt });
+  return judgeAgain(context, id);
+}
+
+/** A load is finished from one of its jobs, so one with none left would run for ever. */
+export async function endIfEmpty(context, loadId) {
+  const load = await context.get('heatLoad', loadId);
+  if (!load || load.endAt || (await openEntries(context, loadId)).length > 0) return;
+  const end = Math.max(Date.parse(context.at), Date.parse(load.startAt) + MINUTE);
+  await setEnd(context, load, new Date(end).toISOString());
 }
 
 async function touchJobs(context, loadId) {
@@ -68,6 +88,7 @@ export async function freezeEntries(context, job) {
     };
     const kept = verdict === 'running' ? 'unfinished' : verdict;
     await context.put('heatTreatment', { id, frozen, verdict: kept });
+    if (loadId) await endIfEmpty(context, loadId);
   }
 }
 

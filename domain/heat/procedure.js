@@ -1,5 +1,5 @@
 // A procedure's defaults, and starting values for carbon steel from a thickness.
-import { above, below } from './units.js';
+import { above, below, fromCelsius, toCelsius } from './units.js';
 
 // A part starts from a warm shop, not from 0 °C.
 const COLD_C = 50;
@@ -30,6 +30,13 @@ export const coldAt = (limits) => Math.max(COLD_C, limits.controlAboveC);
 /** Whether the procedure has anything to say about a part this warm. */
 export const isHot = (celsius, limits) =>
   above(celsius, coldAt(limits)) || !below(celsius, limits.soakLowC);
+
+/** The middle of the band, as a whole number in the procedure's own unit. */
+export function usualSetTemp({ unit, soakLowC, soakHighC }) {
+  const middle = fromCelsius((soakLowC + (soakHighC ?? soakLowC)) / 2, unit);
+  const round = soakHighC ? Math.round : Math.ceil;
+  return toCelsius(round(Number(middle.toFixed(4))), unit);
+}
 
 /** After ASME VIII-1 UCS-56. Whole numbers, rounded to the safe side. */
 export function startingValues(thicknessMm) {

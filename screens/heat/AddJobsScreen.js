@@ -11,7 +11,6 @@ import {
 } from '../../components/kit/index.js';
 import { Viewfinder } from '../../components/scanner/Viewfinder.js';
 import { RADIUS } from '../../constants/measures.js';
-import { jobIntoLoad } from '../../domain/heat/changes.js';
 import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
 import { LIMITS } from '../../domain/limits.js';
 import { stageId } from '../../domain/stages.js';
@@ -20,8 +19,7 @@ import { useStore } from '../../hooks/useShop.js';
 import { fieldWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { findJob } from '../../stores/fetching.js';
-import { attempt } from '../job/attempt.js';
-import { mayReopen } from '../stage/stageActions.js';
+import { addJob } from './addJob.js';
 import { CycleLoader } from './CycleLoader.js';
 
 function AddJobs({ cycle: { load, jobs, frame } }) {
@@ -29,13 +27,10 @@ function AddJobs({ cycle: { load, jobs, frame } }) {
   const store = useStore();
 
   async function add(job) {
-    const added = words.added(job.jobNumber);
     // A card left in front of the camera is read again and again.
     if (await store.count('heatTreatment', { jobId: job.id, loadId: load.id }))
-      return showToast(added);
-    const stage = await store.get('stage', stageId(job.id, HEAT_STAGE));
-    if (!stage || (await mayReopen(stage)))
-      await attempt([jobIntoLoad(job.id, load, load.procedure)], added);
+      return showToast(words.added(job.jobNumber));
+    await addJob(job, await store.get('stage', stageId(job.id, HEAT_STAGE)), load);
   }
 
   async function typeNumber() {
@@ -73,7 +68,7 @@ function AddJobs({ cycle: { load, jobs, frame } }) {
 }
 
 export const AddJobsScreen = () => (
-  <CycleLoader writes title={words.addJobs}>
+  <CycleLoader writes light title={words.addJobs}>
     {(cycle) => <AddJobs cycle={cycle} />}
   </CycleLoader>
 );

@@ -1,9 +1,10 @@
 // A cycle's temperature curve, with each thermocouple's value wherever it is touched.
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { bisectCenter } from 'd3-array';
 import { Card, Inline, Segments, Type } from '../../components/kit/index.js';
-import { traceColour } from '../../constants/traceColours.js';
+import { screenDashes, traceColour } from '../../constants/traceColours.js';
 import { useLook } from '../../contexts/LookContext.js';
 import { dayAndClockOf, scaleOf } from '../../domain/heat/wording.js';
 import { heatWords as words } from '../../locales/heat.js';
@@ -13,9 +14,20 @@ import { CurveDrawing } from './CurveDrawing.js';
 
 const HEIGHT = 220;
 
-const Key = ({ swatch, name, value }) => (
+const Stroke = ({ index, dark }) => (
+  <Svg width={18} height={10}>
+    <Path
+      d="M0 5h18"
+      stroke={traceColour(index, dark)}
+      strokeDasharray={screenDashes(index)}
+      strokeWidth={3}
+    />
+  </Svg>
+);
+
+const Key = ({ sample, swatch, name, value }) => (
   <Inline gap={6} style={styles.key}>
-    <View style={[styles.swatch, swatch]} />
+    {sample ?? <View style={[styles.swatch, swatch]} />}
     <Type variant="note" tone="muted" numberOfLines={1} style={styles.name}>
       {name}
     </Type>
@@ -72,7 +84,7 @@ export function Curve({ drawn, procedure, unit }) {
             key={name}
             name={name}
             value={show(values[index])}
-            swatch={{ backgroundColor: traceColour(at, dark) }}
+            sample={<Stroke index={at} dark={dark} />}
           />
         ))}
       </Inline>

@@ -1,7 +1,7 @@
 // Draws a laid-out curve: the band, the counted soak, every thermocouple and each deviation.
 import { Fragment, memo } from 'react';
 import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
-import { traceColour } from '../../constants/traceColours.js';
+import { screenDashes, traceColour } from '../../constants/traceColours.js';
 import { INTER } from '../../constants/typeScale.js';
 import { useLook } from '../../contexts/LookContext.js';
 import { MARK_RADIUS } from '../../services/heat/curve.js';
@@ -50,6 +50,7 @@ export const CurveDrawing = memo(function CurveDrawing({ curve, width, height })
               d={path}
               fill="none"
               stroke={traceColour(index, dark)}
+              strokeDasharray={screenDashes(index)}
               strokeWidth={2}
               strokeLinejoin="round"
             />

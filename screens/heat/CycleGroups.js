@@ -133,12 +133,7 @@ export function Details({ cycle: { entry, load, nameOf } }) {
   const by = (words, id) => `${words} ${nameOf(id)}`;
   return (
     <Group title={words.details}>
-      {load && (
-        <Row
-          title={heatLabels.procedure}
-          detail={recordWords.revision(load.procedure.name, load.procedure.version)}
-        />
-      )}
+      {load && <Row title={heatLabels.procedure} detail={recordWords.revision(load.procedure)} />}
       {load?.furnace && (
         <Row
           title={heatNames.furnace}

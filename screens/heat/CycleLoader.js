@@ -16,18 +16,29 @@ import { cyclePath } from './looks.js';
 
 export const heatRefusal = (user, job) => entryRefusal(user, entityNamed('heatTreatment'), { job });
 
-/** A screen that `writes` to the load opens only for someone who may. */
-export function CycleLoader({ title, writes, children }) {
+/** A screen that `writes` to the load opens only for someone who may. A `light` one reads no values. */
+export function CycleLoader({ title, writes, light, children }) {
   const { entry: entryId } = useLocalSearchParams();
   const user = useUser();
   const nameOf = usePeople();
 
   async function read(store, { job }) {
-    const cycle = await readCycle(store, String(entryId));
+    const cycle = await readCycle(store, String(entryId), { bulky: !light });
     if (cycle?.job?.id !== job.id) return {};
-    const jobId = cycle.jobs.filter((each) => !isClosed(each)).map(({ id }) => id);
-    const [approved] = await store.find('stage', { jobId, stage: HEAT_STAGE, state: 'done' });
-    return { cycle, approved, total: timeAtTemperature(await cyclesOfJob(store, job.id)) };
+    const active = cycle.jobs.filter((each) => !isClosed(each));
+    const stages = await store.find('stage', {
+      jobId: active.map(({ id }) => id),
+      stage: HEAT_STAGE,
+    });
+    const approved = stages.find(({ state }) => state === 'done');
+    const reworkable = active.filter(
+      ({ id }) => !stages.some(({ jobId, state }) => jobId === id && state === 'rejected'),
+    );
+    return {
+      cycle: { ...cycle, reworkable },
+      approved,
+      total: timeAtTemperature(await cyclesOfJob(store, job.id)),
+    };
   }
 
   function draw({ job, stages, cycle, approved, total }) {

@@ -20,7 +20,7 @@ import {
 import { TIGHT_GROWTH } from '../../constants/typeScale.js';
 import { roundInto } from '../../domain/heat/changes.js';
 import { bandOf } from '../../domain/heat/comparison.js';
-import { thermocouplesOf } from '../../domain/heat/loadLog.js';
+import { countedThermocouples, thermocouplesOf } from '../../domain/heat/loadLog.js';
 import { limitsOf } from '../../domain/heat/procedure.js';
 import { isSlip } from '../../domain/heat/slips.js';
 import { inBand } from '../../domain/heat/soak.js';
@@ -33,9 +33,9 @@ import { heatWords as words } from '../../locales/heat.js';
 import { heatLabels, heatRuleWords } from '../../locales/heatFields.js';
 import { dayOf, showTime, showWhen } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
-import { askForTime } from './askForTime.js';
 import { isWithin, thisMinute } from './clockCheck.js';
 import { CycleLoader } from './CycleLoader.js';
+import { withPickedTime, withSoundTime, withTyped } from './roundTime.js';
 
 function readingIn(text) {
   if (!text) return {};
@@ -59,9 +59,8 @@ function Round({ cycle, draft }) {
   const { load, batches, frame } = cycle;
   const { unit, procedure } = load;
   const buzz = useHaptics();
-  const every = thermocouplesOf(load, batches);
-  const counted = every.filter((name) => !load.leftOut.some((left) => left.name === name));
-  const names = counted.length > 0 ? counted : every;
+  const counted = countedThermocouples(load, batches);
+  const names = counted.length > 0 ? counted : thermocouplesOf(load, batches);
   const [round, setRound] = useState(draft.found ?? { typed: [], at: null });
   const [index, setIndex] = useState(0);
   const [error, setError] = useState(null);
@@ -83,18 +82,16 @@ function Round({ cycle, draft }) {
     draft.keep(next);
     return next;
   }
-  // The round's time is that of its first key, so a draft finished later does not move it.
-  function type(text) {
-    const texts = [...new Map(typed).set(name, text)].filter(([, each]) => each);
-    return keep({
-      ...round,
-      typed: texts,
-      at: round.picked ? round.at : texts.length > 0 ? (round.at ?? thisMinute()) : null,
-    });
-  }
+  const type = (text) =>
+    keep(
+      withTyped(
+        round,
+        [...new Map(typed).set(name, text)].filter(([, each]) => each),
+      ),
+    );
 
-  async function store({ typed: texts, at }) {
-    const read = names.map((each) => [each, readingIn(new Map(texts).get(each))]);
+  async function store(current) {
+    const read = names.map((each) => [each, readingIn(new Map(current.typed).get(each))]);
     const faulty = read.findIndex(([, { problem }]) => problem);
     if (faulty >= 0) {
       setIndex(faulty);
@@ -104,6 +101,9 @@ function Round({ cycle, draft }) {
       .filter(([, { value }]) => value !== undefined)
       .map(([each, { value }]) => [each, value]);
     if (values.length === 0) throw new Error(heatRuleWords.noValues);
+    const timed = await withSoundTime(current);
+    if (!timed) return false;
+    const { at } = keep(timed);
     if (!isWithin(Date.parse(at), load)) throw new Error(words.outsideCycle);
     const blank = names.filter((each) => !values.some(([known]) => known === each));
     const question = { title: words.blankTitle(blank), confirmLabel: words.saveAnyway };
@@ -143,12 +143,8 @@ function Round({ cycle, draft }) {
   }
 
   async function pickTime() {
-    const at = await askForTime({
-      title: words.round,
-      label: words.readAt,
-      at: round.at ?? thisMinute(),
-    });
-    if (at) keep({ ...round, at, picked: true });
+    const picked = await withPickedTime(round);
+    if (picked) keep(picked);
   }
 
   const celsius = toCelsius(readingIn(typed.get(name)).value ?? -Infinity, unit);
@@ -216,7 +212,7 @@ function Drafted({ cycle }) {
 }
 
 export const RoundScreen = () => (
-  <CycleLoader writes title={words.round}>
+  <CycleLoader writes light title={words.round}>
     {(cycle) => (
       <GrowthLimit value={TIGHT_GROWTH}>
         <Drafted cycle={cycle} />

@@ -18,7 +18,7 @@ import { heatWords as words } from '../../locales/heat.js';
 import { recordWords } from '../../locales/heatRecord.js';
 import { showTime, showWhen } from '../../utils/dates.js';
 import { shopNow } from '../../utils/shopClock.js';
-import { offerRework } from './cycleActions.js';
+import { offerRework } from './offerRework.js';
 import { phaseLook, verdictLook } from './looks.js';
 
 const TICK_MS = 15_000;
@@ -90,7 +90,7 @@ export function Findings({ findings }) {
 }
 
 export function Standing({ cycle }) {
-  const { entry, load, stage, refusal } = cycle;
+  const { entry, load, reworkable, refusal } = cycle;
   const phase = phaseLook(cycle);
   const { label, icon, tone } = phase ?? verdictLook(entry.verdict);
   const failed = load && ['fail', 'aborted'].includes(entry.verdict);
@@ -117,7 +117,7 @@ export function Standing({ cycle }) {
           {remark}
         </Type>
       ))}
-      {failed && !refusal && stage.state !== 'rejected' && (
+      {failed && !refusal && reworkable.length > 0 && (
         <Button
           variant="danger"
           icon="construct-outline"

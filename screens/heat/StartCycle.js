@@ -1,28 +1,20 @@
 // Starts a furnace cycle for a job, now or backdated, or puts the job in one that is running.
 import { router } from 'expo-router';
 import { RecordForm } from '../../components/form/RecordForm.js';
-import {
-  askToConfirm,
-  EmptyState,
-  Group,
-  LockedScreen,
-  Row,
-  Screen,
-  showToast,
-} from '../../components/kit/index.js';
+import { EmptyState, LockedScreen, Screen } from '../../components/kit/index.js';
 import { OnceSetupIsHere } from '../../components/OnceSetupIsHere.js';
 import { entityNamed } from '../../domain/entities/index.js';
 import { reference, whole } from '../../domain/fields.js';
-import { jobIntoLoad, startOfCycle } from '../../domain/heat/changes.js';
+import { startOfCycle } from '../../domain/heat/changes.js';
 import { soakRequiredBy } from '../../domain/heat/comparison.js';
 import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
+import { usualSetTemp } from '../../domain/heat/procedure.js';
 import { LIMITS } from '../../domain/limits.js';
 import { useUser } from '../../hooks/useShop.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { heatLabels, heatNames } from '../../locales/heatFields.js';
 import { calibrationOf } from '../../services/heat/furnaceState.js';
-import { newId, save } from '../../stores/saving.js';
-import { showWhen } from '../../utils/dates.js';
+import { newId } from '../../stores/saving.js';
 import { JobLoader } from '../job/JobLoader.js';
 import { stagePath } from '../job/paths.js';
 import { mayReopen } from '../stage/stageActions.js';
@@ -30,6 +22,7 @@ import { futureProblem, thisMinute } from './clockCheck.js';
 import { heatRefusal } from './CycleLoader.js';
 import { fillIn, inOwnUnit, storedValues, unitProps } from './inUnit.js';
 import { cyclePath } from './looks.js';
+import { mayUseFurnace, RunningLoads } from './RunningLoads.js';
 
 const { unit, setTempC, startAt } = entityNamed('heatLoad').fields;
 const START = inOwnUnit({
@@ -44,48 +37,22 @@ const START = inOwnUnit({
   check: (values) => ({ startAt: futureProblem(values.startAt) }),
 });
 
-const valuesUnder = ({ id, unit: own, soakLowC, soakHighC }) => ({
-  procedureId: id,
-  unit: own,
-  setTempC: Math.round((soakLowC + (soakHighC ?? soakLowC)) / 2),
+const valuesUnder = (procedure) => ({
+  procedureId: procedure.id,
+  unit: procedure.unit,
+  setTempC: usualSetTemp(procedure),
 });
 
-async function read(store, { job }) {
-  const own = (await store.find('heatTreatment', { jobId: job.id })).map(({ loadId }) => loadId);
-  const running = await store.find('heatLoad', { endAt: null });
+async function read(store) {
+  const entries = await store.find('heatTreatment', { verdict: 'running' });
+  const loads = await store.find('heatLoad', { endAt: null });
   return {
     procedures: await store.find('heatProcedure', { active: true }),
     furnaces: await store.find('furnace', { active: true }),
-    running: running.filter(({ id }) => !own.includes(id)).reverse(),
+    running: loads
+      .map((load) => ({ load, entries: entries.filter(({ loadId }) => loadId === load.id) }))
+      .reverse(),
   };
-}
-
-function RunningLoads({ job, stage, running }) {
-  const nameOf = (load) => load.furnace?.name ?? load.procedure.name;
-  async function join(load) {
-    const sure = await askToConfirm({
-      title: words.joinTitle(nameOf(load)),
-      confirmLabel: words.add,
-    });
-    if (!sure || !(await mayReopen(stage))) return;
-    await save(jobIntoLoad(job.id, load, load.procedure)).then(
-      (entry) => router.replace(cyclePath(entry)),
-      (error) => showToast(error.message, { tone: 'danger' }),
-    );
-  }
-  return (
-    <Group title={words.join}>
-      {running.map((load) => (
-        <Row
-          key={load.id}
-          icon="flame"
-          title={nameOf(load)}
-          detail={`${load.procedure.name} · ${showWhen(load.startAt)}`}
-          onPress={() => join(load)}
-        />
-      ))}
-    </Group>
-  );
 }
 
 function Start({ job, stages, procedures, furnaces, running }) {
@@ -154,9 +121,11 @@ function Start({ job, stages, procedures, furnaces, running }) {
         furnaceId: furnaces.length === 1 ? furnaces[0].id : null,
         ...(procedures.length === 1 && valuesUnder(procedures[0])),
       }}
-      below={running.length > 0 && <RunningLoads {...{ job, stage, running }} />}
+      below={<RunningLoads {...{ job, stage, running }} />}
       submitLabel={words.begin}
-      beforeSave={() => mayReopen(stage)}
+      beforeSave={async ({ furnaceId }) =>
+        (await mayUseFurnace(furnaceId, { job, stage, running })) && mayReopen(stage)
+      }
       onSaved={(entry) => router.replace(cyclePath(entry))}
     />
   );

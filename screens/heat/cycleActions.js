@@ -4,10 +4,10 @@ import { askToChoose, askToConfirm, goBack } from '../../components/kit/index.js
 import { entityNamed } from '../../domain/entities/index.js';
 import { editOfLoad, strikeOut } from '../../domain/heat/changes.js';
 import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
-import { findingsOfCycle } from '../../domain/heat/wording.js';
 import { LIMITS } from '../../domain/limits.js';
 import { fieldWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
+import { currentShift } from '../../stores/sessionStore.js';
 import { shopNow } from '../../utils/shopClock.js';
 import { attempt } from '../job/attempt.js';
 import { attemptWithNote } from '../job/attemptWithNote.js';
@@ -50,20 +50,6 @@ export async function flipThermocouple(cycle, name) {
   return sure && attempt([editOfLoad(load, { leftOut })]);
 }
 
-export function offerRework(cycle) {
-  const found = findingsOfCycle(cycle).filter(({ isDeviation }) => isDeviation);
-  const payload = { jobId: cycle.job.id, stage: HEAT_STAGE };
-  return withReason(cycle, words.raiseRework, {
-    initial: cycle.load.abortReason || found.map(({ text }) => text).join('\n'),
-    maxLength: LIMITS.remarks,
-    danger: true,
-    multiline: true,
-    beforeSave: null,
-    changesOf: (reason) => [{ entity: 'rework', op: 'create', payload: { ...payload, reason } }],
-    success: words.reworkRaised,
-  });
-}
-
 const abort = (cycle) =>
   withReason(cycle, words.abort, {
     message: words.abortHelp,
@@ -74,8 +60,16 @@ const abort = (cycle) =>
     ],
   });
 
+/** What to say before a job is taken out of its load. */
+export async function removalOf({ loadId, verdict }) {
+  if (!loadId) return undefined;
+  if (verdict !== 'running') return { message: words.removeEnded };
+  const jobs = await currentShift().store.count('heatTreatment', { loadId, verdict });
+  return { message: jobs > 1 ? words.removeHelp : words.removeLast };
+}
+
 async function remove({ entry, stage, job }) {
-  const deletion = entry.loadId ? { message: words.removeHelp } : undefined;
+  const deletion = await removalOf(entry);
   if (await deleteEntry(entry, { entity: entityNamed('heatTreatment'), stage }, deletion)) {
     goBack(stagePath(job.id, HEAT_STAGE));
   }

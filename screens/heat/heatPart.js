@@ -11,6 +11,7 @@ import { recordWords } from '../../locales/heatRecord.js';
 import { showWhen } from '../../utils/dates.js';
 import { entryPath } from '../job/paths.js';
 import { AddFooter } from '../stage/AddFooter.js';
+import { removalOf } from './cycleActions.js';
 import { cyclePath, phaseLook, startPath, verdictLook } from './looks.js';
 
 const badgesOf = (cycle) => [verdictLook(cycle.entry.verdict), phaseLook(cycle)].filter(Boolean);
@@ -72,7 +73,7 @@ export const heatPart = {
     router.navigate(
       entry.loadId ? cyclePath(entry, 'times') : entryPath(job.id, stage.stage, entry.id),
     ),
-  deletion: (entry) => (entry.loadId ? { message: words.removeHelp } : undefined),
+  deletion: removalOf,
 
   async summary(store, { job, stage }) {
     const cycles = stage.state === 'pending' ? [] : await cyclesOfJob(store, job.id);

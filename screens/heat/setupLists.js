@@ -1,5 +1,6 @@
 // How furnaces and heat procedures show in Setup.
 import { useState } from 'react';
+import { plainFields } from '../../components/form/FormScreen.js';
 import { Button, Card, TextField, Type } from '../../components/kit/index.js';
 import { entityNamed } from '../../domain/entities/index.js';
 import { quantity } from '../../domain/fields.js';
@@ -8,11 +9,32 @@ import { soakRequiredBy } from '../../domain/heat/comparison.js';
 import { startingValues } from '../../domain/heat/procedure.js';
 import { choiceWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
+import { heatRuleWords } from '../../locales/heatFields.js';
 import { calibrationOf } from '../../services/heat/furnaceState.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { fillIn, inOwnUnit, storedValues, unitProps } from './inUnit.js';
 
-const PROCEDURE = inOwnUnit(entityNamed('heatProcedure'));
+const STORED = entityNamed('heatProcedure');
+const { controlAboveC, rateWindowMin, maxGapMin, ...limits } = STORED.fields;
+const limitsRate = (values) => Boolean(values.maxHeatRateCH || values.maxCoolRateCH);
+
+// Left at its default of 0, the control temperature would go unnoticed, so it starts blank.
+const ASKED = inOwnUnit({
+  ...STORED,
+  fields: { ...limits, controlAboveC: { ...controlAboveC, blank: null }, rateWindowMin, maxGapMin },
+  check: (values) => ({
+    ...STORED.check(values),
+    controlAboveC:
+      limitsRate(values) && values.controlAboveC === null && heatRuleWords.controlNeeded,
+  }),
+});
+const PROCEDURE = {
+  ...ASKED,
+  asTyped: (record) =>
+    ASKED.asTyped(
+      record.controlAboveC || limitsRate(record) ? record : { ...record, controlAboveC: null },
+    ),
+};
 const THICKNESS = { fields: { mm: quantity(words.thickness, 'mm') } };
 
 function FromThickness({ onValues }) {
@@ -56,10 +78,13 @@ export const procedureList = {
     `${choiceWords.cycle[procedure.cycle]} · ${soakRequiredBy(procedure, procedure.unit)}`,
   form: {
     entity: PROCEDURE,
+    fields: plainFields(PROCEDURE),
     beforeSave: (payload) => storedValues(PROCEDURE, payload),
     fieldProps: (name, values, form) => ({
       ...unitProps(PROCEDURE, name, values, form),
       ...(name === 'cycle' && { optional: false }),
+      ...(name === 'controlAboveC' &&
+        limitsRate(values) && { optional: false, hint: words.controlHint }),
       ...(name === 'unit' && {
         after: (
           <FromThickness

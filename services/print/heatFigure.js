@@ -1,6 +1,6 @@
 // A cycle's curve as an SVG figure for the printed record.
 import { PALETTES } from '../../constants/palette.js';
-import { traceColour, traceDashes } from '../../constants/traceColours.js';
+import { traceColour, paperDashes } from '../../constants/traceColours.js';
 import { recordWords as words } from '../../locales/heatRecord.js';
 import { MARK_RADIUS, layOutCurve } from '../heat/curve.js';
 import { html } from './html.js';
@@ -9,7 +9,7 @@ const { success, danger, border, muted } = PALETTES.light;
 const WIDTH = 690;
 
 const stroke = (index) =>
-  html`fill="none" stroke="${traceColour(index)}" stroke-dasharray="${traceDashes(index)}"`;
+  html`fill="none" stroke="${traceColour(index)}" stroke-dasharray="${paperDashes(index)}"`;
 
 export function heatFigure(drawn, height) {
   const curve = layOutCurve({ ...drawn, width: WIDTH, height });

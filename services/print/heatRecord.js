@@ -136,7 +136,7 @@ function factsOf({ job, entry, load, nameOf }) {
     [fieldWords.cycle, choiceWords.cycle[entry.cycle]],
     [fieldWords.setTemp, `${limit(entry.setTempC)} ${sign}`],
     load
-      ? [heatLabels.procedure, words.revision(load.procedure.name, load.procedure.version)]
+      ? [heatLabels.procedure, words.revision(load.procedure)]
       : [fieldWords.soak, words.minutes(entry.soakMin)],
     [heatNames.furnace, load && paragraphs(furnace), calibration?.overdue && 'missed'],
     [fieldWords.startAt, showInstant(entry.startAt)],

@@ -1,47 +1,10 @@
 // Heat treatment over HTTP: quick entries, loads, readings and approval.
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { batchInto, jobIntoLoad, roundInto, strikeOut } from '../../domain/heat/changes.js';
 import { GOOD, logOf, minutesIn } from '../support/cycles.js';
-import { heatShop, isoAt } from '../support/heatShop.js';
-import { openStandIn } from '../support/standIn.js';
-
-async function openFurnace(t) {
-  const server = await openStandIn();
-  t.after(server.close);
-  const shop = heatShop();
-  const boss = await server.signIn('supervisor');
-  const inspector = await server.signIn('inspector');
-  async function send(changes, by = inspector) {
-    const body = { changes: [changes].flat().map((change) => ({ id: randomUUID(), ...change })) };
-    return (await by.call('POST', '/changes', body)).body.results.at(-1);
-  }
-  await send(shop.changes, boss);
-  const job = async (at = 0) => (await boss.call('GET', `/jobs/${shop.jobIds[at]}`)).body;
-  const stage = async (at) =>
-    (await job(at)).stages.find((each) => each.stage === 'heat_treatment');
-  const load = async () => (await boss.call('GET', `/heat-loads/${shop.loadId}`)).body.heatLoads[0];
-  const edit = async (values, by = inspector) =>
-    by.call('PUT', `/heat-loads/${shop.loadId}`, { version: (await load()).version, ...values });
-  return {
-    ...{ ...shop, server, boss, inspector, send, job, stage, load, edit },
-    finish: (by) => edit({ endAt: isoAt(400) }, by),
-    verdicts: async () =>
-      [await job(0), await job(1)].map((each) => each.heatTreatments[0].verdict),
-    approve: async (note, at = 0) =>
-      inspector.call('PUT', `/jobs/${shop.jobIds[at]}/stages/heat_treatment`, {
-        state: 'done',
-        version: (await stage(at)).version,
-        note,
-      }),
-    cancel: async (at) =>
-      boss.call('POST', `/jobs/${shop.jobIds[at]}/status`, {
-        status: 'cancelled',
-        version: (await job(at)).version,
-      }),
-  };
-}
+import { isoAt } from '../support/heatShop.js';
+import { openFurnace } from '../support/openFurnace.js';
 
 test('a quick entry is recorded but not verified, and its times must make sense', async (t) => {
   const { inspector, jobIds, approve } = await openFurnace(t);
@@ -221,6 +184,7 @@ test('a closed job keeps what it had, and the pull leaves out batches that no ac
   const late = (await shop.boss.call('POST', '/jobs', { jobNumber: 'J-3', partDescription: 'Pin' }))
     .body;
   const join = jobIntoLoad(late.id, await shop.load(), shop.procedure);
+  join.payload.lateReason = 'Not scanned';
   assert.equal((await shop.send(join)).record.verdict, 'pass');
   assert.equal((await pull(cursor)).heatBatches.length, GOOD.length);
   assert.equal((await shop.send(join)).code, 'already_in_load');
