@@ -15,7 +15,7 @@ const LEAST = [
     'nobody',
   ],
   [/ \/(me|passkeys.*)$/, 'no role'],
-  [/ \/(users|account-events)/, 'supervisor'],
+  [/ \/(users|account-events|server)/, 'supervisor'],
   [/^GET |^POST \/(changes|jobs\/:id\/(status|dimensions|weld-lines|wps-readings))$/, 'operator'],
   [/ \/setup\/| \/jobs(\/:id)?$|dispatch-checklists/, 'supervisor'],
   [/./, 'inspector'],
