@@ -7,8 +7,6 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only when run again is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   // Generous, since nothing here measures speed and the machine may be busy.
   timeout: 180_000,
   expect: { timeout: 20_000 },

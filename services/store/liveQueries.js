@@ -6,7 +6,7 @@ import { countJobs, listJobs, readJobList } from './jobList.js';
 import { readValue, rememberedKeyOf } from './keyValues.js';
 import { QUEUE_TOPIC } from './pending.js';
 import { tableReader, topicOf } from './tables.js';
-import { countUnsent, readJobMark, readMarks, readUnsent } from './unsent.js';
+import { countBlocked, countUnsent, readJobMark, readMarks, readUnsent } from './unsent.js';
 
 export function createReader(connection, onTopic = () => {}) {
   function ask(topic, question) {
@@ -42,6 +42,7 @@ export function createReader(connection, onTopic = () => {}) {
     marks: () => ask(QUEUE_TOPIC, readMarks),
     jobMark: (jobId) => ask(QUEUE_TOPIC, (tx) => readJobMark(tx, jobId)),
     countUnsent: (userId) => ask(QUEUE_TOPIC, (tx) => countUnsent(tx, userId)),
+    countBlocked: (userId) => ask(QUEUE_TOPIC, (tx) => countBlocked(tx, userId)),
     recall: (key) => ask(rememberedKeyOf(key), (tx) => readValue(tx, rememberedKeyOf(key))),
   };
 }

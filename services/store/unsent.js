@@ -40,6 +40,15 @@ export async function readUnsent(tx) {
     }));
 }
 
+export async function countBlocked(tx, userId) {
+  const queued = await readChanges(tx, {
+    columns: 'id, "after", authorId, senderId',
+    where: `state = 'queued'`,
+  });
+  const awaited = awaitedPeople(queued);
+  return queued.filter((change) => isHandledBy(change, userId) && awaited.has(change.id)).length;
+}
+
 // By record id. A record with no mark is synced.
 export async function readMarks(tx) {
   const rows = await tx.all(`

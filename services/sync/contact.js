@@ -26,6 +26,9 @@ export async function contact(link, request) {
     });
     link.serverStep = serverStep;
   }
-  link.onState({ release: releaseAgainst(serverStep), clockError: clock.error() });
+  link.onState({
+    release: releaseAgainst(serverStep),
+    clockError: Math.round(clock.error() / 1000) * 1000,
+  });
   return answer;
 }

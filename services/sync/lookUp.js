@@ -5,28 +5,33 @@ import { Refusal } from '../../domain/refusal.js';
 import { noJob } from '../../domain/rules/guards.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { takeAhead } from '../store/inbox.js';
+import { readPlace } from '../store/place.js';
 
 // Someone is standing there with the card in their hand.
 const timeout = 5000;
 
 const offline = () => new Refusal(503, 'offline', ruleWords.jobOffline);
 
-async function fromServer(api, { id, number }) {
-  if (!id) return api.get('/jobs', { params: { number }, timeout });
-  const { cursor, ...job } = await api.get(`/jobs/${id}`, { timeout });
-  return { jobs: [job], cursor };
+async function fromServer(api, { id, number }, newest) {
+  if (!id) return api.get('/jobs', { params: { number, newest }, timeout });
+  const { cursor, reset, ...job } = await api.get(`/jobs/${id}`, { params: { newest }, timeout });
+  return { jobs: [job], cursor, reset };
+}
+
+// Whether the answer to `ask(newest)` could be taken.
+async function fetchAhead({ connection }, ask) {
+  const { newest } = await connection.read(readPlace);
+  const answer = await ask(newest);
+  return connection.write((tx) => takeAhead(tx, answer, newest));
 }
 
 // Brings a whole job to the phone, ahead of the pull.
 export async function fetchJob({ store, api, sync }, wanted) {
-  let answer;
-  try {
-    answer = await fromServer(api, wanted);
-  } catch (error) {
-    throw error.status === 404 ? noJob() : offline();
-  }
-  if (answer.jobs.length === 0) return;
-  if (!(await store.connection.write((tx) => takeAhead(tx, answer)))) await sync.run();
+  const ask = (newest) =>
+    fromServer(api, wanted, newest).catch((error) => {
+      throw error.status === 404 ? noJob() : offline();
+    });
+  if (!(await fetchAhead(store, ask))) await sync.run();
 }
 
 // Takes { id } or { number }, which may be a whole code from a keyboard-style scanner. Answers
@@ -42,8 +47,8 @@ export async function lookUpCard(shop, { number, id = jobIdTyped(number) }) {
 
 // Brings a load's readings to the phone. An answer that the pull overtook is asked for again.
 export async function fetchLoad({ store, api }, id, triesLeft = 3) {
-  const answer = await api.get(`/heat-loads/${id}`);
-  if (await store.connection.write((tx) => takeAhead(tx, answer))) return;
+  const ask = (newest) => api.get(`/heat-loads/${id}`, { params: { newest } });
+  if (await fetchAhead(store, ask)) return;
   if (triesLeft <= 1) throw offline();
   await fetchLoad({ store, api }, id, triesLeft - 1);
 }

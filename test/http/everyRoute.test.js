@@ -61,7 +61,10 @@ test('no route shows or changes one site’s records for another', async (t) => 
   const stranger = await shop.openSite('North', 'north@shop.example');
   const everything = () =>
     Promise.all(
-      ['/jobs', '/users', '/account-events'].map(async (url) => (await boss.call('GET', url)).body),
+      ['/jobs', '/users', '/account-events'].map(async (url) => ({
+        ...(await boss.call('GET', url)).body,
+        now: null,
+      })),
     );
   const before = await everything();
   for (const route of shop.routes) {

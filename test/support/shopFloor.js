@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { WORK_STAGES } from '../../domain/stages.js';
 import { openStandIn, STAFF } from './standIn.js';
 
-export async function openShopFloor(t) {
-  const floor = await openStandIn();
+export async function openShopFloor(t, options) {
+  const floor = await openStandIn(options);
   t.after(() => floor.close());
   for (const { who } of STAFF) floor[who] = await floor.signIn(who);
 
