@@ -1,7 +1,8 @@
-// The kinds of field an entity is described with. Each carries its label and its schema.
+// The kinds of field an entity is described with. Each has a label, a schema and its range.
 import { z } from 'zod';
 import { problemWords as says } from '../locales/fields.js';
 import { LIMITS } from './limits.js';
+import { amountRange, dayRange, leastOf, mostOf, timeProblem } from './ranges.js';
 
 const orMissing = (message) => ({
   error: ({ input }) => (input === undefined || input === null ? says.required : message),
@@ -39,17 +40,22 @@ export function text(label, { max, ...options } = {}) {
   return field('text', label, schema, { blank: '', max: most, ...options });
 }
 
+// Its range is that of its unit, unless `least` and `most` narrow it.
 export function quantity(label, unit, { zero = false, signed = false, ...options } = {}) {
-  const any = z.number(orMissing(says.number)).max(LIMITS.quantity, says.tooLarge);
+  const { least = signed ? leastOf(unit) : 0, most = mostOf(unit), ...rest } = options;
+  const any = z.number(orMissing(says.number));
   const unsigned = zero ? any.min(0, says.notNegative) : any.positive(says.positive);
-  const schema = signed ? any.min(-LIMITS.quantity, says.tooLarge) : unsigned;
-  return field('number', label, schema, { unit, signed, ...options });
+  const schema = (signed ? any.meta({ minimum: least }) : unsigned).meta({ maximum: most });
+  const impossible = amountRange(least, most, unit);
+  return field('number', label, schema, { unit, signed, impossible, ...rest });
 }
 
 export function whole(label, least, most, options) {
   const message = says.wholeBetween(least, most);
   const schema = z.int(orMissing(message)).min(least, message).max(most, message);
-  return field('integer', label, schema, options);
+  const unit = options?.unit;
+  const impossible = unit && amountRange(least, mostOf(unit), unit);
+  return field('integer', label, schema, { impossible, ...options });
 }
 
 // With no `blank`, an answer is required: an unanswered question is not a "no".
@@ -71,10 +77,16 @@ export function choice(label, names, options) {
 export const reference = (label, entity, options) =>
   field('reference', label, idSchema, { entity, ...options });
 
-export const day = (label, options) =>
-  field('day', label, z.iso.date(orMissing(says.day)), options);
+// `past` is for the day on which something was done.
+export const day = (label, { past, ...options } = {}) =>
+  field('day', label, z.iso.date(orMissing(says.day)), { impossible: dayRange(past), ...options });
 
-export const instant = (label, options) => field('instant', label, instantSchema, options);
+// When something was done.
+export const instant = (label, options) =>
+  field('instant', label, instantSchema, {
+    impossible: (value, { now }) => timeProblem(Date.parse(value), now),
+    ...options,
+  });
 
 export const itemsSchema = (item) => {
   const message = says.lines(LIMITS.checklistItems);

@@ -16,7 +16,7 @@ export function withoutUnit(typed, unit) {
 }
 
 // Gives whatever is valid so far in `payload`, and a message for each other field in `problems`.
-export function readForm(entity, typed, { decimalMark } = {}) {
+export function readForm(entity, typed, { decimalMark, ...occasion } = {}) {
   const description = describe(entity);
   const input = { ...typed };
   const decimals = {};
@@ -37,7 +37,7 @@ export function readForm(entity, typed, { decimalMark } = {}) {
       }
     }
   }
-  const { values, fieldProblems, crossProblems } = validate(description, input);
+  const { values, fieldProblems, crossProblems } = validate(description, input, occasion);
   return {
     payload: { ...values, decimals },
     problems: { ...fieldProblems, ...crossProblems, ...unreadable },
@@ -53,6 +53,10 @@ export const formSchema = (entity, options) =>
     }
     return payload;
   });
+
+/** `[field, message]` for each valid value that is worth a question before it is saved. */
+export const doubtsAbout = (entity, values) =>
+  Object.entries(describe(entity).unlikely?.(values) ?? {}).filter(([, message]) => message);
 
 function formValue(field, name, record) {
   const value = record[name] ?? (field.optional ? field.blank : null);

@@ -1,11 +1,34 @@
 // Checks values against an entity's fields, for forms and for the rules alike.
+import { dequal } from 'dequal/lite';
 import { Refusal } from './refusal.js';
 
 const isBlank = (value) =>
   value === undefined || value === null || (typeof value === 'string' && !value.trim());
 
-// `check` sees whichever fields are valid, so its message shows while others are still blank.
-export function validate({ fields, check }, input) {
+// A form in another unit gives a number back slightly changed.
+const isSame = (value, old) =>
+  typeof value === 'number' ? Math.abs(value - (old ?? NaN)) < 1e-4 : dequal(value, old);
+
+// A description whose form is in other units than its record gives `asStored(values)`.
+function rangeProblems({ fields, asStored }, typed, { before, now }) {
+  const values = asStored?.(typed) ?? typed;
+  const problems = {};
+  for (const name in fields) {
+    const value = values[name];
+    if (isBlank(value) || (before && isSame(value, before[name]))) continue;
+    const problem = fields[name].impossible?.(value, { now, values });
+    if (problem) problems[name] = problem;
+  }
+  return problems;
+}
+
+/**
+ * `check` sees whichever fields are valid, so its message shows while others are still blank.
+ * Ranges are judged by the clock `now()`, and spare what an edit leaves as it was `before`.
+ * With `alreadySaved` they are not judged at all.
+ */
+export function validate(description, input, { alreadySaved, ...occasion } = {}) {
+  const { fields, check } = description;
   const values = {};
   const fieldProblems = {};
   for (const name in fields) {
@@ -19,6 +42,11 @@ export function validate({ fields, check }, input) {
     if (parsed.success) values[name] = parsed.data;
     else fieldProblems[name] = parsed.error.issues[0].message;
   }
+  const outOfRange = alreadySaved ? {} : rangeProblems(description, values, occasion);
+  for (const name in outOfRange) {
+    fieldProblems[name] = outOfRange[name];
+    delete values[name];
+  }
   const crossProblems = {};
   const found = check?.(values);
   for (const name in found) {
@@ -30,8 +58,8 @@ export function validate({ fields, check }, input) {
 export const invalidField = ({ fields }, name, message) =>
   new Refusal(422, 'invalid', `${fields[name].label}: ${message}`, { fields: { [name]: message } });
 
-export function validValues(description, input) {
-  const { values, fieldProblems, crossProblems } = validate(description, input);
+export function validValues(description, input, occasion) {
+  const { values, fieldProblems, crossProblems } = validate(description, input, occasion);
   const fields = { ...crossProblems, ...fieldProblems };
   const [first] = Object.keys(fields);
   if (!first) return values;

@@ -4,8 +4,8 @@ export const WPS_PARAMETERS = [
   { name: 'amps', unit: 'A', reading: 'ampsA', min: 'ampsMin', max: 'ampsMax' },
   { name: 'volts', unit: 'V', reading: 'volts', min: 'voltsMin', max: 'voltsMax' },
   { name: 'travel', unit: 'mm/min', reading: 'travelMmMin', min: 'travelMin', max: 'travelMax' },
-  { name: 'preheat', unit: '°C', reading: 'preheatC', min: 'preheatMinC' },
-  { name: 'interpass', unit: '°C', reading: 'interpassC', max: 'interpassMaxC' },
+  { name: 'preheat', unit: '°C', reading: 'preheatC', min: 'preheatMinC', signed: true },
+  { name: 'interpass', unit: '°C', reading: 'interpassC', max: 'interpassMaxC', signed: true },
   { name: 'gas', unit: 'L/min', reading: 'gasLMin', min: 'gasMin', max: 'gasMax', zero: true },
 ];
 

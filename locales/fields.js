@@ -1,4 +1,7 @@
 // Field labels of the job card and Setup, and why a value is refused.
+const amount = (value, unit) =>
+  [value.toLocaleString('en').replace('-', '−'), unit].filter(Boolean).join(' ');
+
 export const problemWords = {
   required: 'Required',
   text: 'Must be text',
@@ -7,7 +10,12 @@ export const problemWords = {
   number: 'Must be a number',
   positive: 'Must be more than zero',
   notNegative: 'Cannot be negative',
-  tooLarge: 'At most 1,000,000',
+  atMost: (most, unit) => `At most ${amount(most, unit)}`,
+  atLeast: (least, unit) => `At least ${amount(least, unit)}`,
+  yearBetween: (first, last) => `The year must be from ${first} to ${last}`,
+  stillToCome: 'This time is still to come',
+  dayToCome: 'This day is still to come',
+  nameInUse: (name) => `“${name}” is already in use. Add something to tell the two apart`,
   wholeBetween: (least, most) => `Must be a whole number from ${least} to ${most}`,
   yesOrNo: 'Must be yes or no',
   oneOf: (values) => `Must be one of ${values.join(', ')}`,
@@ -20,6 +28,13 @@ export const problemWords = {
   endBeforeStart: 'The end must be after the start',
   minAboveMax: 'The minimum is above the maximum',
   noParameter: 'Enter at least one reading',
+};
+
+export const doubtWords = {
+  fromWire: (weightKg, wireKg) =>
+    `${weightKg} kg is unlikely from ${wireKg} kg of wire. Check it and the coil’s weights.`,
+  thickness: (thicknessMm, leastMm) =>
+    `${thicknessMm} mm is many times the required ${leastMm} mm. Check its decimal mark.`,
 };
 
 export const fieldWords = {

@@ -97,7 +97,6 @@ export const heatWords = {
   addProcedure: 'Add a procedure',
   count: 'Thermocouples on the part',
   furnaceHint: 'Leave blank for local heating',
-  future: 'This time is still to come',
   readAt: 'Read at',
   now: 'Now',
   changeTime: (shown) => `Read at: ${shown}`,

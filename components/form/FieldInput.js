@@ -1,5 +1,5 @@
 // The control for one field of an entity, chosen by the field's kind.
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { router } from 'expo-router';
 import { useController } from 'react-hook-form';
 import { useLive } from '../../hooks/useLive.js';
@@ -24,10 +24,10 @@ const YES_NO = [
   { value: false, label: formWords.no },
 ];
 
-// The number pads have no minus key.
+// Only Android has a number pad with a minus key.
 const numberPad = ({ kind, signed }) =>
   signed
-    ? { keyboardType: 'numbers-and-punctuation' }
+    ? { keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation' }
     : { inputMode: kind === 'integer' ? 'numeric' : 'decimal' };
 
 // iOS keeps the caret above the keyboard only if the page scrolls, and not the field.

@@ -85,7 +85,7 @@ function OpenForm({
   }
 
   async function onSubmit(payload) {
-    // A glove often taps twice.
+    // A wired gauge may press Enter twice.
     if (dequal(lastSent.current, payload)) return;
     lastSent.current = payload;
     let saved = null;
@@ -105,6 +105,7 @@ function OpenForm({
   const state = useEntityForm({
     entity,
     start: { ...untouched, ...proposed, ...draft.found?.typed },
+    before: record,
     onSubmit,
   });
   const { form } = state;

@@ -2,16 +2,26 @@
 import { useMemo, useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { formSchema, readForm } from '../../domain/forms.js';
+import { doubtsAbout, formSchema, readForm } from '../../domain/forms.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
+import { shopNow } from '../../utils/shopClock.js';
+import { askIfRight } from './askIfRight.js';
 
 export const isBlank = (value) => value === null || value === undefined || value === '';
 
 /** `onSubmit(payload)` may throw; a Refusal's `fields` then show at their fields. */
-export function useEntityForm({ entity, start, onSubmit }) {
+export function useEntityForm({ entity, start, before, onSubmit }) {
   const buzz = useHaptics();
-  const [options] = useState(() => ({ decimalMark: deviceDecimalMark() }));
+  const [options] = useState(() => ({ decimalMark: deviceDecimalMark(), now: shopNow, before }));
+  // What the record held already was asked about when it was saved.
+  const [settled] = useState(
+    () =>
+      new Set(
+        before &&
+          doubtsAbout(entity, entity.asTyped?.(before) ?? before).map(([, message]) => message),
+      ),
+  );
   const resolver = useMemo(() => zodResolver(formSchema(entity, options)), [entity, options]);
   const form = useForm({ defaultValues: start, resolver });
   const typed = useWatch({ control: form.control });
@@ -34,7 +44,7 @@ export function useEntityForm({ entity, start, onSubmit }) {
     async (valid) => {
       setFailed(null);
       try {
-        await onSubmit(valid);
+        if (await askIfRight(entity, doubtsAbout(entity, valid), settled)) await onSubmit(valid);
       } catch (error) {
         setFailed({ error, typed: form.getValues() });
         buzz('error');

@@ -8,13 +8,20 @@ import { usePalette } from '../../contexts/LookContext.js';
 import { toDate } from '../../utils/dates.js';
 import { useFieldBox } from './Field.js';
 
+// The browser reads a typed 27 as the year 0027.
+const inThisCentury = (text) => text.replace(/^00/, '20');
+
 export function WhenPicker({ label, error, date, withTime, onChange }) {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox({ error, focused });
+  // A year is typed digit by digit, so the field keeps "0002" for as long as it has the focus.
+  const [typed, setTyped] = useState('');
   const read = ({ target }) => {
-    onChange(target.value || target.validity.badInput ? toDate(target.value) : null);
+    setTyped(target.value);
+    onChange(target.value || target.validity.badInput ? toDate(inThisCentury(target.value)) : null);
   };
+  const text = date ? format(date, withTime ? "yyyy-MM-dd'T'HH:mm" : 'yyyy-MM-dd') : '';
   return (
     <View style={[box, BOX]}>
       <input
@@ -22,7 +29,7 @@ export function WhenPicker({ label, error, date, withTime, onChange }) {
         aria-label={label}
         aria-invalid={Boolean(error)}
         max={withTime ? '9999-12-31T23:59' : '9999-12-31'}
-        value={date ? format(date, withTime ? "yyyy-MM-dd'T'HH:mm" : 'yyyy-MM-dd') : ''}
+        value={focused && inThisCentury(typed) === text ? typed : text}
         onChange={read}
         // The browser reports no change while a date is half typed.
         onKeyUp={(event) => event.target.value || read(event)}

@@ -2,6 +2,7 @@
 import Big from 'big.js';
 import { calloutWords as words } from '../../locales/callouts.js';
 import { LIMITS } from '../limits.js';
+import { mostOf } from '../ranges.js';
 import { calloutTokens, isInchFraction } from './calloutTokens.js';
 import { fitDeviations, generalDeviations } from './tables.js';
 import { UNITS } from './units.js';
@@ -196,7 +197,7 @@ export function readCallout(text, { unit, generalTolerance, decimalMark } = {}) 
     throw read.unit === 'mm' && fraction ? new Error(words.fractionInMm) : error;
   }
   if (limits.nominal.lte(0)) fail(words.notPositive);
-  if ((limits.upper ?? limits.nominal).gt(LIMITS.quantity)) fail(words.tooLarge(LIMITS.quantity));
+  if ((limits.upper ?? limits.nominal).gt(mostOf('mm'))) fail(words.tooLarge(mostOf('mm')));
 
   const inUnit = only(read.tokens, 'n').filter((number) => number.unit === read.unit);
   const decimals = Math.max(...inUnit.map((number) => number.decimals));

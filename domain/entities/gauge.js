@@ -14,10 +14,11 @@ export const gauge = setupList({
   label: own.gauge,
   table: 'gauges',
   route: 'gauges',
+  uniqueBy: 'name',
   fields: {
     name: text(label.name),
     serial: text(own.serial, { optional: true }),
-    calibratedOn: day(own.calibratedOn, { optional: true }),
+    calibratedOn: day(own.calibratedOn, { optional: true, past: true }),
     dueOn: day(own.dueOn),
   },
   check: ({ calibratedOn, dueOn }) => ({

@@ -12,6 +12,8 @@ import {
 import { choice, instant, quantity, reference, structured, text, whole } from '../fields.js';
 import {
   chartSchema,
+  impossibleChart,
+  impossibleReadings,
   nameSchema,
   namedList,
   readingsSchema,
@@ -137,11 +139,13 @@ export const heatBatch = {
     unit: unitField,
     readings: structured(label.readings, readingsSchema, {
       optional,
+      impossible: impossibleReadings,
       show: (readings, { unit }) =>
         batchText({ readings, unit, valueCount: valueCountOf(readings) }, dayAndClockOf),
     }),
     chart: structured(label.chart, chartSchema, {
       optional,
+      impossible: impossibleChart,
       show: (chart, { unit }) => batchText({ chart, unit }),
     }),
     struckReason: text(label.struckReason, { optional, multiline: true }),

@@ -22,6 +22,7 @@ export const furnace = setupList({
   label: heatNames.furnace,
   table: 'furnaces',
   route: 'furnaces',
+  uniqueBy: 'name',
   fields: { name: text(fieldWords.name), calibrationDue: day(label.calibrationDue, { optional }) },
 });
 

@@ -6,6 +6,8 @@
 // setup               listed in Setup; deactivated, never deleted
 // stage               the stage it is an entry of; or `stages`, mapping each to a `where`
 // fields, check       what a person supplies; check(values) gives { field: message }
+// unlikely(values)    { field: message } for what the form asks about once before it saves
+// uniqueBy            the field that no two Setup records in use may share
 // fixed               fields that an edit may not change
 // bulky               columns that lists, history and replies leave out
 // laneOf(payload)     whose order it keeps in the queue; by default its job's, or its own

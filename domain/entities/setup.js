@@ -18,6 +18,7 @@ export const machine = setupList({
   name: 'machine',
   table: 'machines',
   route: 'machines',
+  uniqueBy: 'name',
   fields: { name: text(label.name) },
 });
 
@@ -32,15 +33,16 @@ export const welder = setupList({
 });
 
 // Every limit is optional: stick welding has no gas, and many procedures set no travel speed.
-const limitFields = WPS_PARAMETERS.flatMap(({ name, unit, zero, min, max }) => [
-  [min, quantity(label.least(label[name]), unit, { optional: true, zero })],
-  [max, quantity(label.most(label[name]), unit, { optional: true, zero })],
+const limitFields = WPS_PARAMETERS.flatMap(({ name, unit, zero, signed, min, max }) => [
+  [min, quantity(label.least(label[name]), unit, { optional: true, zero, signed })],
+  [max, quantity(label.most(label[name]), unit, { optional: true, zero, signed })],
 ]).filter(([column]) => column);
 
 export const wps = setupList({
   name: 'wps',
   table: 'wps',
   route: 'wps',
+  uniqueBy: 'code',
   fields: { code: text(label.wpsCode), ...Object.fromEntries(limitFields) },
   check: (values) =>
     Object.fromEntries(

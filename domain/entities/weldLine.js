@@ -1,8 +1,24 @@
 // One run of weld metal: who laid it, where, and from how much wire.
-import { entityNames, fieldWords as label, problemWords } from '../../locales/fields.js';
+import {
+  doubtWords,
+  entityNames,
+  fieldWords as label,
+  problemWords,
+} from '../../locales/fields.js';
 import { instant, quantity, reference, text, whole } from '../fields.js';
 import { exactDifference } from '../numbers.js';
 import { ROLES } from '../roles.js';
+
+// Flux and powder add metal, and spatter and stubs waste it, but neither by this much.
+const FURTHEST_RATIO = 3;
+// What a coil's scale may not show.
+const UNWEIGHED_KG = 1;
+
+function weightDoubt({ weightKg, coilStartKg, coilEndKg }) {
+  const wireKg = exactDifference(coilStartKg, coilEndKg);
+  const [less, more] = [Math.min(weightKg, wireKg), Math.max(weightKg, wireKg)];
+  return more > FURTHEST_RATIO * less + UNWEIGHED_KG && doubtWords.fromWire(weightKg, wireKg);
+}
 
 export const weldLine = {
   name: 'weldLine',
@@ -25,6 +41,7 @@ export const weldLine = {
   check: ({ coilStartKg, coilEndKg }) => ({
     coilEndKg: coilEndKg > coilStartKg && problemWords.coil,
   }),
+  unlikely: (values) => ({ weightKg: weightDoubt(values) }),
   derive: (context, record) => ({
     consumedKg: exactDifference(record.coilStartKg, record.coilEndKg),
     loggedAt: record.loggedAt ?? record.createdAt,

@@ -22,9 +22,9 @@ export const wpsReading = {
   fields: {
     layer: whole(label.layer, 1, 99),
     ...Object.fromEntries(
-      WPS_PARAMETERS.map(({ name, reading, unit, zero }) => [
+      WPS_PARAMETERS.map(({ name, reading, unit, zero, signed }) => [
         reading,
-        quantity(label[name], unit, { optional: true, zero }),
+        quantity(label[name], unit, { optional: true, zero, signed }),
       ]),
     ),
     wpsId: reference(label.wps, 'wps', { ...unasked, inactiveToo: true }),

@@ -4,7 +4,8 @@ import { heatLabels as label, heatRuleWords as says } from '../../locales/heatFi
 import { problemWords } from '../../locales/fields.js';
 import { quantity, text, textSchema, whole } from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { isTemperature } from './units.js';
+import { mostOf, timeProblem } from '../ranges.js';
+import { fromCelsius, isTemperature } from './units.js';
 
 const LAST_INSTANT = Date.UTC(9999, 0);
 
@@ -45,6 +46,14 @@ export const readingsSchema = z
     if (problem) context.addIssue(problem);
   });
 
+/** A recorder's log may hold a spike that no furnace reaches: that is a deviation, not a slip. */
+export function impossibleReadings({ times, channels }, { now, values: { kind, unit } }) {
+  const hottest = kind === 'typed' ? fromCelsius(mostOf('°C'), unit) : Infinity;
+  const tooHot = channels.some(({ values }) => values.some((value) => value > hottest));
+  if (tooHot) return problemWords.atMost(hottest, `°${unit}`);
+  return timeProblem(times[0], now) || timeProblem(times.at(-1), now);
+}
+
 const timeSchema = z.int().min(0).max(LAST_INSTANT);
 const cutSide = z.object({
   count: z.int().positive(),
@@ -74,6 +83,11 @@ export const chartFigures = {
     spreadC: quantity(label.chartSpread, '°C', { optional, zero: true }),
   },
 };
+
+export const impossibleChart = (chart) =>
+  Object.entries(chartFigures.fields)
+    .map(([name, field]) => field.impossible?.(chart[name]))
+    .find(Boolean);
 
 export const chartSchema = z.object(
   Object.fromEntries(

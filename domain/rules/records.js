@@ -6,6 +6,7 @@ import { LIMITS } from '../limits.js';
 import { inOrder } from '../order.js';
 import { Refusal } from '../refusal.js';
 import { layoutOf, requireColumns } from '../tables/rows.js';
+import { requireOwnName } from '../uniqueName.js';
 import { invalidField, validValues } from '../validation.js';
 import { OWN_JOB_ID, decimalsSchema, JOB_ID, RECORD_ID, VERSION } from './address.js';
 import {
@@ -87,11 +88,18 @@ function editOf(before, payload) {
 }
 
 async function write(context, entity, address, payload, before, origin) {
-  const values = validValues(entity, before ? editOf(before, payload) : payload);
+  const values = validValues(entity, before ? editOf(before, payload) : payload, {
+    before,
+    now: () => Date.parse(context.receivedAt ?? context.at),
+    alreadySaved: context.replaying,
+  });
   for (const name of (before && entity.fixed) ?? []) {
     if (!dequal(values[name], before[name])) throw invalidField(entity, name, ruleWords.fixedField);
   }
-  if (!context.replaying) await checkReferences(context, entity, values, before);
+  if (!context.replaying) {
+    await checkReferences(context, entity, values, before);
+    await requireOwnName(context, entity, values, before);
+  }
   const decimals = decimalsOf(values, payload, before);
   const start = before ?? layoutOf(entity.name).blank;
   const record = Object.assign(

@@ -7,7 +7,7 @@ import { entityNamed } from '../../domain/entities/index.js';
 import { outcomeOf } from '../../domain/heat/outcome.js';
 import { findingsOfCycle } from '../../domain/heat/wording.js';
 import { heatWords as words } from '../../locales/heat.js';
-import { futureProblem, thisMinute } from './clockCheck.js';
+import { thisMinute } from './clockCheck.js';
 import { CycleLoader } from './CycleLoader.js';
 import { inOwnUnit, storedValues, unitProps } from './inUnit.js';
 import { verdictLook } from './looks.js';
@@ -23,10 +23,7 @@ function described(finishing) {
     fields: finishing
       ? { startAt, endAt: end, note }
       : { startAt, endAt: end, unit, setTempC, note },
-    check: (values) => ({
-      startAt: futureProblem(values.startAt),
-      endAt: LOAD.check(values).endAt || futureProblem(values.endAt),
-    }),
+    check: (values) => ({ endAt: LOAD.check(values).endAt }),
   });
 }
 

@@ -18,7 +18,7 @@ import { newId } from '../../stores/saving.js';
 import { JobLoader } from '../job/JobLoader.js';
 import { stagePath } from '../job/paths.js';
 import { mayReopen } from '../stage/stageActions.js';
-import { futureProblem, thisMinute } from './clockCheck.js';
+import { thisMinute } from './clockCheck.js';
 import { heatRefusal } from './CycleLoader.js';
 import { fillIn, inOwnUnit, storedValues, unitProps } from './inUnit.js';
 import { cyclePath } from './looks.js';
@@ -34,7 +34,6 @@ const START = inOwnUnit({
     count: whole(words.count, 1, LIMITS.cycleChannels),
     ...{ unit, setTempC },
   },
-  check: (values) => ({ startAt: futureProblem(values.startAt) }),
 });
 
 const valuesUnder = (procedure) => ({

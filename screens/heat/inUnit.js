@@ -20,6 +20,7 @@ export const storedValues = (entity, typed) =>
 /** The description to give a form. What it submits goes through `storedValues`. */
 export const inOwnUnit = (entity) => ({
   ...entity,
+  asStored: (typed) => storedValues(entity, typed),
   asTyped: (record) =>
     converted(entity, record, (name, value) =>
       Number((isStep(name) ? stepFromCelsius : fromCelsius)(value, record.unit).toFixed(4)),

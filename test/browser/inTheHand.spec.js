@@ -87,6 +87,21 @@ test('a half-typed time is refused, not saved as a blank', async ({ shop, openAt
     .toMatchObject([{ setTempC: 620, endAt: null }]);
 });
 
+test('a year typed as two digits or four lies in this century', async ({ shop, openAt }) => {
+  const page = await openAt('inspector', '/job/J-1006/entry/heat_treatment');
+  await page.press('PWHT', 'radio');
+  await fillIn(page, { 'Set temperature': '620', 'Soak time': '120' });
+  // The first of January reads alike in any order of day and month, and A picks the morning.
+  await page.field('Start').pressSequentially('010126\t0800A');
+  await page.field('End').pressSequentially('010120261100A');
+  await expect(page.field('Start')).toHaveValue('2026-01-01T08:00');
+  await page.press('Save');
+  const inYear = expect.stringMatching(/^202[56]-/);
+  await expect
+    .poll(async () => (await jobOnServer(shop, 'J-1006')).heatTreatments)
+    .toMatchObject([{ startAt: inYear, endAt: inYear }]);
+});
+
 test('a mouse reaches every filter, and scrolls a list from beside it', async ({ openAt }) => {
   const page = await openAt('supervisor', '/jobs', 'desk');
   await expect(page.control(/^Cancelled/, 'radio')).toBeInViewport({ ratio: 1 });

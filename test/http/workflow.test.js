@@ -250,10 +250,10 @@ test('a pull carries only the rows that changed', async (t) => {
 
 test('other clients may declare JSON on a delete, and spell a time in any ISO way', async (t) => {
   const { floor, must, job } = await withJob(t);
-  const times = { startAt: '2027-03-27T23:00+01:00', endAt: '2027-03-28T04:00:00+0200' };
+  const times = { startAt: '2026-03-28T23:00+01:00', endAt: '2026-03-29T04:00:00+0200' };
   const cycle = { cycle: 'pwht', setTempC: 600, soakMin: 240, ...times };
   const { id, startAt, endAt } = await must(job.add('inspector', 'heat-treatments', cycle));
-  assert.deepEqual([startAt, endAt], ['2027-03-27T22:00:00.000Z', '2027-03-28T02:00:00.000Z']);
+  assert.deepEqual([startAt, endAt], ['2026-03-28T22:00:00.000Z', '2026-03-29T02:00:00.000Z']);
   const url = `${job.url}/heat-treatments/${id}?version=1`;
   const headers = { 'content-type': 'application/json' };
   await must(floor.inspector.call('DELETE', url, undefined, headers));

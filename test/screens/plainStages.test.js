@@ -40,6 +40,27 @@ test('a weld entry starts from the last one, and the coil is totalled down to ze
   expect(await screen.findByLabelText('Coil weight before')).toHaveDisplayValue('');
 });
 
+test('an impossible weight is refused, and an unlikely one is asked about once', async () => {
+  const job = await shop.addJob();
+  await addCrew(shop);
+  await openStage('operator', job, 'welding_line');
+  await tap('Add entry');
+  await fillIn({ Layer: '1', Location: 'Face', 'Coil weight before': '15' });
+  await saveForm({ 'Coil weight after': '12.5', 'Weight deposited': '21000' });
+  await see('At most 10,000 kg');
+  await saveForm({ 'Weight deposited': '2100' });
+  await see('Is the weight deposited right?');
+  await tap('Correct it');
+  await saveForm({ 'Weight deposited': '210' });
+  await see(/^210 kg is unlikely from 2.5 kg of wire/);
+  await tap('Save it');
+  await tap(/^Layer 1/);
+  await tap('Edit');
+  await saveForm({ Location: 'Bore' });
+  await see('Layer 1 · Bore');
+  expect((await onServer(job)).weldLines).toMatchObject([{ weightKg: 210, location: 'Bore' }]);
+});
+
 test('with no machine or welder in Setup, each role is shown a way on', async () => {
   const job = await shop.addJob();
   await openStage('operator', job, 'welding_line');
