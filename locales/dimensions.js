@@ -41,6 +41,12 @@ export const dimensionProblems = {
   dueBeforeCalibration: 'The due date must be after the calibration',
   partTemp: (least, most) => `Must be from ${least} to ${most} °C`,
   fromCallout: 'Comes from the callout. Change the callout, or set it to null.',
+  fromPlan: 'A planned reading keeps the limits it was taken against. Measure it again.',
+  writeUnit: 'The requirement’s unit has changed. Write mm or in after this size.',
+  limitsCross: (upper, lower) => `The upper limit, ${upper}, must lie above the lower, ${lower}`,
+  wide: 'These limits are very far apart. Check the decimal point and the unit.',
+  holeFit: (fit) => `${fit} is a fit for a hole. A shaft’s is written ${fit.toLowerCase()}.`,
+  shaftFit: (fit) => `${fit} is a fit for a shaft. A hole’s is written ${fit.toUpperCase()}.`,
 };
 
 export const concernWords = {
@@ -48,6 +54,7 @@ export const concernWords = {
   missing: (count) => `${counted(count, 'planned reading')} not measured`,
   planChanged: (count) => `${counted(count, 'reading')} taken before the plan changed`,
   overdue: (count) => `${counted(count, 'reading')} taken with an overdue gauge`,
+  temperature: (count) => `${counted(count, 'reading')} that would be out at 20 °C`,
 };
 
 export const verdictWords = {
@@ -67,9 +74,12 @@ export const verdictWords = {
   directions: ['0°', '90°'],
   superseded: 'Superseded',
   planChanged: 'Plan changed',
-  planNow: (callout) => `The plan now says ${callout}`,
-  notInPlan: 'This spot is no longer in the plan',
+  planNow: (callout, failure) =>
+    `The plan now says ${callout}${failure ? `, which makes it ${failure.toLowerCase()}` : ''}`,
+  removed: 'Removed from the plan',
   overdue: 'Gauge overdue',
+  firstGauge: (name) => `Recorded with ${name} before an edit`,
+  outAtReference: 'Out at 20 °C',
   warm: 'Warm part',
   cold: 'Cold part',
   growth: (tempC, by, larger) =>
@@ -79,13 +89,17 @@ export const verdictWords = {
   ovality: 'Ovality',
   taper: 'Taper',
   buildUp: 'Build-up needed',
-  buildUpPerSide: 'Build-up per side',
+  builtUp: 'Built up',
+  perSide: 'per side',
   before: 'Before welding',
   tally: {
     in: (count) => `${count} in tolerance`,
     out: (count) => `${count} out`,
     reference: (count) => `${count} reference`,
     missing: (count) => `${count} not measured`,
+    planChanged: (count) => `${count} before a plan change`,
+    overdue: (count) => `${count} with an overdue gauge`,
+    temperature: (count) => `${count} out at 20 °C`,
   },
 };
 
@@ -105,6 +119,6 @@ export const reportWords = {
   verdict: 'Verdict',
   taken: 'Who and when',
   due: (day) => `due ${day}`,
+  edited: (who, when) => `Edited by ${who}, ${when}`,
   findings: 'Form and build-up',
-  perSide: 'per side',
 };

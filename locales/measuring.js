@@ -14,6 +14,12 @@ export const measuringWords = {
   notSaved: (cause) => `Not saved. ${cause}`,
   last: (reading, verdict) => `Last reading ${reading}, ${verdict.toLowerCase()}`,
   replaces: (reading) => `Replaces ${reading}, which stays in the record`,
+  counts: (readings) => `${readings.join(' and ')} will count as well`,
+  approved: 'This stage is approved. Saving a reading reopens it.',
+  reopensPost: 'The post-machining report shows this size, and will need approving again.',
+  spotRemoved: 'This spot was removed from the plan',
+  gone: (spot, typed) => (typed ? `${spot}: ${typed} was not saved.` : spot),
+  drafted: (standing) => `${standing}, with digits not yet saved`,
   prompt: 'Type the reading',
   goTo: 'Go to a feature',
   wildTitle: (reading) => `Is ${reading} right?`,
@@ -33,6 +39,7 @@ export const measuringWords = {
   gaugesUnread: 'The gauges could not be read',
   due: (day) => `Calibration due ${day}`,
   overdue: (day) => `Calibration was due ${day}`,
+  retired: (gauge) => `${gauge} has been retired. Choose another gauge.`,
   done: 'Done',
   profileOf: (name) => `Profile of ${name} along the part`,
   alongThePart: 'Stations along the part',
@@ -94,9 +101,12 @@ export const planWords = {
   finishHint: 'Post-machining is judged against this. Left empty, it uses the requirement.',
   reopenTitle: 'Reopen an approved stage?',
   reopenMessage: (stages) =>
-    `This changes what must be measured, so ${stages.join(' and ')} will need approval again.`,
+    `This changes what was approved, so ${stages.join(' and ')} will need approval again.`,
   reopen: 'Change and reopen',
-  added: (count) => `${counted(count, 'feature')} added`,
+  added: (count, known) =>
+    [count > 0 && `${counted(count, 'feature')} added`, known > 0 && `${known} already in the plan`]
+      .filter(Boolean)
+      .join(', '),
   addRows: (count) => (count ? `Add ${counted(count, 'feature')}` : 'Add features'),
   pasteTitle: 'Paste from a spreadsheet',
   rows: 'Rows',

@@ -1,22 +1,15 @@
 // What the readings of one feature say: verdicts, profile, form and build-up.
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/measures.js';
-import { resultsOfLine, tallyOf } from '../../domain/dimensions/sheet.js';
-import { findingLines, measuredText } from '../../domain/dimensions/wording.js';
+import { resultsOfFeature } from '../../domain/dimensions/beforeWelding.js';
+import { currentOfLine, resultsOfLine, tallyOf } from '../../domain/dimensions/sheet.js';
+import { findingLines, measuredSpan } from '../../domain/dimensions/wording.js';
 import { verdictWords } from '../../locales/dimensions.js';
 import { measuringWords as words } from '../../locales/measuring.js';
 import { Button, Card, Figure, Inline, usePalette } from '../kit/index.js';
 import { FeatureHeading } from './PlanLine.js';
 import { ProfilePlot } from './ProfilePlot.js';
 import { TallyBadges } from './Verdict.js';
-
-// The only reading, or the least and the most.
-function spanOf(line) {
-  const results = line.spots.flatMap((spot) => spot.current);
-  results.sort((a, b) => a.reading.measuredMm - b.reading.measuredMm);
-  const ends = results.length > 0 ? [results[0], results.at(-1)].map(measuredText) : [];
-  return [...new Set(ends)].join(' – ');
-}
 
 function Tile({ label, text, stressed }) {
   const palette = usePalette();
@@ -34,18 +27,23 @@ function Tile({ label, text, stressed }) {
   );
 }
 
-/** `earlier` is the same feature's line before welding. */
-export function FeatureCard({ line, phase, earlier, onMeasure }) {
+/** `sheets` is the line's `sheet`, with the one from `before` welding if there is one. */
+export function FeatureCard({ line, sheets, onMeasure }) {
   const tally = tallyOf(resultsOfLine(line), line.spots);
-  const found = findingLines(line, phase);
+  const found = findingLines(line, sheets).map(({ key, text, perSide }) => ({
+    key,
+    text,
+    label: perSide ? `${verdictWords[key]} ${verdictWords.perSide}` : verdictWords[key],
+  }));
+  const earlier = sheets.before && resultsOfFeature(sheets.before, line.feature);
   const figures = [
     !found.some(({ key }) => key === 'least') && {
       key: 'measured',
       label: words.reading,
-      text: spanOf(line),
+      text: measuredSpan(currentOfLine(line)),
     },
     ...found,
-    earlier && { key: 'before', label: verdictWords.before, text: spanOf(earlier) },
+    earlier && { key: 'before', label: verdictWords.before, text: measuredSpan(earlier) },
   ].filter((figure) => figure?.text);
   const measure = onMeasure && tally.missing > 0 && (
     <Button
@@ -67,7 +65,7 @@ export function FeatureCard({ line, phase, earlier, onMeasure }) {
       {figures.length > 0 && (
         <Inline wrap gap={6} style={styles.figures}>
           {figures.map(({ key, ...figure }) => (
-            <Tile key={key} {...figure} stressed={key === 'buildUp'} />
+            <Tile key={key} {...figure} stressed={key === 'buildUp' && !earlier} />
           ))}
         </Inline>
       )}

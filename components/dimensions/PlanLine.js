@@ -1,11 +1,11 @@
 // A plan feature as it is asked for: name, requirement, limits, spots and finish size.
 import { StyleSheet, View } from 'react-native';
-import { requirementOf } from '../../domain/dimensions/requirement.js';
+import { requirementsOfFeature } from '../../domain/dimensions/sheet.js';
 import { showLength } from '../../domain/dimensions/units.js';
-import { limitsLine } from '../../domain/dimensions/wording.js';
+import { doubtAbout, limitsLine } from '../../domain/dimensions/wording.js';
 import { dimensionChoices } from '../../locales/dimensions.js';
 import { planWords as words } from '../../locales/measuring.js';
-import { Inline, Type } from '../kit/index.js';
+import { FieldMessage, Inline, Type } from '../kit/index.js';
 import { Balloon } from './Verdict.js';
 
 export function FeatureHeading({ feature, requirement, trailing }) {
@@ -29,12 +29,13 @@ export function FeatureHeading({ feature, requirement, trailing }) {
 }
 
 export function PlanLine({ feature, trailing }) {
-  const requirement = requirementOf(feature);
+  const requirements = requirementsOfFeature(feature);
+  const [requirement, finish] = requirements;
   const { kind, stations, directions, finishCallout, allowanceMm } = feature;
   const facts = [
     kind !== 'other' && dimensionChoices.kind[kind],
     stations * directions > 1 && words.spots(stations, directions),
-    finishCallout && words.finish(finishCallout),
+    finish && words.finish(`${finishCallout} (${limitsLine(finish)})`),
     allowanceMm !== null && words.allowance(showLength(allowanceMm, requirement.unit)),
   ].filter(Boolean);
   return (
@@ -45,6 +46,7 @@ export function PlanLine({ feature, trailing }) {
           {facts.join(' · ')}
         </Type>
       )}
+      <FieldMessage warning={requirements.map((one) => doubtAbout(one, kind)).find(Boolean)} />
     </>
   );
 }

@@ -23,7 +23,7 @@ export function SpotHeading({ spot, onPress }) {
       <Balloon number={spot.feature.balloon} />
       <View style={styles.grow}>
         <Inline gap={4}>
-          <Type variant="header" numberOfLines={1} style={styles.shrink}>
+          <Type variant="header" style={styles.shrink}>
             {spot.feature.name}
           </Type>
           {onPress && <Icon name="chevron-down" size={16} tone="muted" />}
@@ -44,7 +44,7 @@ export function SpotHeading({ spot, onPress }) {
 }
 
 // Each spot of the feature, with how it stands.
-export function SpotStrip({ spot: active, spots, onPress }) {
+export function SpotStrip({ spot: active, spots, isDrafted, onPress }) {
   const palette = usePalette();
   const { wide } = useRoom();
   const strip = useRef(null);
@@ -64,8 +64,8 @@ export function SpotStrip({ spot: active, spots, onPress }) {
     >
       {spots.length > 1 &&
         spots.map((spot) => {
-          const standing = standingOf(spot);
-          const { tone, icon } = VERDICT_LOOKS[standing];
+          const { word, tone, icon } = standingOf(spot);
+          const drafted = spot !== active && isDrafted(spot);
           const look = {
             backgroundColor: palette[tone].tint,
             borderColor: spot === active ? palette.primary.fill : 'transparent',
@@ -73,12 +73,12 @@ export function SpotStrip({ spot: active, spots, onPress }) {
           return (
             <Tap
               key={spot.key}
-              label={`${spotName(spot)}: ${verdictWords[standing]}`}
+              label={`${spotName(spot)}: ${drafted ? words.drafted(word) : word}`}
               onPress={() => onPress(spot)}
               style={[styles.chip, look]}
             >
               <Inline gap={3}>
-                <Icon name={icon} size={16} tone={tone} />
+                <Icon name={drafted ? 'pencil' : icon} size={16} tone={tone} />
                 {stations > 1 && (
                   <Type variant="label" tone={tone} figures>
                     {spot.station}
@@ -119,7 +119,7 @@ export function TypedVerdict({
       <Type variant="note" tone="neutral" numberOfLines={1}>
         {verdictWords.before}
       </Type>
-      <Type variant="caption" figures numberOfLines={1}>
+      <Type variant="caption" figures style={styles.right}>
         {alongside}
       </Type>
     </View>
@@ -173,6 +173,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.control,
   },
+  right: { textAlign: 'right' },
   said: { minHeight: 22, justifyContent: 'center' },
   before: { maxWidth: '36%', alignItems: 'flex-end' },
 });

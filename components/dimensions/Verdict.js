@@ -13,10 +13,15 @@ export const VERDICT_LOOKS = {
   missing: { tone: 'neutral', icon: 'ellipse-outline' },
 };
 
-// One failure among a spot's current readings makes it a failure.
+const MARKED = { tone: 'warning', icon: 'warning' };
+
+// One failure among a spot's current readings makes it a failure, and one mark marks it.
 export function standingOf({ current }) {
+  if (current.length === 0) return { word: verdictWords.missing, ...VERDICT_LOOKS.missing };
   const verdicts = current.map(verdictOf);
-  return (verdicts.find(({ out }) => out) ?? verdicts[0])?.verdict ?? 'missing';
+  const { verdict, word, out } = verdicts.find((one) => one.out) ?? verdicts[0];
+  const [caution] = out ? [] : current.flatMap(cautionsOf);
+  return caution ? { word: caution.word, ...MARKED } : { word, ...VERDICT_LOOKS[verdict] };
 }
 
 export function badgesOf(result) {
@@ -27,25 +32,17 @@ export function badgesOf(result) {
       { label: verdictWords.superseded, icon: 'refresh' },
       { ...badge, tone: 'neutral' },
     ];
-  const cautions = cautionsOf(result).map((caution) => ({
-    label: caution.word,
-    tone: 'warning',
-    icon: 'warning',
-  }));
+  const cautions = cautionsOf(result).map((caution) => ({ label: caution.word, ...MARKED }));
   return [badge, ...cautions];
 }
 
 export function TallyBadges({ tally, large, style }) {
   const parts = tallyParts(tally);
-  const cautions = ['planChanged', 'overdue'].filter((key) => tally[key] > 0);
   return (
     parts.length > 0 && (
       <Inline wrap gap={6} style={style}>
         {parts.map(({ key, text }) => (
-          <Badge key={key} label={text} large={large} {...VERDICT_LOOKS[key]} />
-        ))}
-        {cautions.map((key) => (
-          <Badge key={key} label={verdictWords[key]} large={large} tone="warning" icon="warning" />
+          <Badge key={key} label={text} large={large} {...(VERDICT_LOOKS[key] ?? MARKED)} />
         ))}
       </Inline>
     )
@@ -57,7 +54,7 @@ export function Balloon({ number }) {
   const borderColor = usePalette().text;
   return number ? (
     <View style={[styles.balloon, { borderColor }]}>
-      <Type variant="caption" figures center numberOfLines={1}>
+      <Type variant="caption" figures center>
         {number}
       </Type>
     </View>
@@ -67,6 +64,7 @@ export function Balloon({ number }) {
 const styles = StyleSheet.create({
   balloon: {
     minWidth: 30,
+    maxWidth: '35%',
     minHeight: 30,
     justifyContent: 'center',
     paddingHorizontal: 5,

@@ -1,7 +1,7 @@
 // The fields that say how a callout is to be read, shared by readings and plan features.
 import { dimensionChoices, dimensionLabels } from '../../locales/dimensions.js';
 import { choice } from '../fields.js';
-import { calloutRequirement } from './requirement.js';
+import { calloutRequirement, sameLimits } from './requirement.js';
 
 const option = (name, blank) =>
   choice(dimensionLabels[name], dimensionChoices[name], { optional: true, blank });
@@ -35,3 +35,18 @@ export const finishOptionsOf = (values) => ({
   ...calloutOptionsOf(values),
   unit: unitOfFeature(values),
 });
+
+// Writes the unit into a callout, so that it keeps its size where another is the default.
+// Undefined if the callout cannot be read.
+export function calloutWithUnit(callout, options) {
+  const { requirement: meant } = tryCallout(callout, options);
+  const elsewhere = { ...options, unit: options.unit === 'in' ? 'mm' : 'in' };
+  const afterNumbers = [...callout.matchAll(/\d+/g)].map((found) => found.index + found[0].length);
+  const marked = [callout.length, ...afterNumbers].map(
+    (at) => `${callout.slice(0, at)} ${options.unit}${callout.slice(at)}`,
+  );
+  return [callout, ...marked].find((text) => {
+    const { requirement: read } = tryCallout(text, elsewhere);
+    return meant && read && read.nominal.eq(meant.nominal) && sameLimits(read, meant);
+  });
+}

@@ -1,7 +1,7 @@
 // The forms for a quick entry and a plan feature. Their lengths may be typed in inches, so they
 // hold text, which `readQuickEntry` and `readFeature` turn into what the entity stores.
 import { calloutWords } from '../../locales/callouts.js';
-import { dimensionChoices } from '../../locales/dimensions.js';
+import { dimensionChoices, dimensionProblems } from '../../locales/dimensions.js';
 import { entryWords, planWords } from '../../locales/measuring.js';
 import { dimension } from '../entities/dimension.js';
 import { planFeature } from '../entities/planFeature.js';
@@ -11,7 +11,7 @@ import { showField } from '../numbers.js';
 import { tryCallout, unitOfFeature } from './calloutFields.js';
 import { readAllowance, readMeasured } from './readings.js';
 import { requirementOf } from './requirement.js';
-import { lengthIn } from './units.js';
+import { typedLength } from './units.js';
 
 export const PLAIN_FIELDS = ['nominalMm', 'tolPlusMm', 'tolMinusMm'];
 
@@ -31,28 +31,47 @@ const PLAIN_FORM = {
   fields: Object.fromEntries(
     PLAIN_FIELDS.map((name) => [name, { ...dimension.fields[name], optional: false }]),
   ),
-  check: (values) => pick(dimension.check(values), PLAIN_FIELDS),
 };
+const NO_PLAIN_FIELDS = { nominalMm: null, tolPlusMm: null, tolMinusMm: null };
 
-function typedRequirement(values, decimalMark) {
-  if (values.notation === 'callout') {
-    const { requirement, problem = !requirement && calloutWords.empty } = tryCallout(
-      values.callout,
-      values,
-    );
-    const payload = { nominalMm: null, tolPlusMm: null, tolMinusMm: null };
-    return { requirement, payload, problems: { callout: problem } };
+// A typed sign says on which side of the nominal a limit lies. With none, the label says it.
+// Limits that lie on one side, as those of 35 p6 do, are stored as a callout.
+function plainRequirement(values, decimalMark) {
+  const { payload, problems } = readForm(PLAIN_FORM, values, { decimalMark });
+  if (Object.keys(problems).length > 0) return { requirement: null, payload, problems };
+  const [upper, size] = [payload.tolPlusMm, Math.abs(payload.tolMinusMm)];
+  const lower = /^\s*\+/.test(values.tolMinusMm) ? size : -size;
+  const metric = { unit: 'mm', generalTolerance: null };
+  if (upper >= 0 && lower <= 0) {
+    const plain = { ...payload, ...metric, tolMinusMm: size, callout: null };
+    return { requirement: requirementOf(plain), payload: plain, problems };
   }
-  // The minus of "-0.1" under "Tolerance −" only repeats the label.
-  const tolMinusMm = values.tolMinusMm?.replace(/^[-−]/, '');
-  const { payload, problems } = readForm(PLAIN_FORM, { ...values, tolMinusMm }, { decimalMark });
-  const plain = { ...payload, callout: null, unit: 'mm', generalTolerance: null };
+  const signed = (name, deviation) =>
+    (deviation < 0 ? '-' : '+') + showField({ ...payload, [name]: Math.abs(deviation) }, name);
+  const deviations = [signed('tolPlusMm', upper), signed('tolMinusMm', lower)];
+  const callout = `${showField(payload, 'nominalMm')} ${deviations.join('/')}`;
+  const { requirement, problem } =
+    upper > lower
+      ? tryCallout(callout, metric)
+      : { problem: dimensionProblems.limitsCross(...deviations) };
   return {
-    requirement: Object.keys(problems).length ? null : requirementOf(plain),
-    payload: plain,
-    problems,
+    requirement,
+    payload: { ...NO_PLAIN_FIELDS, ...metric, callout },
+    problems: { [lower > 0 ? 'tolMinusMm' : 'tolPlusMm']: problem },
   };
 }
+
+function typedRequirement(values, decimalMark) {
+  if (values.notation !== 'callout') return plainRequirement(values, decimalMark);
+  const { requirement, problem = !requirement && calloutWords.empty } = tryCallout(
+    values.callout,
+    values,
+  );
+  return { requirement, payload: NO_PLAIN_FIELDS, problems: { callout: problem } };
+}
+
+export const unitOfReading = (values) =>
+  values.callout && values.notation !== 'numbers' ? unitOfFeature(values) : 'mm';
 
 export function readQuickEntry(values, decimalMark) {
   const { requirement, payload, problems } = typedRequirement(values, decimalMark);
@@ -92,9 +111,6 @@ export function quickEntryForm(decimalMark) {
     }),
     asTyped(record) {
       const { callout, measuredMm, decimals } = record;
-      const measured =
-        typeof measuredMm === 'number' &&
-        lengthIn(measuredMm, requirementOf(record).unit, decimals?.measuredMm);
       return {
         notation: callout ? 'callout' : 'numbers',
         ...record,
@@ -103,7 +119,7 @@ export function quickEntryForm(decimalMark) {
         ...Object.fromEntries(
           PLAIN_FIELDS.map((name) => [name, callout ? '' : showField(record, name)]),
         ),
-        measuredMm: measured ? measured.number : '',
+        measuredMm: typedLength(measuredMm, unitOfReading(record), decimals?.measuredMm),
       };
     },
   };
@@ -133,19 +149,12 @@ export function featureForm(decimalMark) {
       allowanceMm: typedAs(fields.allowanceMm),
     },
     check: (values) => readFeature(values, decimalMark).problems,
-    asTyped(record) {
-      const unit = unitOfFeature(record);
-      const length = typeof record.allowanceMm === 'number' && lengthIn(record.allowanceMm, unit);
-      const allowanceMm = length
-        ? length.number + (length.unit === unit ? '' : ` ${length.unit}`)
-        : '';
-      return {
-        unit: 'mm',
-        decimalMark,
-        ...record,
-        directions: String(record.directions ?? 1),
-        allowanceMm,
-      };
-    },
+    asTyped: (record) => ({
+      unit: 'mm',
+      decimalMark,
+      ...record,
+      directions: String(record.directions ?? 1),
+      allowanceMm: typedLength(record.allowanceMm, unitOfFeature(record)),
+    }),
   };
 }

@@ -20,13 +20,15 @@ function groupsBy(readings, field) {
 export function formOf(readings) {
   if (!readings.length) return null;
   const stations = groupsBy(readings, 'station');
-  const crossed = stations.filter((station) => groupsBy(station, 'direction').length > 1);
   // Two people may have read one spot. The middle of the spread keeps the mean a finite decimal.
-  const middle = (station) => mean([least(sizes(station)), most(sizes(station))]);
+  const middle = (group) => mean([least(sizes(group)), most(sizes(group))]);
+  const crossed = stations
+    .map((station) => groupsBy(station, 'direction').map(middle))
+    .filter((directions) => directions.length > 1);
   return {
     least: least(sizes(readings)),
     most: most(sizes(readings)),
-    ovality: crossed.length ? most(crossed.map((station) => range(sizes(station)))) : null,
+    ovality: crossed.length ? most(crossed.map(range)) : null,
     taper: stations.length > 1 ? range(stations.map(middle)) : null,
   };
 }
@@ -44,7 +46,9 @@ const SHORTFALL = {
 };
 
 // Per side, and null for a kind of feature that gives no direction to build in.
+export const metalAdded = (kind, worn, sizeMm) => SHORTFALL[kind]?.(worn, new Big(sizeMm)) ?? null;
+
 export function buildUp(kind, form, finishMm, allowanceMm) {
-  const shortfall = SHORTFALL[kind]?.(form, new Big(finishMm));
-  return shortfall ? most([shortfall.plus(allowanceMm ?? 0), new Big(0)]) : null;
+  const shortfall = metalAdded(kind, form, finishMm);
+  return shortfall && most([shortfall.plus(allowanceMm ?? 0), new Big(0)]);
 }

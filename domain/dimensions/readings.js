@@ -1,12 +1,9 @@
 // Turns what is typed at the part into the payload of a reading.
 import { dimension } from '../entities/dimension.js';
 import { planFeature } from '../entities/planFeature.js';
-import { withoutUnit } from '../forms.js';
-import { readNumber } from '../numbers.js';
-import { UNIT_NAMES } from './planColumns.js';
 import { calloutFor } from './sheet.js';
 import { measuredProblem } from './requirement.js';
-import { toMm } from './units.js';
+import { readLength } from './units.js';
 
 function refuseOutside({ schema }, mm) {
   const { error } = schema.safeParse(mm);
@@ -15,20 +12,15 @@ function refuseOutside({ schema }, mm) {
 
 // The text is in the requirement's unit. Throws an error that names the cause.
 export function readMeasured(typed, requirement, decimalMark) {
-  const unit = requirement?.unit ?? 'mm';
-  const { text, decimals } = readNumber(withoutUnit(typed?.trim() ?? '', unit), { decimalMark });
-  const measuredMm = toMm(text, unit).toNumber();
+  const { mm: measuredMm, decimals } = readLength(typed, requirement?.unit ?? 'mm', decimalMark);
   const problem = requirement && measuredProblem(requirement, measuredMm);
   if (problem) throw new Error(problem);
   refuseOutside(dimension.fields.measuredMm, measuredMm);
   return { measuredMm, decimals: { measuredMm: decimals } };
 }
 
-// In millimetres. A unit after the number overrides the one given.
 export function readAllowance(typed, unit, decimalMark) {
-  const mark = /(mm|in|")$/i.exec(typed)?.[0] ?? '';
-  const { text } = readNumber(typed.slice(0, typed.length - mark.length), { decimalMark });
-  const mm = toMm(text, mark ? UNIT_NAMES.get(mark.toLowerCase()) : unit).toNumber();
+  const { mm } = readLength(typed, unit, decimalMark);
   refuseOutside(planFeature.fields.allowanceMm, mm);
   return mm;
 }

@@ -12,6 +12,9 @@ const GROWTH_SHARE_OF_TOLERANCE = 0.1;
 // A slipped point is ten times off and a dropped digit about as much; wear is a few per cent.
 const WILD_SHARE_OF_NOMINAL = 0.2;
 const WILD_TIMES_OPEN_LIMIT = 5;
+// ISO 2768's coarsest class stays within these. Micrometres typed as millimetres do not.
+const WIDE_FROM_MM = 2;
+const WIDE_SHARE_OF_NOMINAL = 0.1;
 const CACHED_CALLOUTS = 1000;
 
 const has = (value) => value !== null && value !== undefined;
@@ -97,11 +100,22 @@ export function isWild(requirement, measuredMm) {
   return verdict !== 'in' && past.abs().gt(nominal.times(WILD_SHARE_OF_NOMINAL));
 }
 
+export function isWide({ nominal, lower, upper }) {
+  const band = lower && upper?.minus(lower);
+  return Boolean(band?.gt(WIDE_FROM_MM) && band.gt(nominal.times(WIDE_SHARE_OF_NOMINAL)));
+}
+
 // How much larger (or smaller) than at 20 °C the part reads, where that is enough to matter.
 export function thermalGrowth({ nominal, lower, upper }, partTempC) {
   if (!has(partTempC) || !lower || !upper) return null;
   const growth = nominal.times(STEEL_GROWTH_PER_C).times(new Big(partTempC).minus(REFERENCE_C));
   return growth.abs().gt(upper.minus(lower).times(GROWTH_SHARE_OF_TOLERANCE)) ? growth : null;
+}
+
+// In tolerance as read, but not once the part is back at 20 °C.
+export function passesByTemperature(requirement, { measuredMm, partTempC, inTolerance }) {
+  const growth = inTolerance && thermalGrowth(requirement, partTempC);
+  return Boolean(growth) && judge(requirement, growth.neg().plus(measuredMm)).verdict !== 'in';
 }
 
 export const measuredProblem = (requirement, measuredMm) =>

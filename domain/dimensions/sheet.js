@@ -1,8 +1,7 @@
 // A job's plan and readings for one phase, laid out as a measuring sheet.
 import { inOrder } from '../order.js';
 import { calloutOptionsOf, finishOptionsOf } from './calloutFields.js';
-import { buildUp, finishSize, formOf } from './form.js';
-import { requirementOf, sameLimits } from './requirement.js';
+import { passesByTemperature, requirementOf, sameLimits } from './requirement.js';
 
 export const STAGE_OF_PHASE = { pre: 'pre_machining', post: 'post_machining' };
 export const phaseOfStage = (stage) => (stage === STAGE_OF_PHASE.post ? 'post' : 'pre');
@@ -16,10 +15,22 @@ export const calloutFor = (feature, phase) =>
     ? { callout: feature.finishCallout, ...finishOptionsOf(feature) }
     : { callout: feature.callout, ...calloutOptionsOf(feature) };
 
+// Its requirement, and its finish size if it has one.
+export const requirementsOfFeature = (feature) =>
+  (feature.finishCallout ? ['pre', 'post'] : ['pre']).map((phase) =>
+    requirementOf(calloutFor(feature, phase)),
+  );
+
 export const spotKey = ({ planFeatureId, station, direction }) =>
   `${planFeatureId}/${station ?? 1}/${direction ?? 1}`;
 
-function lineOf(feature, phase) {
+export const nameKey = (name) => `name ${name.trim().replace(/\s+/g, ' ').toLowerCase()}`;
+
+// A quick entry has only its name to say where it was taken.
+export const placeKey = (reading) =>
+  reading.planFeatureId ? spotKey(reading) : nameKey(reading.feature);
+
+function lineFor(feature, phase) {
   const requirement = requirementOf(calloutFor(feature, phase));
   const line = { feature, requirement, spots: [] };
   for (let station = 1; station <= feature.stations; station += 1) {
@@ -31,6 +42,9 @@ function lineOf(feature, phase) {
   return line;
 }
 
+// The counts in a tally that cast doubt on a verdict.
+export const MARKS = ['planChanged', 'overdue', 'temperature'];
+
 export function tallyOf(results, spots = []) {
   const current = results.filter((result) => !result.superseded);
   const count = (test) => current.filter(test).length;
@@ -41,6 +55,7 @@ export function tallyOf(results, spots = []) {
     missing: spots.filter((spot) => !spot.current.length).length,
     overdue: count(({ reading }) => reading.gaugeOverdue),
     planChanged: count((result) => result.planChanged),
+    temperature: count((result) => result.passesByTemperature),
   };
 }
 
@@ -52,9 +67,10 @@ export function measuringSheet(plan, allReadings, phase) {
     allReadings.filter((reading) => reading.phase === phase),
   );
   const superseded = new Set(readings.map((reading) => reading.supersedesId));
-  const lines = inPlanOrder(plan).map((feature) => lineOf(feature, phase));
+  const lines = inPlanOrder(plan).map((feature) => lineFor(feature, phase));
   const spots = lines.flatMap((line) => line.spots);
   const spotAt = new Map(spots.map((spot) => [spot.key, spot]));
+  const currentAt = new Map();
 
   const results = readings.map((reading) => {
     const spot = spotAt.get(spotKey(reading));
@@ -67,10 +83,16 @@ export function measuringSheet(plan, allReadings, phase) {
       requirement,
       spot,
       planChanged,
+      removed: planChanged && !spot,
+      passesByTemperature: passesByTemperature(requirement, reading),
       superseded: superseded.has(reading.id),
     };
     spot?.results.push(result);
-    if (!result.superseded) spot?.current.push(result);
+    if (result.superseded) return result;
+    spot?.current.push(result);
+    const key = placeKey(reading);
+    if (!currentAt.has(key)) currentAt.set(key, []);
+    currentAt.get(key).push(result);
     return result;
   });
   const unplanned = results.filter((result) => !result.spot);
@@ -78,8 +100,10 @@ export function measuringSheet(plan, allReadings, phase) {
   return {
     phase,
     lines,
+    lineOf: new Map(lines.map((line) => [line.feature.id, line])),
     spots,
     spotAt,
+    currentAt,
     results,
     resultOf,
     unplanned,
@@ -88,14 +112,7 @@ export function measuringSheet(plan, allReadings, phase) {
 }
 
 export const resultsOfLine = (line) => line.spots.flatMap((spot) => spot.results);
-
-export function findingsOf({ feature, spots }, phase) {
-  const form = formOf(spots.flatMap((spot) => spot.current.map((result) => result.reading)));
-  const welded = feature.finishCallout || typeof feature.allowanceMm === 'number';
-  if (!form || phase === 'post' || !welded) return form;
-  const finish = finishSize(requirementOf(calloutFor(feature, 'post')));
-  return { ...form, buildUp: buildUp(feature.kind, form, finish, feature.allowanceMm) };
-}
+export const currentOfLine = (line) => line.spots.flatMap((spot) => spot.current);
 
 export const openSpotAfter = (spots, key) =>
   spots.slice(spots.findIndex((spot) => spot.key === key) + 1).find((spot) => !spot.current.length);
@@ -103,13 +120,6 @@ export const openSpotAfter = (spots, key) =>
 // Measuring carries on past the newest reading, and only then returns to what was skipped.
 export const resumeSpot = ({ spots, results }) =>
   openSpotAfter(spots, results.findLast((result) => result.spot)?.spot.key) ?? openSpotAfter(spots);
-
-// The current results of the other phase's sheet for a spot, or for a feature named in a quick entry.
-export function resultsAlongside(other, { spot, name }) {
-  if (spot) return other.spotAt.get(spot.key).current;
-  const named = ({ reading }) => reading.feature.toLowerCase() === name?.toLowerCase();
-  return other.unplanned.filter((result) => !result.superseded && named(result));
-}
 
 // The sheet of a phase. Post-machining comes with the sheet from `before` welding.
 export async function readSheets(reader, jobId, phase, entries) {

@@ -1,7 +1,9 @@
 // Limits, verdicts and findings in words, the same on screen and on paper.
-import { verdictWords as words } from '../../locales/dimensions.js';
-import { judge, limitTexts, thermalGrowth } from './requirement.js';
-import { findingsOf, resultsAlongside } from './sheet.js';
+import { dimensionProblems, verdictWords as words } from '../../locales/dimensions.js';
+import { resultsAlongside } from './beforeWelding.js';
+import { findingsOf } from './findings.js';
+import { isWide, judge, limitTexts, thermalGrowth } from './requirement.js';
+import { currentOfLine } from './sheet.js';
 import { showDeviation, showLength, toMm } from './units.js';
 
 const GROWTH_DECIMALS = { mm: 4, in: 5 };
@@ -16,8 +18,26 @@ export function limitsLine(requirement) {
 export const measuredText = ({ reading, requirement }) =>
   showLength(reading.measuredMm, requirement.unit, reading.decimals?.measuredMm);
 
+const span = (ends) => [...new Set(ends)].join(' – ');
+
+// The only reading, or the least and the most.
+export function measuredSpan(results) {
+  const sorted = [...results].sort((a, b) => a.reading.measuredMm - b.reading.measuredMm);
+  return sorted.length > 0 ? span([sorted[0], sorted.at(-1)].map(measuredText)) : '';
+}
+
 export const alongsideText = (other, place) =>
-  other ? resultsAlongside(other, place).map(measuredText).join(', ') : '';
+  other ? measuredSpan(resultsAlongside(other, place)) : '';
+
+// Why a requirement that can be read is probably not the one that was meant.
+export function doubtAbout(requirement, kind) {
+  const { fit } = requirement;
+  const forHole = fit && /^[A-Z]/.test(fit);
+  if (fit && kind === (forHole ? 'outside' : 'bore')) {
+    return forHole ? dimensionProblems.holeFit(fit) : dimensionProblems.shaftFit(fit);
+  }
+  return isWide(requirement) ? dimensionProblems.wide : null;
+}
 
 export function verdictOf({ reading, requirement }) {
   const { verdict, deviation, past } = judge(requirement, reading.measuredMm);
@@ -43,15 +63,32 @@ export function growthWarning(requirement, partTempC) {
   };
 }
 
+function planCaution({ reading, spot }) {
+  if (!spot) return { word: words.removed };
+  const now = verdictOf({ reading, requirement: spot.requirement });
+  return {
+    word: words.planChanged,
+    detail: words.planNow(spot.requirement.text, now.out && now.word),
+  };
+}
+
+function gaugeCaution({ overdueGaugeName, gaugeName }) {
+  const swapped = overdueGaugeName && overdueGaugeName !== gaugeName;
+  return { word: words.overdue, detail: swapped ? words.firstGauge(overdueGaugeName) : undefined };
+}
+
 // What else a reader should know about a result, as `{ word, detail }`.
-export function cautionsOf({ reading, requirement, planChanged, spot }) {
-  const planNow = spot ? words.planNow(spot.requirement.text) : words.notInPlan;
+export function cautionsOf(result) {
+  const { reading, requirement } = result;
+  const growth = growthWarning(requirement, reading.partTempC);
   return [
-    planChanged && { word: words.planChanged, detail: planNow },
-    reading.gaugeOverdue && { word: words.overdue },
-    growthWarning(requirement, reading.partTempC),
+    result.planChanged && planCaution(result),
+    reading.gaugeOverdue && gaugeCaution(reading),
+    result.passesByTemperature ? { ...growth, word: words.outAtReference } : growth,
   ].filter(Boolean);
 }
+
+export const cautionLine = ({ word, detail }) => [word, detail].filter(Boolean).join('. ');
 
 // "Station 2, 90°", or nothing for a feature that is read once.
 export function spotName({ station, direction, feature }) {
@@ -65,20 +102,20 @@ export function spotName({ station, direction, feature }) {
 export const placeOf = ({ spot, reading }) =>
   spotName(spot ?? { station: reading.station, direction: reading.direction });
 
-// Least, most, ovality, taper and build-up, as `{ key, label, text }`, where they say something.
-export function findingLines(line, phase) {
-  const findings = findingsOf(line, phase);
-  if (!findings) return [];
-  const readings = line.spots.flatMap((spot) => spot.current.map((result) => result.reading));
-  const decimals = Math.max(...readings.map((reading) => reading.decimals?.measuredMm ?? 0));
-  const keys = [...(readings.length > 1 ? ['least', 'most', 'ovality', 'taper'] : []), 'buildUp'];
+// Least, most, ovality, taper and build-up, as `{ key, text, perSide }`, where they say something.
+export function findingLines(line, sheets) {
+  const findings = findingsOf(line, sheets);
+  const readings = currentOfLine(line).map((result) => result.reading);
+  const decimals = Math.max(0, ...readings.map((reading) => reading.decimals?.measuredMm ?? 0));
   const round = line.feature.kind !== 'length';
-  return keys
-    .filter((key) => findings[key] && (round || key !== 'ovality'))
+  const form = readings.length > 1 ? ['least', 'most', round && 'ovality', 'taper'] : [];
+  const show = (length) => showLength(length, line.requirement.unit, decimals).replace('-', '−');
+  return [...form, 'buildUp', 'builtUp']
+    .filter((key) => findings[key])
     .map((key) => ({
       key,
-      label: key === 'buildUp' && round ? words.buildUpPerSide : words[key],
-      text: showLength(findings[key], line.requirement.unit, decimals),
+      text: span([findings[key]].flat().map(show)),
+      perSide: round && !form.includes(key),
     }));
 }
 

@@ -10,18 +10,22 @@ import {
   fieldWords as label,
   problemWords,
 } from '../../locales/fields.js';
+import { showsAfterWelding } from '../dimensions/beforeWelding.js';
 import { CALLOUT_OPTIONS, tryCallout } from '../dimensions/calloutFields.js';
 import { PLAN_LIMITS } from '../dimensions/planLimits.js';
+import { closeGap, supersededId } from '../dimensions/remeasuring.js';
 import {
   inToleranceOf,
   judge,
   measuredProblem,
   requirementOf,
+  sameLimits,
   toleranceFields,
 } from '../dimensions/requirement.js';
-import { measuringSheet, phaseOfStage, spotKey } from '../dimensions/sheet.js';
+import { measuringSheet, phaseOfStage, STAGE_OF_PHASE } from '../dimensions/sheet.js';
 import { choice, day, field, idSchema, quantity, reference, text, whole } from '../fields.js';
 import { ROLES } from '../roles.js';
+import { stagesOf, touchStage } from '../rules/progress.js';
 import { invalidField } from '../validation.js';
 import { gaugeTitle, isOverdue } from './gauge.js';
 
@@ -49,32 +53,27 @@ function requirementProblems(values) {
 }
 
 // The phone says which due date it saw, since the gauge may be recalibrated before a sync.
-async function gaugeFacts(context, record, before) {
-  const measuredOn = record.measuredOn ?? record.createdAt.slice(0, 10);
-  if (!record.gaugeId)
-    return { measuredOn, gaugeName: null, gaugeDueOn: null, gaugeOverdue: false };
-  let copy = { gaugeName: before?.gaugeName, gaugeDueOn: before?.gaugeDueOn };
-  if (record.gaugeId !== before?.gaugeId) {
-    const gauge = await context.get('gauge', record.gaugeId);
-    const seen = !before && record.gaugeDueOn;
-    copy = {
-      gaugeName: gaugeTitle(gauge),
-      gaugeDueOn: seen && seen < gauge.dueOn ? seen : gauge.dueOn,
-    };
+async function gaugeCopy(context, record, before) {
+  if (!record.gaugeId) return { gaugeName: null, gaugeDueOn: null };
+  if (record.gaugeId === before?.gaugeId) {
+    return { gaugeName: before.gaugeName, gaugeDueOn: before.gaugeDueOn };
   }
-  return { measuredOn, ...copy, gaugeOverdue: isOverdue(copy.gaugeDueOn, measuredOn) };
+  const gauge = await context.get('gauge', record.gaugeId);
+  const seen = !before && record.gaugeDueOn;
+  return {
+    gaugeName: gaugeTitle(gauge),
+    gaugeDueOn: seen && seen < gauge.dueOn ? seen : gauge.dueOn,
+  };
 }
 
-// A re-measurement of something gone, or of another spot, stands as a reading of its own.
-async function supersededBy(context, record) {
-  const old = record.supersedesId && (await context.get('dimension', record.supersedesId));
-  const place = (reading) =>
-    [
-      reading.jobId,
-      reading.phase,
-      reading.planFeatureId ? spotKey(reading) : reading.feature,
-    ].join();
-  return old && place(old) === place(record) ? old.id : null;
+// No edit clears the overdue mark, and it keeps the name of the gauge that earned it.
+async function gaugeFacts(context, record, before) {
+  const measuredOn = record.measuredOn ?? record.createdAt.slice(0, 10);
+  const copy = await gaugeCopy(context, record, before);
+  const earlier = before?.gaugeOverdue && (before.overdueGaugeName ?? before.gaugeName);
+  const now = copy.gaugeDueOn && isOverdue(copy.gaugeDueOn, measuredOn) && copy.gaugeName;
+  const overdueGaugeName = earlier || now || null;
+  return { measuredOn, ...copy, overdueGaugeName, gaugeOverdue: overdueGaugeName !== null };
 }
 
 export const dimension = {
@@ -113,6 +112,9 @@ export const dimension = {
 
   async derive(context, record, before, payload) {
     const requirement = requirementOf(record);
+    if (before?.planFeatureId && !sameLimits(requirement, requirementOf(before))) {
+      throw invalidField(dimension, 'callout', dimensionProblems.fromPlan);
+    }
     const tolerances = record.callout ? toleranceFields(requirement) : {};
     // An edit of the plain fields must not look saved while the callout overrules it.
     for (const [name, value] of Object.entries(
@@ -123,8 +125,21 @@ export const dimension = {
     }
     return Object.assign(tolerances, await gaugeFacts(context, record, before), {
       inTolerance: inToleranceOf(judge(requirement, record.measuredMm)),
-      supersedesId: before ? before.supersedesId : await supersededBy(context, record),
+      supersedesId: await supersededId(context, record, before),
     });
+  },
+
+  // The post-machining report prints the sizes before welding, so its approval covers them too.
+  async afterWrite(context, before, after) {
+    if (!after) await closeGap(context, before);
+    const { jobId, phase } = after ?? before;
+    const later = (await stagesOf(context, jobId))[STAGE_OF_PHASE.post];
+    if (phase === 'post' || later.state === 'pending') return;
+    for (const reading of [before, after]) {
+      if (reading && (await showsAfterWelding(context, reading))) {
+        return touchStage(context, jobId, later.stage);
+      }
+    }
   },
 
   async review(reader, job, stage, entries) {

@@ -1,2 +1,5 @@
 // Marks that stay on a dimension reading. Frozen once released.
-export const readingMarksStep = { name: 'reading-marks' };
+export const readingMarksStep = {
+  name: 'reading-marks',
+  add: { dimensions: { overdueGaugeName: 'text' } },
+};

@@ -1,4 +1,4 @@
-// The gauge and the part's temperature, which go with every reading until they are changed.
+// A feature's gauge and the part's temperature, which go with each reading until they are changed.
 import { useState } from 'react';
 import { byName } from '../../components/form/showValue.js';
 import {
@@ -15,7 +15,6 @@ import { dimension } from '../../domain/entities/dimension.js';
 import { gaugeTitle, isOverdue } from '../../domain/entities/gauge.js';
 import { readForm } from '../../domain/forms.js';
 import { showNumber } from '../../domain/numbers.js';
-import { useGauge } from '../../hooks/useGauge.js';
 import { measuringWords as words } from '../../locales/measuring.js';
 import { dayOf, showDay } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
@@ -26,10 +25,23 @@ export const overdueWarning = (gauge) =>
     ? words.overdue(showDay(gauge.dueOn))
     : undefined;
 
+export const gaugeWarning = (gauge) =>
+  gauge?.active === false ? words.retired(gaugeTitle(gauge)) : overdueWarning(gauge);
+
+export const gaugeOptions = (gauges) =>
+  [...gauges].sort(byName).map((gauge) => ({
+    value: gauge.id,
+    label: gaugeTitle(gauge),
+    detail: gaugeWarning(gauge) ?? words.due(showDay(gauge.dueOn)),
+    warns: Boolean(gaugeWarning(gauge)),
+  }));
+
 export const GaugesUnread = ({ error }) => <ErrorNotice title={words.gaugesUnread} error={error} />;
 
+const NO_GAUGE = { value: null, label: words.noGauge };
+
 function ConditionsSheet({ start, gauges, error, close }) {
-  const [gaugeId, setGaugeId] = useState(start.gauge?.id ?? null);
+  const [gaugeId, setGaugeId] = useState(start.gauge?.active ? start.gauge.id : null);
   const [typed, setTyped] = useState(showNumber(start.partTempC));
   const [tried, setTried] = useState(false);
   const { payload, problems } = readForm(
@@ -39,10 +51,8 @@ function ConditionsSheet({ start, gauges, error, close }) {
   );
   const finish = () =>
     problems.partTempC ? setTried(true) : close({ gaugeId, partTempC: payload.partTempC });
-  const option = (gauge) => {
-    const id = gauge?.id ?? null;
+  const option = ({ value: id, label: title, detail, warns }) => {
     const chosen = id === gaugeId;
-    const title = gauge ? gaugeTitle(gauge) : words.noGauge;
     return (
       <Row
         key={String(id)}
@@ -50,7 +60,7 @@ function ConditionsSheet({ start, gauges, error, close }) {
         aria-checked={chosen}
         label={title}
         title={title}
-        detail={overdueWarning(gauge) ?? (gauge && words.due(showDay(gauge.dueOn)))}
+        detail={detail}
         leading={
           <Icon
             name={chosen ? 'radio-button-on' : 'radio-button-off'}
@@ -58,7 +68,7 @@ function ConditionsSheet({ start, gauges, error, close }) {
             tone={chosen ? 'primary' : 'muted'}
           />
         }
-        trailing={overdueWarning(gauge) && <Icon name="warning" tone="warning" />}
+        trailing={warns && <Icon name="warning" tone="warning" />}
         chevron={false}
         onPress={() => setGaugeId(id)}
         style={{ paddingVertical: 0, minHeight: 48 }}
@@ -77,7 +87,7 @@ function ConditionsSheet({ start, gauges, error, close }) {
         onSubmitEditing={finish}
         error={tried ? problems.partTempC : undefined}
       />
-      {gauges.length > 0 && [...[...gauges].sort(byName), null].map(option)}
+      {gauges.length > 0 && [...gaugeOptions(gauges), NO_GAUGE].map(option)}
       {error && <GaugesUnread error={error} />}
       {!error && gauges.length === 0 && (
         <OnceSetupIsHere>
@@ -90,19 +100,21 @@ function ConditionsSheet({ start, gauges, error, close }) {
 }
 
 // The temperature is not remembered: tomorrow the part will have cooled.
-export function useConditions() {
-  const { gauge, gauges, chooseGauge, loading, error } = useGauge();
+export function useConditions({ gauges, gaugeFor, keepGauge, error }, feature) {
   const [partTempC, setPartTempC] = useState(null);
+  const gauge = feature ? gaugeFor(feature) : null;
+  const retired = gauge?.active === false;
   async function change() {
     const chosen = await openSheet({
       title: words.conditions,
+      message: retired ? gaugeWarning(gauge) : feature.name,
       render: (close) => (
         <ConditionsSheet start={{ gauge, partTempC }} {...{ gauges, error, close }} />
       ),
     });
     if (!chosen) return;
     setPartTempC(chosen.partTempC);
-    if (!error) await chooseGauge(chosen.gaugeId);
+    await keepGauge(feature, chosen.gaugeId);
   }
-  return { gauge, partTempC, loading, change };
+  return { gauge, retired, partTempC, change, keep: () => keepGauge(feature, gauge?.id) };
 }

@@ -38,15 +38,18 @@ function Copy({ job, header }) {
     (store) => plannedJobs(store, search, job.id),
     [search, job.id],
   );
-  const { addAll } = usePlanEdits(job.id);
+  const { addAll, newAmong } = usePlanEdits(job.id);
   const backTo = dimensionPath(job.id, 'plan');
 
   async function copy({ jobNumber, plan }) {
-    const sure = await askToConfirm({
-      title: words.copyQuestion(plan.length, jobNumber),
-      message: plan.map((feature) => `${feature.name}: ${feature.callout}`).join('\n'),
-      confirmLabel: words.copyConfirm,
-    });
+    const lacking = await newAmong(plan);
+    const sure =
+      lacking.length === 0 ||
+      (await askToConfirm({
+        title: words.copyQuestion(lacking.length, jobNumber),
+        message: lacking.map((feature) => `${feature.name}: ${feature.callout}`).join('\n'),
+        confirmLabel: words.copyConfirm,
+      }));
     if (sure && (await addAll(plan))) goBack(backTo);
   }
 

@@ -1,13 +1,10 @@
 // Measuring a part by its plan: one spot at a time, on a keypad for gloves.
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { router } from 'expo-router';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SpotHeading, SpotStrip, TypedVerdict } from '../../components/dimensions/Spot.js';
-import { TallyBadges } from '../../components/dimensions/Verdict.js';
 import { Keypad } from '../../components/keypad/Keypad.js';
 import {
   askToChoose,
   Button,
-  EmptyState,
   FieldMessage,
   goBack,
   GrowthLimit,
@@ -17,6 +14,7 @@ import {
   Screen,
 } from '../../components/kit/index.js';
 import { TIGHT_GROWTH } from '../../constants/typeScale.js';
+import { sameLimits } from '../../domain/dimensions/requirement.js';
 import { openSpotAfter, resultsOfLine, tallyOf } from '../../domain/dimensions/sheet.js';
 import {
   alongsideText,
@@ -27,12 +25,15 @@ import {
 } from '../../domain/dimensions/wording.js';
 import { dimension } from '../../domain/entities/dimension.js';
 import { gaugeTitle } from '../../domain/entities/gauge.js';
+import { useGauge } from '../../hooks/useGauge.js';
+import { useRecordDraft } from '../../hooks/useRecordDraft.js';
 import { useRoom } from '../../hooks/useRoom.js';
-import { measuringWords as words, planWords } from '../../locales/measuring.js';
+import { verdictWords } from '../../locales/dimensions.js';
+import { measuringWords as words } from '../../locales/measuring.js';
 import { stageNames } from '../../locales/workflow.js';
-import { overdueWarning, useConditions } from './Conditions.js';
+import { gaugeWarning } from './Conditions.js';
+import { MeasuringEnd } from './MeasuringEnd.js';
 import { useMeasuring } from './useMeasuring.js';
-import { useReadingDraft } from './useReadingDraft.js';
 import { WithSheet } from './WithSheet.js';
 
 async function chooseFeature(sheet, current) {
@@ -49,63 +50,50 @@ async function chooseFeature(sheet, current) {
   return spots && (openSpotAfter(spots) ?? spots[0]);
 }
 
-function idleNote({ spot, place, last }) {
-  const replaced = spot.results.find(({ reading }) => reading.id === place.supersedesId);
-  if (place.note) return { note: place.note };
-  if (replaced) return { note: words.replaces(measuredText(replaced)) };
-  if (!last) return { note: words.prompt };
+// What becomes of the readings that the spot already has.
+function earlierNote({ spot, place }) {
+  const replaced = spot.current.find(({ reading }) => reading.id === place.supersedesId);
+  const others = spot.current.filter((result) => result !== replaced).map(measuredText);
+  return [replaced && words.replaces(measuredText(replaced)), others[0] && words.counts(others)]
+    .filter(Boolean)
+    .join('. ');
+}
+
+function idleNote(measuring) {
+  const { place, last } = measuring;
+  const note = place.note || earlierNote(measuring);
+  if (note || !last) return { note: note || words.prompt };
   const { word, verdict } = verdictOf(last);
   return { note: words.last(measuredText(last), word), noteVerdict: verdict };
 }
 
-function Finished({ sheet, header, goTo }) {
-  const { missing } = sheet.tally;
-  const title = missing ? words.someLeft(missing) : words.allDone;
-  if (sheet.spots.length === 0) return <EmptyState icon="list-outline" title={planWords.empty} />;
-  return (
-    <EmptyState
-      icon={missing ? 'ellipsis-horizontal-circle-outline' : 'checkmark-done-circle-outline'}
-      title={title}
-    >
-      <TallyBadges tally={sheet.tally} large style={styles.tally} />
-      <View style={styles.choices}>
-        {missing > 0 && (
-          <Button
-            title={words.measureRest}
-            variant="secondary"
-            onPress={() => goTo(openSpotAfter(sheet.spots))}
-          />
-        )}
-        <Button title={words.results} onPress={() => router.dismissTo(header.backTo)} />
-      </View>
-    </EmptyState>
-  );
+// What colleagues have done that bears on the next save.
+function alertsOf({ spot, place, reopens, conditions }, refusal) {
+  const changed = !sameLimits(spot.requirement, place.spot.requirement);
+  return [
+    refusal?.message,
+    reopens && words.approved,
+    conditions.retired && gaugeWarning(conditions.gauge),
+    changed && verdictWords.planNow(spot.requirement.text),
+  ].filter(Boolean);
 }
 
-function Measuring({ job, stage, refusal, sheet, before, header, params, draft, conditions }) {
+function Measuring(props) {
+  const { job, stage, refusal, sheet, before, header } = props;
   // Otherwise the keypad leaves room only for the spot, its reading and the verdict.
   const roomy = useRoom().tall;
-  const onRemeasured = () => goBack(header.backTo);
-  const measuring = useMeasuring({
-    sheet,
-    stage,
-    refusal,
-    params,
-    draft,
-    conditions,
-    onRemeasured,
-  });
-  const { spot, place, single, goTo } = measuring;
+  const measuring = useMeasuring({ ...props, onRemeasured: () => goBack(header.backTo) });
+  const { spot, place, single, conditions, goTo } = measuring;
   const { gauge, partTempC } = conditions;
   const done = sheet.spots.length - sheet.tally.missing;
   const progress = words.progress(done, sheet.spots.length);
   const warnings = [
-    overdueWarning(gauge),
+    !conditions.retired && gaugeWarning(gauge),
     spot && growthWarning(spot.requirement, partTempC)?.detail,
   ].filter(Boolean);
   const alongside = spot && alongsideText(before, { spot });
   const inUse = [
-    gauge ? gaugeTitle(gauge) : words.chooseGauge,
+    gauge?.active ? gaugeTitle(gauge) : words.chooseGauge,
     partTempC !== null && `${partTempC} °C`,
   ];
 
@@ -149,11 +137,15 @@ function Measuring({ job, stage, refusal, sheet, before, header, params, draft, 
             keyboardShouldPersistTaps="always"
             contentContainerStyle={[styles.upper, roomy && styles.roomy]}
           >
+            {alertsOf(measuring, refusal).map((alert) => (
+              <FieldMessage key={alert} warning={alert} />
+            ))}
             <SpotHeading spot={spot} onPress={single ? undefined : jump} />
             {roomy && !single && (
               <SpotStrip
                 spot={spot}
-                spots={sheet.lines.find((line) => line.feature === spot.feature).spots}
+                spots={sheet.lineOf.get(spot.feature.id).spots}
+                isDrafted={measuring.isDrafted}
                 onPress={goTo}
               />
             )}
@@ -165,9 +157,11 @@ function Measuring({ job, stage, refusal, sheet, before, header, params, draft, 
               alongside={alongside}
               {...idleNote(measuring)}
             />
+            {place.text !== '' && <FieldMessage hint={earlierNote(measuring)} />}
             {warnings.map((warning) => (
               <FieldMessage key={warning} warning={warning} />
             ))}
+            {!roomy && gauge?.active && <FieldMessage hint={inUse.filter(Boolean).join(' · ')} />}
             {roomy && (
               <Button
                 compact
@@ -189,17 +183,17 @@ function Measuring({ job, stage, refusal, sheet, before, header, params, draft, 
           />
         </GrowthLimit>
       ) : (
-        <Finished {...{ sheet, header, goTo }} />
+        <MeasuringEnd {...{ sheet, place, goTo }} backTo={header.backTo} />
       )}
     </Screen>
   );
 }
 
 function WhenReady(props) {
-  const draft = useReadingDraft(props.job.id, props.sheet.phase);
-  const conditions = useConditions();
-  if (draft.found !== undefined && !conditions.loading)
-    return <Measuring {...props} {...{ draft, conditions }} />;
+  const draft = useRecordDraft(`measuring/${props.job.id}/${props.sheet.phase}`);
+  const gauges = useGauge();
+  if (draft.found !== undefined && !gauges.loading)
+    return <Measuring {...props} {...{ draft, gauges }} />;
   return <LoadingScreen {...props.header} />;
 }
 
@@ -212,6 +206,4 @@ const styles = StyleSheet.create({
   upper: { flexGrow: 1, gap: 4 },
   roomy: { gap: 8, paddingTop: 6, paddingBottom: 4 },
   gauge: { marginTop: 'auto' },
-  tally: { justifyContent: 'center' },
-  choices: { alignSelf: 'stretch', gap: 8, marginTop: 16 },
 });

@@ -1,6 +1,7 @@
 // One reading with its own requirement and no plan. It also edits any reading, or takes it again.
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useLocalSearchParams } from 'expo-router';
+import { KeepSize } from '../../components/dimensions/KeepSize.js';
 import { LimitBar } from '../../components/dimensions/LimitBar.js';
 import { Limits, useCalloutInput } from '../../components/dimensions/calloutInput.js';
 import { VERDICT_LOOKS } from '../../components/dimensions/Verdict.js';
@@ -10,8 +11,12 @@ import {
   PLAIN_FIELDS,
   quickEntryForm,
   readQuickEntry,
+  unitOfReading,
 } from '../../domain/dimensions/entryForms.js';
 import { traceFields } from '../../domain/dimensions/readings.js';
+import { maySupersede } from '../../domain/dimensions/remeasuring.js';
+import { sameLimits } from '../../domain/dimensions/requirement.js';
+import { hasUnit } from '../../domain/dimensions/units.js';
 import {
   alongsideText,
   growthWarning,
@@ -21,12 +26,13 @@ import {
 } from '../../domain/dimensions/wording.js';
 import { formValues } from '../../domain/forms.js';
 import { useGauge } from '../../hooks/useGauge.js';
+import { useStore } from '../../hooks/useShop.js';
 import { entryWords, measuringWords as words } from '../../locales/measuring.js';
 import { dayOf } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { shopNow } from '../../utils/shopClock.js';
-import { GaugesUnread, overdueWarning } from './Conditions.js';
-import { confirmIfWild } from './useMeasuring.js';
+import { gaugeOptions, GaugesUnread, gaugeWarning } from './Conditions.js';
+import { confirmIfDoubtful, confirmIfWild, mayReopenPost, reopensPost } from './questions.js';
 
 const CARRIED = [
   'feature',
@@ -40,7 +46,8 @@ const CARRIED = [
 const NUMBERS = ['nominalMm', ['tolPlusMm', 'tolMinusMm']];
 const AS_DRAWN = ['callout', 'unit', 'generalTolerance'];
 
-function Given({ result, again }) {
+function Given({ result, again, user }) {
+  const earlier = measuredText(result);
   return (
     <Card>
       <Type variant="header">
@@ -50,19 +57,33 @@ function Given({ result, again }) {
       <Limits requirement={result.requirement} />
       {again && (
         <Type variant="note" tone="muted">
-          {words.replaces(measuredText(result))}
+          {maySupersede(user, again) ? words.replaces(earlier) : words.counts([earlier])}
         </Type>
       )}
     </Card>
   );
 }
 
+// The gauge follows the feature's name, until the person picks another.
+function FollowGauge({ form, id }) {
+  const offered = useRef(id);
+  useEffect(() => {
+    const untouched = (form.getValues('gaugeId') || null) === offered.current;
+    if (untouched && id !== offered.current) form.setValue('gaugeId', id);
+    offered.current = id;
+  }, [form, id]);
+  return null;
+}
+
+const newestQuickEntry = (sheet) => sheet?.unplanned.findLast(({ removed }) => !removed)?.reading;
+
 export function QuickEntry({ view, entry: record, form: shared }) {
   const { sheet, before } = view.extra;
   const params = useLocalSearchParams();
   const decimalMark = deviceDecimalMark();
   const entity = useMemo(() => quickEntryForm(decimalMark), [decimalMark]);
-  const { gauge, gauges, gaugeWithId, chooseGauge, loading, error } = useGauge();
+  const store = useStore();
+  const { gauges, gaugeFor, gaugeWithId, keepGauge, loading, error } = useGauge();
   const calloutInput = useCalloutInput();
   const [source] = useState(() => sheet.resultOf.get(record?.id ?? params.again));
   const again = record ? undefined : source?.reading;
@@ -71,8 +92,12 @@ export function QuickEntry({ view, entry: record, form: shared }) {
 
   // A planned reading has its requirement from the plan, and a repeat from what it repeats.
   const given = Boolean(again || record?.planFeatureId);
-  const latest = !source && (sheet.unplanned.at(-1) ?? before?.unplanned.at(-1))?.reading;
+  const latest = !source && (newestQuickEntry(sheet) ?? newestQuickEntry(before));
   const { planFeatureId, station, direction, balloon } = again || {};
+  function offeredGauge(name) {
+    const gauge = gaugeFor({ name, balloon });
+    return gauge?.active ? gauge.id : null;
+  }
 
   const fields = (values) => [
     ...(given
@@ -86,8 +111,11 @@ export function QuickEntry({ view, entry: record, form: shared }) {
   function fieldProps(name, values, form) {
     if (name === 'callout') return calloutInput(name, values, form);
     if (name === 'generalTolerance') return { hint: entryWords.generalHint };
-    if (name === 'gaugeId')
-      return { warning: record ? undefined : overdueWarning(gaugeWithId(values.gaugeId)) };
+    if (name === 'gaugeId') {
+      const chosen = gaugeWithId(values.gaugeId);
+      const options = gaugeOptions(chosen?.active === false ? [...gauges, chosen] : gauges);
+      return { options, warning: record ? undefined : gaugeWarning(chosen) };
+    }
     const { requirement, measured } = readQuickEntry(values, decimalMark);
     const number = { optional: false, inputMode: 'decimal', unit: 'mm' };
     if (name === 'partTempC')
@@ -97,10 +125,13 @@ export function QuickEntry({ view, entry: record, form: shared }) {
 
     const judged = requirement && measured && verdictOf({ reading: measured, requirement });
     const look = judged && VERDICT_LOOKS[judged.verdict];
-    const earlier = alongsideText(before, { spot: source?.spot, name: values.feature });
+    const earlier = alongsideText(
+      before,
+      given ? source : { reading: { feature: values.feature ?? '' } },
+    );
     return {
       ...number,
-      unit: requirement?.unit ?? 'mm',
+      unit: hasUnit(values.measuredMm ?? '') ? undefined : unitOfReading(values),
       autoFocus: given,
       aside: judged && <Badge label={judged.word} {...look} />,
       hint: [judged?.past, earlier && words.before(earlier)].filter(Boolean).join('. '),
@@ -118,11 +149,17 @@ export function QuickEntry({ view, entry: record, form: shared }) {
 
   async function beforeSave(values) {
     const { requirement, measured, payload } = readQuickEntry(values, decimalMark);
-    const unchanged = record && record.measuredMm === measured.measuredMm;
+    const asBefore = source && sameLimits(source.requirement, requirement);
+    const familiar = sheet.results.some((result) => sameLimits(result.requirement, requirement));
+    const unchanged = record && asBefore && record.measuredMm === measured.measuredMm;
+    if (!familiar && !(await confirmIfDoubtful(requirement))) return false;
     if (!unchanged && !(await confirmIfWild({ reading: measured, requirement }))) return false;
     if (!(await shared.beforeSave())) return false;
+    const reopens = async (reading) => reading && !view.refusal && reopensPost(store, reading);
+    if (((await reopens(record)) || (await reopens(values))) && !(await mayReopenPost()))
+      return false;
     if (record) return payload;
-    if (!error) await chooseGauge(values.gaugeId);
+    await keepGauge({ name: values.feature, balloon }, values.gaugeId);
     const conditions = { gauge: gaugeWithId(values.gaugeId), partTempC: values.partTempC };
     return { ...payload, ...traceFields(conditions, dayOf(shopNow())) };
   }
@@ -131,17 +168,21 @@ export function QuickEntry({ view, entry: record, form: shared }) {
     <RecordForm
       {...shared}
       {...{ entity, title, fields, fieldProps, beforeSave }}
-      initial={{ ...again, measuredMm: null, partTempC: null, gaugeId: gauge?.id }}
+      initial={{
+        ...again,
+        measuredMm: null,
+        partTempC: null,
+        gaugeId: offeredGauge(again?.feature),
+      }}
       fixed={{
         ...shared.fixed,
         ...(again && { supersedesId: again.id, planFeatureId, station, direction, balloon }),
       }}
       below={error && <GaugesUnread error={error} />}
-      above={(values, form) =>
-        given ? (
-          <Given result={source} again={Boolean(again)} />
-        ) : (
-          latest && (
+      above={(values, form) => (
+        <>
+          {given && <Given result={source} again={again} user={view.user} />}
+          {latest && (
             <Button
               compact
               variant="secondary"
@@ -149,9 +190,19 @@ export function QuickEntry({ view, entry: record, form: shared }) {
               title={entryWords.sameAs(latest.feature)}
               onPress={() => carryOver(form)}
             />
-          )
-        )
-      }
+          )}
+          {record ? (
+            <KeepSize
+              form={form}
+              name="measuredMm"
+              unit={unitOfReading(values)}
+              saved={{ text: formValues(entity, record).measuredMm, unit: unitOfReading(record) }}
+            />
+          ) : (
+            <FollowGauge form={form} id={offeredGauge(values.feature)} />
+          )}
+        </>
+      )}
     />
   );
 }

@@ -32,7 +32,7 @@ export const measurePath = (job, sheet, params) =>
   dimensionPath(job.id, 'measure', { phase: sheet.phase, ...params });
 
 export function SheetOverview({ view: { job, user, refusal, extra } }) {
-  const { sheet, before } = extra;
+  const { sheet } = extra;
   const [showAll, setShowAll] = useState(false);
   const planned = sheet.lines.length > 0;
   const measure = (line) =>
@@ -55,12 +55,11 @@ export function SheetOverview({ view: { job, user, refusal, extra } }) {
         </Group>
       )}
       {planned && <SectionTitle>{words.features}</SectionTitle>}
-      {sheet.lines.slice(0, showAll ? undefined : FIRST_FEATURES).map((line, index) => (
+      {sheet.lines.slice(0, showAll ? undefined : FIRST_FEATURES).map((line) => (
         <FeatureCard
           key={line.feature.id}
           line={line}
-          phase={sheet.phase}
-          earlier={before?.lines[index]}
+          sheets={extra}
           onMeasure={refusal ? null : () => measure(line)}
         />
       ))}

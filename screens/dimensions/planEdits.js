@@ -1,6 +1,6 @@
 // Changes to a plan, each with the question that must come before it.
 import { askToConfirm } from '../../components/kit/index.js';
-import { planFeature, stagesChangedBy } from '../../domain/entities/planFeature.js';
+import { featuresNotIn, planFeature, stagesChangedBy } from '../../domain/entities/planFeature.js';
 import { stagesOf } from '../../domain/rules/progress.js';
 import { useStore } from '../../hooks/useShop.js';
 import { planWords as words } from '../../locales/measuring.js';
@@ -23,9 +23,13 @@ export function usePlanEdits(jobId) {
     );
   }
 
-  // All or none, after the features that are there. Resolves to true once they are saved.
-  async function addAll(features, draftKey) {
-    if (!(await mayChange(null, features[0]))) return false;
+  const newAmong = async (features) =>
+    featuresNotIn(await store.find(planFeature.name, { jobId }), features);
+
+  // All that the plan lacks, or none, after what is there. Resolves to true once they are saved.
+  async function addAll(offered, draftKey) {
+    const features = await newAmong(offered);
+    if (features.length > 0 && !(await mayChange(null, features[0]))) return false;
     const payloadOf = (feature) => ({
       jobId,
       ...Object.fromEntries(COPIED.map((name) => [name, feature[name]])),
@@ -35,7 +39,11 @@ export function usePlanEdits(jobId) {
       op: 'create',
       payload: payloadOf(feature),
     }));
-    return attempt(changes, words.added(features.length), draftKey);
+    return attempt(
+      changes,
+      words.added(features.length, offered.length - features.length),
+      draftKey,
+    );
   }
 
   async function remove(feature) {
@@ -61,5 +69,5 @@ export function usePlanEdits(jobId) {
     await attempt(changes);
   }
 
-  return { mayChange, addAll, remove, move };
+  return { mayChange, newAmong, addAll, remove, move };
 }

@@ -4,9 +4,10 @@ import { LimitBar } from '../../components/dimensions/LimitBar.js';
 import { badgesOf } from '../../components/dimensions/Verdict.js';
 import { ValueList } from '../../components/form/ValueList.js';
 import { Button, FieldMessage } from '../../components/kit/index.js';
-import { phaseOfStage, readSheets } from '../../domain/dimensions/sheet.js';
+import { MARKS, phaseOfStage, readSheets } from '../../domain/dimensions/sheet.js';
 import {
   alongsideText,
+  cautionLine,
   cautionsOf,
   limitsLine,
   measuredText,
@@ -16,7 +17,10 @@ import {
 } from '../../domain/dimensions/wording.js';
 import { dimensionLabels, reportWords, verdictWords } from '../../locales/dimensions.js';
 import { measuringWords as words } from '../../locales/measuring.js';
+import { stageWords } from '../../locales/stage.js';
+import { currentShift } from '../../stores/sessionStore.js';
 import { entryPath } from '../job/paths.js';
+import { reopensPost } from './questions.js';
 import { QuickEntry } from './QuickEntry.js';
 import { MeasureFooter, measurePath, ReportButton, SheetOverview } from './SheetOverview.js';
 
@@ -28,13 +32,10 @@ const titleOf = (result) =>
     .filter(Boolean)
     .join(' · ');
 
-const earlierText = ({ spot, reading }, before) =>
-  alongsideText(before, { spot, name: reading.feature });
-
 function describe(entry, { extra }) {
   const result = extra.sheet.resultOf.get(entry.id);
   const { out, past } = verdictOf(result);
-  const earlier = earlierText(result, extra.before);
+  const earlier = alongsideText(extra.before, result);
   return {
     title: titleOf(result),
     value: measuredText(result),
@@ -65,7 +66,7 @@ function Details({ entry, view: { job, stage, refusal, extra }, close }) {
       reportWords.verdict,
       [superseded && verdictWords.superseded, word, past].filter(Boolean).join(', '),
     ],
-    [verdictWords.before, earlierText(result, extra.before)],
+    [verdictWords.before, alongsideText(extra.before, result)],
     [dimensionLabels.gauge, entry.gaugeName],
     [dimensionLabels.partTemp, entry.partTempC !== null && `${entry.partTempC} °C`],
   ].filter(([, value]) => value);
@@ -89,7 +90,7 @@ function Details({ entry, view: { job, stage, refusal, extra }, close }) {
         tone={out ? 'danger' : 'success'}
       />
       {cautionsOf(result).map((caution) => (
-        <FieldMessage key={caution.word} warning={caution.detail ?? caution.word} />
+        <FieldMessage key={caution.word} warning={cautionLine(caution)} />
       ))}
       {!refusal && !superseded && <Button icon="refresh" title={words.remeasure} onPress={again} />}
     </>
@@ -106,10 +107,17 @@ export const dimensionPart = {
   Actions: ReportButton,
   empty: { icon: 'resize-outline', title: words.empty, message: words.emptyMessage },
 
+  async deletion(entry) {
+    const reopens = await reopensPost(currentShift().store, entry);
+    return reopens ? { message: `${stageWords.removeHelp} ${words.reopensPost}` } : undefined;
+  },
+
   async summary(store, card) {
     const { tally } = (await load(store, card)).sheet;
     const text = tallyLine(tally);
-    return text ? { text, tone: tally.out > 0 ? 'warning' : undefined } : null;
+    return text
+      ? { text, tone: ['out', ...MARKS].some((key) => tally[key] > 0) ? 'warning' : undefined }
+      : null;
   },
 
   async carryOn(store, card) {

@@ -1,38 +1,39 @@
 // Taking one reading after another. The next spot shows at once, and a failed save comes back.
 import { useState } from 'react';
-import { askToConfirm, showToast, useHaptics } from '../../components/kit/index.js';
+import { showToast, useHaptics } from '../../components/kit/index.js';
 import { readMeasured, spotFields, traceFields } from '../../domain/dimensions/readings.js';
+import { maySupersede } from '../../domain/dimensions/remeasuring.js';
 import { isWild } from '../../domain/dimensions/requirement.js';
-import { openSpotAfter, resumeSpot } from '../../domain/dimensions/sheet.js';
+import { openSpotAfter, resumeSpot, STAGE_OF_PHASE } from '../../domain/dimensions/sheet.js';
 import { measuredText, verdictOf } from '../../domain/dimensions/wording.js';
+import { useUser } from '../../hooks/useShop.js';
 import { measuringWords as words } from '../../locales/measuring.js';
 import { save } from '../../stores/saving.js';
 import { dayOf } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { shopNow } from '../../utils/shopClock.js';
 import { mayReopen } from '../stage/stageActions.js';
-
-export const confirmIfWild = async (result) =>
-  !isWild(result.requirement, result.reading.measuredMm) ||
-  askToConfirm({
-    title: words.wildTitle(measuredText(result)),
-    message: words.wildMessage(result.requirement.text),
-    confirmLabel: words.wildKeep,
-    cancelLabel: words.wildRetype,
-  });
+import { useConditions } from './Conditions.js';
+import { confirmIfWild, mayReopenPost } from './questions.js';
+import { useSpotDrafts } from './useSpotDrafts.js';
 
 // What it replaces is settled on arrival, so a colleague's reading that syncs in later still counts.
-function placeAt(spot, readingId) {
-  const named = spot?.current.find(({ reading }) => reading.id === readingId);
-  const replaced =
-    named ?? spot?.current.find(({ reading }) => reading.inTolerance === false) ?? spot?.current[0];
-  return { key: spot?.key, supersedesId: replaced?.reading.id ?? null, text: '' };
+function placeAt(spot, { user, drafts }, readingId) {
+  const kept = drafts.at(spot?.key);
+  const readings = (spot?.current ?? [])
+    .map(({ reading }) => reading)
+    .filter((reading) => maySupersede(user, reading));
+  const withId = (id) => readings.find((reading) => reading.id === id);
+  const likeliest = readings.find((reading) => reading.inTolerance === false) ?? readings[0];
+  const replaced = withId(readingId) ?? (kept ? withId(kept.supersedesId) : likeliest);
+  return { spot, key: spot?.key, supersedesId: replaced?.id ?? null, text: kept?.text ?? '' };
 }
 
-function startingPlace(sheet, { spot: key, again }, draft) {
-  if (sheet.spotAt.has(key)) return placeAt(sheet.spotAt.get(key), again);
-  const drafted = sheet.spotAt.get(draft?.key);
-  return drafted && !drafted.current.length ? draft : placeAt(resumeSpot(sheet));
+// A reload repeats the address, whose spot may have been measured since.
+function startingSpot(sheet, { spot: key, again }, newest) {
+  const [named, drafted] = [key, newest?.key].map((one) => sheet.spotAt.get(one));
+  if (named && (again || !named.current.length)) return named;
+  return drafted ?? resumeSpot(sheet);
 }
 
 function typedResult(text, spot) {
@@ -44,22 +45,32 @@ function typedResult(text, spot) {
   }
 }
 
-export function useMeasuring({ sheet, stage, refusal, params, draft, conditions, onRemeasured }) {
+export function useMeasuring({ sheet, stages, refusal, params, draft, gauges, onRemeasured }) {
   const buzz = useHaptics();
-  const [place, setPlace] = useState(() => startingPlace(sheet, params, draft.found));
+  const drafts = useSpotDrafts(draft);
+  const person = { user: useUser(), drafts };
+  const [place, setPlace] = useState(() =>
+    placeAt(startingSpot(sheet, params, drafts.newest()), person, params.again),
+  );
   const [steps, setSteps] = useState([]);
   const spot = sheet.spotAt.get(place.key);
+  const conditions = useConditions(gauges, spot?.feature);
   const single = Boolean(params.again);
   // Someone who may no longer write here gets the rules' reason, not a question.
-  const reopens = stage.state === 'done' && !refusal;
+  const approved = (phase) => stages[STAGE_OF_PHASE[phase]].state === 'done' && !refusal;
+  const reopensOwn = approved(sheet.phase);
+  const reopensPost = sheet.phase === 'pre' && approved('post');
 
-  const mayWrite = () => !reopens || mayReopen(stage);
-  const stepOn = () => setPlace(placeAt(openSpotAfter(sheet.spots, place.key)));
+  const mayWrite = async () =>
+    (!reopensOwn || (await mayReopen(stages[STAGE_OF_PHASE[sheet.phase]]))) &&
+    (!reopensPost || mayReopenPost());
+  const goTo = (to) => setPlace(placeAt(to, person));
+  const stepOn = () => goTo(openSpotAfter(sheet.spots, place.key));
 
-  function type(text) {
-    const { key, supersedesId } = place;
-    setPlace({ key, supersedesId, text });
-    draft.keepSoon(text ? { key, supersedesId, text } : null);
+  function type(text, problem) {
+    const next = { ...place, text, problem, note: undefined };
+    setPlace(next);
+    drafts.keepSoon(next);
   }
 
   async function store(result, text) {
@@ -72,10 +83,11 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
     const step = {
       place,
       result,
-      saving: draft.save({ entity: 'dimension', op: 'create', payload }),
+      saving: drafts.save(place.key, { entity: 'dimension', op: 'create', payload }),
     };
     setSteps((earlier) => [...earlier, step]);
     if (!single) stepOn();
+    conditions.keep();
     try {
       await step.saving;
       buzz(verdictOf(result).out ? 'error' : 'success');
@@ -83,7 +95,7 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
     } catch (error) {
       buzz('warning');
       setSteps((earlier) => earlier.filter((other) => other !== step));
-      setPlace({ ...place, text, problem: words.notSaved(error.message) });
+      type(text, words.notSaved(error.message));
     }
   }
 
@@ -91,20 +103,24 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
     const { result, problem } = typedResult(text, spot);
     if (problem) {
       buzz('warning');
-      return setPlace({ ...place, text, problem });
+      return type(text, problem);
+    }
+    if (conditions.retired) {
+      buzz('warning');
+      type(text);
+      return conditions.change();
     }
     // Only a question may wait: a gauge's next digits can follow within milliseconds.
-    const asks = reopens || isWild(spot.requirement, result.reading.measuredMm);
+    const asks = reopensOwn || reopensPost || isWild(spot.requirement, result.reading.measuredMm);
     if (asks) buzz('warning');
     if (asks && !((await confirmIfWild(result)) && (await mayWrite()))) {
-      return setPlace({ ...place, text });
+      return type(text);
     }
     return store(result, text);
   }
 
   function skip() {
     setSteps([...steps, { place }]);
-    draft.keepSoon(null);
     stepOn();
   }
 
@@ -114,7 +130,8 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
     setSteps(steps.slice(0, -1));
     // Moving only after the deletion would wipe the digits that were typed meanwhile.
     const note = step.result && words.undone(measuredText(step.result));
-    setPlace({ key: step.place.key, supersedesId: step.place.supersedesId, text: '', note });
+    const text = drafts.at(step.place.key)?.text ?? '';
+    setPlace({ ...step.place, text, note, problem: undefined });
     if (!step.saving) return;
     try {
       const { id, jobId, version } = await step.saving;
@@ -130,12 +147,15 @@ export function useMeasuring({ sheet, stage, refusal, params, draft, conditions,
     spot,
     place,
     single,
+    conditions,
+    reopens: reopensOwn,
+    isDrafted: (other) => Boolean(drafts.at(other.key)),
     typed: spot && place.text ? typedResult(place.text, spot).result : undefined,
     last: steps.at(-1)?.result,
-    type,
+    type: (text) => type(text),
     enter,
     skip,
     undo: steps.length > 0 ? undo : null,
-    goTo: (to) => setPlace(placeAt(to)),
+    goTo: (to) => to.key !== place.key && goTo(to),
   };
 }

@@ -1,7 +1,10 @@
 // The dimension report of one phase. Every row names its feature, so each page stands alone.
-import { resultsOfLine, STAGE_OF_PHASE } from '../../domain/dimensions/sheet.js';
+import { droppedSpots } from '../../domain/dimensions/beforeWelding.js';
+import { STAGE_OF_PHASE } from '../../domain/dimensions/sheet.js';
+import { showLength } from '../../domain/dimensions/units.js';
 import {
   alongsideText,
+  cautionLine,
   cautionsOf,
   findingLines,
   limitsLine,
@@ -13,12 +16,13 @@ import {
 } from '../../domain/dimensions/wording.js';
 import { dimensionLabels, reportWords as words, verdictWords } from '../../locales/dimensions.js';
 import { fieldWords } from '../../locales/fields.js';
+import { planWords } from '../../locales/measuring.js';
 import { stageNames, stageStateNames } from '../../locales/workflow.js';
 import { showDay, showInstant } from '../../utils/dates.js';
 import { css, html } from './html.js';
 import { printout } from './page.js';
 
-const FINDINGS = ['least', 'most', 'ovality', 'taper', 'buildUp'];
+const FINDINGS = ['least', 'most', 'ovality', 'taper', 'buildUp', 'builtUp'];
 
 const STYLE = css`
   @page {
@@ -79,6 +83,10 @@ const STYLE = css`
     font-weight: bold;
     background: #fde3e1;
   }
+  .caution {
+    font-weight: bold;
+    color: #000;
+  }
   .old {
     color: #555;
   }
@@ -99,6 +107,12 @@ const heads = (names) =>
     ${names.map((name) => html`<th>${name}</th>`)}
   </tr>`;
 
+// A span of two figures may break between them, and nowhere else.
+const spanCell = (text = '', note) =>
+  html`<td class="figure">
+    ${text.split(/(?<=–) /).map((end) => html`<div>${end}</div>`)}${small(note)}
+  </td>`;
+
 const requirementCells = (balloon, name, place, requirement) =>
   html`<td class="whole">${balloon}</td>
     <td>${name}${small(place)}</td>
@@ -109,24 +123,27 @@ function resultRow(result, { nameOf, beforeCell }) {
   const { reading, requirement, spot, superseded } = result;
   const { out, word, deviation, past } = verdictOf(result);
   const mark = out && !superseded ? 'out' : '';
-  const cautions = cautionsOf(result).map((caution) =>
-    [caution.word, caution.detail].filter(Boolean).join('. '),
+  const cautions = cautionsOf(result).map(
+    (caution) => html`<small class="caution">${cautionLine(caution)}</small>`,
   );
+  const edited =
+    reading.version > 1 && words.edited(nameOf(reading.updatedBy), showInstant(reading.updatedAt));
   const temperature =
     reading.partTempC !== null && `${dimensionLabels.partTemp} ${reading.partTempC} °C`;
   return html`<tr class="${superseded ? 'old' : ''}">
     ${requirementCells(spot?.feature.balloon ?? reading.balloon, spot?.feature.name ?? reading.feature, placeOf(result), requirement)}
-    ${beforeCell(spot, reading.feature)}
+    ${beforeCell(result)}
     <td class="figure ${mark}">${measuredText(result)}</td>
     <td class="figure">${deviation}</td>
     <td class="${mark}">
-      ${superseded ? `${verdictWords.superseded} (${word.toLowerCase()})` : word}${[past, ...cautions].map(small)}
+      ${superseded ? `${verdictWords.superseded} (${word.toLowerCase()})` : word}${small(past)}${cautions}
     </td>
     <td>
       ${reading.gaugeName}${[reading.gaugeDueOn && words.due(showDay(reading.gaugeDueOn)), temperature].map(small)}
     </td>
     <td>
-      ${nameOf(reading.createdBy)}<small class="whole">${showInstant(reading.createdAt)}</small>
+      ${nameOf(reading.createdBy)}<small class="whole">${showInstant(reading.createdAt)}</small
+      >${small(edited)}
     </td>
   </tr>`;
 }
@@ -134,22 +151,38 @@ function resultRow(result, { nameOf, beforeCell }) {
 const missingRow = (spot, { beforeCell }) =>
   html`<tr>
     ${requirementCells(spot.feature.balloon, spot.feature.name, spotName(spot), spot.requirement)}
-    ${beforeCell(spot)}
+    ${beforeCell({ spot })}
     <td colspan="2"></td>
     <td><strong>${verdictWords.missing}</strong></td>
     <td colspan="2"></td>
   </tr>`;
 
-function findingsTable({ lines, phase }) {
-  const rows = lines
-    .filter((line) => resultsOfLine(line).length > 0)
-    .map((line) => ({ feature: line.feature, found: findingLines(line, phase) }))
+const droppedRow = (result, { beforeCell }) =>
+  html`<tr>
+    <td class="whole">${result.reading.balloon}</td>
+    <td>${result.reading.feature}${small(placeOf(result))}</td>
+    <td colspan="2"></td>
+    ${beforeCell(result)}
+    <td colspan="2"></td>
+    <td><strong>${verdictWords.removed}</strong></td>
+    <td colspan="2"></td>
+  </tr>`;
+
+// What the build-up was worked out from.
+const weldLine = ({ feature: { finishCallout, allowanceMm }, requirement }) =>
+  [
+    finishCallout && planWords.finish(finishCallout),
+    allowanceMm !== null && planWords.allowance(showLength(allowanceMm, requirement.unit)),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+function findingsTable(sheets) {
+  const rows = sheets.sheet.lines
+    .map((line) => ({ line, found: findingLines(line, sheets) }))
     .filter(({ found }) => found.length > 0);
   const keys = FINDINGS.filter((key) => rows.some(({ found }) => found.some((f) => f.key === key)));
-  const cell = (finding) =>
-    html`<td class="figure">
-      ${finding?.text}${finding?.label === verdictWords.buildUpPerSide && small(words.perSide)}
-    </td>`;
+  const cell = (finding) => spanCell(finding?.text, finding?.perSide && verdictWords.perSide);
   return (
     rows.length > 0 &&
     html`<h2>${words.findings}</h2>
@@ -158,10 +191,10 @@ function findingsTable({ lines, phase }) {
           ${heads([dimensionLabels.balloon, words.feature, ...keys.map((key) => verdictWords[key])])}
         </thead>
         ${rows.map(
-          ({ feature, found }) =>
+          ({ line, found }) =>
             html`<tr>
-              <td>${feature.balloon}</td>
-              <td>${feature.name}</td>
+              <td class="whole">${line.feature.balloon}</td>
+              <td>${line.feature.name}${small(weldLine(line))}</td>
               ${keys.map((key) => cell(found.find((f) => f.key === key)))}
             </tr>`,
         )}
@@ -175,8 +208,7 @@ export function dimensionReport(
   paper,
 ) {
   const title = words.title(stageNames[STAGE_OF_PHASE[sheet.phase]]);
-  const beforeCell = (spot, name) =>
-    before && html`<td class="figure">${alongsideText(before, { spot, name })}</td>`;
+  const beforeCell = (place) => before && spanCell(alongsideText(before, place));
   const parts = { nameOf, beforeCell };
   const columns = [
     dimensionLabels.balloon,
@@ -218,8 +250,9 @@ export function dimensionReport(
         spot.current.length === 0 && missingRow(spot, parts),
       ])}
       ${sheet.unplanned.map((result) => resultRow(result, parts))}
+      ${before && droppedSpots(sheet, before).map((result) => droppedRow(result, parts))}
     </table>
-    ${findingsTable(sheet)}`;
+    ${findingsTable({ sheet, before })}`;
   return printout({
     title: `${job.jobNumber} ${title}`,
     paper,

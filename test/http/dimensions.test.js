@@ -120,13 +120,7 @@ test('a reading keeps its requirement when the plan changes, and the approval la
   const reading = { planFeatureId: feature.id, callout: '50 ±0.1', measuredMm: 50.1 };
   await job.measure(reading);
   await job.approve();
-  feature = (
-    await job.edit('plan-features', feature, {
-      name: 'Body',
-      callout: '49.9/50.1',
-      finishCallout: '52 h7',
-    })
-  ).body;
+  feature = (await job.edit('plan-features', feature, { ...feature, position: 7 })).body;
   assert.equal((await job.stage('pre_machining')).state, 'done');
 
   feature = (await job.edit('plan-features', feature, { callout: '50 ±0.05' })).body;

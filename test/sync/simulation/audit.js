@@ -16,25 +16,36 @@ function auditFates({ phones, saved, applied, reviewed }) {
   }
 }
 
+// A reading that replaced the deleted one now replaces what that one did.
+function forget(model, id) {
+  const { supersedesId = null } = model.get(id).record;
+  model.set(id, undefined);
+  for (const other of model.values()) {
+    if (other?.record.supersedesId === id) other.record.supersedesId = supersedesId;
+  }
+}
+
 // Replays the applied changes in the server's order, keeping only what people typed.
 function modelOf({ saved, applied }) {
   const model = new Map();
   for (const changeId of applied) {
-    const { entity, op, payload, authorId, at, seenAt } = saved.get(changeId);
+    const { entity, op, payload, authorId, authorRole, at, seenAt } = saved.get(changeId);
     const { id = payload.jobId, version, decimals, ...values } = payload;
     const known = model.get(id);
     if (entity === 'stage' || !(entity in SAMPLES || entity === 'jobStatus')) continue;
     if (op === 'create') {
       assert.equal(known, undefined, `${entity} ${id} was created twice`);
-      // A re-measurement of a reading that was deleted first stands alone.
-      if (values.supersedesId && !model.get(values.supersedesId)) values.supersedesId = null;
+      // A re-measurement stands alone if the reading is gone, or is not the operator's own.
+      const replaced = model.get(values.supersedesId)?.record;
+      const stands = !replaced || (authorRole === 'operator' && replaced.createdBy !== authorId);
+      if (values.supersedesId && stands) values.supersedesId = null;
       const stamp = { createdBy: authorId, createdAt: at, updatedAt: at };
       model.set(id, { entity, record: { ...values, ...stamp, version: 1 } });
     } else if (known) {
       assert.equal(seenAt, known.record.updatedAt, `${op} of ${id} overwrote an edit it never saw`);
       const stamp = { updatedBy: authorId, updatedAt: at, version: known.record.version + 1 };
       Object.assign(known.record, entity === 'jobStatus' ? {} : values, stamp);
-      if (op === 'delete') model.set(id, undefined);
+      if (op === 'delete') forget(model, id);
     }
   }
   return model;

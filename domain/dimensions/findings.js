@@ -1,0 +1,36 @@
+// What a feature's readings say together: its form, the weld it needs and the weld it was given.
+import { resultsAlongside, resultsOfFeature } from './beforeWelding.js';
+import { buildUp, finishSize, formOf, metalAdded } from './form.js';
+import { requirementOf } from './requirement.js';
+import { calloutFor, currentOfLine } from './sheet.js';
+
+const formOfResults = (results) => formOf(results.map((result) => result.reading));
+
+function buildUpNeeded(feature, worn) {
+  const welded = feature.finishCallout || typeof feature.allowanceMm === 'number';
+  if (!welded || !worn) return null;
+  const finish = finishSize(requirementOf(calloutFor(feature, 'post')));
+  return buildUp(feature.kind, worn, finish, feature.allowanceMm);
+}
+
+// The thinnest and the thickest, over the spots that have a size before and after.
+function builtUp(feature, sheet, before) {
+  const added = resultsOfFeature(sheet, feature).flatMap((result) => {
+    const worn = formOfResults(resultsAlongside(before, result));
+    return (worn && metalAdded(feature.kind, worn, result.reading.measuredMm)) ?? [];
+  });
+  added.sort((a, b) => a.cmp(b));
+  return added.length > 0 ? [added[0], added.at(-1)] : null;
+}
+
+// `before` is the pre-machining sheet, given with a post-machining one.
+export function findingsOf(line, { sheet, before } = {}) {
+  const { feature } = line;
+  const form = formOfResults(currentOfLine(line));
+  const worn = before ? formOfResults(resultsOfFeature(before, feature)) : form;
+  return {
+    ...form,
+    buildUp: buildUpNeeded(feature, worn),
+    builtUp: before ? builtUp(feature, sheet, before) : null,
+  };
+}

@@ -1,0 +1,94 @@
+// What the dimension report says about marks, removed features and the size before welding.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { spotFields } from '../../domain/dimensions/readings.js';
+import { inToleranceOf, judge, requirementOf } from '../../domain/dimensions/requirement.js';
+import { measuringSheet } from '../../domain/dimensions/sheet.js';
+import { dimensionReport } from '../../services/print/dimensionReport.js';
+
+const AT = '2025-03-04T10:00:00.000Z';
+const BARREL = {
+  id: 'barrel',
+  name: 'Barrel',
+  kind: 'outside',
+  callout: '50 ±1',
+  finishCallout: '52 ±0.1',
+  allowanceMm: 1,
+  stations: 2,
+  directions: 1,
+};
+
+let serial = 100;
+function reading(fields, measuredMm, rest) {
+  const inTolerance = inToleranceOf(judge(requirementOf(fields), measuredMm));
+  const stamp = { id: String(serial++), createdAt: AT, createdBy: 'Ann', version: 1 };
+  return { ...stamp, partTempC: null, ...fields, measuredMm, inTolerance, ...rest };
+}
+const planned = (phase, station, ...rest) =>
+  reading(spotFields({ feature: BARREL, station, direction: 1 }, phase), ...rest);
+const quick = (phase, ...rest) => reading({ phase, feature: 'barrel', callout: '51 ±2' }, ...rest);
+
+const textOf = (markup) =>
+  markup
+    .replace(/<[^>]+>/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+// The text of the post-machining report, and of each cell in each row.
+function report(plan, readings) {
+  const [before, sheet] = ['pre', 'post'].map((phase) => measuringSheet(plan, readings, phase));
+  const { html } = dimensionReport({
+    ...{ job: { jobNumber: 'J-1' }, stage: { state: 'in_progress' }, sheet, before },
+    ...{ nameOf: String, printedBy: 'Ann', now: new Date(AT) },
+  });
+  const cellsOf = (row) => [...row.matchAll(/<td.*?<\/td>/gs)].map(([cell]) => textOf(cell));
+  const rows = html.split('<tr').map(cellsOf);
+  return { text: textOf(html), rows: rows.filter((cells) => cells.length > 0) };
+}
+const BEFORE = 4;
+
+test('the result names overdue gauges and a changed plan', () => {
+  const overdue = { gaugeOverdue: true, overdueGaugeName: 'Old micrometer', gaugeName: 'New' };
+  const edited = { version: 2, updatedBy: 'Bob', updatedAt: AT };
+  const { text } = report(
+    [{ ...BARREL, finishCallout: '52 ±0.05' }],
+    [planned('post', 1, 52.08), planned('post', 2, 52, { ...overdue, ...edited })],
+  );
+  assert.match(text, /Result 2 in tolerance, 2 before a plan change, 1 with an overdue gauge/);
+  assert.match(text, /The plan now says 52 ±0.05, which makes it oversize/);
+  assert.match(text, /Gauge overdue. Recorded with Old micrometer before an edit/);
+  assert.match(text, /Edited by Bob/);
+});
+
+test('a removed feature prints as removed, each spot with its own size before welding', () => {
+  const { rows } = report(
+    [],
+    [planned('pre', 1, 49.2), planned('pre', 2, 49.6), planned('post', 1, 52)],
+  );
+  assert.deepEqual(
+    rows.map((cells) => [
+      cells.find((cell) => /^49/.test(cell)),
+      /Removed from the plan/.test(cells),
+    ]),
+    [
+      ['49.2 mm', true],
+      ['49.6 mm', true],
+    ],
+  );
+});
+
+test('the size before welding is found when one phase was quick and the other planned', () => {
+  const afterQuick = report([BARREL], [quick('pre', 49.2), planned('post', 1, 52)]);
+  assert.equal(afterQuick.rows[0][BEFORE], '49.2 mm');
+
+  const pre = [planned('pre', 1, 49.6), planned('pre', 2, 49.2)];
+  const afterPlanned = report([BARREL], [...pre, quick('post', 52)]);
+  assert.equal(afterPlanned.rows[2][BEFORE], '49.2 mm – 49.6 mm');
+});
+
+test('the build-up that was needed and the one that was given are both printed', () => {
+  const pre = [planned('pre', 1, 49.2), planned('pre', 2, 49.6)];
+  const { rows, text } = report([BARREL], [...pre, planned('post', 1, 52), planned('post', 2, 52)]);
+  assert.match(text, /Build-up needed Built up/);
+  assert.deepEqual(rows.at(-1).slice(-2), ['2.4 mm per side', '1.2 mm – 1.4 mm per side']);
+});
