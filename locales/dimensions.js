@@ -89,7 +89,7 @@ export const verdictWords = {
   ovality: 'Ovality',
   taper: 'Taper',
   buildUp: 'Build-up needed',
-  builtUp: 'Built up',
+  weldLeft: 'Finished weld',
   perSide: 'per side',
   before: 'Before welding',
   tally: {

@@ -14,16 +14,19 @@ import { Balloon, standingOf, VERDICT_LOOKS } from './Verdict.js';
 
 const CHIP_WIDTH = 56;
 const CHIP_GAP = 6;
+// A longer name is set small, so that it is whole and still leaves room for the verdict.
+const LONGEST_LARGE_NAME = 40;
 
 export function SpotHeading({ spot, onPress }) {
   const Frame = onPress ? Tap : View;
   const place = spotName(spot);
+  const long = spot.feature.name.length > LONGEST_LARGE_NAME;
   return (
     <Frame onPress={onPress} accessibilityHint={words.goTo} style={styles.heading}>
       <Balloon number={spot.feature.balloon} />
       <View style={styles.grow}>
         <Inline gap={4}>
-          <Type variant="header" style={styles.shrink}>
+          <Type variant={long ? 'caption' : 'header'} style={styles.shrink}>
             {spot.feature.name}
           </Type>
           {onPress && <Icon name="chevron-down" size={16} tone="muted" />}

@@ -1,4 +1,4 @@
-// What a feature's readings say together: its form, the weld it needs and the weld it was given.
+// What a feature's readings say together: its form, the weld it needs and the weld left on it.
 import { resultsAlongside, resultsOfFeature } from './beforeWelding.js';
 import { buildUp, finishSize, formOf, metalAdded } from './form.js';
 import { requirementOf } from './requirement.js';
@@ -14,7 +14,7 @@ function buildUpNeeded(feature, worn) {
 }
 
 // The thinnest and the thickest, over the spots that have a size before and after.
-function builtUp(feature, sheet, before) {
+function weldLeft(feature, sheet, before) {
   const added = resultsOfFeature(sheet, feature).flatMap((result) => {
     const worn = formOfResults(resultsAlongside(before, result));
     return (worn && metalAdded(feature.kind, worn, result.reading.measuredMm)) ?? [];
@@ -31,6 +31,6 @@ export function findingsOf(line, { sheet, before } = {}) {
   return {
     ...form,
     buildUp: buildUpNeeded(feature, worn),
-    builtUp: before ? builtUp(feature, sheet, before) : null,
+    weldLeft: before ? weldLeft(feature, sheet, before) : null,
   };
 }

@@ -16,19 +16,29 @@ function groupsBy(readings, field) {
   return [...groups.values()];
 }
 
+// Two people may have read one spot. The middle of the spread keeps the mean a finite decimal.
+const middle = (readings) => mean([least(sizes(readings)), most(sizes(readings))]);
+
+function acrossDirections(readings) {
+  const directions = groupsBy(readings, 'direction');
+  return directions.length > 1 ? [range(directions.map(middle))] : [];
+}
+
+// Hands and gauges differ, so one person's pair of readings comes before a mixed pair.
+function ovalitiesAt(station) {
+  const own = groupsBy(station, 'createdBy').flatMap(acrossDirections);
+  return own.length > 0 ? own : acrossDirections(station);
+}
+
 // Ovality is null until one station has two directions, and taper until there are two stations.
 export function formOf(readings) {
   if (!readings.length) return null;
   const stations = groupsBy(readings, 'station');
-  // Two people may have read one spot. The middle of the spread keeps the mean a finite decimal.
-  const middle = (group) => mean([least(sizes(group)), most(sizes(group))]);
-  const crossed = stations
-    .map((station) => groupsBy(station, 'direction').map(middle))
-    .filter((directions) => directions.length > 1);
+  const ovalities = stations.flatMap(ovalitiesAt);
   return {
     least: least(sizes(readings)),
     most: most(sizes(readings)),
-    ovality: crossed.length ? most(crossed.map(range)) : null,
+    ovality: ovalities.length ? most(ovalities) : null,
     taper: stations.length > 1 ? range(stations.map(middle)) : null,
   };
 }

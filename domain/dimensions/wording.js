@@ -93,14 +93,17 @@ export const cautionLine = ({ word, detail }) => [word, detail].filter(Boolean).
 // "Station 2, 90°", or nothing for a feature that is read once.
 export function spotName({ station, direction, feature }) {
   const names = [
-    (feature?.stations > 1 || station > 1) && words.station(station),
-    (feature?.directions > 1 || direction > 1) && words.directions[direction - 1],
+    (!feature || feature.stations > 1) && words.station(station ?? 1),
+    (!feature || feature.directions > 1) && words.directions[(direction ?? 1) - 1],
   ];
   return names.filter(Boolean).join(', ');
 }
 
-export const placeOf = ({ spot, reading }) =>
-  spotName(spot ?? { station: reading.station, direction: reading.direction });
+// Without its feature, nothing says which parts of a spot's name could be left out.
+export function placeOf({ spot, removed, reading: { station, direction } }) {
+  if (spot) return spotName(spot);
+  return removed || station > 1 || direction > 1 ? spotName({ station, direction }) : '';
+}
 
 // Least, most, ovality, taper and build-up, as `{ key, text, perSide }`, where they say something.
 export function findingLines(line, sheets) {
@@ -110,7 +113,7 @@ export function findingLines(line, sheets) {
   const round = line.feature.kind !== 'length';
   const form = readings.length > 1 ? ['least', 'most', round && 'ovality', 'taper'] : [];
   const show = (length) => showLength(length, line.requirement.unit, decimals).replace('-', '−');
-  return [...form, 'buildUp', 'builtUp']
+  return [...form, 'buildUp', 'weldLeft']
     .filter((key) => findings[key])
     .map((key) => ({
       key,

@@ -25,7 +25,7 @@ export function EntryRow({ entry, view, part, mark, onPress }) {
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.top}>
-        <Type variant="strong" tone={superseded?.tone} numberOfLines={3} style={styles.title}>
+        <Type variant="strong" tone={superseded?.tone} style={styles.title}>
           {title}
         </Type>
         {value ? (

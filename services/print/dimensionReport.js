@@ -22,7 +22,7 @@ import { showDay, showInstant } from '../../utils/dates.js';
 import { css, html } from './html.js';
 import { printout } from './page.js';
 
-const FINDINGS = ['least', 'most', 'ovality', 'taper', 'buildUp', 'builtUp'];
+const FINDINGS = ['least', 'most', 'ovality', 'taper', 'buildUp', 'weldLeft'];
 
 const STYLE = css`
   @page {
@@ -210,6 +210,10 @@ export function dimensionReport(
   const title = words.title(stageNames[STAGE_OF_PHASE[sheet.phase]]);
   const beforeCell = (place) => before && spanCell(alongsideText(before, place));
   const parts = { nameOf, beforeCell };
+  const unplannedRows = (removed) =>
+    sheet.unplanned
+      .filter((result) => result.removed === removed)
+      .map((result) => resultRow(result, parts));
   const columns = [
     dimensionLabels.balloon,
     words.feature,
@@ -249,8 +253,9 @@ export function dimensionReport(
         spot.results.map((result) => resultRow(result, parts)),
         spot.current.length === 0 && missingRow(spot, parts),
       ])}
-      ${sheet.unplanned.map((result) => resultRow(result, parts))}
+      ${unplannedRows(true)}
       ${before && droppedSpots(sheet, before).map((result) => droppedRow(result, parts))}
+      ${unplannedRows(false)}
     </table>
     ${findingsTable({ sheet, before })}`;
   return printout({

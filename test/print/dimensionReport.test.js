@@ -65,6 +65,7 @@ test('a removed feature prints as removed, each spot with its own size before we
     [],
     [planned('pre', 1, 49.2), planned('pre', 2, 49.6), planned('post', 1, 52)],
   );
+  assert.equal(rows[0][1], 'Barrel Station 1, 0°');
   assert.deepEqual(
     rows.map((cells) => [
       cells.find((cell) => /^49/.test(cell)),
@@ -86,9 +87,9 @@ test('the size before welding is found when one phase was quick and the other pl
   assert.equal(afterPlanned.rows[2][BEFORE], '49.2 mm – 49.6 mm');
 });
 
-test('the build-up that was needed and the one that was given are both printed', () => {
+test('the build-up that was needed and the finished weld are both printed', () => {
   const pre = [planned('pre', 1, 49.2), planned('pre', 2, 49.6)];
   const { rows, text } = report([BARREL], [...pre, planned('post', 1, 52), planned('post', 2, 52)]);
-  assert.match(text, /Build-up needed Built up/);
+  assert.match(text, /Build-up needed Finished weld/);
   assert.deepEqual(rows.at(-1).slice(-2), ['2.4 mm per side', '1.2 mm – 1.4 mm per side']);
 });

@@ -1,5 +1,6 @@
 // The measuring screens among interruptions: restarts, colleagues' changes and slips of the unit.
 import { screen, waitFor } from 'expo-router/testing-library';
+import { useSession } from '../../stores/sessionStore.js';
 import { goTo, openApp, pathname, restartApp, shop, sync, tap } from '../support/screens/app.js';
 import { fillIn, keyIn } from '../support/screens/jobCard.js';
 import { BARREL, digitsAreKept, plannedJob, take } from '../support/screens/measuring.js';
@@ -68,6 +69,20 @@ describe('the keypad', () => {
     await tap('Save');
     await screen.findAllByText('1 in tolerance');
     expect(screen.getAllByText('1 out')).toHaveLength(2);
+  });
+
+  test('opens with the digits and the gauge that release 0.1.0 kept', async () => {
+    const job = await plannedJob(BARREL);
+    const gauge = await addGauge({ name: 'Micrometer' });
+    await openApp('operator', { at: job.stage });
+    const { shift, user } = useSession.getState();
+    const draft = { key: `${job.plan[0].id}/2/1`, supersedesId: null, text: '49.9' };
+    await shift.store.drafts.set(`${user.id}/measuring/${job.id}/pre`, draft);
+    await shift.store.remember(`gauge/${user.id}`, gauge.id);
+    await tap('Start measuring');
+    await reads('49.9');
+    await see('Station 2, 0°');
+    await see('Micrometer');
   });
 
   test('does not return to a measured spot that its address names', async () => {
