@@ -3,6 +3,7 @@ import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 import { accountMigrations } from '../accounts/migrations.js';
 import { recordMigrations } from '../records/migrations.js';
 import { SetupError } from '../SetupError.js';
+import { gaveUpOnLock } from './postgres.js';
 
 const MIGRATIONS = { ...accountMigrations, ...recordMigrations };
 
@@ -29,6 +30,8 @@ export async function migrate(db, { beforeUpgrade, migrations = MIGRATIONS } = {
   const provider = { getMigrations: async () => migrations };
   const migrator = new Migrator({ db, provider, allowUnorderedMigrations: true });
   const { error } = await migrator.migrateToLatest();
+  // Another process is still upgrading a large shop.
+  if (gaveUpOnLock(error)) return migrate(db, { migrations });
   if (error) throw error;
   return db;
 }
