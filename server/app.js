@@ -2,19 +2,24 @@
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { LIMITS } from '../domain/limits.js';
 import { authRoutes } from './accounts/authRoutes.js';
 import { spendCode } from './accounts/codes.js';
 import { requireRole, requireSession } from './accounts/guards.js';
+import { openMail } from './accounts/mail.js';
 import { profileRoutes } from './accounts/profileRoutes.js';
 import { userRoutes } from './accounts/userRoutes.js';
 import { answerError, answerNoSuchRoute } from './http/errors.js';
 import { setCommonHeaders } from './http/headers.js';
 import { describeApi } from './http/openApi.js';
 import { webApp } from './http/webApp.js';
+import { expiryOf } from './network/certificates.js';
+import { phoneRoutes } from './network/phoneRoutes.js';
+import { setUpRoutes } from './network/setUpRoutes.js';
 import { recordRoutes } from './records/routes.js';
 import { readSettings } from './settings.js';
+import { isDiskFull, watchDisk } from './state/disk.js';
+import { healthRoute, stateRoutes } from './state/routes.js';
 
 // Many clients declare JSON on every call, a DELETE with no body included.
 async function allowEmptyBody({ headers }) {
@@ -22,19 +27,14 @@ async function allowEmptyBody({ headers }) {
   if (empty) delete headers['content-type'];
 }
 
-async function healthRoute(app) {
-  const response = { 200: z.object({ status: z.literal('ok'), product: z.string() }) };
-  const schema = { tags: ['Server'], security: [], summary: 'Is the server ready', response };
-  app.get('/health', { schema }, async () => {
-    await app.db.selectFrom('accountLock').select('turns').execute();
-    return { status: 'ok', product: 'welding-job-tracker' };
-  });
-}
-
 async function shopRoutes(app) {
   app.addHook('onRequest', requireRole);
   app.addHook('onRoute', (route) => {
     route.bodyLimit ??= LIMITS.bodyBytes;
+  });
+  app.addHook('onSend', ({ method }, { statusCode }, payload, done) => {
+    if (method !== 'GET' && statusCode < 300) app.disk.noteSaved();
+    done(null, payload);
   });
   app.register(recordRoutes);
 }
@@ -43,12 +43,14 @@ async function signedInRoutes(app) {
   app.addHook('onRequest', requireSession(app.db));
   app.register(profileRoutes);
   app.register(userRoutes);
+  app.register(phoneRoutes);
+  app.register(stateRoutes);
   app.register(shopRoutes);
 }
 
 /**
  * `output` is a console. `checkCode(trx, email, code)` decides a sign-in. `extend(app)` runs before
- * any route is added. The caller closes `db`.
+ * any route is added. The caller closes `db`. Only a real run gives `backups`, `disk` and `network`.
  */
 export async function buildServer({
   db,
@@ -56,7 +58,11 @@ export async function buildServer({
   output = console,
   checkCode = spendCode,
   extend,
+  backups = null,
+  disk = watchDisk(),
+  network = null,
   https,
+  ownCertificateEnds = https && expiryOf(https.cert),
   webDir,
   version = 'unreleased',
   now = () => Date.now(),
@@ -74,10 +80,15 @@ export async function buildServer({
   app.decorate('settings', settings);
   app.decorate('output', output);
   app.decorate('now', now);
+  const parts = { backups, disk, network, ownCertificateEnds, mail: openMail(settings, output) };
+  for (const [name, part] of Object.entries(parts)) app.decorate(name, part);
   app.decorateRequest('user', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.addHook('onRequest', allowEmptyBody);
+  app.addHook('onError', async (_request, _reply, error) => {
+    if (isDiskFull(error)) await disk.noteRefusal();
+  });
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNoSuchRoute);
   app.addHook('onRequest', setCommonHeaders(settings));
@@ -87,6 +98,7 @@ export async function buildServer({
   app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
   app.register(healthRoute);
   app.register(webApp, { webDir });
+  if (network) app.register(setUpRoutes, { network });
   app.register(authRoutes, { checkCode });
   app.register(signedInRoutes);
   await app.ready();

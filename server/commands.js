@@ -52,7 +52,11 @@ async function restoreFrom(settings, file) {
   needSqlite(settings, 'Restore it with pg_restore, then run "resync".');
   const kept = await restore(settings, path.resolve(file));
   const replaced = kept ? ` The database it replaced is kept at ${kept}` : '';
-  return `Restored.${replaced}\nStart the server. ${AFTER_RESTORE}`;
+  const isClosed = !settings.shopNetwork && !settings.hasOwnWay;
+  const toPhones = isClosed
+    ? '\nTo let phones reach this PC, use the switch in Setup > Phones.'
+    : '';
+  return `Restored.${replaced}\nStart the server. ${AFTER_RESTORE}${toPhones}`;
 }
 
 async function addSiteWithSupervisor(settings, givenName, givenEmail) {

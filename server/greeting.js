@@ -1,12 +1,10 @@
 // What the server prints once it is listening: where it is, and how to sign in.
-import { isIPv6 } from 'node:net';
 import { backupsIn } from './backups/folder.js';
-
-const EVERY_ADDRESS = ['0.0.0.0', '::'];
+import { isEveryAddress, originAt } from './network/addresses.js';
 
 function originOf({ publicUrl, tls, host }, port) {
-  const name = EVERY_ADDRESS.includes(host) ? 'localhost' : host;
-  return publicUrl ?? `${tls ? 'https' : 'http'}://${isIPv6(name) ? `[${name}]` : name}:${port}`;
+  const name = isEveryAddress(host) ? 'localhost' : host;
+  return publicUrl ?? originAt(tls ? 'https' : 'http', name, port);
 }
 
 function howToSignIn({ smtpUrl }, isNew) {
@@ -16,15 +14,21 @@ function howToSignIn({ smtpUrl }, isNew) {
   return `Sign in with your e-mail address. Codes ${smtpUrl ? 'go by e-mail' : 'appear here, since SMTP_URL is not set'}.`;
 }
 
-export function greeting(settings, { port, isNew }) {
-  const { databaseUrl, dataDir, backupDir, plainHttp, tls } = settings;
+function aboutPhones({ shopNetwork }, network) {
+  if (network) return network.news ?? 'To put it on phones, sign in and open Setup > Phones.';
+  return shopNetwork && 'SHOP_NETWORK is not used, since TLS_CERT or PLAIN_HTTP is set.';
+}
+
+export async function greeting(settings, { port, isNew, network }) {
+  const { databaseUrl, dataDir, backupDir, plainHttp, tls, host } = settings;
   return [
-    `Welding Job Tracker is running at ${originOf(settings, port)}/app/`,
+    `Welding Job Tracker is running at ${host ? originOf(settings, port) : network.origin()}/app/`,
     howToSignIn(settings, isNew),
+    aboutPhones(settings, network),
     `Records are kept in ${databaseUrl ? 'PostgreSQL' : dataDir}.`,
     isNew &&
       !databaseUrl &&
-      backupsIn(settings).length > 0 &&
+      (await backupsIn(settings)).length > 0 &&
       `This shop is empty, but ${backupDir} holds backups. To go back to one, stop the server and use "restore".`,
     plainHttp === 'trial' &&
       !tls &&

@@ -24,9 +24,10 @@ ${Object.keys(COMMANDS)
 Settings come from the environment, or from ${settingsFile()}
 
   HOST, PORT                 Where to listen (127.0.0.1, 8080)
+  SHOP_NETWORK, HTTPS_PORT   "on" serves phones over the server's own HTTPS (off, 8443)
   DATA_DIR                   The folder for the database and settings.env
-  PUBLIC_URL                 The address that phones use
-  TLS_CERT, TLS_KEY          PEM files, for HTTPS
+  PUBLIC_URL                 The address that phones use, under a domain of your own
+  TLS_CERT, TLS_KEY          PEM files, for HTTPS under that domain
   PLAIN_HTTP                 "proxy" or "trial", to listen on a network without TLS
   SMTP_URL, MAIL_FROM        The mail server that sends sign-in codes
   BACKUP_DIR, BACKUP_KEEP    Where daily backups go, and how many stay (30)

@@ -3,8 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import { z } from 'zod';
 import { Refusal } from '../../domain/refusal.js';
 import { accountWords } from '../../locales/accounts.js';
-import { countCodeRequest, makeCode } from './codes.js';
-import { codeDelivery } from './delivery.js';
+import { deliverCode } from './delivery.js';
 import { inTurn } from './inTurn.js';
 import { signInOptions, signInWithPasskey } from './passkeys.js';
 import {
@@ -16,7 +15,6 @@ import {
 import * as shapes from './schemas.js';
 import { endSession, refreshSession, startSession } from './sessions.js';
 import { admit } from './sites.js';
-import { hasSupervisor } from './users.js';
 
 const described = shapes.routesTagged('Sign-in', { security: [] });
 
@@ -33,7 +31,6 @@ const availability = z.object({
 
 export async function authRoutes(app, { checkCode }) {
   const { db, settings } = app;
-  const deliver = codeDelivery(settings, app.output);
 
   // Loose, since a whole shift signs in from one address. The limits that matter are per e-mail.
   await app.register(rateLimit, {
@@ -41,16 +38,6 @@ export async function authRoutes(app, { checkCode }) {
     timeWindow: '1 minute',
     errorResponseBuilder: () => new Refusal(429, 'too_many_requests', accountWords.tooManyRequests),
   });
-
-  async function sendCode({ email }) {
-    const made = await inTurn(db, async (trx) => {
-      await countCodeRequest(trx, email);
-      // Whoever verifies first runs the shop, so that must be someone who can see the console.
-      const consoleOnly = !(await hasSupervisor(trx));
-      return { consoleOnly, ...(await makeCode(trx, email, 'requested')) };
-    });
-    return { delivery: await deliver({ email, ...made }) };
-  }
 
   async function signInWithCode({ email, code }) {
     const session = await inTurn(db, async (trx) =>
@@ -66,7 +53,7 @@ export async function authRoutes(app, { checkCode }) {
       ...described('Send a one-time code', delivery, { body: z.object({ email: shapes.email }) }),
       config: { rateLimit: { max: 300, timeWindow: '10 minutes' } },
     },
-    ({ body }) => sendCode(body),
+    async ({ body }) => ({ delivery: await deliverCode(app, body.email) }),
   );
 
   app.post(

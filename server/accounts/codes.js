@@ -14,12 +14,13 @@ const REQUEST_LIMITS = [
   { within: 15 * MINUTE, most: 5 },
 ];
 
+export const drawCode = () => String(randomInt(1_000_000)).padStart(6, '0');
+
 /**
  * An address holds one code of each `source`, 'requested' or 'issued', so that asking for a mail
  * does not cancel the code that a supervisor has just read out.
  */
-export async function makeCode(trx, email, source) {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+export async function makeCode(trx, email, source, code = drawCode()) {
   const expiresAt = Date.now() + CODE_MINUTES * MINUTE;
   const fresh = { hash: digest(`${email} ${code}`), guesses: 0, expiresAt };
   await trx.deleteFrom('signInCodes').where('expiresAt', '<=', Date.now()).execute();
@@ -50,8 +51,18 @@ export async function countCodeRequest(trx, email) {
       retryAfter: Math.ceil(wait / 1000),
     });
   }
-  await trx.insertInto('codeRequests').values({ email, at: now }).execute();
+  // No two of an address share a time, so that one can be forgotten without the other.
+  const request = { email, at: now };
+  while (earlier.some(({ at }) => at === request.at)) request.at -= 1;
+  await trx.insertInto('codeRequests').values(request).execute();
+  return request;
 }
+
+export const forgetCodeRequest = (trx, request) =>
+  trx
+    .deleteFrom('codeRequests')
+    .where((eb) => eb.and(request))
+    .execute();
 
 /** Answers false rather than throwing, because a rollback would forget the wrong guess. */
 export async function spendCode(trx, email, code) {

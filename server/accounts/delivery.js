@@ -1,38 +1,28 @@
-// Gets a sign-in code to its owner: through the shop's SMTP server, or on the server's console.
-import nodemailer from 'nodemailer';
-import { Refusal } from '../../domain/refusal.js';
+// Gets a sign-in code to whoever asks for one: by mail, or on the server's console.
 import { accountWords } from '../../locales/accounts.js';
-import { CODE_MINUTES } from './codes.js';
+import { countCodeRequest, drawCode, forgetCodeRequest, makeCode } from './codes.js';
+import { inTurn } from './inTurn.js';
+import { findUser, hasSupervisor } from './users.js';
 
-// Shorter than the app's own time-out, so that the person is told what went wrong.
-const PATIENCE = 7000;
-
-export function codeDelivery({ smtpUrl, mailFrom }, output) {
-  const transport =
-    smtpUrl &&
-    nodemailer.createTransport({
-      url: smtpUrl,
-      connectionTimeout: PATIENCE,
-      greetingTimeout: PATIENCE,
-      socketTimeout: PATIENCE,
-    });
-
-  return async function deliver({ email, code, consoleOnly }) {
-    if (consoleOnly || !transport) {
-      output.log(accountWords.consoleCode(email, code));
-      return 'console';
-    }
-    try {
-      await transport.sendMail({
-        from: mailFrom,
-        to: { name: '', address: email },
-        subject: accountWords.mailSubject,
-        text: accountWords.mailText(code, CODE_MINUTES),
-      });
-      return 'mail';
-    } catch (error) {
-      output.error(`Could not mail a sign-in code to ${email}: ${error.message}`);
-      throw new Refusal(502, 'mail_failed', accountWords.mailFailed);
-    }
-  };
+/** Answers with the way that it went, 'mail' or 'console'. */
+export async function deliverCode({ db, mail, output }, email) {
+  const { request, shown } = await inTurn(db, async (trx) => ({
+    request: await countCodeRequest(trx, email),
+    // Whoever verifies first runs the shop, so that must be someone who can see the console.
+    shown: !(mail && (await hasSupervisor(trx))) && (await makeCode(trx, email, 'requested')),
+  }));
+  if (shown) {
+    output.log(accountWords.consoleCode(email, shown.code));
+    return 'console';
+  }
+  const code = drawCode();
+  try {
+    await mail.sendCode({ email, siteId: (await findUser(db, 'email', email))?.siteId }, code);
+  } catch (error) {
+    await inTurn(db, (trx) => forgetCodeRequest(trx, request));
+    throw error;
+  }
+  // Only now, or a failing mail server would give a stranger codes to guess at without limit.
+  await inTurn(db, (trx) => makeCode(trx, email, 'requested', code));
+  return 'mail';
 }

@@ -67,4 +67,16 @@ async function makeAccounts(db) {
   await db.insertInto('accountLock').values({ turns: 0 }).execute();
 }
 
-export const accountMigrations = { '001-accounts': { up: makeAccounts } };
+const makeServerIdentity = (db) =>
+  db.schema
+    .createTable('serverIdentity')
+    .addColumn('name', 'text', key)
+    .addColumn('root', 'text', required)
+    .addColumn('issuer', 'text', required)
+    .addColumn('issuerKey', 'text', required)
+    .execute();
+
+export const accountMigrations = {
+  '001-accounts': { up: makeAccounts },
+  '002-server-identity': { up: makeServerIdentity },
+};

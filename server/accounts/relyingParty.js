@@ -6,7 +6,8 @@ import { accountWords } from '../../locales/accounts.js';
 export function relyingParty({ server, socket }) {
   const { publicUrl, iosAppIds, androidFingerprints, port, tls } = server.settings;
   const local = `${tls ? 'https' : 'http'}://localhost:${socket.localPort ?? port}`;
-  const { origin, protocol, hostname } = new URL(publicUrl ?? local);
+  const shopName = socket.encrypted && server.network?.origin();
+  const { origin, protocol, hostname } = new URL(shopName || (publicUrl ?? local));
   const isName = !/^[\d.]+$|^\[/.test(hostname);
   if (hostname !== 'localhost' && !(protocol === 'https:' && isName)) return null;
   const androidOrigins = androidFingerprints.map(
@@ -16,8 +17,9 @@ export function relyingParty({ server, socket }) {
   return {
     id: hostname,
     origins: [origin, ...androidOrigins],
-    ios: iosAppIds.length > 0,
-    android: androidOrigins.length > 0,
+    // Apple and Google check an app's claim over the internet, where a .local name is not.
+    ios: !shopName && iosAppIds.length > 0,
+    android: !shopName && androidOrigins.length > 0,
   };
 }
 

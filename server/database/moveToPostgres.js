@@ -1,8 +1,9 @@
 // Copies every table of an SQLite shop into an empty PostgreSQL database, all or nothing.
 import { sql } from 'kysely';
 import { inTurn } from '../accounts/inTurn.js';
-import { setAside } from '../backups/restore.js';
+import { keepAside } from '../backups/restore.js';
 import { SetupError } from '../SetupError.js';
+import { removeDatabase } from '../wholeFiles.js';
 import { withDatabase } from './open.js';
 import { refuseIfInUse } from './sqlite.js';
 
@@ -59,6 +60,8 @@ export async function moveToPostgres(settings) {
   const rows = await withDatabase({ ...settings, databaseUrl: undefined }, (source) =>
     withDatabase(settings, (target) => inTurn(target, (trx) => copyShop(source, trx))),
   );
+  const kept = await keepAside(settings, 'before-postgres');
   // Left in place, the old file would be served again by a start that forgot DATABASE_URL.
-  return { rows, kept: await setAside(settings, 'before-postgres') };
+  await removeDatabase(settings.databaseFile);
+  return { rows, kept };
 }

@@ -1,8 +1,7 @@
 // Every failure is answered as { code, message }. What is our fault is a 5xx, which phones retry.
 import { Refusal } from '../../domain/refusal.js';
 import { serverWords } from '../../locales/server.js';
-
-const DISK_FULL = new Set(['SQLITE_FULL', 'ENOSPC', '53100']);
+import { isDiskFull } from '../state/disk.js';
 
 function describeIssue({ instancePath, message }) {
   const field = instancePath.slice(1).replaceAll('/', '.');
@@ -20,7 +19,7 @@ function asRefusal(error) {
 }
 
 const asFault = (error) =>
-  DISK_FULL.has(error.code)
+  isDiskFull(error)
     ? new Refusal(507, 'disk_full', serverWords.diskFull)
     : new Refusal(500, 'server_error', serverWords.failed);
 

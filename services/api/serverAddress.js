@@ -12,7 +12,8 @@ export async function checkAddress(typed) {
   const serverUrl = tidyAddress(typed);
   const health = await createApi({ serverUrl })
     .get('/health', { timeout: 8000 })
-    .catch(() => null);
+    // A server with a full disk refuses, but still says what it is.
+    .catch((error) => error.extra);
   if (health?.product !== 'welding-job-tracker') throw new Error(ruleWords.notOurServer);
   return serverUrl;
 }

@@ -5,7 +5,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { accountMigrations } from '../../server/accounts/migrations.js';
-import { backupsIn, backUpToday, keepDailyBackups } from '../../server/backups/folder.js';
+import { dailyBackups } from '../../server/backups/daily.js';
+import { backupsIn, backUpToday } from '../../server/backups/folder.js';
 import { restore } from '../../server/backups/restore.js';
 import { snapshot } from '../../server/backups/snapshot.js';
 import { COMMANDS } from '../../server/commands.js';
@@ -45,7 +46,7 @@ test('there is one backup a day, the oldest go, and other backups stay', async (
     for (let look = 0; look < 8; look++, t.mock.timers.tick(DAY / 2))
       await backUpToday(db, settings);
   });
-  assert.deepEqual(backupsIn(settings), [
+  assert.deepEqual(await backupsIn(settings), [
     '2027-01-01T00-00-00.000Z-manual.sqlite',
     '2027-01-03-daily.sqlite',
     '2027-01-04-daily.sqlite',
@@ -53,7 +54,11 @@ test('there is one backup a day, the oldest go, and other backups stay', async (
 
   rmSync(settings.databaseFile);
   await withDatabase(settings, (db) => backUpToday(db, settings));
-  assert.equal(backupsIn(settings).at(-1), '2027-01-04-daily.sqlite', 'an empty shop makes none');
+  assert.equal(
+    (await backupsIn(settings)).at(-1),
+    '2027-01-04-daily.sqlite',
+    'an empty shop makes none',
+  );
 });
 
 test('a backup that fails is reported', async () => {
@@ -61,7 +66,7 @@ test('a backup that fails is reported', async () => {
   writeFileSync(settings.backupDir, 'a file where the folder should be');
   const said = [];
   await withDatabase(settings, (db) =>
-    keepDailyBackups(db, settings, { error: (line) => said.push(line) })(),
+    dailyBackups(db, settings, { error: (line) => said.push(line) }).look(),
   );
   assert.match(said.join(), /backup failed/);
 });
@@ -100,7 +105,7 @@ test('an upgrade is preceded by a backup, and a failed one changes nothing', asy
   assert.equal(tablesIn(settings.databaseFile), before);
 
   for (let start = 0; start < 2; start++) await withDatabase(settings, () => {});
-  const [backup, ...others] = backupsIn(settings);
+  const [backup, ...others] = await backupsIn(settings);
   assert.match(backup, /before-upgrade/);
   assert.deepEqual(others, []);
   assert.equal(tablesIn(path.join(settings.backupDir, backup)), before);
@@ -136,7 +141,7 @@ test('a restore refuses a wrong or damaged file, or a running server, and change
   await assert.rejects(restore(settings, inFolder(settings, 'absent')), /no file at/);
   await withDatabase(settings, () => assert.rejects(restore(settings, good), /Stop the server/));
   assert.ok(bytes.equals(readFileSync(settings.databaseFile)));
-  assert.deepEqual(backupsIn(settings), []);
+  assert.deepEqual(await backupsIn(settings), []);
 });
 
 test('a restore keeps what it replaces, sound or not, and works on a new PC', async () => {

@@ -7,7 +7,7 @@ import { greeting } from '../../server/greeting.js';
 import { readSettings } from '../../server/settings.js';
 import { scratchFolder } from '../support/serverProcess.js';
 
-test('a trial uses the local network and a shop of its own, and says it is unencrypted', () => {
+test('a trial uses the local network and a shop of its own, and says it is unencrypted', async () => {
   const dataDir = scratchFolder();
   const interfaces = {
     lo: [{ address: '127.0.0.1' }],
@@ -22,7 +22,7 @@ test('a trial uses the local network and a shop of its own, and says it is unenc
     [settings.dataDir, settings.databaseUrl],
     [path.join(dataDir, 'trial'), undefined],
   );
-  const said = greeting(settings, { port: 8080, isNew: true }).join('\n');
+  const said = (await greeting(settings, { port: 8080, isNew: true })).join('\n');
   assert.match(said, /http:\/\/192\.168\.1\.20:8080\/app\/[^]*unencrypted/);
   assert.equal(planTrial({ env: {}, interfaces: { eth0: interfaces.eth0 }, dataDir }), null);
 });

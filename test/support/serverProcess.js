@@ -7,7 +7,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { codesIn } from './consoleCodes.js';
 
-const IN_CHECKOUT = [
+export const IN_CHECKOUT = [
   process.execPath,
   fileURLToPath(new URL('../../server/main.js', import.meta.url)),
 ];
