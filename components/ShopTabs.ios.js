@@ -2,14 +2,15 @@
 import { NativeTabs } from 'expo-router/unstable-native-tabs';
 import { TABS } from '../constants/tabs.js';
 import { useAttentionBadge } from '../hooks/useQueueState.js';
+import { useServerBadge } from '../hooks/useServerState.js';
 import { shellWords } from '../locales/shell.js';
 import { usePalette } from './kit/index.js';
 
 export function ShopTabs({ supervisor }) {
-  const badge = useAttentionBadge();
+  const badges = { profile: useAttentionBadge(), setup: useServerBadge(supervisor) };
   return (
     <NativeTabs tintColor={usePalette().primary.ink} disableTransparentOnScrollEdge>
-      {TABS.map(({ name, symbol, supervisors, badged }) => (
+      {TABS.map(({ name, symbol, supervisors }) => (
         // Screen keeps clear of the bar itself. Hiding a trigger remounts the tabs, which only a
         // change of role does.
         <NativeTabs.Trigger
@@ -20,9 +21,9 @@ export function ShopTabs({ supervisor }) {
         >
           <NativeTabs.Trigger.Label>{shellWords.tabs[name]}</NativeTabs.Trigger.Label>
           <NativeTabs.Trigger.Icon sf={symbol} />
-          {badged && (
-            <NativeTabs.Trigger.Badge hidden={!badge}>
-              {badge && String(badge)}
+          {name in badges && (
+            <NativeTabs.Trigger.Badge hidden={!badges[name]}>
+              {badges[name] && String(badges[name])}
             </NativeTabs.Trigger.Badge>
           )}
         </NativeTabs.Trigger>

@@ -7,12 +7,13 @@ import { TABS } from '../constants/tabs.js';
 import { INTER } from '../constants/typeScale.js';
 import { TabBarContext } from '../contexts/TabBarContext.js';
 import { useAttentionBadge } from '../hooks/useQueueState.js';
+import { useServerBadge } from '../hooks/useServerState.js';
 import { shellWords } from '../locales/shell.js';
 import { Icon, usePalette } from './kit/index.js';
 
 export function ShopTabs({ supervisor }) {
   const palette = usePalette();
-  const badge = useAttentionBadge();
+  const badges = { profile: useAttentionBadge(), setup: useServerBadge(supervisor) };
   const { bottom } = useSafeAreaInsets();
   const margin = Math.max(0, (useWindowDimensions().width - READABLE_WIDTH) / 2);
   const options = {
@@ -37,14 +38,14 @@ export function ShopTabs({ supervisor }) {
   return (
     <TabBarContext value={TAB_BAR_HEIGHT}>
       <Tabs screenOptions={options}>
-        {TABS.map(({ name, icon, supervisors, badged }) => (
+        {TABS.map(({ name, icon, supervisors }) => (
           <Tabs.Protected key={name} guard={supervisor || !supervisors}>
             <Tabs.Screen
               name={name}
               options={{
                 title: shellWords.tabs[name],
                 tabBarAccessibilityLabel: shellWords.tabs[name],
-                tabBarBadge: badged && badge,
+                tabBarBadge: badges[name],
                 tabBarIcon: ({ color }) => <Icon name={icon} size={26} color={color} />,
               }}
             />

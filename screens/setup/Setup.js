@@ -1,7 +1,9 @@
-// The Setup tab: the shop's lists, and its users.
-import { router } from 'expo-router';
+// The Setup tab: the shop's people, its phones and server, and its lists.
+import { router, useFocusEffect } from 'expo-router';
 import { Group, Row, Screen } from '../../components/kit/index.js';
 import { useLive } from '../../hooks/useLive.js';
+import { useServerState } from '../../hooks/useServerState.js';
+import { phonesWords, serverStateWords } from '../../locales/serverSetup.js';
 import { setupWords as words, userWords } from '../../locales/setup.js';
 import { SETUP_LISTS } from './lists.js';
 
@@ -17,6 +19,21 @@ function ListRow({ list: { entity, title, icon } }) {
   );
 }
 
+function ServerRow() {
+  const { state, problems, reload } = useServerState();
+  useFocusEffect(reload);
+  const isAtRisk = state?.backup?.sameDisk;
+  return (
+    <Row
+      icon={problems.length > 0 ? 'alert-circle-outline' : 'server-outline'}
+      tone={(problems.length > 0 && 'danger') || (isAtRisk ? 'warning' : undefined)}
+      title={serverStateWords.title}
+      detail={problems[0] ?? (isAtRisk ? serverStateWords.onlyOneDisk : serverStateWords.detail)}
+      onPress={() => router.push('/server')}
+    />
+  );
+}
+
 export function Setup() {
   return (
     <Screen tab title={words.title}>
@@ -27,6 +44,15 @@ export function Setup() {
           detail={userWords.detail}
           onPress={() => router.push('/users')}
         />
+      </Group>
+      <Group title={serverStateWords.group}>
+        <Row
+          icon="phone-portrait-outline"
+          title={phonesWords.title}
+          detail={phonesWords.detail}
+          onPress={() => router.push('/phones')}
+        />
+        <ServerRow />
       </Group>
       <Group title={words.shop}>
         {SETUP_LISTS.map((list) => (

@@ -3,10 +3,10 @@ import { publicApiAt, signInColleague } from '../colleague.js';
 import { scratchFolder, startServer } from '../serverProcess.js';
 
 /** `command` runs an installed copy in place of the checkout. */
-export async function openRealShop(command, { dataDir = scratchFolder(), port = 0 } = {}) {
+export async function openRealShop(command, { dataDir = scratchFolder(), port = 0, env } = {}) {
   let close;
   const owner = { after: (stop) => (close = stop) };
-  const settings = { DATA_DIR: dataDir, PORT: String(port) };
+  const settings = { DATA_DIR: dataDir, PORT: String(port), ...env };
   const { url: address, codeFor } = await startServer(owner, settings, command);
   // Passkeys need a name, not an address.
   const url = address.replace('127.0.0.1', 'localhost');

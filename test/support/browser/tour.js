@@ -85,6 +85,8 @@ export const TOURS = {
     stops: [
       ['setup', '/setup', 'Machines'],
       ['users', '/users', 'Demo operator'],
+      ['phones', '/phones', 'Let phones connect'],
+      ['server', '/server', 'Last good backup'],
       ...Object.entries(LISTS).map(([list, row]) => [list, `/setup-list/${list}`, row]),
     ],
   },
