@@ -1,6 +1,5 @@
 // Whether the camera may be used, and whether it should be running now.
-import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useIsFocused } from 'expo-router';
 import {
   askForCamera,
@@ -9,21 +8,14 @@ import {
   readCameraAccess,
   watchCameraAccess,
 } from '../services/device/camera';
+import { useInFront } from './useInFront.js';
 
 const MISSING = { status: 'missing', canAskAgain: true };
-
-function watchFront(onChange) {
-  const watch = AppState.addEventListener('change', onChange);
-  return () => watch.remove();
-}
-
-// iOS is "inactive" under a system prompt, with the app still in sight.
-const isInFront = () => AppState.currentState !== 'background';
 
 /** `status` is 'undetermined', 'granted', 'denied' or 'missing'. Give the result to a Viewfinder. */
 export function useCamera() {
   const focused = useIsFocused();
-  const inFront = useSyncExternalStore(watchFront, isInFront);
+  const inFront = useInFront();
   const [access, setAccess] = useState({ status: 'undetermined' });
   const asked = useRef(false);
 

@@ -7,7 +7,7 @@ const GRACE_MS = 600;
 
 /** True once this tab holds the lock, false while another does, and null before either is known. */
 export function useSoleTab() {
-  // Plain HTTP has no locks, and no database either: opening it reports that.
+  // Plain HTTP has no locks, and no database to guard either.
   const [sole, setSole] = useState(navigator.locks ? null : true);
   useEffect(() => {
     const timer = setTimeout(() => setSole((held) => held ?? false), GRACE_MS);

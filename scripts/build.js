@@ -3,11 +3,13 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { installIfStale } from './install.js';
+import { listRelease } from './listRelease.js';
 import { commandOf, ROOT, runNode } from './shell.js';
 
 const FOLDERS =
   'app assets components config constants contexts domain hooks locales public screens services stores utils';
-const FILES = 'app.json app.config.js babel.config.cjs index.js metro.config.cjs package-lock.json';
+const FILES =
+  'app.json app.config.js babel.config.cjs index.js metro.config.cjs package-lock.json scripts/listRelease.js';
 const STAMP = path.join(ROOT, 'dist/.built-from');
 
 function filesUnder(source) {
@@ -34,5 +36,6 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
     // Its list of assets would bury the server's address. Faults go to standard error.
     stdio: ['ignore', 'ignore', 2],
   });
+  listRelease(path.join(ROOT, 'dist'));
   writeFileSync(STAMP, fingerprint);
 }

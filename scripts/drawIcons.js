@@ -1,4 +1,4 @@
-// Draws the app icon, a weld bead inside scanner brackets, into assets/. Set CHROMIUM to its path.
+// Draws the app icon, a weld bead inside scanner brackets, in every size. Set CHROMIUM to its path.
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 import { VIEWFINDER_YELLOW } from '../constants/palette.js';
@@ -24,18 +24,23 @@ const picture = ({ scale, radius, ground }) => `
   </svg>`;
 
 const ICONS = {
-  icon: { size: 1024, scale: 1, radius: 0, ground: GROUND },
+  'assets/icon': { size: 1024, scale: 1, radius: 0, ground: GROUND },
   // Android may crop its launcher icon to a circle of 61% of the width.
-  'icon-foreground': { size: 1024, scale: 0.68, radius: 0, ground: 'none' },
-  splash: { size: 512, scale: 1, radius: 228, ground: GROUND },
-  favicon: { size: 96, scale: 1.2, radius: 200, ground: GROUND },
+  'assets/icon-foreground': { size: 1024, scale: 0.68, radius: 0, ground: 'none' },
+  'assets/splash': { size: 512, scale: 1, radius: 228, ground: GROUND },
+  'assets/favicon': { size: 96, scale: 1.2, radius: 200, ground: GROUND },
+  'public/icons/apple': { size: 180, scale: 1, radius: 0, ground: GROUND },
+  'public/icons/small': { size: 192, scale: 1, radius: 228, ground: GROUND },
+  'public/icons/large': { size: 512, scale: 1, radius: 228, ground: GROUND },
+  // A home screen may crop this one to a circle of 80% of the width.
+  'public/icons/maskable': { size: 512, scale: 0.86, radius: 0, ground: GROUND },
 };
 
 const browser = await chromium.launch({ executablePath: process.env.CHROMIUM });
 for (const [name, { size, ...shape }] of Object.entries(ICONS)) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   await page.setContent(picture(shape));
-  const path = fileURLToPath(new URL(`../assets/${name}.png`, import.meta.url));
+  const path = fileURLToPath(new URL(`../${name}.png`, import.meta.url));
   await page.screenshot({ path, omitBackground: true });
 }
 await browser.close();

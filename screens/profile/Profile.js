@@ -22,6 +22,7 @@ import { profileWords as words } from '../../locales/profile.js';
 import { roleNames } from '../../locales/workflow.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { signOut, useSession } from '../../stores/sessionStore.js';
+import { OfflineGroup } from '../homeScreen/OfflineGroup.js';
 import { Passkeys } from './Passkeys.js';
 import { SyncGroup } from './SyncGroup.js';
 import { UnsentChanges } from './UnsentChanges.js';
@@ -63,6 +64,7 @@ export function Profile() {
       <UnsentChanges mark="review" />
       <SyncGroup />
       <UnsentChanges mark="stuck" />
+      <OfflineGroup />
       <Group title={words.device}>
         <Field label={words.appearance} style={styles.appearance}>
           <Segments

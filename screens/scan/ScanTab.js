@@ -11,8 +11,10 @@ import { Viewfinder } from '../../components/scanner/Viewfinder.js';
 import { CONTROL_HEIGHT, GAP, GUTTER, RADIUS, READABLE } from '../../constants/measures.js';
 import { useCamera } from '../../hooks/useCamera.js';
 import { useShareArrived } from '../../hooks/useQueueState.js';
+import { reachWords } from '../../locales/homeScreen.js';
 import { scanWords as words } from '../../locales/scan.js';
 import { useQueue } from '../../stores/queueStore.js';
+import { explainReach } from '../homeScreen/ReachHelp.js';
 import { JOB_ROUTE, jobPath } from '../job/paths.js';
 import { NumberEntry } from './NumberEntry.js';
 import { RecentStrip } from './RecentStrip.js';
@@ -22,7 +24,13 @@ const open = (job) => router.navigate(jobPath(job.id));
 function SyncState() {
   const reachable = useQueue((queue) => queue.reachable);
   const progress = useShareArrived();
-  if (!reachable) return <Glass icon="cloud-offline-outline" text={words.offline} />;
+  if (!reachable) {
+    return (
+      <Tap label={`${words.offline}. ${reachWords.why}`} onPress={() => explainReach()}>
+        <Glass icon="cloud-offline-outline" text={words.offline} />
+      </Tap>
+    );
+  }
   if (progress === null) return null;
   return <Glass icon="cloud-download-outline" text={words.gettingJobs(progress)} />;
 }

@@ -14,6 +14,8 @@ import { useBundledFonts } from '../../hooks/useBundledFonts.js';
 import { useSoleTab } from '../../hooks/useSoleTab';
 import { shellWords } from '../../locales/shell.js';
 import { loadDecoder } from '../../services/device/camera';
+import { Insecure, IS_INSECURE } from '../homeScreen/Insecure.js';
+import { Upkeep } from '../homeScreen/Upkeep';
 import { Gate } from './Gate.js';
 
 SplashScreen.preventAutoHideAsync();
@@ -55,7 +57,8 @@ export function AppFrame() {
   return (
     <LookProvider>
       <Themed>
-        {soleTab && <Gate />}
+        {soleTab && (IS_INSECURE ? <Insecure /> : <Gate />)}
+        {soleTab && <Upkeep />}
         {soleTab === false && (
           <Screen>
             <EmptyState

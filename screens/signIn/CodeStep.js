@@ -7,7 +7,9 @@ import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { kitWords } from '../../locales/kit.js';
 import { signInWords as words } from '../../locales/signIn.js';
+import { Unreachable } from '../../services/api/client.js';
 import { requestCode, signIn } from '../../stores/sessionStore.js';
+import { ReachHelp } from '../homeScreen/ReachHelp.js';
 
 export function CodeStep({ email, delivery: first, onBack }) {
   const [code, setCode] = useState('');
@@ -46,6 +48,7 @@ export function CodeStep({ email, delivery: first, onBack }) {
         error={error?.message}
         inputStyle={styles.code}
       />
+      {error instanceof Unreachable && <ReachHelp />}
       <Button title={words.signIn} busy={busy === 'verify'} onPress={verify} />
       <Button variant="plain" title={words.sendAgain} busy={busy === 'send'} onPress={sendAgain} />
     </Screen>

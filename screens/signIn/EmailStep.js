@@ -10,7 +10,10 @@ import { usePasskeysWork } from '../../hooks/usePasskeysWork.js';
 import { kitWords } from '../../locales/kit.js';
 import { shellWords } from '../../locales/shell.js';
 import { passkeyWords, signInWords as words } from '../../locales/signIn.js';
+import { ruleWords } from '../../locales/workflow.js';
+import { Unreachable } from '../../services/api/client.js';
 import { provePasskey } from '../../services/api/passkeys.js';
+import { tidyAddress } from '../../services/api/serverAddress.js';
 import {
   chooseServer,
   publicApi,
@@ -18,6 +21,7 @@ import {
   signIn,
   useSession,
 } from '../../stores/sessionStore.js';
+import { ReachHelp } from '../homeScreen/ReachHelp.js';
 
 export function EmailStep({ lastEmail, onAsked }) {
   const { serverUrl, expired } = useSession();
@@ -71,6 +75,7 @@ export function EmailStep({ lastEmail, onAsked }) {
           error={problems.server}
         />
       )}
+      {problems.server === ruleWords.notOurServer && <ReachHelp serverUrl={tidyAddress(server)} />}
       <TextField
         {...EMAIL_INPUT}
         label={words.email}
@@ -82,6 +87,7 @@ export function EmailStep({ lastEmail, onAsked }) {
         error={problems.email}
       />
       {error && <Notice tone="danger" message={error.message} />}
+      {error instanceof Unreachable && <ReachHelp />}
       <Button title={words.sendCode} busy={busy === 'send'} onPress={() => carryOn('send')} />
       {passkeys && (
         <Button

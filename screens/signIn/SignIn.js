@@ -1,5 +1,6 @@
 // Sign-in: an e-mail address and then a one-time code, or a passkey.
 import { useState } from 'react';
+import { InstallFirst } from '../homeScreen/InstallFirst.js';
 import { CodeStep } from './CodeStep.js';
 import { EmailStep } from './EmailStep.js';
 
@@ -8,6 +9,8 @@ export function SignIn() {
   return delivery ? (
     <CodeStep email={email} delivery={delivery} onBack={() => setAsked({ email })} />
   ) : (
-    <EmailStep lastEmail={email} onAsked={setAsked} />
+    <InstallFirst>
+      <EmailStep lastEmail={email} onAsked={setAsked} />
+    </InstallFirst>
   );
 }

@@ -10,6 +10,7 @@ import { setPageHeaders } from './headers.js';
 const hidden = { schema: { hide: true } };
 // The bundler names everything in these folders after its contents.
 const BUNDLED = /^\/app\/(_expo\/static|assets)\//;
+const WORKER = '/app/serviceWorker.js';
 
 async function serveBuild(app, { webDir }) {
   await app.register(fastifyStatic, {
@@ -18,6 +19,8 @@ async function serveBuild(app, { webDir }) {
     setHeaders(reply) {
       const lasting = BUNDLED.test(reply.request.url);
       reply.header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+      // The worker also answers / and /app, which lie above its own folder.
+      if (reply.request.url === WORKER) reply.header('service-worker-allowed', '/');
     },
   });
   app.setNotFoundHandler((request, reply) =>

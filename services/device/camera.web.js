@@ -7,6 +7,16 @@ import decoder from 'zxing-wasm/reader/zxing_reader.wasm';
 // Left alone, expo-camera fetches its decoder from a CDN.
 const overrides = { locateFile: () => Asset.fromModule(decoder).uri };
 
+// expo-camera asks for no size and has no way to be given one, so browsers film at 640×480.
+// An upright phone turns this size on its side.
+const SIZE = { width: { ideal: 1280 }, height: { ideal: 720 } };
+
+const devices = navigator.mediaDevices;
+if (devices) {
+  const film = devices.getUserMedia.bind(devices);
+  devices.getUserMedia = (wanted) => film({ ...wanted, video: { ...wanted.video, ...SIZE } });
+}
+
 /** Called at start-up, so that scanning works when the network goes. False if it could not load. */
 export async function loadDecoder() {
   try {

@@ -130,7 +130,7 @@ test('the app waits for the last page to let go of its store', async ({ shop, op
 });
 
 test('a page whose SQLite worker did not load says to reload it', async ({ openPhone }) => {
-  const phone = await openPhone('operator');
+  const phone = await openPhone('operator', { serviceWorkers: 'block' });
   await expect(phone.control('Type job number')).toBeVisible();
   await phone.context().clock.install();
   await phone.context().route(/\/worker-\w+\.js/, (route) => route.abort());

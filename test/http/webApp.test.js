@@ -1,8 +1,10 @@
 // How the web build is served, and the headers on every answer.
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { listRelease } from '../../scripts/listRelease.js';
 import { scratchFolder } from '../support/serverProcess.js';
 import { openShop } from '../support/shop.js';
 
@@ -14,6 +16,9 @@ function openShopWithBuild(t) {
   mkdirSync(path.join(webDir, 'assets/node_modules'), { recursive: true });
   writeFileSync(path.join(webDir, 'index.html'), PAGE);
   writeFileSync(path.join(webDir, 'assets/node_modules/reader.1a2b.wasm'), 'wasm');
+  writeFileSync(path.join(webDir, '[id] (1)-3c4d.js'), 'chunk');
+  writeFileSync(path.join(webDir, '.built-from'), 'stamp');
+  listRelease(webDir);
   writeFileSync(path.join(folder, 'outside.txt'), 'private');
   return openShop(t, { webDir });
 }
@@ -33,6 +38,23 @@ test('bundled files are cached for good, and a missing one is a 404', async (t) 
   assert.equal(headers['content-type'], 'application/wasm');
   assert.match(headers['cache-control'], /immutable/);
   assert.equal((await call('GET', '/app/_expo/static/js/old.js')).status, 404);
+});
+
+test('the service worker may answer for /, and lists every file as it is served', async (t) => {
+  const { call } = await openShopWithBuild(t);
+  const { headers, body } = await call('GET', '/app/serviceWorker.js');
+  assert.equal(headers['service-worker-allowed'], '/');
+  assert.equal(headers['cache-control'], 'no-cache');
+  const { files } = JSON.parse(/^self\.RELEASE = ([^;]+);/.exec(body)[1]);
+  assert.deepEqual(Object.keys(files), [
+    '/app/[id]%20(1)-3c4d.js',
+    '/app/assets/node_modules/reader.1a2b.wasm',
+    '/app/index.html',
+  ]);
+  for (const [url, integrity] of Object.entries(files)) {
+    const served = (await call('GET', url)).body;
+    assert.equal(`sha256-${createHash('sha256').update(served).digest('base64')}`, integrity);
+  }
 });
 
 test('an odd address reaches no file outside the build and causes no fault', async (t) => {

@@ -6,11 +6,17 @@ import { scratchFolder } from '../serverProcess.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function launchOptions() {
+/** The browser that `variable` names, or else the first of `names` on PATH. */
+export function findBrowser(names, variable) {
   const folders = process.env.PATH.split(path.delimiter);
-  const places = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
-  const executablePath = process.env.CHROMIUM ?? places.find(existsSync);
-  if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM to its path.');
+  const places = names.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+  const found = process.env[variable] ?? places.find(existsSync);
+  if (!found) throw new Error(`Install ${names[0]}, or set ${variable} to its path.`);
+  return found;
+}
+
+export function launchOptions() {
+  const executablePath = findBrowser(NAMES, 'CHROMIUM');
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }
 

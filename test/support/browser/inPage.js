@@ -1,6 +1,9 @@
 // Runs in each frame before the app does: a camera that films a canvas, and a printer that keeps pages.
-export function fitHardware({ hasCamera }) {
-  window.print = () => window.keepPrintout(`<!doctype html>${document.documentElement.outerHTML}`);
+export function fitHardware({ hasCamera, alwaysAllowed }) {
+  window.print = () => {
+    const { outerHTML } = document.getElementById('printout');
+    window.keepPrintout(`<!doctype html><meta charset="utf-8">${outerHTML}`);
+  };
   if (window !== window.top || !navigator.mediaDevices) return;
 
   const canvas = Object.assign(document.createElement('canvas'), { width: 720, height: 1280 });
@@ -31,10 +34,12 @@ export function fitHardware({ hasCamera }) {
   navigator.mediaDevices.enumerateDevices = async () =>
     hasCamera ? [{ kind: 'videoinput', label: 'back', deviceId: 'canvas' }] : [];
 
-  navigator.mediaDevices.getUserMedia = async () => {
+  navigator.mediaDevices.getUserMedia = async ({ video }) => {
+    window.fakeCamera.askedFor = video;
     if (!hasCamera) throw new DOMException('Requested device not found', 'NotFoundError');
     const { state } = await navigator.permissions.query({ name: 'camera' });
-    if (state !== 'granted') throw new DOMException('Permission denied', 'NotAllowedError');
+    if (state !== 'granted' && !alwaysAllowed)
+      throw new DOMException('Permission denied', 'NotAllowedError');
     const stream = canvas.captureStream();
     const [track] = stream.getVideoTracks();
     // Without this the preview is mirrored, as for a camera that faces the user.

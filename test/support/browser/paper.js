@@ -17,6 +17,10 @@ export async function putOnPaper(context, html) {
   await sheet.setContent(html);
   const pdf = await sheet.pdf({ preferCSSPageSize: true });
   await sheet.close();
+  return { html, ...paperOf(pdf) };
+}
+
+export function paperOf(pdf) {
   const info = String(poppler('pdfinfo', ['-'], pdf));
   const points = /Page size: +([\d.]+) x ([\d.]+)/.exec(info).slice(1);
   const pages = Number(/Pages: +(\d+)/.exec(info)[1]);
@@ -24,7 +28,6 @@ export async function putOnPaper(context, html) {
   const picture = ({ page = 1, dpi = 203 } = {}) =>
     poppler('pdftoppm', ['-png', '-singlefile', '-r', `${dpi}`, '-f', `${page}`, '-'], pdf);
   return {
-    html,
     pages,
     picture,
     sizeMm: points.map((length) => Math.round((length * 25.4) / 72)),
