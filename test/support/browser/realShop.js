@@ -4,17 +4,10 @@ import { scratchFolder, startServer } from '../serverProcess.js';
 
 /** `command` runs an installed copy in place of the checkout. */
 export async function openRealShop(command, { dataDir = scratchFolder(), port = 0, env } = {}) {
-<<<<<<< Updated upstream
-  let close;
-  const owner = { after: (stop) => (close = stop) };
-  const settings = { DATA_DIR: dataDir, PORT: String(port), ...env };
-  const { url: address, codeFor } = await startServer(owner, settings, command);
-=======
   let kill;
   const owner = { after: (stop) => (kill = stop) };
   const startOn = (PORT) => startServer(owner, { DATA_DIR: dataDir, ...env, PORT }, command);
   let server = await startOn(String(port));
->>>>>>> Stashed changes
   // Passkeys need a name, not an address.
   const url = server.url.replace('127.0.0.1', 'localhost');
   const codeFor = (email) => server.codeFor(email);
