@@ -1,6 +1,6 @@
-// Job numbers match whatever their case, stray spaces or style of dash.
+// Job numbers match whatever their case, stray spaces, unseen marks or style of dash.
 export const jobKeyOf = (jobNumber) =>
   jobNumber
-    .replace(/\s/g, '')
+    .replace(/[\s\p{Cf}]/gu, '')
     .replace(/[‐-―−]/g, '-')
     .toUpperCase();

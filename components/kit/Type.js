@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { TYPE_SCALE } from '../../constants/typeScale.js';
 import { usePalette } from '../../contexts/LookContext.js';
+import { withoutDirectionMarks } from '../../utils/directionMarks.js';
 
 // Large variants are legible already, and would push the content off a small phone.
 const MOST_GROWTH = { reading: 1.2, title: 1.3, heading: 1.5 };
@@ -17,7 +18,7 @@ const variants = StyleSheet.create(TYPE_SCALE);
 const inks = {};
 const inked = (color) => (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
 
-export function Type({ variant = 'body', tone, color, center, figures, style, ...rest }) {
+export function Type({ variant = 'body', tone, color, center, figures, style, children, ...rest }) {
   const palette = usePalette();
   const limit = use(GrowthLimit);
   return (
@@ -31,7 +32,9 @@ export function Type({ variant = 'body', tone, color, center, figures, style, ..
         style,
       ]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? withoutDirectionMarks(children) : children}
+    </Text>
   );
 }
 

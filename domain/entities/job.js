@@ -27,7 +27,8 @@ export const job = {
 
   async derive(context, record, before) {
     const jobKey = jobKeyOf(record.jobNumber);
-    const namesakes = jobKey === before?.jobKey ? [] : await context.find('job', { jobKey });
+    const unchanged = before && jobKey === jobKeyOf(before.jobNumber);
+    const namesakes = unchanged ? [] : await context.find('job', { jobKey });
     if (namesakes.length > 0 && !context.replaying) {
       const message = ruleWords.duplicateNumber(record.jobNumber);
       throw new Refusal(422, 'duplicate_job_number', message, { fields: { jobNumber: message } });

@@ -1,8 +1,7 @@
 // An HTML template that escapes whatever is put into it, so users' text stays text.
-const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+import { withoutDirectionMarks } from '../../utils/directionMarks.js';
 
-// One of these unseen marks, left open, would reverse the page's own words after it.
-const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
 class Markup {
   constructor(text) {
@@ -18,9 +17,10 @@ function written(value) {
   if (value instanceof Markup) return value.text;
   if (Array.isArray(value)) return value.map(written).join('');
   if (value === null || value === undefined || value === false) return '';
-  return String(value)
-    .replace(DIRECTION_MARKS, '')
-    .replace(/[&<>"']/g, (character) => ENTITIES[character]);
+  return withoutDirectionMarks(String(value)).replace(
+    /[&<>"']/g,
+    (character) => ENTITIES[character],
+  );
 }
 
 /** Nested templates and arrays of them are kept; null, undefined and false write nothing. */

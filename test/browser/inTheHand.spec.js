@@ -92,7 +92,9 @@ test('a year typed as two digits or four lies in this century', async ({ shop, o
   await page.press('PWHT', 'radio');
   await fillIn(page, { 'Set temperature': '620', 'Soak time': '120' });
   // The first of January reads alike in any order of day and month, and A picks the morning.
-  await page.field('Start').pressSequentially('010126\t0800A');
+  await page.field('Start').pressSequentially('010126');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('0800A');
   await page.field('End').pressSequentially('010120261100A');
   await expect(page.field('Start')).toHaveValue('2026-01-01T08:00');
   await page.press('Save');

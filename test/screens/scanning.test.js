@@ -142,6 +142,13 @@ test('a scanner with the wrong layout opens the job, and a foreign code asks nob
   await arriveAt(`/job/${job.id}`);
 });
 
+test('an unseen mark of direction neither hides a job nor turns its number round', async () => {
+  await shop.addJob({ jobNumber: 'J-\u202E1002' });
+  await openApp('operator', { at: '/job-number' });
+  await typeInto('Job number', 'J-1002', { enter: true });
+  await screen.findByRole('heading', { name: 'J-1002' });
+});
+
 test('a renumbered job offers its label again', async () => {
   const job = await shop.addJob();
   await openApp('supervisor', { at: `/job/${job.id}` });
