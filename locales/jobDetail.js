@@ -79,6 +79,7 @@ export const logWords = {
     sentBy
       ? `${what} sent by ${nameOf(sentBy)}, on its author’s behalf`
       : `${what} sent after its author’s access was restored`,
+  joined_late: () => 'Added to a furnace load late',
   entry_edited: (event, what) => `${what} edited`,
   entry_deleted: (event, what) => `${what} deleted`,
 };

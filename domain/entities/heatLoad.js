@@ -12,6 +12,7 @@ import {
 import { choice, instant, quantity, reference, structured, text, whole } from '../fields.js';
 import {
   chartSchema,
+  cutSchema,
   impossibleChart,
   impossibleReadings,
   nameSchema,
@@ -20,6 +21,7 @@ import {
   valueCountOf,
 } from '../heat/batchShapes.js';
 import { batchText } from '../heat/comparison.js';
+import { cutLines, isCutHot } from '../heat/cut.js';
 import { liveBatches, thermocouplesOf } from '../heat/loadLog.js';
 import {
   HEAT_STAGE,
@@ -27,9 +29,11 @@ import {
   followReadings,
   isArchived,
   requireRecord,
+  wasQueued,
 } from '../heat/loadRules.js';
 import { dayAndClockOf } from '../heat/wording.js';
 import { LIMITS } from '../limits.js';
+import { timeProblem } from '../ranges.js';
 import { Refusal } from '../refusal.js';
 import { INSPECTORS } from '../roles.js';
 import { invalidField } from '../validation.js';
@@ -112,9 +116,8 @@ export const heatLoad = {
   },
 };
 
-async function refusePastLimits(context, batch) {
+async function refusePastLimits(context, load, batch) {
   const others = await context.find('heatBatch', { loadId: batch.loadId });
-  const load = await requireRecord(context, 'heatLoad', batch.loadId);
   const live = liveBatches([...others, batch]);
   const problem =
     (others.length >= LIMITS.entriesPerType && says.tooManyBatches(LIMITS.entriesPerType)) ||
@@ -123,6 +126,13 @@ async function refusePastLimits(context, batch) {
     (thermocouplesOf(load, live).length > LIMITS.cycleChannels &&
       says.tooManyChannels(LIMITS.cycleChannels));
   if (problem) throw new Refusal(422, 'too_many', problem);
+}
+
+// A night's log that waited in a queue is kept, though its rows that are dated ahead prove nothing.
+function refuseAhead(context, { readings }) {
+  if (!readings || wasQueued(context)) return;
+  const problem = timeProblem(readings.times.at(-1), () => Date.parse(context.at));
+  if (problem) throw invalidField(heatBatch, 'readings', problem);
 }
 
 export const heatBatch = {
@@ -148,13 +158,17 @@ export const heatBatch = {
       impossible: impossibleChart,
       show: (chart, { unit }) => batchText({ chart, unit }),
     }),
+    cut: structured(label.cut, cutSchema, {
+      optional,
+      show: (cut, { unit }) => cutLines({ cut, unit }).join('\n'),
+    }),
     struckReason: text(label.struckReason, { optional, multiline: true }),
   },
-  fixed: ['loadId', 'kind', 'unit', 'readings', 'chart'],
+  fixed: ['loadId', 'kind', 'unit', 'readings', 'chart', 'cut'],
   bulky: ['readings'],
-  check: ({ kind, readings, chart }) => ({
+  check: ({ kind, readings, chart, cut }) => ({
     kind:
-      (kind === 'chart' ? chart === null || readings : readings === null || chart) &&
+      (kind === 'chart' ? chart === null || readings || cut : readings === null || chart) &&
       says.wrongContent,
   }),
   laneOf: ({ loadId, id }) => loadId ?? id,
@@ -168,7 +182,13 @@ export const heatBatch = {
       valueCount: record.readings ? valueCountOf(record.readings) : 0,
       struckBy: record.struckReason ? context.actor.id : null,
     };
-    if (!before) await refusePastLimits(context, { ...record, ...derived });
+    if (before) return derived;
+    const load = await requireRecord(context, 'heatLoad', record.loadId);
+    if (!record.cut?.reason && isCutHot(record, load.procedure)) {
+      throw new Refusal(422, 'reason_needed', says.cutNeedsReason);
+    }
+    refuseAhead(context, record);
+    await refusePastLimits(context, load, { ...record, ...derived });
     return derived;
   },
   afterWrite: (context, before, after) => followReadings(context, after.loadId),

@@ -47,11 +47,11 @@ export const readingsSchema = z
   });
 
 /** A recorder's log may hold a spike that no furnace reaches: that is a deviation, not a slip. */
-export function impossibleReadings({ times, channels }, { now, values: { kind, unit } }) {
+export function impossibleReadings({ times, channels }, { values: { kind, unit } }) {
   const hottest = kind === 'typed' ? fromCelsius(mostOf('°C'), unit) : Infinity;
   const tooHot = channels.some(({ values }) => values.some((value) => value > hottest));
   if (tooHot) return problemWords.atMost(hottest, `°${unit}`);
-  return timeProblem(times[0], now) || timeProblem(times.at(-1), now);
+  return timeProblem(times[0]);
 }
 
 const timeSchema = z.int().min(0).max(LAST_INSTANT);

@@ -26,6 +26,7 @@ export async function readCycle(reader, entryId, { bulky = true } = {}) {
   const batches = batchesSeenBy(entry, stored);
   const members = loadId ? await reader.find('heatTreatment', { loadId }) : [entry];
   const jobs = await reader.find('job', { id: members.map((member) => member.jobId) });
+  jobs.sort((a, b) => a.jobNumber.localeCompare(b.jobNumber, undefined, { numeric: true }));
   return {
     entry,
     load,

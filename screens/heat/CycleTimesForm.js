@@ -1,10 +1,11 @@
 // Finishes a cycle, or corrects its times, set temperature and note.
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useLocalSearchParams } from 'expo-router';
 import { RecordForm } from '../../components/form/RecordForm.js';
 import { Notice } from '../../components/kit/index.js';
 import { entityNamed } from '../../domain/entities/index.js';
 import { outcomeOf } from '../../domain/heat/outcome.js';
+import { setTempDoubt } from '../../domain/heat/slips.js';
 import { findingsOfCycle } from '../../domain/heat/wording.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { thisMinute } from './clockCheck.js';
@@ -16,7 +17,7 @@ import { Findings } from './Standing.js';
 const LOAD = entityNamed('heatLoad');
 const { unit, setTempC, startAt, endAt, note } = LOAD.fields;
 
-function described(finishing) {
+function described(finishing, procedure) {
   const end = { ...endAt, optional: !finishing };
   return inOwnUnit({
     name: LOAD.name,
@@ -24,6 +25,7 @@ function described(finishing) {
       ? { startAt, endAt: end, note }
       : { startAt, endAt: end, unit, setTempC, note },
     check: (values) => ({ endAt: LOAD.check(values).endAt }),
+    unlikely: finishing ? undefined : (typed) => setTempDoubt(typed, procedure),
   });
 }
 
@@ -39,8 +41,8 @@ function Forecast({ cycle, endAt: end }) {
 }
 
 function Times({ cycle, finishing }) {
-  const entity = useMemo(() => described(finishing), [finishing]);
   const { load } = cycle;
+  const [entity] = useState(() => described(finishing, load.procedure));
   return (
     <RecordForm
       {...cycle.frame}

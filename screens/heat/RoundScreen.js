@@ -24,11 +24,13 @@ import { countedThermocouples, thermocouplesOf } from '../../domain/heat/loadLog
 import { limitsOf } from '../../domain/heat/procedure.js';
 import { isSlip } from '../../domain/heat/slips.js';
 import { inBand } from '../../domain/heat/soak.js';
-import { above, isTemperature, toCelsius } from '../../domain/heat/units.js';
+import { above, fromCelsius, isTemperature, toCelsius } from '../../domain/heat/units.js';
 import { scaleOf } from '../../domain/heat/wording.js';
 import { readNumber } from '../../domain/numbers.js';
+import { mostOf } from '../../domain/ranges.js';
 import { useRecordDraft } from '../../hooks/useRecordDraft.js';
 import { useRoom } from '../../hooks/useRoom.js';
+import { problemWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { heatLabels, heatRuleWords } from '../../locales/heatFields.js';
 import { dayOf, showTime, showWhen } from '../../utils/dates.js';
@@ -37,10 +39,13 @@ import { isWithin, thisMinute } from './clockCheck.js';
 import { CycleLoader } from './CycleLoader.js';
 import { withPickedTime, withSoundTime, withTyped } from './roundTime.js';
 
-function readingIn(text) {
+function readingIn(text, unit) {
   if (!text) return {};
   try {
     const { value } = readNumber(text, { decimalMark: deviceDecimalMark() });
+    const most = fromCelsius(mostOf('°C'), unit);
+    if (value > most && isTemperature(value))
+      return { problem: problemWords.atMost(most, `°${unit}`) };
     return isTemperature(value) ? { value } : { problem: heatRuleWords.notATemperature };
   } catch (error) {
     return { problem: error.message };
@@ -91,7 +96,7 @@ function Round({ cycle, draft }) {
     );
 
   async function store(current) {
-    const read = names.map((each) => [each, readingIn(new Map(current.typed).get(each))]);
+    const read = names.map((each) => [each, readingIn(new Map(current.typed).get(each), unit)]);
     const faulty = read.findIndex(([, { problem }]) => problem);
     if (faulty >= 0) {
       setIndex(faulty);
@@ -129,7 +134,7 @@ function Round({ cycle, draft }) {
   async function enter(text) {
     if (saving.current) return;
     const current = type(text);
-    const { value, problem } = readingIn(text);
+    const { value, problem } = readingIn(text, unit);
     if (problem) return setError(problem);
     // Only a question may wait: an instrument's next digits can follow at once.
     const slipped = value !== undefined && isSlip(toCelsius(value, unit), { ...procedure, last });
@@ -147,7 +152,7 @@ function Round({ cycle, draft }) {
     if (picked) keep(picked);
   }
 
-  const celsius = toCelsius(readingIn(typed.get(name)).value ?? -Infinity, unit);
+  const celsius = toCelsius(readingIn(typed.get(name), unit).value ?? -Infinity, unit);
   const tone = above(celsius, limits.soakHighC)
     ? 'danger'
     : inBand(celsius, limits)

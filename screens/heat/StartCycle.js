@@ -1,4 +1,5 @@
 // Starts a furnace cycle for a job, now or backdated, or puts the job in one that is running.
+import { useMemo } from 'react';
 import { router } from 'expo-router';
 import { RecordForm } from '../../components/form/RecordForm.js';
 import { EmptyState, LockedScreen, Screen } from '../../components/kit/index.js';
@@ -9,6 +10,7 @@ import { startOfCycle } from '../../domain/heat/changes.js';
 import { soakRequiredBy } from '../../domain/heat/comparison.js';
 import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
 import { usualSetTemp } from '../../domain/heat/procedure.js';
+import { setTempDoubt } from '../../domain/heat/slips.js';
 import { LIMITS } from '../../domain/limits.js';
 import { useUser } from '../../hooks/useShop.js';
 import { heatWords as words } from '../../locales/heat.js';
@@ -56,6 +58,10 @@ async function read(store) {
 
 function Start({ job, stages, procedures, furnaces, running }) {
   const user = useUser();
+  const entity = useMemo(() => {
+    const chosen = ({ procedureId }) => procedures.find(({ id }) => id === procedureId);
+    return { ...START, unlikely: (typed) => setTempDoubt(typed, chosen(typed)) };
+  }, [procedures]);
   const stage = stages[HEAT_STAGE];
   const frame = {
     title: words.start,
@@ -112,7 +118,7 @@ function Start({ job, stages, procedures, furnaces, running }) {
   return (
     <RecordForm
       {...{ ...frame, fieldProps, changesOf }}
-      entity={START}
+      entity={entity}
       fixed={{ jobId: job.id }}
       initial={{
         count: 2,

@@ -18,14 +18,19 @@ const STORED = entityNamed('heatProcedure');
 const { controlAboveC, rateWindowMin, maxGapMin, ...limits } = STORED.fields;
 const limitsRate = (values) => Boolean(values.maxHeatRateCH || values.maxCoolRateCH);
 
+function controlProblem(values) {
+  if (values.controlAboveC === null) return limitsRate(values) && heatRuleWords.controlNeeded;
+  const isUsed = values.active && (limitsRate(values) || values.maxSpreadC);
+  return isUsed && values.controlAboveC >= values.soakLowC && heatRuleWords.controlTooHigh;
+}
+
 // Left at its default of 0, the control temperature would go unnoticed, so it starts blank.
 const ASKED = inOwnUnit({
   ...STORED,
   fields: { ...limits, controlAboveC: { ...controlAboveC, blank: null }, rateWindowMin, maxGapMin },
   check: (values) => ({
     ...STORED.check(values),
-    controlAboveC:
-      limitsRate(values) && values.controlAboveC === null && heatRuleWords.controlNeeded,
+    controlAboveC: controlProblem(values),
   }),
 });
 const PROCEDURE = {

@@ -1,6 +1,7 @@
 // What heat treatment asks before it takes something as proof.
 import { screen, waitFor } from '@testing-library/react-native';
 import { HOUR, toCelsius } from '../../domain/heat/units.js';
+import { formWords } from '../../locales/form.js';
 import { stageWords } from '../../locales/stage.js';
 import { useSession } from '../../stores/sessionStore.js';
 import { GOOD } from '../support/cycles.js';
@@ -42,6 +43,8 @@ test('a procedure that limits a rate asks for its control temperature, and is on
   await typeInto('Fastest heating', '400');
   await tap('Save');
   await screen.findByText(/^Say above what temperature the rates count/);
+  await typeInto('Control rates and spread above', '1100');
+  await screen.findByText(/^Must be below the soak/);
   await typeInto('Control rates and spread above', '800');
   await tap('Save');
   await screen.findByText('PWHT · 60 min at 1100–1200 °F');
@@ -98,7 +101,8 @@ test('a job that is added after the end gives its reason, for history and the re
   await waitFor(() => expect(phone.printed).toHaveLength(1));
   expect(phone.printed[0].html).toMatch(/added to the load late, on .*: Card was &lt;lost&gt;/);
   await goTo(`/job/${late.id}`);
-  await screen.findByText('Card was <lost>');
+  await screen.findByText('Added to a furnace load late');
+  expect(screen.getByText('Card was <lost>')).toBeTruthy();
 });
 
 test('a busy furnace is asked about, and joining its soak needs a reason', async () => {
@@ -150,4 +154,30 @@ test('rework after a shared load offers every job in it', async () => {
   const statuses = [];
   for (const id of jobIds) statuses.push((await get(`/jobs/${id}`)).status === 'rework');
   expect(statuses).toEqual([true, false, true]);
+});
+
+test('a set temperature outside the band is asked about once', async () => {
+  const heat = heatShop(['J-1001']);
+  const boss = await shop.as('supervisor');
+  await boss.send(heat.changes);
+  await openApp('inspector', { at: `/job/${heat.jobIds[0]}/heat/start` });
+  await typeInto('Set temperature', '1150');
+  await tap('Start cycle');
+  await screen.findByText('1150 °C is outside the procedure’s band, 595–650 °C.');
+  await tap(formWords.correctIt);
+  await typeInto('Set temperature', '660');
+  await tap('Start cycle');
+  await tap(formWords.saveIt);
+  await screen.findByRole('heading', { name: 'Waiting for readings' });
+
+  await tap('More actions');
+  await tap('Edit times and note');
+  await typeInto('Note', 'The furnace reads 10 °C high');
+  await tap('Save');
+  await screen.findByRole('heading', { name: 'Waiting for readings' });
+  await tap('More actions');
+  await tap('Edit times and note');
+  await typeInto('Set temperature', '590');
+  await tap('Save');
+  await screen.findByText('590 °C is outside the procedure’s band, 595–650 °C.');
 });
