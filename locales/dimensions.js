@@ -39,7 +39,6 @@ export const dimensionChoices = {
 
 export const dimensionProblems = {
   dueBeforeCalibration: 'The due date must be after the calibration',
-  partTemp: (least, most) => `Must be from ${least} to ${most} °C`,
   fromCallout: 'Comes from the callout. Change the callout, or set it to null.',
   fromPlan: 'A planned reading keeps the limits it was taken against. Measure it again.',
   writeUnit: 'The requirement’s unit has changed. Write mm or in after this size.',

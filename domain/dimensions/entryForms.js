@@ -105,10 +105,7 @@ export function quickEntryForm(decimalMark) {
       notation: choice(entryWords.notation, entryWords.notations),
       unit: mustChoose(fields.unit, dimensionChoices.unit),
     },
-    check: (values) => ({
-      ...readQuickEntry(values, decimalMark).problems,
-      partTempC: dimension.check(pick(values, ['partTempC'])).partTempC,
-    }),
+    check: (values) => readQuickEntry(values, decimalMark).problems,
     asTyped(record) {
       const { callout, measuredMm, decimals } = record;
       return {

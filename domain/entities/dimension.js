@@ -29,14 +29,11 @@ import { stagesOf, touchStage } from '../rules/progress.js';
 import { invalidField } from '../validation.js';
 import { gaugeTitle, isOverdue } from './gauge.js';
 
-const PART_TEMP_C = [-50, 600];
 const optional = { optional: true };
 const optionalText = { optional: true, blank: null };
 
 // Not a checked reference: a reading is kept even if what it points to was deleted meanwhile.
 const pointer = (name) => field('text', name, idSchema, optional);
-
-const outsideRange = (tempC) => tempC < PART_TEMP_C[0] || tempC > PART_TEMP_C[1];
 
 function requirementProblems(values) {
   const { requirement, problem } = tryCallout(values.callout, values);
@@ -100,14 +97,16 @@ export const dimension = {
     supersedesId: pointer(own.supersedes),
     gaugeId: reference(own.gauge, 'gauge', { optional: true, inactiveToo: true }),
     gaugeDueOn: day(own.dueOn, optional),
-    measuredOn: day(own.measuredOn, optional),
-    partTempC: quantity(own.partTemp, '°C', { signed: true, optional: true }),
+    measuredOn: day(own.measuredOn, { optional: true, past: true }),
+    partTempC: quantity(own.partTemp, '°C', {
+      signed: true,
+      optional: true,
+      least: -50,
+      most: 600,
+    }),
   },
   fixed: ['phase', 'planFeatureId', 'station', 'direction'],
-  check: (values) => ({
-    ...requirementProblems(values),
-    partTempC: outsideRange(values.partTempC) && dimensionProblems.partTemp(...PART_TEMP_C),
-  }),
+  check: requirementProblems,
   flagged: (record) => record.inTolerance === false || Boolean(record.gaugeOverdue),
 
   async derive(context, record, before, payload) {

@@ -32,7 +32,7 @@ test('search and filters narrow the list, with counts and overdue marks', async 
   await listed(['J-100', 'J-10']);
 });
 
-test('an edit refuses a number in use, and offers the label once saved', async () => {
+test('an edit refuses a number in use, and offers a new label once renumbered', async () => {
   await shop.addJob();
   const job = await shop.addJob({ jobNumber: 'J-1002' });
   await openApp('supervisor', { at: `/job/${job.id}/edit` });
@@ -42,8 +42,9 @@ test('an edit refuses a number in use, and offers the label once saved', async (
   await typeInto('Job number', 'J-2000');
   await tap('Save');
   await arriveAt(`/job/${job.id}`);
-  expect(await screen.findByRole('heading', { name: 'J-2000' })).toBeVisible();
-  expect(screen.getByText('Job card saved')).toBeVisible();
+  await screen.findByText('The old label still opens this job, but it reads J-1002.');
+  await tap('Print new label');
+  await screen.findByLabelText('QR code of J-2000');
 });
 
 test('selected jobs print on one sheet, and markup in them stays text', async () => {
