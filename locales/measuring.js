@@ -20,6 +20,7 @@ export const measuringWords = {
   spotRemoved: 'This spot was removed from the plan',
   gone: (spot, typed) => (typed ? `${spot}: ${typed} was not saved.` : spot),
   drafted: (standing) => `${standing}, with digits not yet saved`,
+  restored: 'These digits were typed earlier, and not saved.',
   prompt: 'Type the reading',
   goTo: 'Go to a feature',
   wildTitle: (reading) => `Is ${reading} right?`,

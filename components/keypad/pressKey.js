@@ -6,6 +6,7 @@ export function pressKey(text, key, mark) {
   if (key === 'minus') return text.startsWith('-') ? text.slice(1) : `-${text}`;
   if (text.length >= LONGEST_READING) return text;
   if (key !== 'mark') return text + key;
-  if (/[.,]/.test(text)) return text;
+  // Only a repeat is dropped. Dropping a later mark would run 50.02 and 49.8 into 50.02498.
+  if (text.endsWith(mark)) return text;
   return /\d/.test(text) ? text + mark : `${text}0${mark}`;
 }

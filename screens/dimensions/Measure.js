@@ -67,10 +67,11 @@ function idleNote(measuring) {
   return { note: words.last(measuredText(last), word), noteVerdict: verdict };
 }
 
-// What colleagues have done that bears on the next save.
+// What bears on the next save, and happened out of this person's sight.
 function alertsOf({ spot, place, reopens, conditions }, refusal) {
   const changed = !sameLimits(spot.requirement, place.spot.requirement);
   return [
+    place.restored && words.restored,
     refusal?.message,
     reopens && words.approved,
     conditions.retired && gaugeWarning(conditions.gauge),

@@ -26,7 +26,13 @@ function placeAt(spot, { user, drafts }, readingId) {
   const withId = (id) => readings.find((reading) => reading.id === id);
   const likeliest = readings.find((reading) => reading.inTolerance === false) ?? readings[0];
   const replaced = withId(readingId) ?? (kept ? withId(kept.supersedesId) : likeliest);
-  return { spot, key: spot?.key, supersedesId: replaced?.id ?? null, text: kept?.text ?? '' };
+  return {
+    spot,
+    key: spot?.key,
+    supersedesId: replaced?.id ?? null,
+    text: kept?.text ?? '',
+    restored: Boolean(kept),
+  };
 }
 
 // A reload repeats the address, whose spot may have been measured since.
@@ -68,7 +74,7 @@ export function useMeasuring({ sheet, stages, refusal, params, draft, gauges, on
   const stepOn = () => goTo(openSpotAfter(sheet.spots, place.key));
 
   function type(text, problem) {
-    const next = { ...place, text, problem, note: undefined };
+    const next = { ...place, text, problem, note: undefined, restored: false };
     setPlace(next);
     drafts.keepSoon(next);
   }
@@ -100,6 +106,8 @@ export function useMeasuring({ sheet, stages, refusal, params, draft, gauges, on
   }
 
   async function enter(text) {
+    // A lone re-measurement stays on screen until the disk has it.
+    if (single && steps.length > 0) return;
     const { result, problem } = typedResult(text, spot);
     if (problem) {
       buzz('warning');
@@ -131,7 +139,7 @@ export function useMeasuring({ sheet, stages, refusal, params, draft, gauges, on
     // Moving only after the deletion would wipe the digits that were typed meanwhile.
     const note = step.result && words.undone(measuredText(step.result));
     const text = drafts.at(step.place.key)?.text ?? '';
-    setPlace({ ...step.place, text, note, problem: undefined });
+    setPlace({ ...step.place, text, note, problem: undefined, restored: Boolean(text) });
     if (!step.saving) return;
     try {
       const { id, jobId, version } = await step.saving;

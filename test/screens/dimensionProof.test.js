@@ -47,6 +47,9 @@ describe('the keypad', () => {
     await take('5');
     await tap('Station 1, 0°: Not measured, with digits not yet saved');
     await reads('50.0');
+    await see('These digits were typed earlier, and not saved.');
+    await take('49.80');
+    await see(/is not a number/);
     const [first, second] = await job.saved();
     expect(second).toMatchObject({ measuredMm: 49.95, supersedesId: first.id });
   });
