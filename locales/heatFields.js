@@ -74,6 +74,7 @@ export const heatRuleWords = {
   concerns: {
     fail: (count) => `${count} failed ${cycles(count)}`,
     unverified: (count) => `${count} ${cycles(count)} not verified`,
+    lapsed: (count) => `${count} ${cycles(count)} passed under older rules, but not under today’s`,
     aborted: (count) => `${count} aborted ${cycles(count)}`,
   },
 };

@@ -31,7 +31,13 @@ export const recordWords = {
   none: '—',
   curve: 'Temperature curve',
   soakCurve: 'The soak, enlarged',
-  key: { band: 'Band', soak: 'Counted soak', fault: 'Deviation', control: 'Control line' },
+  key: {
+    band: 'Band',
+    soak: 'Counted soak',
+    fault: 'Deviation',
+    control: 'Control line',
+    outside: 'Outside the cycle',
+  },
   findings: 'Deviations and gaps in the evidence',
   allMet: 'Every requirement of the procedure was met.',
   allButSpread:
@@ -49,7 +55,8 @@ export const recordWords = {
   aborted: (reason) => `Aborted: ${reason}`,
   unfinished: 'The job was closed while this cycle was running.',
   joinedLate: (when, reason) => `This job was added to the load late, on ${when}: ${reason}`,
-  leftOut: (name, reason) => `${name} left out: ${reason}`,
+  leftOut: (name, reason, peak) =>
+    `${name} left out${peak ? ` (it read up to ${peak})` : ''}: ${reason}`,
   struck: (name, reason) => `Struck out by ${name}: ${reason}`,
   cut: {
     before: (span, highest) => `Cut off the log’s start: ${span}. ${highest}`,

@@ -3,7 +3,7 @@ import { choiceWords, entityNames, fieldWords as label } from '../../locales/fie
 import { heatLabels, heatNames, heatRuleWords as says } from '../../locales/heatFields.js';
 import { choice, instant, quantity, reference, text, whole } from '../fields.js';
 import { joinLoad } from '../heat/joining.js';
-import { HEAT_STAGE, endIfEmpty, freezeEntries } from '../heat/loadRules.js';
+import { HEAT_STAGE, endIfEmpty, freezeEntries, hasLapsedPass } from '../heat/loadRules.js';
 import { minutesOf } from '../heat/outcome.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
@@ -52,8 +52,12 @@ export const heatTreatment = {
     if (!after && before.loadId) await endIfEmpty(context, before.loadId);
   },
 
-  review(reader, job, stage, entries) {
-    const count = (wanted) => entries.filter(({ verdict }) => verdict === wanted).length;
+  async review(reader, job, stage, entries) {
+    const verdicts = [];
+    for (const entry of entries) {
+      verdicts.push((await hasLapsedPass(reader, entry)) ? 'lapsed' : entry.verdict);
+    }
+    const count = (wanted) => verdicts.filter((verdict) => verdict === wanted).length;
     return {
       blocks: count('running') ? [says.stillRunning] : [],
       concerns: Object.entries(says.concerns)

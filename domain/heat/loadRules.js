@@ -2,7 +2,7 @@
 import { ruleWords } from '../../locales/workflow.js';
 import { Refusal } from '../refusal.js';
 import { touchStage } from '../rules/progress.js';
-import { outcomeOf } from './outcome.js';
+import { countsOnlyItsOwnTimes, outcomeOf } from './outcome.js';
 import { MINUTE } from './units.js';
 
 export const HEAT_STAGE = 'heat_treatment';
@@ -74,6 +74,14 @@ export async function followReadings(context, loadId) {
   await requireRecord(context, 'heatLoad', loadId);
   await touchJobs(context, loadId);
   context.putOff.set(loadId, (buffer) => judgeAgain(buffer, loadId));
+}
+
+/** Whether 0.1.0 gave this entry a pass that its load would not get now. */
+export async function hasLapsedPass(reader, { verdict, loadId, frozen }) {
+  const load = verdict === 'pass' && loadId && !frozen && (await reader.get('heatLoad', loadId));
+  if (!load || countsOnlyItsOwnTimes(load.outcome)) return false;
+  const batches = await reader.find('heatBatch', { loadId }, { bulky: true });
+  return outcomeOf(load, batches).verdict !== 'pass';
 }
 
 /** A closed job keeps the load, the batches and the verdict that it had. */

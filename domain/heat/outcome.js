@@ -4,7 +4,7 @@ import { countedThermocouples, liveBatches, logOfBatches } from './loadLog.js';
 import { judgeWithChart } from './paperChart.js';
 import { limitsOf } from './procedure.js';
 import { cycleProgress } from './progress.js';
-import { splitProof } from './proof.js';
+import { spanOf, splitProof } from './proof.js';
 import { soakOf, tracesOf } from './soak.js';
 import { MINUTE } from './units.js';
 
@@ -60,12 +60,21 @@ export function judgeLoad(load, batches, { allIsProof } = {}) {
   return { log, judged: { ...judged, verdict: 'running', deviations, holes: [], progress } };
 }
 
+// A thermocouple that is left out may be the one that saw an overshoot, so the record says.
+function peaksLeftOut({ leftOut }, batches) {
+  const names = leftOut.map(({ name }) => name);
+  return (names.length > 0 ? tracesOf(logOfBatches(batches, names)) : [])
+    .filter(({ values }) => values.length > 0)
+    .map(({ name, values }) => ({ name, peakC: values.reduce((a, b) => Math.max(a, b)) }));
+}
+
 /** The judgement without its long lists, small enough to store on the load. */
 export function outcomeOf(load, batches) {
   const { soakSpans, deviations, ...figures } = judgeLoad(load, batches).judged;
   return {
     ...figures,
     deviations: deviations.map(({ spans, ...worst }) => worst),
+    leftOutPeaks: peaksLeftOut(load, batches),
     batchCount: batches.length,
   };
 }
@@ -74,8 +83,17 @@ export function outcomeOf(load, batches) {
 export const countsOnlyItsOwnTimes = (outcome) => 'outside' in outcome;
 
 /** `{ log, judged }` for the curve that goes with the load's stored outcome. */
-export const drawingOf = (load, batches) =>
-  judgeLoad(load, batches, { allIsProof: !countsOnlyItsOwnTimes(load.outcome) });
+export function drawingOf(load, batches) {
+  const allIsProof = !countsOnlyItsOwnTimes(load.outcome);
+  const { log, judged } = judgeLoad(load, batches, { allIsProof });
+  const [start, end] = spanOf(load);
+  const beyond = [
+    { from: log.times[0], to: start },
+    { from: end, to: log.times.at(-1) },
+  ];
+  const outsideSpans = beyond.filter(({ from, to }) => judged.outside && from < to);
+  return { log, judged: { ...judged, outsideSpans } };
+}
 
 /** `cycles` are `{ entry, load }`. A cycle with no readings adds its stated soak, as `statedMin`. */
 export function timeAtTemperature(cycles) {

@@ -114,6 +114,12 @@ export function Curve({ drawn, procedure, unit }) {
             swatch={[styles.dash, { backgroundColor: palette.muted }]}
           />
         )}
+        {curve.outside.length > 0 && (
+          <Key
+            name={recordWords.key.outside}
+            swatch={{ ...patch('neutral', 0.3), backgroundColor: palette.muted }}
+          />
+        )}
         {drawn.judged.deviations.length > 0 && (
           <Key name={recordWords.key.fault} swatch={patch('danger', 0.8)} />
         )}

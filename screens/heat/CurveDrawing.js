@@ -31,6 +31,9 @@ export const CurveDrawing = memo(function CurveDrawing({ curve, width, height })
       {curve.soaks.map((soak) => (
         <Rect key={soak.x} {...soak} {...band} fill={success.fill} opacity={0.4} />
       ))}
+      {curve.outside.map((part) => (
+        <Rect key={part.x} {...part} y={plot.y} height={plot.height} fill={muted} opacity={0.2} />
+      ))}
       {curve.faults.map((fault, index) => (
         <Rect
           key={index}

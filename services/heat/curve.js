@@ -108,6 +108,7 @@ export function layOutCurve({ log, judged, procedure, unit, width, height }) {
         ? controlY
         : null,
     soaks: boxesOf(judged.soakSpans.filter(inView), x),
+    outside: boxesOf((judged.outsideSpans ?? []).filter(inView), x),
     faults: judged.deviations.flatMap(({ spans = [] }) => boxesOf(spans.filter(inView), x)),
     marks: marksOf(judged.deviations, traces, x, y, plot),
     lines: thinned.map((points, index) => ({

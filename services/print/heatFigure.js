@@ -44,6 +44,7 @@ export function heatFigure(drawn, height) {
     label(2, height - 6, 'start', `°${drawn.unit}`),
     box(plot, band, success.fill, 0.18),
     curve.soaks.map((soak) => box(soak, band, success.fill, 0.45)),
+    curve.outside.map((part) => box(part, plot, muted, 0.2)),
     curve.faults.map((fault) => box(fault, plot, danger.fill, 0.15)),
     controlY !== null && rule(controlY, muted, '1 4'),
     curve.lines.map(({ path, gapPath, dots }, index) => [
@@ -67,7 +68,7 @@ export function heatFigure(drawn, height) {
   </svg>`;
 }
 
-export function heatKey({ channels }) {
+export function heatKey({ log: { channels }, judged }) {
   const item = (sample, name) => html`<span><svg viewBox="0 0 26 10">${sample}</svg>${name}</span>`;
   const patch = (fill, opacity) =>
     html`<rect width="26" height="10" fill="${fill}" opacity="${opacity}" />`;
@@ -77,5 +78,6 @@ export function heatKey({ channels }) {
     ${item(patch(success.fill, 0.6), words.key.soak)}
     ${item(html`<path d="M0 5h26" stroke="${muted}" stroke-dasharray="1 4" />`, words.key.control)}
     ${item(patch(danger.fill, 0.2), words.key.fault)}
+    ${judged.outsideSpans?.length > 0 && item(patch(muted, 0.2), words.key.outside)}
   </p>`;
 }

@@ -183,7 +183,7 @@ function curvesOf(load, batches) {
   if (drawn.log.times.length === 0) return null;
   const soak = aroundSoak(drawn.log, load.procedure);
   return [
-    section(words.curve, heatFigure(drawn, 250), heatKey(drawn.log)),
+    section(words.curve, heatFigure(drawn, 250), heatKey(drawn)),
     soak && section(words.soakCurve, heatFigure({ ...drawn, log: soak }, 150)),
   ];
 }
