@@ -12,4 +12,7 @@ export const useShareArrived = () => useQueue(shareArrived);
 export const useAllArrived = () => useQueue(allArrived);
 
 /** The count for the Profile tab's badge, or undefined when nothing needs attention. */
-export const useAttentionBadge = () => useQueue(({ review, stuck }) => review + stuck) || undefined;
+export const useAttentionBadge = () =>
+  useQueue(
+    ({ review, stuck, blocked, release }) => review + stuck + blocked + Number(release === 'ahead'),
+  ) || undefined;

@@ -1,5 +1,9 @@
 // How sync stands: what is waiting, and whether the server answers.
+import { formatDistanceStrict } from 'date-fns';
 import { create } from 'zustand';
+import { deviceWords } from '../locales/profile.js';
+
+const CLOCK_SLACK_MS = 5 * 60 * 1000;
 
 export const IDLE_QUEUE = {
   // The signed-in person's changes, and those that colleagues left on this phone.
@@ -7,6 +11,8 @@ export const IDLE_QUEUE = {
   stuck: 0,
   review: 0,
   others: 0,
+  // Those of the queued that build on a colleague's unsent work.
+  blocked: 0,
   reachable: true,
   syncing: false,
   // From 0 to 1 while a sync takes several pages; otherwise null.
@@ -26,3 +32,8 @@ export const shareArrived = ({ progress, lastSyncAt }) => progress ?? (lastSyncA
 
 /** Until then, finding none of a thing on the phone does not show that the shop has none. */
 export const allArrived = (queue) => shareArrived(queue) === null;
+
+export const clockWarning = ({ clockError }) =>
+  Math.abs(clockError) > CLOCK_SLACK_MS
+    ? deviceWords.clock(formatDistanceStrict(0, clockError), clockError > 0)
+    : null;

@@ -1,22 +1,14 @@
 // One person's time at the phone: their site's store, and the sync that runs in their name.
-import { router } from 'expo-router';
-import { showToast } from './promptStore.js';
-import { reviewWords } from '../locales/profile.js';
+import { deviceWords } from '../locales/profile.js';
 import { openSiteStore } from '../services/sqlite/siteStore.js';
 import { readPlace } from '../services/store/place.js';
+import { RESCUE_REPORT } from '../services/store/rescue.js';
 import { releaseAgainst } from '../services/sync/contact.js';
 import { watchDevice } from '../services/sync/triggers.js';
 import { createSync } from '../services/sync/worker.js';
 import { followClock } from '../utils/shopClock.js';
 import { IDLE_QUEUE, useQueue } from './queueStore.js';
-
-const REVIEW = {
-  label: reviewWords.review,
-  onPress: () => {
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/profile');
-  },
-};
+import { warn, warnOfNews, warnOfRefusal } from './queueToasts.js';
 
 // The last shift's final request must land before the next worker starts.
 let lastShiftEnded = Promise.resolve();
@@ -36,6 +28,9 @@ export async function startShift({ user, api, onUser, onDamage }) {
     clockError: store.clock.error(),
   });
 
+  const stopWarning = useQueue.subscribe(warnOfNews);
+  if (await store.recall(RESCUE_REPORT)) warn(deviceWords.rebuilt);
+
   const worker = createSync({
     store,
     api,
@@ -44,13 +39,17 @@ export async function startShift({ user, api, onUser, onDamage }) {
     onState: report,
     onUser: (current) => ended || onUser(current),
     onAccessEnded: () => ended || onUser({ ...user, role: null }),
-    onRefused: ([{ message }]) => showToast(message, { tone: 'warning', action: REVIEW }),
+    onRefused: warnOfRefusal,
   });
   const turn = lastShiftEnded;
   const sync = { run: (options) => turn.then(() => worker.run(options)) };
   const device = watchDevice(sync.run);
   const stopCounting = store.watch(
-    (reader) => reader.countUnsent(user.id),
+    async (reader) => {
+      const counts = await reader.countUnsent(user.id);
+      const mixed = counts.queued > 0 && counts.others > 0;
+      return { ...counts, blocked: mixed ? await reader.countBlocked(user.id) : 0 };
+    },
     ({ data }) => report({ ...data }),
   );
   sync.run();
@@ -63,6 +62,7 @@ export async function startShift({ user, api, onUser, onDamage }) {
       ended = true;
       device.stop();
       stopCounting();
+      stopWarning();
       return (lastShiftEnded = Promise.all([turn, worker.stop()]));
     },
   };

@@ -7,12 +7,13 @@
 // beforeSave      (payload) => false to stop, or more values to save
 // changesOf       (payload) => the changes to save, where they are not one record of the entity
 // onSaved         (record) => ...; goes back by default
-// The other props are FormScreen's.
+// The other props are FormScreen's. Opened from a card in review, it starts with that card's values.
 import { useEffect, useRef, useState } from 'react';
 import { dequal } from 'dequal/lite';
 import { entityNamed } from '../../domain/entities/index.js';
 import { formValues } from '../../domain/forms.js';
 import { useRecordDraft } from '../../hooks/useRecordDraft.js';
+import { useRefusedChange } from '../../hooks/useRefusedChange.js';
 import { formWords } from '../../locales/form.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { goBack, LoadingScreen, Notice, useHaptics } from '../kit/index.js';
@@ -37,6 +38,7 @@ function OpenForm({
   proposed,
   fixed,
   draft,
+  refused,
   beforeSave,
   changesOf,
   onSaved,
@@ -67,6 +69,7 @@ function OpenForm({
   }
 
   async function write(values, base) {
+    if (refused) return refused.apply(values).then((saved) => (draft.drop(), saved));
     if (changesOf) return (await draft.saveAll(changesOf(values))).at(-1);
     const address = base && { id: base.id, jobId: base.jobId, version: base.version };
     const payload = { ...values, ...address };
@@ -159,12 +162,15 @@ function OpenForm({
 
 export function RecordForm({ entity: given, ...props }) {
   const entity = typeof given === 'string' ? entityNamed(given) : given;
-  const { record, proposed, fixed, subtitle, backTo } = props;
+  const { record, fixed, subtitle, backTo } = props;
+  const inReview = useRefusedChange();
+  const refused = inReview?.entity === entity.name ? inReview : null;
+  const proposed = refused ? formValues(entity, { ...refused.record, ...fixed }) : props.proposed;
   const name = `${entity.name}/${record?.id ?? JSON.stringify(fixed ?? {})}`;
-  const draft = useRecordDraft(proposed ? `${name}/${Object.keys(proposed)}` : name);
+  const draft = useRecordDraft(proposed ? `${name}/${refused?.id ?? Object.keys(proposed)}` : name);
   const title = props.title ?? (record ? formWords.editTitle : formWords.newTitle)(entity.label);
-  if (draft.found === undefined) {
+  if (draft.found === undefined || inReview === undefined) {
     return <LoadingScreen {...{ title, subtitle, backTo }} />;
   }
-  return <OpenForm key={name} {...props} {...{ entity, draft, title }} />;
+  return <OpenForm key={name} {...props} {...{ entity, draft, title, proposed, refused }} />;
 }

@@ -25,7 +25,8 @@ import { signOut, useSession } from '../../stores/sessionStore.js';
 import { OfflineGroup } from '../homeScreen/OfflineGroup.js';
 import { Passkeys } from './Passkeys.js';
 import { SyncGroup } from './SyncGroup.js';
-import { UnsentChanges } from './UnsentChanges.js';
+import { SyncNotices } from './SyncNotices.js';
+import { RefusedChanges, WaitingChanges } from './UnsentChanges.js';
 
 const APPEARANCES = Object.entries(words.appearances).map(([value, label]) => ({ value, label }));
 
@@ -61,9 +62,10 @@ export function Profile() {
           </Inline>
         </View>
       </Card>
-      <UnsentChanges mark="review" />
+      <SyncNotices />
+      <RefusedChanges />
       <SyncGroup />
-      <UnsentChanges mark="stuck" />
+      <WaitingChanges />
       <OfflineGroup />
       <Group title={words.device}>
         <Field label={words.appearance} style={styles.appearance}>

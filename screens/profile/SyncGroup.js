@@ -25,10 +25,10 @@ async function syncAndTell() {
 }
 
 export function SyncGroup() {
-  const { queued, others, progress, lastSyncAt, error } = useQueue();
+  const { queued, progress, lastSyncAt, error } = useQueue();
   const { attempt, busy } = useAttempt();
   return (
-    <Group title={words.sync} footnote={others > 0 && words.others(others)}>
+    <Group title={words.sync}>
       <Row
         icon={queued > 0 ? 'cloud-upload-outline' : 'cloud-done-outline'}
         tone={queued > 0 ? 'warning' : 'success'}

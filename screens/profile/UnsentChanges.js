@@ -1,36 +1,60 @@
-// The signed-in person's changes that were refused ("review") or keep failing ("stuck").
+// The changes still on this device, each with why: refused, waiting, or left by a colleague.
 import { useState } from 'react';
-import { Button, ErrorNotice, LoadingState, SectionTitle } from '../../components/kit/index.js';
+import { useIsFocused } from 'expo-router';
+import {
+  askToConfirm,
+  Button,
+  ErrorNotice,
+  FieldMessage,
+  Inline,
+  LoadingState,
+  Notice,
+  SectionTitle,
+} from '../../components/kit/index.js';
+import { SUPERVISORS } from '../../domain/roles.js';
+import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLive } from '../../hooks/useLive.js';
-import { useUser } from '../../hooks/useShop.js';
-import { reviewWords as words } from '../../locales/profile.js';
+import { usePeople, useUser } from '../../hooks/useShop.js';
+import { reviewWords, waitWords as words } from '../../locales/profile.js';
+import { isHandledBy } from '../../services/store/pending.js';
 import { useQueue } from '../../stores/queueStore.js';
+import { discardFor, sendFor } from '../../stores/saving.js';
 import { ChangeCard } from './ChangeCard.js';
 
 const AT_A_TIME = 5;
 
-function ChangeList({ mark }) {
-  const { id } = useUser();
-  const [shown, setShown] = useState(AT_A_TIME);
-  const { data: unsent, error, retry } = useLive((store) => store.unsent());
-  const changes = (unsent ?? []).filter((change) => change.authorId === id && change.mark === mark);
-  const more = Math.min(AT_A_TIME, changes.length - shown);
+function useReasons() {
+  const nameOf = usePeople();
+  const { release, reachable } = useQueue();
+  return ({ mark, message, waitsFor }) => {
+    if (mark === 'review') return message;
+    if (waitsFor) return words.colleague(nameOf(waitsFor));
+    if (release === 'ahead') return words.serverUpdate;
+    return (
+      (mark === 'stuck' || reachable ? message : null) ?? (reachable ? words.turn : words.server)
+    );
+  };
+}
 
-  if (error) return <ErrorNotice error={error} onRetry={retry} />;
-  if (!unsent) return <LoadingState />;
+function Cards({ title, changes, first = AT_A_TIME, readOnly }) {
+  const [shown, setShown] = useState(first);
+  const reasonOf = useReasons();
+  const more = Math.min(AT_A_TIME, changes.length - shown);
   if (changes.length === 0) return null;
   return (
     <>
-      <SectionTitle>
-        {(mark === 'stuck' ? words.stuckTitle : words.title)(changes.length)}
-      </SectionTitle>
+      {title && <SectionTitle>{title(changes.length)}</SectionTitle>}
       {changes.slice(0, shown).map((change) => (
-        <ChangeCard key={change.id} change={change} />
+        <ChangeCard
+          key={change.id}
+          {...{ change, readOnly }}
+          reason={(!readOnly || change.mark === 'review') && reasonOf(change)}
+        />
       ))}
       {more > 0 && (
         <Button
           variant="plain"
-          title={words.showMore(more)}
+          title={reviewWords.showMore(more)}
           onPress={() => setShown(shown + more)}
         />
       )}
@@ -38,6 +62,82 @@ function ChangeList({ mark }) {
   );
 }
 
+function LeftBy({ authorId, changes }) {
+  const name = usePeople()(authorId);
+  const supervisor = SUPERVISORS.includes(useUser().role);
+  const { attempt, error } = useAttempt();
+  const after = (question, act) => () =>
+    attempt('act', async () => (await askToConfirm(question)) && act(authorId));
+  const grow = { compact: true, style: { flexGrow: 1 } };
+  return (
+    <>
+      <SectionTitle>{words.leftBy(name, changes.length)}</SectionTitle>
+      {!supervisor && <Notice tone="neutral" message={words.untilBack(name)} />}
+      {supervisor && (
+        <>
+          <Cards changes={changes} readOnly />
+          <FieldMessage error={error?.message} />
+          <Inline wrap>
+            <Button
+              {...grow}
+              variant="danger"
+              title={words.discardAll}
+              onPress={after(words.discardQuestion(name, changes.length), discardFor)}
+            />
+            <Button
+              {...grow}
+              title={words.sendAll}
+              onPress={after(words.sendQuestion(name, changes.length), sendFor)}
+            />
+          </Inline>
+        </>
+      )}
+    </>
+  );
+}
+
+// What holds others up comes first.
+const byNeed = (a, b) =>
+  Number(Boolean(b.waitsFor) || b.mark === 'stuck') -
+  Number(Boolean(a.waitsFor) || a.mark === 'stuck');
+
+function ChangeLists({ refused }) {
+  const { id } = useUser();
+  const { data, error, retry } = useLive((store) => store.unsent(), [], {
+    paused: !useIsFocused(),
+  });
+  if (error) return <ErrorNotice error={error} onRetry={retry} />;
+  if (!data) return <LoadingState />;
+  const unsent = data.filter(({ fromNewerApp }) => !fromNewerApp);
+  const mine = unsent.filter((change) => isHandledBy(change, id));
+  if (refused)
+    return (
+      <Cards title={reviewWords.title} changes={mine.filter(({ mark }) => mark === 'review')} />
+    );
+
+  const others = unsent.filter((change) => !isHandledBy(change, id));
+  return (
+    <>
+      {unsent.length < data.length && (
+        <Notice tone="warning" message={words.newerApp(data.length - unsent.length)} />
+      )}
+      <Cards
+        title={words.title}
+        changes={mine.filter(({ mark }) => mark !== 'review').sort(byNeed)}
+      />
+      {[...new Set(others.map(({ authorId }) => authorId))].map((authorId) => (
+        <LeftBy
+          key={authorId}
+          authorId={authorId}
+          changes={others.filter((one) => one.authorId === authorId)}
+        />
+      ))}
+    </>
+  );
+}
+
 // The tab stays mounted, so the queue is read only when there is something to show.
-export const UnsentChanges = ({ mark }) =>
-  useQueue((queue) => queue[mark] > 0) && <ChangeList mark={mark} />;
+export const RefusedChanges = () => useQueue(({ review }) => review > 0) && <ChangeLists refused />;
+
+export const WaitingChanges = () =>
+  useQueue(({ queued, others }) => queued + others > 0) && <ChangeLists />;

@@ -34,7 +34,7 @@ export async function openDesk(db, siteId) {
       clock = Math.min(clock + MINUTES_A_STEP * 60_000, Date.now());
       return { ...change, id: randomUUID(), at: new Date(clock).toISOString() };
     });
-    const { results } = await write(staff[role], stamped);
+    const { results } = await write({ user: staff[role], changes: stamped });
     const refused = results.find(({ status }) => status >= 300);
     if (refused) throw new Error(`The demo shop was refused: ${refused.message}`);
     return results.at(-1).record;

@@ -77,7 +77,7 @@ async function drain(db, line) {
 }
 
 /** A request is { user, changes }, and may have `since`, `brief` and `unrepeatable`. */
-export function createWriter(db, now) {
+export function createWriter(db, now = () => Date.now()) {
   const lines = new Map();
 
   return (request) =>

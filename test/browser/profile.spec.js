@@ -34,7 +34,7 @@ test('an edit that lost a conflict waits with its values, and can be applied aga
   await page.press('Review');
   const card = page.getByTestId('unsent-change');
   await expect(card).toContainText('Updated by someone else — review');
-  await expect(card).toContainText(/You entered.*Mine.*It now holds.*Theirs/);
+  await expect(card).toContainText(/Yours.*Supervisor.*Qualification codeMineTheirs/);
   await expectAccessible(page);
   await page.shots('review');
 

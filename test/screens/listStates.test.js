@@ -1,7 +1,8 @@
 // Each list while it loads, when its read fails, and with nothing in it.
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor, within } from 'expo-router/testing-library';
 import { entityNamed, entriesOfStage } from '../../domain/entities/index.js';
 import { STAGES } from '../../domain/stages.js';
+import { storeWords } from '../../locales/store.js';
 import { SETUP_LISTS } from '../../screens/setup/lists.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { save } from '../../stores/saving.js';
@@ -12,7 +13,7 @@ import { see, seeGone } from '../support/screens/jobCard.js';
 
 jest.mock('../../services/device/passkeyDevice', () => ({ worksWith: () => true }));
 
-const DISK_FAULT = 'disk I/O error';
+const DISK_FAULT = storeWords.full;
 const NO_SERVER = 'The server is out of reach';
 const EMPTY_STAGES = {
   pre_machining: 'Nothing measured yet',
@@ -24,12 +25,14 @@ const EMPTY_STAGES = {
 
 const rowsOf = (entity) => `FROM "${entityNamed(entity).table}"`;
 const spinners = () => screen.queryAllByLabelText('Loading').length;
+const screenAround = (node) =>
+  node.props.testID === 'keyboard-room' ? node : screenAround(node.parent);
 const shows = (text) => screen.queryAllByText(text).length > 0;
 
 /** Holds each query or request with the words of `part`, until `fail` makes them all fail. */
 function holdReads(part) {
   let fail;
-  const held = new Promise((_, reject) => (fail = () => reject(new Error(DISK_FAULT))));
+  const held = new Promise((_, reject) => (fail = () => reject(new Error('disk I/O error'))));
   const hold = jest.fn(() => held);
   phone.gate = (asked) => `${asked} `.includes(`${part} `) && hold();
   return {
@@ -92,7 +95,7 @@ const LISTS = [
     rowsOf(entity),
     new RegExp(`^No ${title} yet$`, 'i'),
   ]),
-  ['unsent changes', withRefusedChange, "('queued', 'review') ORDER BY", 'SAW 1'],
+  ['unsent changes', withRefusedChange, "* FROM savedChanges WHERE state = 'queued'", 'SAW 1'],
   ['users', at('/users'), 'GET /users', /\(you\)$/],
   ['passkeys', at('/profile'), 'GET /passkeys', 'No passkeys yet'],
 ];
@@ -113,13 +116,14 @@ test.each(LISTS)(
   async (_, arrange, read, least) => {
     const reads = await openHeld(arrange, read);
     // On iOS every tab is mounted, and one that is out of sight may be loading too.
-    const others = (await screen.findAllByLabelText('Loading')).length - 1;
+    const loading = (await screen.findAllByLabelText('Loading')).map(screenAround);
     expect(shows(least)).toBe(false);
 
     await reads.fail();
     const cause = read.startsWith('GET') ? NO_SERVER : DISK_FAULT;
-    await see(cause);
-    expect(spinners()).toBe(others);
+    const failed = screenAround(await see(cause));
+    expect(loading.includes(failed)).toBe(true);
+    await waitFor(() => expect(within(failed).queryAllByLabelText('Loading').length).toBe(0));
     expect(shows(least)).toBe(false);
 
     phone.gate = null;

@@ -1,6 +1,7 @@
 // Profile: stuck and refused changes, signing out, and settings.
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { save } from '../../stores/saving.js';
+import { useSession } from '../../stores/sessionStore.js';
 import {
   openApp,
   phone,
@@ -11,11 +12,11 @@ import {
   tap,
   typeInto,
 } from '../support/screens/app.js';
-import { queueShows } from '../support/screens/jobCard.js';
+import { onServer, queueShows } from '../support/screens/jobCard.js';
 
 const addMachine = (name) => save({ entity: 'machine', op: 'create', payload: { name } });
-const cardShows = async (words) =>
-  within(await screen.findByTestId('unsent-change')).findByText(words);
+const cardShows = (words) =>
+  waitFor(() => within(screen.getByTestId('unsent-change')).getByText(words));
 const noCards = () =>
   waitFor(() => expect(screen.queryAllByTestId('unsent-change')).toHaveLength(0));
 
@@ -37,7 +38,7 @@ test('a change is shown as stuck after five tries, and "Sync now" still sends it
 test('a change waits while the server drops connections, and goes once it answers', async () => {
   await shop.set({ offline: true });
   await addMachine('SAW 1');
-  await screen.findAllByText('Server out of reach. Saving on this device.');
+  await cardShows('Waiting for the server to be in reach');
   await queueShows(1);
 
   await shop.set({ offline: false });
@@ -75,6 +76,7 @@ test('a job whose number was taken meanwhile is renumbered, and keeps its id and
   });
   await shop.addJob({ jobNumber: 'j-1001' });
   await setOnline(true);
+  await screen.findByText('Needs review (2)');
   await screen.findByText('3.1 mm');
 
   await tap('Renumber');
@@ -103,7 +105,8 @@ test('signing out warns of unsent changes, which the next person sees only as a 
   await typeInto('Code', '123456', { enter: true });
   await waitFor(() => expect(phone.plainStore.has('user')).toBe(true));
   await restartApp({ at: '/profile' });
-  await screen.findByText(/^1 change by colleagues/);
+  await screen.findByText('Left by Supervisor (1)');
+  expect(screen.queryAllByText('SAW 1')).toHaveLength(0);
   await queueShows(0);
 });
 
@@ -119,4 +122,60 @@ test('appearance and haptics are remembered, and haptics stay off', async () => 
   expect(phone.buzzes).toEqual([]);
   await tap('Haptics', 'switch');
   expect(phone.buzzes).toEqual(['tick']);
+});
+
+test('an entry that names a machine out of use opens its own form, filled in', async () => {
+  const boss = await shop.as('supervisor2');
+  const [job, welder] = [await shop.addJob(), await boss.add('/setup/welders', { name: 'Bay 2' })];
+  const [gone, spare] = [
+    await boss.add('/setup/machines', { name: 'SAW 1' }),
+    await boss.add('/setup/machines', { name: 'SAW 2' }),
+  ];
+  await sync();
+  await setOnline(false);
+  await boss.put(`/setup/machines/${gone.id}`, { version: 1, active: false });
+  const weld = { layer: 2, location: 'Barrel', weightKg: 2, coilStartKg: 15, coilEndKg: 12.5 };
+  const payload = { ...weld, jobId: job.id, machineId: gone.id, welderId: welder.id };
+  const { id } = await save({ entity: 'weldLine', op: 'create', payload });
+  await setOnline(true);
+  await cardShows('Machine: No longer in use. Choose another.');
+
+  await tap('Edit');
+  await screen.findByDisplayValue('Barrel');
+  await tap('Machine: SAW 1');
+  await tap('SAW 2');
+  await tap('Save');
+  expect((await noCards().then(() => onServer(job))).weldLines).toMatchObject([
+    { ...weld, id, machineId: spare.id },
+  ]);
+});
+
+test('a card shows both sides in the unit that was typed, with who made each', async () => {
+  const [job, inspector] = [await shop.addJob(), await shop.as('inspector')];
+  const url = `/jobs/${job.id}/dimensions`;
+  const reading = await inspector.add(url, {
+    phase: 'pre',
+    feature: 'Bore',
+    callout: '1.250" ±.005',
+    measuredMm: 31.75,
+  });
+  await sync();
+  await setOnline(false);
+  await save({ entity: 'dimension', op: 'update', payload: { ...reading, measuredMm: 31.7754 } });
+  await inspector.put(`${url}/${reading.id}`, { version: 1, measuredMm: 31.8008 });
+  await setOnline(true);
+  for (const words of ['Inspector', 'Yours', 'Bore', '1.251 in', '1.252 in'])
+    await cardShows(words);
+});
+
+test('someone whose access ends is shown no job at the next contact', async () => {
+  await shop.addJob();
+  const { id } = await openApp('operator', { at: '/jobs' });
+  await screen.findByText('J-1001');
+  const { store } = useSession.getState().shift;
+  await (await shop.as('supervisor')).put(`/users/${id}`, { version: 1, role: null });
+  await sync();
+  await screen.findByText('Ask your supervisor for access');
+  expect(screen.queryAllByText('J-1001')).toHaveLength(0);
+  await waitFor(async () => expect(await store.count('job')).toBe(0));
 });

@@ -127,20 +127,25 @@ test('an approval does not cover an entry that arrived while it was being confir
 
 test('a note outlives a refused save, in the open sheet and in the next', async () => {
   const { job } = await jobWithPoint();
+  await addEntry(shop, 'inspector2', job, 'depositions', {
+    point: 'Crown',
+    thicknessMm: 1,
+    requiredMinMm: 3,
+  });
   await openStage('inspector', job, 'deposition');
-  await tap('Reject');
-  await fillIn({ Note: 'Porous at the crown' });
+  await tap('Approve');
+  await fillIn({ Note: 'Thin at the crown, by concession' });
   await addEntry(shop, 'inspector2', job, 'depositions', { point: 'Edge', thicknessMm: 1 });
   await sync();
-  await tap('Reject stage');
+  await tap('Approve stage');
   await see('Updated by someone else — review');
-  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Porous at the crown');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Thin at the crown, by concession');
   await tap('Cancel');
   await see('Edge');
-  await tap('Reject');
-  await tap('Reject stage');
-  await see('Rejected');
-  expect((await onServer(job)).reworks).toMatchObject([{ reason: 'Porous at the crown' }]);
+  await tap('Approve');
+  await tap('Approve stage');
+  await see('Done');
+  expect((await onServer(job)).stages[4].note).toBe('Thin at the crown, by concession');
 });
 
 test('a done stage is reopened, or rejected with a reason that becomes its rework', async () => {

@@ -1,0 +1,1 @@
+export { RefusedCycleForm as default } from '../screens/heat/RefusedCycleForm.js';
