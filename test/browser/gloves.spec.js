@@ -67,7 +67,7 @@ test('Skip and Undo act once, while digits repeat and follow a save at once', as
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
-test('a second tap reaches no sheet, scrim, key or tab that opens under it', async ({ openAt }) => {
+test('a second tap reaches nothing that opens under it, and takes no focus', async ({ openAt }) => {
   const page = await openAt('supervisor', '/job/J-1004');
   await page.press('Change Status');
   await page.press('Put on hold');
