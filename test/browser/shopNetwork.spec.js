@@ -65,6 +65,8 @@ test('a phone is set up from the desk’s code, believes no other name, and outl
 
   handset.trust(root);
   page = await openBrowser();
+  // On a phone the page is already open, and has been refused, when the trust begins.
+  await page.route(`${address}/health`, (route) => route.abort(), { times: 2 });
   await page.goto(setUpUrl, { waitUntil: 'commit' });
   await page.waitForURL(`${address}/app/**`);
   expect(await page.evaluate(() => window.isSecureContext)).toBe(true);

@@ -26,6 +26,10 @@ async function signInAt(pc, server) {
 const originOf = (server) => /Phones use (\S+)\/app\//.exec(server.run.stdout)[1];
 const rootAt = async (phone, address) =>
   (await phone.request(`http://${address}:8080/shop-ca.crt`)).body;
+const answersAt = (phone, origin, address) =>
+  eventually(async () =>
+    assert.deepEqual(await phone.resolve(new URL(origin).hostname), [address]),
+  );
 const reaches = (phone, origin, root) =>
   eventually(async () => {
     const { body, error } = await phone.request(`${origin}/health`, { root });
@@ -56,7 +60,7 @@ describe('on a shop’s network', { skip: noNamespaces, concurrency: true }, () 
       404,
     );
 
-    assert.equal((await turn(phone, address, false, root)).body.code, 'switch_locked');
+    assert.equal((await turn(phone, `https://${PC}:8443`, false, root)).body.code, 'switch_locked');
     await turn(pc, DESK, false);
     assert.deepEqual(await pc.listening(), ['127.0.0.1:8080']);
     assert.deepEqual(await phone.resolve(new URL(address).hostname), []);
@@ -66,10 +70,15 @@ describe('on a shop’s network', { skip: noNamespaces, concurrency: true }, () 
     const { pc, phone, server } = await openShopPc(t, { SHOP_NETWORK: 'on' });
     const [origin, root] = [originOf(server), await rootAt(phone, PC)];
     await reaches(phone, origin, root);
+    await eventually(async () => {
+      const records = await phone.recordsOf(new URL(origin).hostname);
+      const { data } = records.find(({ type }) => type === 'NSEC');
+      assert.deepEqual(data.rrtypes, ['A'], 'no phone should wait for an IPv6 address');
+    });
 
     await pc.moveTo(MOVED);
     await reaches(phone, origin, root);
-    assert.deepEqual(await phone.resolve(new URL(origin).hostname), [MOVED]);
+    await answersAt(phone, origin, MOVED);
     await reaches(phone, `https://${MOVED}:8443`, root);
 
     await pc.moveTo(null);
@@ -94,12 +103,13 @@ describe('on a shop’s network', { skip: noNamespaces, concurrency: true }, () 
       const { certificate } = (await newPc.request(`${DESK}/server`, { token })).body;
       assert.match(certificate.problem, /Another computer answers as jobs-/);
     });
-    assert.deepEqual(await phone.resolve(new URL(origin).hostname), [PC]);
+    await answersAt(phone, origin, PC);
 
     await Promise.all([server.stop(), restored.stop()]);
     await startServer(t, fresh, newPc.server);
     await reaches(phone, origin, root);
-    assert.equal((await phone.request(`${origin}/me`, { root, token })).body.email, BOSS);
+    const me = await phone.request(`https://${MOVED}:8443/me`, { root, token });
+    assert.equal(me.body.email, BOSS);
   });
 
   test('HOST limits every listener and the announcement to its address', async (t) => {
@@ -111,7 +121,7 @@ describe('on a shop’s network', { skip: noNamespaces, concurrency: true }, () 
     const server = await startServer(t, env, pc.server);
     assert.deepEqual(await pc.listening(), ['10.9.0.1:8080', '10.9.0.1:8443']);
     await reaches(phone, server.url, await rootAt(phone, '10.9.0.1'));
-    assert.deepEqual(await phone.resolve(new URL(server.url).hostname), ['10.9.0.1']);
+    await answersAt(phone, server.url, '10.9.0.1');
     assert.equal((await phone.request('http://10.9.0.1:8080/health')).status, 404);
 
     const elsewhere = await runCommand([], { ...env, HOST: '10.9.0.77' }, pc.server);

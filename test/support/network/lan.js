@@ -64,6 +64,7 @@ export async function openLan(t) {
       addAddress: (another) => ip(machine, `address add ${another}/24 dev eth0`),
       /** The addresses that answer for a name by mDNS. */
       resolve: (name) => ask('resolve', name),
+      recordsOf: (name) => ask('recordsOf', name),
       /** { status, headers, body } or { error }. A .local name is looked up by mDNS. */
       request: (url, options = {}) => ask('request', url, JSON.stringify(options)),
       listening: async () => (await machine.run('ss', '-Hltn')).match(/\S+:\d+/g)?.sort() ?? [],

@@ -5,18 +5,23 @@ import { request } from './request.js';
 
 const ASKS = 4;
 
-async function resolve(name) {
+async function recordsOf(name) {
   const mdns = multicastDns();
-  const found = new Set();
-  mdns.on('response', ({ answers }) => {
-    for (const one of answers) if (one.name === name && one.type === 'A') found.add(one.data);
+  const found = [];
+  mdns.on('response', ({ answers, additionals }) => {
+    found.push(...[...answers, ...additionals].filter((record) => record.name === name));
   });
-  for (let n = 0; n < ASKS && found.size === 0; n++) {
+  for (let n = 0; n < ASKS && found.length === 0; n++) {
     mdns.query(name, 'A');
     await pause(400);
   }
   mdns.destroy();
-  return [...found].sort();
+  return found;
+}
+
+async function resolve(name) {
+  const records = (await recordsOf(name)).filter(({ type }) => type === 'A');
+  return [...new Set(records.map(({ data }) => data))].sort();
 }
 
 async function requestByName(url, options) {
@@ -26,4 +31,4 @@ async function requestByName(url, options) {
 }
 
 const [action, ...given] = process.argv.slice(2);
-console.log(JSON.stringify(await { resolve, request: requestByName }[action](...given)));
+console.log(JSON.stringify(await { recordsOf, resolve, request: requestByName }[action](...given)));
