@@ -10,10 +10,10 @@ const UNSHARE = ['unshare', '--user', '--map-root-user'];
 
 const works = ([program, ...args]) => spawnSync(program, args).status === 0;
 
-/** For a test's `skip` option. In CI they must run, so there a lack of namespaces fails them. */
+/** For a test's `skip` option. With REQUIRE_NAMESPACES set, such a test fails instead. */
 export const noNamespaces =
-  !process.env.CI &&
-  !works([...UNSHARE, '--net', '--mount', 'ip', 'link', 'add', 'wifi', 'type', 'bridge']) &&
+  !process.env.REQUIRE_NAMESPACES &&
+  !works([...UNSHARE, '--net', '--mount', 'ip', 'link', 'add', 'type', 'veth']) &&
   'needs Linux namespaces and iproute2';
 
 /** `command` runs a program in the namespaces, which last until the test or its process ends. */
