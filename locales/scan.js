@@ -30,5 +30,6 @@ export const scanWords = {
   missingHelp: 'This device has no camera, or another app is using it.',
   allow: 'Allow camera',
   openSettings: 'Open settings',
-  browserHelp: 'Select the icon beside the page’s address, and allow Camera.',
+  browserHelp:
+    'Select the icon beside the page’s address, and allow Camera. In the home-screen app, close it fully and open it again, or allow Camera in the browser’s settings.',
 };

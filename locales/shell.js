@@ -9,5 +9,6 @@ export const shellWords = {
   notFound: 'There is no such page',
   secondTab: 'Already open in another tab',
   secondTabHelp:
-    'Job cards are stored in this browser, and one tab can use them at a time. Close the other tab and this one will carry on.',
+    'Job cards are stored in this browser, and one tab can use them at a time. If the button does nothing, close the other tab.',
+  useHere: 'Use it here',
 };

@@ -11,7 +11,7 @@ import { ToastTimer } from '../../components/kit/Toast.js';
 import { LookProvider, useLook } from '../../contexts/LookContext.js';
 import { usePrompts } from '../../stores/promptStore.js';
 import { useBundledFonts } from '../../hooks/useBundledFonts.js';
-import { useSoleTab } from '../../hooks/useSoleTab';
+import { askForTurn, useSoleTab } from '../../hooks/useSoleTab';
 import { shellWords } from '../../locales/shell.js';
 import { loadDecoder } from '../../services/device/camera';
 import { Insecure, IS_INSECURE } from '../homeScreen/Insecure.js';
@@ -65,6 +65,7 @@ export function AppFrame() {
               icon="browsers-outline"
               title={shellWords.secondTab}
               message={shellWords.secondTabHelp}
+              action={{ title: shellWords.useHere, onPress: askForTurn }}
             />
           </Screen>
         )}

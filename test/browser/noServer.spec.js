@@ -79,9 +79,12 @@ test('Chromium opens, scans, saves and prints with no server, and can install th
 test('Firefox opens, scans, saves and prints with no server', ({ shop }) =>
   mainPath(shop, openFirefox, async (phone) => {
     await phone.text('Storage is protected').waitFor();
-    expect(await phone.evaluate(() => window.fakeCamera.askedFor)).toMatchObject({
-      facingMode: { ideal: 'environment' },
-      width: { ideal: 1280 },
-      height: { ideal: 720 },
-    });
+    await phone.tab('Scan');
+    await expect
+      .poll(() => phone.evaluate(() => window.fakeCamera.askedFor))
+      .toMatchObject({
+        facingMode: { ideal: 'environment' },
+        width: { ideal: 1280 },
+        height: { ideal: 720 },
+      });
   }));

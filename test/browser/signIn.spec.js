@@ -136,7 +136,7 @@ test('a passkey is registered and used, and refused when replayed or removed', a
   ).toBeVisible();
 });
 
-test('a second tab says why it waits, and carries on when the first closes', async ({
+test('a second tab says why it waits, can take over, and carries on when the other closes', async ({
   openPhone,
 }) => {
   const first = await openPhone('operator', { at: '/profile' });
@@ -144,6 +144,10 @@ test('a second tab says why it waits, and carries on when the first closes', asy
   const second = await first.context().newPage();
   await second.goto(first.url());
   await expect(second.getByText('Already open in another tab')).toBeVisible();
-  await first.close();
+  await second.getByRole('button', { name: 'Use it here' }).click();
   await expect(second.getByRole('button', { name: 'Sync now' })).toBeVisible();
+  await expect(first.text('Already open in another tab')).toBeVisible();
+  await first.shots('second-tab', ['small']);
+  await second.close();
+  await expect(first.control('Sync now')).toBeVisible();
 });
