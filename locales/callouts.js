@@ -43,19 +43,65 @@ export const planRowWords = {
   tooLong: 'That is too much text for a plan. Copy only the rows of features',
   tooMany: (most) => `A plan has at most ${most} features`,
   longCell: (text, most) => `"${text.slice(0, 12)}…" is longer than ${most} characters`,
-  twoColumns: (first, second) => `The columns "${first}" and "${second}" mean the same. Remove one`,
-  unreadColumn: (heading) =>
-    `"${heading}" is not a known heading. Name it "+ Tol", "- Tol", "Min" or "Max", or remove it`,
+  noSizeColumn: 'Which column holds the sizes? Tap it, and choose Requirement',
+  unreadCell: (text, heading) =>
+    `"${text}" under ${heading} may bear on the limits. Say what the column is, or that it is not used`,
+  notANumber: (text) => `"${text}" is not a limit or a tolerance`,
+  disagree: (first, second) =>
+    `"${first}" and "${second}" disagree. Correct one, or do not use its column`,
+  whichUnit: (heading) =>
+    `${heading} names its unit, but the size does not. Tap the size's column and choose one`,
+  whichSide: (text) =>
+    `${text} may lie above or below the nominal. Choose how lower tolerances are written`,
+  upperUnderLower: 'The upper tolerance is not above the lower one. Is a sign or a column wrong?',
+  largeTolerance: (text) => `${text} is a large tolerance. Tap its column, and choose mm or µm`,
+  formWithoutMax: 'A runout or the like has only an upper limit. Write "max" after it',
+  noLength: (kind) => `"${kind}" is not a length. Only lengths are judged`,
+  otherGeneral: (note) =>
+    `The sheet says "${note}". Choose that class, or give this size its own tolerance`,
+  runsOn: 'The tolerance goes on in the row below. Put it in one row',
+  unnamed: (number) => `Feature ${number}`,
   noName: 'The feature has no name',
   noRequirement: 'The feature has no requirement',
   extraCells: 'The row has more cells than there are columns. Is a decimal comma splitting one?',
-  kind: (text) => `"${text}" is not a kind. Use outside diameter, bore, length or other`,
   count: (label, text, most) => `${label} must be a whole number from 1 to ${most}, not "${text}"`,
-  bothForms: 'The row gives both deviations and limits, and they disagree',
   oneSided: 'Only one tolerance is filled in. Enter 0 for the other, or write "max" or "min"',
   inColumn: (label, cause) => `${label}: ${cause}`,
   stations: 'Stations',
   directions: 'Directions',
   finish: 'Finish size',
   allowance: 'Allowance',
+};
+
+const lengths = [
+  { value: 'mm', label: 'mm' },
+  { value: 'in', label: 'in' },
+];
+const fine = [...lengths, { value: 'um', label: 'µm' }, { value: 'thou', label: 'thou' }];
+
+export const planRoles = {
+  balloon: { label: 'Balloon' },
+  name: { label: 'Feature' },
+  kind: { label: 'Kind' },
+  callout: { label: 'Requirement', units: lengths },
+  tolerance: { label: 'Tolerance or fit', units: fine },
+  plus: { label: 'Tolerance +', units: fine },
+  minus: { label: 'Tolerance −', units: fine },
+  lowerDeviation: { label: 'Lower deviation', units: fine },
+  min: { label: 'Min', units: fine },
+  max: { label: 'Max', units: fine },
+  unit: { label: 'Unit' },
+  stations: { label: 'Stations' },
+  directions: { label: 'Directions' },
+  finish: { label: 'Finish size', units: lengths },
+  allowance: { label: 'Allowance', units: lengths },
+};
+
+export const minusSignQuestion = {
+  label: 'Lower tolerances',
+  options: [
+    { value: 'below', label: '0.1 and −0.1 are both below' },
+    { value: 'signed', label: '−0.1 is below, 0.1 is above' },
+    { value: 'subtracted', label: '0.1 is below, −0.1 is above' },
+  ],
 };

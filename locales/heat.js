@@ -120,26 +120,6 @@ export const heatWords = {
   pasted: (rows, from, to) => `${rows.toLocaleString('en-US')} rows, ${from} to ${to}`,
   logPasted: 'A log is pasted',
   clear: 'Clear',
-  dateOrder: 'Date order',
-  elapsedUnit: 'Time is counted in',
-  faceUnit: 'Time is written as',
-  logAnswers: {
-    dateOrder: [
-      { value: 'dmy', label: 'Day first' },
-      { value: 'mdy', label: 'Month first' },
-      { value: 'ymd', label: 'Year first' },
-    ],
-    elapsedUnit: [
-      { value: 's', label: 'Seconds' },
-      { value: 'min', label: 'Minutes' },
-      { value: 'h', label: 'Hours' },
-      { value: 'ms', label: 'Milliseconds' },
-    ],
-    faceUnit: [
-      { value: 'h', label: 'Hours:minutes' },
-      { value: 'min', label: 'Min:seconds' },
-    ],
-  },
   startAt: 'Timer was at zero',
   setStart: 'Set the log’s start',
   startHelp: 'Change it if the recorder did not start with the cycle.',

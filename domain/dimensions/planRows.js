@@ -1,166 +1,152 @@
 // Reads plan features from rows pasted out of a spreadsheet, naming each row that is wrong.
-import Papa from 'papaparse';
 import { calloutWords, planRowWords as words } from '../../locales/callouts.js';
 import { LIMITS } from '../limits.js';
+import { nameOf, plainName, refuseRivals } from '../paste/columns.js';
+import { markIn, unclearIn } from '../paste/decimalMarks.js';
+import { refuse } from '../paste/pasteError.js';
+import { filled } from '../paste/table.js';
 import { readCallout } from './callout.js';
-import { columnsIn, KIND_NAMES, plainName, UNIT_NAMES } from './planColumns.js';
+import { calloutOf, signRules, UNIT_MARK } from './planCallout.js';
+import { KIND_NAMES, planTable, SIZE_ROLES, UNIT_NAMES } from './planColumns.js';
 import { PLAN_LIMITS } from './planLimits.js';
+import { arrangePlan, cellReader, LIMIT_ROLES, refuseUnread, tidy, withRole } from './planSheet.js';
 import { readAllowance } from './readings.js';
-import { sameLimits } from './requirement.js';
+import { UNITS } from './units.js';
 
-const DELIMITERS = ['\t', ';', ',', '|'];
-const TITLE_ROWS = 20;
-const WITHOUT_HEADER = [
-  'balloon',
-  'name',
-  'kind',
-  'callout',
-  'stations',
-  'directions',
-  'finish',
-  'allowance',
-];
-const LIMIT_WORDS = /tol|upper|lower|limit|plus|minus|abma|\b(?:hi|lo|high|low)\b|[+±]/i;
-const SHORT_ROWS = { 2: ['name', 'callout'], 3: ['balloon', 'name', 'callout'] };
+const UPPER_OF = { min: 'max', minus: 'plus', lowerDeviation: 'plus' };
+const RIVAL_UNITS = { mm: ['in', 'thou'], in: ['mm'] };
+const FORM = /run-?\s?out|flatness|(?:round|straight|square)ness|ricity|arity|parallelism|\btir\b/i;
+const NO_LENGTH = /\b(?:angle|hardness|roughness|ra|weight|torque)(?: ?\(.*\))?$/i;
 
-const fail = (message) => {
-  throw new Error(message);
-};
-const filled = (cells) => cells.filter(Boolean).length;
-const inColumn = (label, read) => {
-  try {
-    return read();
-  } catch (error) {
-    return fail(words.inColumn(label, error.message));
-  }
-};
-
-function tableWith(text, delimiter) {
-  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
-  // An inch mark is no quote, so a cell that only looks quoted is read again as it stands.
-  const cells = errors.length
-    ? Papa.parse(text, { delimiter, newline: '\n', quoteChar: '\0' }).data
-    : data;
-  const rows = cells
-    .map((row, index) => ({ line: index + 1, cells: row.map((cell) => cell.trim()) }))
-    .filter((row) => filled(row.cells));
-  const header = rows.slice(0, TITLE_ROWS).findIndex((row) => columnsIn(row.cells));
-  return { rows, header };
+/** The unit of a row's size. Where only another column names one, it may not be the size's. */
+function unitOf(written, size, { columns }, usual) {
+  const own = written && (UNIT_NAMES.get(plainName(written)) ?? written);
+  const other = UNIT_NAMES.get(UNIT_MARK.exec(size?.text)?.[0].toLowerCase()) ?? size?.unit;
+  if (own && other && own !== other) refuse(words.disagree(written, other));
+  const unit = own ?? size?.unit ?? usual;
+  if (!UNITS.includes(unit)) refuse(calloutWords.unknownUnit(written ?? unit));
+  const rival = !own && !other && columns.find((each) => RIVAL_UNITS[unit].includes(each.unit));
+  return rival ? refuse(words.whichUnit(nameOf(rival)), 'columns') : unit;
 }
 
-function underHeader(heading, below) {
-  const columns = columnsIn(heading);
-  const unitIn = (cell) => (/^[-–]?$/.test(cell) ? '' : UNIT_NAMES.get(plainName(cell)));
-  const units = below[0]?.cells.map(unitIn);
-  const unitsRow = units && !units.includes(undefined);
-  if (unitsRow) columns.forEach((column, index) => (column.unit ||= units[index]));
-  const isFeature = ({ cells }) =>
-    String(cells) !== String(heading) && !/^(total|sum):?$/i.test(cells.find(Boolean));
-  return { columns, rows: below.slice(unitsRow ? 1 : 0).filter(isFeature) };
-}
-
-function findTable(text) {
-  const tables = DELIMITERS.filter((mark) => text.includes(mark)).map((d) => tableWith(text, d));
-  const { rows, header } =
-    tables.find((table) => table.header >= 0) ?? tables[0] ?? tableWith(text, '\t');
-  if (header >= 0) return underHeader(rows[header].cells, rows.slice(header + 1));
-  const width = rows.reduce((most, row) => Math.max(most, row.cells.findLastIndex(Boolean) + 1), 2);
-  return { columns: (SHORT_ROWS[width] ?? WITHOUT_HEADER).map((field) => ({ field })), rows };
-}
-
-const signed = (text, sign) => (/^[-−–+]/.test(text) ? text : sign + text);
-
-// A spreadsheet drops a plus sign. So a bare lower deviation could lie on either side, and only
-// a column headed "minus" says which.
-function fromDeviations({ callout, plus, minus, lowerDeviation, tolerance }) {
-  const lower = minus ? signed(minus, '-') : lowerDeviation;
-  if (plus && lower) return `${callout} ${signed(plus, '+')}/${lower}`;
-  if (plus || lower) fail(words.oneSided);
-  if (!tolerance) return callout;
-  return `${callout} ${/^[\d.,]+$/.test(tolerance) ? '±' : ''}${tolerance}`;
-}
-
-function calloutIn(row, options) {
-  const { callout, min, max } = row;
-  const written = callout && fromDeviations(row);
-  if (!min && !max) return written || fail(words.noRequirement);
-  const limits = [min && `${min} min`, max && `${max} max`].filter(Boolean).join(' ');
-  if (!written || (written === callout && /^[Øø⌀]?[\d.,]+$/.test(callout))) return limits;
-  const agree = sameLimits(readCallout(written, options), readCallout(limits, options));
-  return agree ? written : fail(words.bothForms);
-}
-
-function kindOf(text, { fit, diameter }) {
-  if (text) return KIND_NAMES.get(plainName(text)) ?? fail(words.kind(text));
-  if (!fit || !diameter) return 'other';
-  return /^[A-Z]/.test(fit) ? 'bore' : 'outside';
+function kindOf(text = '', { fit, diameter }) {
+  const ofFit = fit && (diameter || /dia/i.test(text)) && (/^[A-Z]/.test(fit) ? 'bore' : 'outside');
+  return KIND_NAMES.get(plainName(text)) ?? (ofFit || 'other');
 }
 
 function countOf(text, field) {
   const count = text ? Number(/^(\d+)(?:[.,]0+)?$/.exec(text)?.[1]) : 1;
   if (count >= 1 && count <= PLAN_LIMITS[field]) return count;
-  return fail(words.count(words[field], text, PLAN_LIMITS[field]));
+  return refuse(words.count(words[field], text, PLAN_LIMITS[field]));
 }
 
-const unitOf = (text) => UNIT_NAMES.get(plainName(text)) ?? fail(calloutWords.unknownUnit(text));
+function inColumn(label, read) {
+  try {
+    return read();
+  } catch (error) {
+    return refuse(words.inColumn(label, error.message));
+  }
+}
 
-function featureIn(cells, columns, defaults) {
-  if (filled(cells.slice(columns.length))) fail(words.extraCells);
-  const row = Object.fromEntries(
-    columns.map((column, index) => [column.field, cells[index] ?? '']),
-  );
-  const headed = (...fields) => columns.find((c) => fields.includes(c.field) && c.unit)?.unit;
-  const unit = row.unit ? unitOf(row.unit) : (headed('callout', 'min', 'max') ?? defaults.unit);
-  const options = { ...defaults, unit };
+const atMost = (text, most) => (text?.length > most ? refuse(words.longCell(text, most)) : text);
 
-  const name = row.name.replace(/\s+/g, ' ') || fail(words.noName);
-  if (name.length > LIMITS.shortText) fail(words.longCell(name, LIMITS.shortText));
-  if (row.balloon?.length > PLAN_LIMITS.balloon)
-    fail(words.longCell(row.balloon, PLAN_LIMITS.balloon));
-  const callout = calloutIn(row, options);
+function limitCells(all, rules) {
+  // One tolerance may stand in a cell merged across both columns.
+  const merged = all('plus').filter(({ text }) => text.startsWith('±'));
+  const cellsOf = (lower) => [
+    all(lower)[0],
+    merged.length && lower !== 'min' ? undefined : all(UPPER_OF[lower])[0],
+  ];
+  const lowers = ['min', all('lowerDeviation').length ? 'lowerDeviation' : 'minus'];
+  const pairs = lowers
+    .map((role) => ({ cells: cellsOf(role), headedAsLimits: role === 'min', rules: rules[role] }))
+    .filter(({ cells }) => cells.some(Boolean));
+  return { sizes: all('callout'), tolerances: [...all('tolerance'), ...merged], pairs };
+}
+
+function featureIn({ cells }, number, { layout, read, rules, given }) {
+  const { columns } = layout;
+  const last = columns.findLastIndex(({ heading, role, chosen }) => heading || role || chosen);
+  const mayBeSplit = layout.separator === ',' || !layout.headerLine;
+  if (mayBeSplit && filled(cells.slice(last + 1)).length) refuse(words.extraCells, 'columns');
+  const all = (role) => read(cells, role);
+  const text = (role) => all(role)[0]?.text;
+  const balloon = atMost(text('balloon'), PLAN_LIMITS.balloon) ?? null;
+  const unnamed = withRole(columns, 'name').length ? null : words.unnamed(balloon ?? number);
+  const name = atMost(text('name') ?? unnamed ?? refuse(words.noName), LIMITS.shortText);
+
+  const unit = unitOf(text('unit'), SIZE_ROLES.flatMap(all)[0], layout, given.unit);
+  const options = { unit, generalTolerance: given.generalTolerance, decimalMark: ',' };
+  const noLength = [name, text('kind')].find((each) => NO_LENGTH.test(each));
+  if (noLength) refuse(words.noLength(noLength));
+  const isForm = FORM.test(`${name} ${text('kind')}`);
+  const callout = calloutOf({ ...limitCells(all, rules), isForm }, options);
   const requirement = readCallout(callout, options);
-  // A tolerance under a heading that is not known must not give way to the general class.
-  const unread = columns.find(
-    ({ field, heading }, at) => !field && LIMIT_WORDS.test(heading) && /\d/.test(cells[at]),
-  );
-  if (requirement.generalClass && unread) fail(words.unreadColumn(unread.heading));
-  const finishUnit = headed('finish') ?? requirement.unit;
+  if (isForm && requirement.lower?.gt(0)) refuse(words.formWithoutMax);
+  refuseUnread(cells, layout, requirement, callout);
+
+  const [[finish], [allowance]] = [all('finish'), all('allowance')];
+  const inOwnUnit = { ...options, unit: requirement.unit };
   const finishCallout =
-    row.finish && finishUnit !== requirement.unit ? `${row.finish} ${finishUnit}` : row.finish;
-  if (finishCallout)
-    inColumn(words.finish, () =>
-      readCallout(finishCallout, { ...options, unit: requirement.unit }),
-    );
-  const allowance = () =>
-    readAllowance(row.allowance, headed('allowance') ?? requirement.unit, options.decimalMark);
+    finish?.unit && finish.unit !== requirement.unit
+      ? `${finish.text} ${finish.unit}`
+      : finish?.text;
+  if (finish) inColumn(words.finish, () => readCallout(finishCallout, inOwnUnit));
+  const allowanceMm = () => readAllowance(allowance.text, allowance.unit ?? requirement.unit, ',');
+  const withComma = unclearIn(`${callout} ${finishCallout}`).some((each) => markIn(each) === ',');
   return {
-    balloon: row.balloon || null,
-    name,
-    kind: kindOf(row.kind, requirement),
-    callout,
-    ...options,
-    stations: countOf(row.stations, 'stations'),
-    directions: countOf(row.directions, 'directions'),
-    finishCallout: finishCallout || null,
-    allowanceMm: row.allowance ? inColumn(words.allowance, allowance) : null,
+    ...{ balloon, name, kind: kindOf(text('kind'), requirement), callout, ...options },
+    decimalMark: withComma ? ',' : (given.decimalMark ?? '.'),
+    stations: countOf(text('stations'), 'stations'),
+    directions: countOf(text('directions'), 'directions'),
+    finishCallout: finishCallout ?? null,
+    allowanceMm: allowance ? inColumn(words.allowance, allowanceMm) : null,
   };
 }
 
-// Gives `{ line, feature }` or `{ line, text, problem }` for each row. Throws if none can be read.
-export function readPlanRows(
-  text,
-  { unit = 'mm', generalTolerance = null, decimalMark = '.' } = {},
-) {
-  if (text.length > PLAN_LIMITS.paste) fail(words.tooLong);
-  const { columns, rows } = findTable(text.replace(/\r\n?/g, '\n'));
-  if (!rows.length) fail(words.empty);
-  if (rows.length > PLAN_LIMITS.features) fail(words.tooMany(PLAN_LIMITS.features));
-  return rows.map(({ line, cells }) => {
+function readPlan(layout, { unit = 'mm', generalTolerance = null, decimalMark, minusSign } = {}) {
+  const { columns, body } = layout;
+  if (!body.length) refuse(words.empty);
+  if (body.length > PLAN_LIMITS.features) refuse(words.tooMany(PLAN_LIMITS.features));
+  if (!withRole(columns, ...SIZE_ROLES).length) refuse(words.noSizeColumn, 'columns');
+  // A minus tolerance and a lower deviation are two ways to write one thing.
+  const asOne = (each) => (each.role === 'minus' ? { ...each, role: 'lowerDeviation' } : each);
+  refuseRivals({ ...layout, columns: columns.map(asOne) }, ['name', 'callout', 'tolerance']);
+  const textIn = (row, ...roles) =>
+    filled(withRole(columns, ...roles).map(({ at }) => tidy(row?.cells[at])))[0];
+  const rules = Object.entries(UPPER_OF).map(([lower, upper]) => {
+    const pairs = body.map((row) => [textIn(row, lower), textIn(row, upper)]);
+    return [lower, minusSign ? [minusSign] : signRules(lower, pairs)];
+  });
+  const given = { unit, generalTolerance, decimalMark };
+  const sheet = {
+    layout,
+    given,
+    read: cellReader(layout, decimalMark),
+    rules: Object.fromEntries(rules),
+  };
+  // A tolerance in two lines may have been given two rows.
+  const runsOn = (row) =>
+    !textIn(row, 'name', 'balloon') && /^[-+]/.test(textIn(row, ...LIMIT_ROLES));
+  return body.map((row, at) => {
     try {
-      return { line, feature: featureIn(cells, columns, { unit, generalTolerance, decimalMark }) };
-    } catch (error) {
-      const shown = cells.filter(Boolean).join(' · ').slice(0, LIMITS.shortText);
-      return { line, text: shown, problem: error.message };
+      if (runsOn(body[at + 1])) refuse(words.runsOn);
+      return { line: row.line, feature: featureIn(row, at + 1, sheet) };
+    } catch ({ message, needs }) {
+      const text = filled(row.cells).join(' · ').slice(0, LIMITS.shortText);
+      return { line: row.line, text, problem: message, ...(needs && { needs }) };
     }
   });
 }
+
+const split = (text) =>
+  text.length > PLAN_LIMITS.paste ? refuse(words.tooLong) : planTable.split(text);
+
+export const planPaste = { name: 'plan', split, arrange: arrangePlan, read: readPlan };
+
+/**
+ * Gives `{ line, feature }` or `{ line, text, problem, needs }` for each row, and throws if none can
+ * be read. Options are `unit` and `generalTolerance`; the column step's `headerLine`, `columns` and
+ * `units`; and `decimalMark` and `minusSign`, which answer a row that `needs` them.
+ */
+export const readPlanRows = (text, options) => readPlan(arrangePlan(split(text), options), options);

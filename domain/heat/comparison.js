@@ -1,6 +1,7 @@
 // A cycle's figures beside what its procedure requires, and its batches in words.
 import { recordWords as words } from '../../locales/heatRecord.js';
 import { cutLines } from './cut.js';
+import { nameIn } from './paste.js';
 import { limitsOf } from './procedure.js';
 import { dayAndClockOf, figure, scaleOf } from './wording.js';
 
@@ -104,8 +105,8 @@ export function batchText({ readings, chart, unit = 'C', valueCount }, showTime)
     const read = channels.filter(({ values }) => values[0] !== null);
     return `${read.map(({ name, values }) => `${name} ${values[0]}`).join(' · ')} °${unit}`;
   }
-  const names = channels.map(({ name, heading }) =>
-    heading && heading !== name ? words.sameAs(name, heading) : name,
+  const names = channels.map(({ name, heading = name }) =>
+    [heading, nameIn(heading)].includes(name) ? name : words.sameAs(name, nameIn(heading)),
   );
   const span = words.readingsBetween(valueCount, showTime(times[0]), showTime(times.at(-1)));
   return `${span}: ${names.join(', ')}`;

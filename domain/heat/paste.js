@@ -1,21 +1,51 @@
 // Choosing channels and a span from a log that has been read, to make a batch of it.
+import { kindOfChannel } from './log/channelKinds.js';
+import { isCounter } from './log/sensors.js';
 import { MINUTE } from './units.js';
 
-const NOT_ON_THE_PART = /set ?p|\b(?:sp|sv|mv|no|ms)\b|output|index|serial|alarm|scan|record|^#/i;
 const MOST_GUESSED = 12;
+const UNIT_AFTER =
+  /[\s,_]*(?:[([][^)\]]{0,7}\b[cf][)\]]|[([]?(?:(?:Â?[°º]|deg) ?[cf]|[℃℉])[)\]]?)$/i;
+const THERMOCOUPLE = /(?<![a-z])(?:t\W?c|thermo ?couple)[\W_]*(\d+)(?![\d.a-z])/i;
 
-/** The channels to tick at first; none, where a guess could take in a set point. */
+const SAYS_NOTHING = /^(?:[a-ht]|pv ?\d*)$|column \d|value|reading|istwert/i;
+
+// A load's number stays the same, and a row's counts up.
+const isNumbering = ({ name, values }) =>
+  values?.length > 1 &&
+  (/^(?:job|load|part|roll)$/i.test(name)
+    ? values.every((value) => value === values[0])
+    : kindOfChannel(name) === 'unknown' && isCounter(values));
+
+/**
+ * The channels to tick at first: those headed as the part's. If none is, the ones most like
+ * temperatures, unless there are more of them than thermocouples.
+ */
 export function likelyChannels({ channels }, thermocoupleCount) {
-  const plausible = channels.filter(({ name }) => !NOT_ON_THE_PART.test(name));
-  const withUnit = plausible.filter(({ unit }) => unit);
-  const [likely, most] = withUnit.length
-    ? [withUnit, MOST_GUESSED]
-    : [plausible, thermocoupleCount];
-  return likely.length <= most ? likely.map(({ name }) => name) : [];
+  const ofKind = (kind) =>
+    channels.filter((each) => kindOfChannel(each.name) === kind && !isNumbering(each));
+  const [named, unknown] = [ofKind('part'), ofKind('unknown')];
+  const [withUnit, called] = [({ unit }) => unit, ({ name }) => /temp|°/i.test(name)];
+  const likely =
+    [
+      named,
+      unknown.filter(called),
+      unknown.filter(withUnit),
+      unknown.filter(({ name }) => SAYS_NOTHING.test(name)),
+    ].find((some) => some.length) ?? [];
+  const isSure = likely === named && named.every(({ name }) => THERMOCOUPLE.test(name));
+  const most = Math.max(likely === named ? MOST_GUESSED : 0, thermocoupleCount);
+  return isSure || likely.length <= most ? likely.map(({ name }) => name) : [];
 }
 
-/** Which thermocouple each heading is: as `picked`, else its namesake, else the next one free. */
-export function assignNames(headings, thermocouples, picked) {
+/** A heading as a thermocouple's name: "T/C 03 (°C)" is TC3, and "Top, °F" is Top. */
+export function nameIn(heading) {
+  const number = kindOfChannel(heading) === 'part' && THERMOCOUPLE.exec(heading)?.[1];
+  return number ? `TC${Number(number)}` : heading.replace(UNIT_AFTER, '') || heading;
+}
+
+/** Which thermocouple each heading is: as `picked`, or else the one that it names, though it be new. */
+export function assignNames(headings, thermocouples, picked = new Map()) {
   const names = new Map();
   const give = (choose) => {
     for (const heading of headings.filter((each) => !names.has(each))) {
@@ -23,11 +53,10 @@ export function assignNames(headings, thermocouples, picked) {
       if (name && ![...names.values()].includes(name)) names.set(heading, name);
     }
   };
+  const known = (name) => thermocouples.find((each) => each.toLowerCase() === name.toLowerCase());
   give((heading) => picked.get(heading));
-  give((heading) =>
-    thermocouples.find((name) => heading.split(/[\s([]/)[0] === name || heading === name),
-  );
-  give(() => thermocouples.find((name) => ![...names.values()].includes(name)));
+  give(known);
+  give((heading) => known(nameIn(heading)) ?? nameIn(heading));
   give((heading) => heading);
   give((heading) => `${heading} (${names.size + 1})`);
   return names;

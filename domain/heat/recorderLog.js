@@ -1,36 +1,11 @@
 // Reads text pasted from a temperature recorder's export or a spreadsheet, of any make.
+import { pasteWords } from '../../locales/paste.js';
 import { logWords } from '../../locales/recorderLog.js';
-import { uniqueNames } from './log/headings.js';
-import { cellsOf, findLayout, findTables } from './log/layout.js';
-import { LogError } from './log/logError.js';
+import { refuse } from '../paste/pasteError.js';
+import { arrangeLog, splitLog } from './log/arrange.js';
 import { LOG_LIMITS as MOST } from './log/logLimits.js';
-import { readTable } from './log/table.js';
+import { tracesOf } from './log/traces.js';
 import { DAY } from './units.js';
-
-function linesOf(text) {
-  if (text.length > MOST.characters) throw new LogError(logWords.tooLong);
-  const lines = [];
-  text.split(/\r\n|\r|\n/).forEach((content, index) => {
-    if (content.length > MOST.lineLength) throw new LogError(logWords.tooWide(index + 1));
-    if (!/[^\s,;"|]/.test(content)) return;
-    if (lines.length > MOST.rows + MOST.titleLines)
-      throw new LogError(logWords.tooManyRows(MOST.rows));
-    lines.push({ line: index + 1, text: content });
-  });
-  if (!lines.length) throw new LogError(logWords.empty);
-  return lines;
-}
-
-function withCells(lines, separator) {
-  let cellCount = 0;
-  return lines.map(({ line, text }) => {
-    const cells = cellsOf(text, separator);
-    cellCount += cells.length;
-    if (cells.length > MOST.columns) throw new LogError(logWords.tooWide(line));
-    if (cellCount > MOST.cells) throw new LogError(logWords.tooManyCells);
-    return { line, cells };
-  });
-}
 
 /** Of readings that share a time, the one that moved most is kept, so a spike or a dip survives. */
 function laidOut(values, order, slots, length) {
@@ -51,19 +26,21 @@ function laidOut(values, order, slots, length) {
 function onOneTimeLine(traces) {
   const times = [...new Set(traces.flatMap(({ instants }) => instants))].sort((a, b) => a - b);
   const named = traces.flatMap(({ channels }) => channels);
-  if (times.length * named.length > MOST.cells) throw new LogError(logWords.tooManyCells);
+  if (times.length * named.length > MOST.cells) refuse(logWords.tooManyCells);
   const slotOf = new Map(times.map((time, slot) => [time, slot]));
   const laid = traces.flatMap(({ instants, channels }) => {
     const slots = instants.map((instant) => slotOf.get(instant));
     const order = [...slots.keys()].sort((a, b) => slots[a] - slots[b]);
     return channels.map(({ values }) => laidOut(values, order, slots, times.length));
   });
-  const channels = uniqueNames(named).map((name, at) => ({
-    name,
-    unit: named[at].unit,
-    values: laid[at],
-  }));
-  return { times, channels };
+  const taken = new Set();
+  const channels = named.map(({ name: own, column, unit }, at) => {
+    let name = own;
+    while (taken.has(name)) name = `${name} (${pasteWords.column(column + 1)})`;
+    taken.add(name);
+    return { name, unit, values: laid[at] };
+  });
+  return { times, channels, sources: named.map(({ column }) => column) };
 }
 
 /** Undated clocks all count from the start date, though one may begin just past midnight. */
@@ -77,21 +54,36 @@ function startedTogether(traces) {
   );
 }
 
+function readLog(layout, options) {
+  const { parts, rows, columns, body } = layout;
+  if (!parts.some(({ data }) => data.length)) {
+    const { line, cells } = rows[rows.length >> 1];
+    refuse(logWords.noTime(line, cells.join(' ').trim().slice(0, 60)), 'columns');
+  }
+  const clocks = parts.map(({ clock }) => clock);
+  const isIdle = ({ owns }) =>
+    columns.every(({ at, role }) => !owns(at) || /time|elapsed/.test(role));
+  const isDated = ({ kind }) => kind !== 'clock' && kind !== 'elapsed';
+  if (
+    clocks.length > 1 &&
+    clocks.some((each) => isIdle(each) || isDated(each) !== isDated(clocks[0]))
+  )
+    refuse(logWords.oddTimeColumn(clocks[1].columns.at(-1) + 1), 'columns');
+  const traces = parts.flatMap((part) => tracesOf(part, layout, options));
+  if (!traces.length) refuse(logWords.noReadings(body[0].line), 'columns');
+  return onOneTimeLine(clocks[0].kind === 'clock' ? startedTogether(traces) : traces);
+}
+
+export const logPaste = { name: 'log', split: splitLog, arrange: arrangeLog, read: readLog };
+
 /**
- * Returns `{ times, channels: [{ name, unit, values }] }`, with ascending, distinct times and every
- * column that holds readings. Throws a LogError that names the line and the cause.
- * Options are `dateOrder` and `startDate`; for elapsed time `startAt`, `elapsedUnit` and `faceUnit`;
- * and `nearDate`, a hint that is never taken as the start.
+ * Returns `{ times, channels: [{ name, unit, values }], sources }`, with ascending, distinct times,
+ * every column that holds readings, and the column of each. Throws a PasteError that names the cause.
+ * Options are the column step's `headerLine`, `columns` and `units`; `decimalMark`, `dateOrder` and
+ * `startDate`; for elapsed time `startAt`, `elapsedUnit` and `faceUnit`; and `nearDate`, a hint that
+ * is never taken as the start.
  */
 export function parseRecorderLog(text, given) {
   const options = given ?? {};
-  const lines = linesOf(text);
-  const layout = findLayout(lines, options);
-  if (!layout) {
-    const { line, text: shown } = lines[Math.floor(lines.length / 2)];
-    throw new LogError(logWords.noTime(line, shown.trim().slice(0, 60)));
-  }
-  const rows = withCells(lines, layout.separator);
-  const traces = findTables(rows, layout).flatMap((table) => readTable(rows, table, options));
-  return onOneTimeLine(layout.kind === 'clock' ? startedTogether(traces) : traces);
+  return readLog(arrangeLog(splitLog(text), options), options);
 }

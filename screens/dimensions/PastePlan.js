@@ -13,66 +13,81 @@ import {
   SectionTitle,
   TextField,
 } from '../../components/kit/index.js';
-import { pasteInto } from '../../components/pasteInto.js';
+import { ColumnStep } from '../../components/paste/ColumnStep.js';
+import { pasteInto } from '../../components/paste/pasteInto.js';
+import { tried, useColumnStep } from '../../components/paste/useColumnStep.js';
 import { CALLOUT_OPTIONS } from '../../domain/dimensions/calloutFields.js';
-import { readPlanRows } from '../../domain/dimensions/planRows.js';
+import { SIZE_ROLES } from '../../domain/dimensions/planColumns.js';
+import { planPaste } from '../../domain/dimensions/planRows.js';
+import { requirementOf } from '../../domain/dimensions/requirement.js';
 import { planFeature } from '../../domain/entities/planFeature.js';
 import { useKeptState } from '../../hooks/useKeptState.js';
 import { useRecordDraft } from '../../hooks/useRecordDraft.js';
+import { minusSignQuestion, planRoles } from '../../locales/callouts.js';
 import { planWords as words } from '../../locales/measuring.js';
-import { deviceDecimalMark } from '../../utils/decimalMark.js';
+import { pasteQuestions } from '../../locales/paste.js';
 import { dimensionPath } from './paths.js';
 import { usePlanEdits } from './planEdits.js';
 import { WithSheet } from './WithSheet.js';
 
-function preview(text, options) {
-  try {
-    return { rows: text ? readPlanRows(text, options) : [] };
-  } catch (error) {
-    return { rows: [], problem: error.message };
-  }
-}
+const QUESTIONS = { decimalMark: pasteQuestions.decimalMark, minusSign: minusSignQuestion };
 
 function Paste({ job, header, draft }) {
-  const [{ text, options }, change] = useKeptState(draft, () => ({
+  const [{ text, options, chosen }, change] = useKeptState(draft, {
     text: '',
-    options: { unit: 'mm', generalTolerance: null, decimalMark: deviceDecimalMark() },
-  }));
+    options: { unit: 'mm', generalTolerance: null },
+  });
+  const step = useColumnStep(planPaste, text, chosen, (kept) => change({ chosen: kept }));
+  const { layout, choices } = step;
+  const { unit = options.unit, decimalMark, minusSign } = choices;
+  const { generalTolerance } = options;
+  const { value: rows = [], error = step.error } = useMemo(
+    () =>
+      tried(
+        () => layout && planPaste.read(layout, { unit, generalTolerance, decimalMark, minusSign }),
+      ),
+    [layout, unit, generalTolerance, decimalMark, minusSign],
+  );
   const setText = (typed) => change({ text: typed });
   const [busy, setBusy] = useState(false);
   const { addAll } = usePlanEdits(job.id);
-  const { rows, problem } = useMemo(() => preview(text, options), [text, options]);
   const good = rows.filter((row) => row.feature);
   const bad = rows.filter((row) => row.problem);
   const backTo = dimensionPath(job.id, 'plan');
 
   async function add() {
     setBusy(true);
-    if (
-      await addAll(
-        good.map((row) => row.feature),
-        draft.key,
-      )
-    )
-      goBack(backTo);
-    else setBusy(false);
+    const features = good.map((row) => row.feature);
+    if (!(await addAll(features, draft.key))) return setBusy(false);
+    await step.remember({ unit: choices.unit, minusSign });
+    return goBack(backTo);
   }
 
-  const option = (name, optional) => (
-    <ChoiceField
-      label={CALLOUT_OPTIONS[name].label}
-      options={CALLOUT_OPTIONS[name].options}
-      optional={optional}
-      value={options[name]}
-      onChange={(value) => change({ options: { ...options, [name]: value || null } })}
-    />
-  );
+  const withRole = (...roles) => layout?.columns.filter(({ role }) => roles.includes(role)) ?? [];
+  const sizeUnit = withRole(...SIZE_ROLES).find((column) => column.unit)?.unit;
+  // The rows' own cells may name their units, so only what they agree on is shown.
+  const [readIn, another] = new Set(good.map(({ feature }) => requirementOf(feature).unit));
+  const asUsed = (column) => ({
+    ...column,
+    unit: column.unit ?? (another ? null : (readIn ?? sizeUnit ?? unit)),
+  });
+  const question = (name) => {
+    const asking = bad.find(({ needs }) => needs === name);
+    if (!asking && !choices[name]) return null;
+    const onChange = (value) => step.choose({ [name]: value });
+    return (
+      <ChoiceField key={name} {...QUESTIONS[name]} value={choices[name]} onChange={onChange} />
+    );
+  };
+  const unanswered = bad.find(({ needs }) => QUESTIONS[needs]);
   const footer = (
     <>
-      <FieldMessage warning={bad.length > 0 && words.badRows(bad.length)} />
+      <FieldMessage
+        warning={unanswered?.problem ?? (bad.length > 0 && words.badRows(bad.length))}
+      />
       <Button
         title={words.addRows(good.length)}
-        disabled={good.length === 0}
+        disabled={good.length === 0 || Boolean(unanswered)}
         busy={busy}
         onPress={add}
       />
@@ -88,7 +103,7 @@ function Paste({ job, header, draft }) {
         autoCapitalize="none"
         autoCorrect={false}
         inputStyle={{ maxHeight: 140, fontSize: 14 }}
-        error={problem}
+        error={error?.needs ? undefined : error?.message}
         hint={text ? undefined : words.columns}
       />
       {!text && (
@@ -99,17 +114,36 @@ function Paste({ job, header, draft }) {
           onPress={() => pasteInto(setText)}
         />
       )}
-      {bad.map((row) => (
-        <Notice
-          key={row.line}
-          tone="danger"
-          title={`${words.row(row.line)}: ${row.text}`}
-          message={row.problem}
+      {error?.needs && <Notice tone="warning" message={error.message} />}
+      <ColumnStep step={step} roles={planRoles} asUsed={asUsed} />
+      {Object.keys(QUESTIONS).map(question)}
+      {bad
+        .filter(({ needs }) => !QUESTIONS[needs])
+        .map((row) => (
+          <Notice
+            key={row.line}
+            tone={row.needs ? 'warning' : 'danger'}
+            title={`${words.row(row.line)}: ${row.text}`}
+            message={row.problem}
+          />
+        ))}
+      {layout && !sizeUnit && (
+        <ChoiceField
+          label={CALLOUT_OPTIONS.unit.label}
+          options={CALLOUT_OPTIONS.unit.options}
+          value={unit}
+          onChange={(value) => step.choose({ unit: value })}
         />
-      ))}
-      {option('unit')}
-      {option('generalTolerance', true)}
-      {/\d,\d{3}/.test(text) && option('decimalMark')}
+      )}
+      {layout && (
+        <ChoiceField
+          optional
+          label={CALLOUT_OPTIONS.generalTolerance.label}
+          options={CALLOUT_OPTIONS.generalTolerance.options}
+          value={generalTolerance}
+          onChange={(value) => change({ options: { ...options, generalTolerance: value || null } })}
+        />
+      )}
       {good.length > 0 && <SectionTitle>{words.preview}</SectionTitle>}
       {good.map((row) => (
         <Card key={row.line}>

@@ -1,7 +1,6 @@
 // Chooses the channels, the unit and the span of a pasted log, over a preview of its curve.
 import { useMemo } from 'react';
 import {
-  askToChoose,
   Button,
   Card,
   ChoiceField,
@@ -16,98 +15,118 @@ import {
   TickRow,
   ToggleRow,
 } from '../../components/kit/index.js';
+import { ColumnStep } from '../../components/paste/ColumnStep.js';
 import { entityNamed } from '../../domain/entities/index.js';
 import { valueCountOf } from '../../domain/heat/batchShapes.js';
 import { batchInto, editOfLoad } from '../../domain/heat/changes.js';
+import { cutOf } from '../../domain/heat/cut.js';
 import { judgeCycle } from '../../domain/heat/cycle.js';
-import { logOfBatches, thermocouplesOf } from '../../domain/heat/loadLog.js';
-import { assignNames, likelyChannels, likelySpan, readingsFrom } from '../../domain/heat/paste.js';
+import { lastingChoices } from '../../domain/heat/filing.js';
+import { logOfBatches } from '../../domain/heat/loadLog.js';
+import { assignNames, likelySpan, readingsFrom } from '../../domain/heat/paste.js';
 import { figure } from '../../domain/heat/wording.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { heatWords as words } from '../../locales/heat.js';
+import { filingWords, logRoles } from '../../locales/recorderLog.js';
+import { askForName, askIfOnThePart, askToFile } from './askToFile.js';
 import { isWithin } from './clockCheck.js';
 import { Curve } from './Curve.js';
+import { CutNotice, withCutReason } from './LogCut.js';
+import { useChannels } from './useChannels.js';
 
 const UNIT = entityNamed('heatBatch').fields.unit;
 const iso = (time) => new Date(time).toISOString();
 
 function rangeOf({ values, unit }) {
-  const extreme = (pick) =>
-    figure(values.reduce((a, b) => (a === null || b === null ? (a ?? b) : pick(a, b))));
-  return words.range(extreme(Math.min), extreme(Math.max), unit);
+  const read = values.filter((value) => value !== null);
+  const extreme = (pick) => figure(read.reduce((a, b) => pick(a, b)));
+  const range = words.range(extreme(Math.min), extreme(Math.max), unit);
+  return read.length < values.length
+    ? `${range} · ${filingWords.blanks(values.length - read.length)}`
+    : range;
 }
 
-export function LogPreview({ cycle, log, top, draft, choices, onChoose }) {
-  const { load, batches, frame } = cycle;
-  const thermocouples = useMemo(() => thermocouplesOf(load, batches), [load, batches]);
-  const likely = useMemo(
-    () => ({
-      ticked: likelyChannels(log, thermocouples.length),
-      span: likelySpan(log, load),
-      picked: [],
-    }),
-    [log, load, thermocouples],
-  );
-  const { ticked = likely.ticked, span = likely.span, picked = likely.picked } = choices;
-  const { unit: pickedUnit, moving = false } = choices;
-  const { attempt, busy, error } = useAttempt();
+function batchOf(log, names, span, unit) {
+  const readings = readingsFrom(log, names, span);
+  return { kind: 'pasted', unit, readings, cut: cutOf(log, names, readings) };
+}
 
-  const units = new Set(
-    log.channels.filter(({ name, unit }) => unit && ticked.includes(name)).map(({ unit }) => unit),
-  );
-  const unit = pickedUnit ?? [...units][0] ?? load.unit;
+export function LogPreview({ cycle, log, top, draft, step, choices, onChoose, onSaved }) {
+  const { load, frame } = cycle;
+  const channels = useChannels(log, cycle, step.choices, choices);
+  const { names, unit, thermocouples, picked, passedOver } = channels;
+  const { ticks } = step.choices;
+  const { moving = false } = choices;
+  const span = useMemo(() => choices.span ?? likelySpan(log, load), [choices.span, log, load]);
+  const { attempt, busy, error } = useAttempt();
   const ranges = useMemo(() => log.channels.map(rangeOf), [log]);
-  const { names, readings, count, drawn } = useMemo(() => {
-    const assigned = assignNames(ticked, thermocouples, new Map(picked));
-    const chosen = readingsFrom(log, assigned, span);
+  const { batch, count, drawn } = useMemo(() => {
+    const kept = batchOf(log, channels.names, span, channels.unit);
     const shown = logOfBatches(
-      [{ readings: chosen, unit }],
-      chosen.channels.map(({ name }) => name),
+      [kept],
+      kept.readings.channels.map(({ name }) => name),
     );
     // A part of the readings has no verdict of its own.
     const judged = { ...judgeCycle(shown, load.procedure), deviations: [] };
-    return {
-      names: assigned,
-      readings: chosen,
-      count: valueCountOf(chosen),
-      drawn: { log: shown, judged },
-    };
-  }, [log, ticked, thermocouples, picked, span, unit, load.procedure]);
+    return { batch: kept, count: valueCountOf(kept.readings), drawn: { log: shown, judged } };
+  }, [log, channels, span, load.procedure]);
 
-  const [first, last] = [readings.times[0], readings.times.at(-1)];
+  const ticked = log.channels.map(({ name }) => name).filter((name) => names.has(name));
+  const [first, last] = [batch.readings.times[0], batch.readings.times.at(-1)];
   const outside = count > 0 && !(isWithin(first, load) && isWithin(last, load));
   const problem =
     (ticked.length === 0 && words.chooseChannel) ||
-    (units.size > 1 && words.mixedUnits) ||
+    (channels.mixedUnits && words.mixedUnits) ||
     (count === 0 && words.emptySpan);
 
+  const withPicks = (pairs) => [
+    ...picked.filter(
+      (old) => !pairs.some(([heading, name]) => old[0] === heading || old[1] === name),
+    ),
+    ...pairs,
+  ];
   async function rename(heading) {
-    const options = [...new Set([...thermocouples, heading])].map((name) => ({
-      value: name,
-      label: name,
-      detail: thermocouples.includes(name) ? undefined : words.newThermocouple,
-    }));
-    const name = await askToChoose({
-      title: words.countsAs(heading),
-      options,
-      selected: names.get(heading),
-    });
-    if (!name) return;
-    const others = picked.filter((pair) => pair[0] !== heading && pair[1] !== name);
-    onChoose({ picked: [...others, [heading, name]] });
+    const name = await askForName(heading, names.get(heading), thermocouples);
+    if (name) step.choose({ picked: withPicks([[heading, name]]) });
   }
 
   async function store() {
     if (!(await cycle.mayChange())) return;
+    const wereOn = passedOver.length > 0 && (await askIfOnThePart(passedOver));
+    if (wereOn === null) return;
+    const told = { ...ticks, ...Object.fromEntries(passedOver.map((name) => [name, wereOn])) };
+    // More channels change the curve, which should be seen before they are added.
+    if (wereOn) return step.choose({ ticks: told });
+    const pairs = await askToFile(batch, channels, cycle);
+    if (!pairs) return;
+    const filed = assignNames(ticked, thermocouples, new Map([...names, ...pairs]));
+    const saved = await withCutReason(batchOf(log, filed, span, unit), load.procedure);
+    if (!saved) return;
     const times = editOfLoad(load, { startAt: iso(first), endAt: load.endAt && iso(last) });
-    await draft.saveAll([
-      batchInto(load.id, { kind: 'pasted', unit, readings }),
-      ...(outside && moving ? [times] : []),
-    ]);
+    await draft.saveAll([batchInto(load.id, saved), ...(outside && moving ? [times] : [])]);
+    await onSaved();
+    const lasting = lastingChoices(
+      { ...step.choices, ticks: told, picked: withPicks(pairs) },
+      step.layout,
+    );
+    await step.remember({ ...lasting, unit: step.choices.unit });
     showToast(words.readingsSaved);
     goBack(frame.backTo);
   }
 
+  const namesIn = (at) =>
+    log.channels.filter((_, n) => log.sources[n] === at).map(({ name }) => name);
+  const asUsed = (column) =>
+    column.role === 'reading'
+      ? {
+          ...column,
+          role: namesIn(column.at).some((name) => names.has(name)) ? 'reading' : null,
+          unit: column.unit ?? unit,
+        }
+      : column;
+  const untouched = (at) => ({
+    ticks: { ...ticks, ...Object.fromEntries(namesIn(at).map((name) => [name, undefined])) },
+  });
   const edge = (name) => ({
     label: words[name],
     value: iso(span[name]),
@@ -128,6 +147,7 @@ export function LogPreview({ cycle, log, top, draft, choices, onChoose }) {
     <Screen {...frame} footer={footer}>
       {top}
       {count > 0 && <Curve drawn={drawn} procedure={load.procedure} unit={unit} />}
+      {count > 0 && <CutNotice batch={batch} procedure={load.procedure} />}
       {outside && (
         <>
           <Notice tone="warning" message={words.spanOutside} />
@@ -140,6 +160,7 @@ export function LogPreview({ cycle, log, top, draft, choices, onChoose }) {
           </Card>
         </>
       )}
+      <ColumnStep {...{ step, asUsed }} roles={logRoles} alsoOnRole={untouched} />
       <Group title={words.channels} footnote={words.channelsHelp}>
         {log.channels.map(({ name }, index) => (
           <TickRow
@@ -147,9 +168,7 @@ export function LogPreview({ cycle, log, top, draft, choices, onChoose }) {
             title={name}
             detail={ranges[index]}
             value={names.has(name)}
-            onChange={(on) =>
-              onChoose({ ticked: on ? [...ticked, name] : ticked.filter((each) => each !== name) })
-            }
+            onChange={(on) => step.choose({ ticks: { ...ticks, [name]: on } })}
           />
         ))}
       </Group>
@@ -160,17 +179,22 @@ export function LogPreview({ cycle, log, top, draft, choices, onChoose }) {
               key={heading}
               title={words.countsAs(heading)}
               value={names.get(heading)}
+              detail={
+                thermocouples.includes(names.get(heading)) ? undefined : words.newThermocouple
+              }
               onPress={() => rename(heading)}
             />
           ))}
         </Group>
       )}
-      <ChoiceField
-        label={UNIT.label}
-        options={UNIT.options}
-        value={unit}
-        onChange={(chosen) => onChoose({ unit: chosen })}
-      />
+      {channels.lacksUnit && (
+        <ChoiceField
+          label={UNIT.label}
+          options={UNIT.options}
+          value={step.choices.unit ?? unit}
+          onChange={(chosen) => step.choose({ unit: chosen })}
+        />
+      )}
       <InstantField {...edge('from')} />
       <InstantField {...edge('to')} />
     </Screen>

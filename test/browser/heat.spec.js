@@ -125,6 +125,7 @@ test('a pasted log draws its curve, and the record prints offline with text kept
   await expect(phone.getByTestId('trace')).toHaveCount(2);
   await phone.shots('heat-paste');
   await phone.press('Add 2,042 readings');
+  await phone.press('Count as TC2');
   await phone.press('Finish');
   await phone.press('Finish cycle');
   await expect(phone.control('Passed', 'heading')).toBeVisible();
@@ -164,6 +165,7 @@ test('a real export is read and drawn', async ({ shop, openPhone }) => {
   await phone.press('Move the cycle to these times', 'switch');
   await phone.shots('heat-real');
   await phone.press('Add 3,132 readings');
+  await phone.press('Count as TC1');
   await expect(phone.control('Log a round')).toBeVisible();
   await expect(phone.getByTestId('trace')).toHaveCount(1);
   await expect(phone.text('Highest reading 307.9 °C')).toBeVisible();

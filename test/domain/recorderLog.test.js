@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { format } from 'date-fns';
 import fc from 'fast-check';
-import { LogError } from '../../domain/heat/log/logError.js';
+import { PasteError } from '../../domain/paste/pasteError.js';
 import { parseRecorderLog } from '../../domain/heat/recorderLog.js';
 import { recorderText } from '../support/cycles.js';
 import { read } from '../support/recorderLogs.js';
@@ -291,7 +291,7 @@ test('a damaged log is read into a sound shape, or refused in words', () => {
     try {
       log = parseRecorderLog(text, options);
     } catch (error) {
-      return assert.ok(error instanceof LogError, error);
+      return assert.ok(error instanceof PasteError, error);
     }
     assert.ok(log.times.every((time, at) => Number.isFinite(time) && !(time <= log.times[at - 1])));
     assert.equal(new Set(log.channels.map(({ name }) => name)).size, log.channels.length);

@@ -120,6 +120,7 @@ test('a pasted log asks for the date order, and a paper chart is marked as such'
   await tap('Paste from clipboard');
   await tap('Day first', 'radio');
   await tap('Add 4 readings');
+  await tap('Count as TC1, TC2');
   await screen.findByText('Readings added');
   const [{ unit, names }] = (await onServer()).batches;
   expect([unit, names]).toEqual(['F', ['TC1', 'TC2']]);
@@ -146,6 +147,7 @@ test('a log timed from zero asks for its start, and the paste survives a restart
   await tap('°F', 'radio');
   await restartApp({ at: pathname() });
   await tap('Add 2 readings');
+  await tap('Count as TC1');
   await screen.findByText('Readings added');
   const { startAt, batches } = await onServer();
   expect(batches).toMatchObject([{ unit: 'F', readings: { channels: [{ values: [21, 210] }] } }]);

@@ -1,8 +1,8 @@
 // Logs timed from their own start: in seconds, minutes or hours, or on a stopwatch's face.
 import { logWords } from '../../../locales/recorderLog.js';
+import { refuse } from '../../paste/pasteError.js';
 import { DAY, HOUR, MINUTE } from '../units.js';
 import { numberIn } from './cells.js';
-import { LogError } from './logError.js';
 
 const UNIT_MS = { ms: 1, s: 1000, min: MINUTE, h: HOUR };
 const MOST_DAYS = 366;
@@ -17,7 +17,7 @@ const UNIT_WORDS = Object.entries({
 });
 const unitNamed = (text) => UNIT_WORDS.find(([, words]) => words.test(text))?.[0];
 const ELAPSED = /elapsed|duration|run ?_?time|stopwatch|timer|relative|laufzeit|dauer/i;
-const TIME = /time|zeit|temps\b|tiempo|^t(?![a-z\d])/i;
+const TIME = /time|zeit|temps\b|tiempo|^t(?: ?[([/]|$)(?! ?[°cf])/i;
 const UNIT_ALONE = /^[([]?(?:[hms:]+|m?secs?|seconds|mins?|minutes|millis|hrs?|hours?)[)\]]?$/i;
 const MINUTES_FACE = /(?<!h:|h:m)m+:ss/i;
 export const COUNTDOWN = /remain|left|rest/i;
@@ -26,14 +26,14 @@ const FACE = /^(?:(\d+):)?(\d+):([0-5]\d(?:[.,]\d+)?)$/;
 const SUFFIXED = /^([\d.,]+) ?([a-z]+)$/i;
 
 /** `{ count, unit }`. On a face with one colon, the first number is counted and has no unit. */
-export function durationIn(cell = '', commaGroups = false) {
+export function durationIn(cell = '') {
   const [, hours, whole, sixtieths] = FACE.exec(cell) ?? [];
   if (whole) {
     const count = Number(whole) + numberIn(sixtieths) / 60;
     return hours ? { count: hours * 60 + count, unit: 'min', face: true } : { count, face: true };
   }
   const [, digits = cell, suffix] = SUFFIXED.exec(cell) ?? [];
-  const [count, unit] = [numberIn(digits, commaGroups), suffix && unitNamed(suffix)];
+  const [count, unit] = [numberIn(digits), suffix && unitNamed(suffix)];
   return Number.isNaN(count) || (suffix && !unit) ? null : { count, unit };
 }
 
@@ -50,47 +50,45 @@ export function headingOver(top, column) {
 
 export const saysElapsed = (heading) => ELAPSED.test(heading) || MINUTES_FACE.test(heading);
 
-/** The layout in which `column` counts the time from the log's start, or null. */
-export function elapsedLayout(rows, top, column) {
-  const heading = headingOver(top, column);
-  const durationsIn = (list) => list.map((cells) => durationIn(cells[column])).filter(Boolean);
-  const found = durationsIn(rows);
+/** The unit that a heading gives its column's count, or the first number on its stopwatch's face. */
+export function elapsedUnitIn(heading, face) {
+  if (!face) return unitNamed(heading);
+  return MINUTES_FACE.test(heading) ? 'min' : /h:m/i.test(heading) ? 'h' : undefined;
+}
+
+/** Whether `cells` count the time from the log's start. Some may as well be a clock from midnight. */
+export function countsTime(cells, heading, mayBeUnnamed) {
+  const found = cells.map((cell) => durationIn(cell)).filter(Boolean);
   const counts = found.map(({ count }) => count);
-  if (new Set(counts).size < 2 || COUNTDOWN.test(heading)) return null;
-  const { face, unit: own } = found[0];
+  const [first, second] = new Set(counts);
+  if (second === undefined || COUNTDOWN.test(heading)) return false;
+  const { face, unit } = found[0];
+  if (face) {
+    // A stopwatch's first row is at zero or one step in. A clock on the wall never passes 24 hours.
+    if (saysElapsed(heading) || found.some((each) => each.count > (each.unit ? 24 * 60 : 24)))
+      return true;
+    return first <= second - first && first < (unit ? 60 : 1) && 'orClock';
+  }
   const steps = counts.slice(1).map((count, before) => count - counts[before]);
   const mostly = (sign) => steps.filter((step) => step * sign >= 0).length >= steps.length * MOSTLY;
-  const [first, second = Infinity] = new Set(durationsIn(top).map(({ count }) => count));
-  // A stopwatch's first row is at zero or one step in. A clock on the wall never passes 24 hours.
-  const looksIt = face
-    ? (first <= second - first && first < (own ? 60 : 1)) ||
-      found.some(({ count, unit }) => count > (unit ? 24 * 60 : 24))
-    : (own || (first === 0 && column === 0 && !heading)) && mostly(1);
-  const named = saysElapsed(heading) || (!face && (TIME.test(heading) || UNIT_ALONE.test(heading)));
-  if (!looksIt && !(named && (face || mostly(1) || mostly(-1)))) return null;
-  const faceUnit = MINUTES_FACE.test(heading) ? 'min' : /h:m/i.test(heading) ? 'h' : undefined;
-  return {
-    kind: 'elapsed',
-    columns: [column],
-    rowCount: found.length,
-    unit: face ? faceUnit : unitNamed(heading),
-    // With nothing but its first row to go by, it may be a clock that began at midnight.
-    mayBeClock: face && !named && found.every(({ count, unit }) => count < (unit ? 24 * 60 : 24)),
-  };
+  const named = saysElapsed(heading) || TIME.test(heading) || UNIT_ALONE.test(heading);
+  return named
+    ? mostly(1) || mostly(-1)
+    : mostly(1) && Boolean(unit || (mayBeUnnamed && first === 0));
 }
 
 /** Milliseconds from the start for each row. A unit that the log does not state is asked for. */
-export function elapsedOf(rows, layout, { elapsedUnit, faceUnit }) {
+export function elapsedOf(rows, clock, { elapsedUnit, faceUnit }) {
   const mixed = rows.some(({ time }) => time.face && time.unit);
   return rows.map(({ line, time, written }) => {
     const answer = time.face ? (mixed ? 'min' : faceUnit) : elapsedUnit;
-    const ms = Math.round(time.count * UNIT_MS[time.unit ?? layout.unit ?? answer]);
+    const ms = Math.round(time.count * UNIT_MS[time.unit ?? clock.unit ?? answer]);
     if (Number.isNaN(ms)) {
       const shown = rows.find((row) => row.time.count && !row.time.unit) ?? rows[0];
       const needs = time.face ? 'faceUnit' : 'elapsedUnit';
-      throw new LogError(logWords.needs[needs](shown.line, shown.written()), needs);
+      refuse(logWords.needs[needs](shown.line, shown.written()), needs);
     }
-    if (Math.abs(ms) > MOST_DAYS * DAY) throw new LogError(logWords.overAYear(line, written()));
+    if (Math.abs(ms) > MOST_DAYS * DAY) refuse(logWords.overAYear(line, written()));
     return ms;
   });
 }
@@ -105,10 +103,10 @@ export function countFromStart(rows, elapsed, startAt) {
       const usual = elapsed[at - 1] - elapsed[at - 2];
       const step = ms + DAY - elapsed[at - 1];
       if (rows[at].time.face && step > 0 && step <= 2 * usual) days += 1;
-      else throw new LogError(logWords.restarts(rows[at].line, rows[at].written()));
+      else refuse(logWords.restarts(rows[at].line, rows[at].written()));
     }
     return start + days * DAY + ms;
   });
-  if (Number.isNaN(start)) throw new LogError(logWords.needs.startAt(rows[0].line), 'startAt');
+  if (Number.isNaN(start)) refuse(logWords.needs.startAt(rows[0].line), 'startAt');
   return counted;
 }

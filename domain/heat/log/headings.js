@@ -1,37 +1,11 @@
 // Names a log's columns, and finds their units, from the lines above the readings.
-import { logWords } from '../../../locales/recorderLog.js';
+import { unmerged } from '../../paste/columns.js';
+import { filled } from '../../paste/table.js';
 import { isNumber, isWord, unitAlone, unitIn } from './cells.js';
+import { isOffThePart, isOtherUnit, kindOfChannel } from './channelKinds.js';
 
 const LONGEST_NAME = 60;
 export const TIME_HEADING = /time|dat[eu]|zeit|heure|hora|elapsed/i;
-
-function namesOf(headings, columns) {
-  const cellsIn = (row) => columns.map((column) => (row[column] ?? '').slice(0, LONGEST_NAME));
-  const rows = headings.map(cellsIn);
-  // The heading that tells most columns apart; words beat numbers, and the nearest line wins a tie.
-  const score = (cells) =>
-    new Set(cells.filter(Boolean)).size + (cells.some((cell) => /[a-z]/i.test(cell)) ? 0.5 : 0);
-  let names = rows.reduce((a, b) => (score(b) > score(a) ? b : a), cellsIn([]));
-  const repeats = (list, index) => list.indexOf(list[index]) !== list.lastIndexOf(list[index]);
-  for (const cells of rows) {
-    const longer = names.map((name, index) =>
-      name && repeats(names, index) ? `${name} ${cells[index]}`.trim() : name,
-    );
-    if (new Set(longer).size > new Set(names).size) names = longer;
-  }
-  return names.map((name, index) => name || logWords.column(columns[index] + 1));
-}
-
-/** The names of `channels`, with the column's number added to one that is taken. */
-export function uniqueNames(channels) {
-  const taken = new Set();
-  return channels.map(({ name, column }) => {
-    let unique = name;
-    while (taken.has(unique)) unique = `${unique} (${logWords.column(column + 1)})`;
-    taken.add(unique);
-    return unique;
-  });
-}
 
 /** Lines up a heading that was cut at every space with the `width` columns below it. */
 export function spacedHeading(words, width, timeWidth = 1) {
@@ -49,41 +23,88 @@ export function spacedHeading(words, width, timeWidth = 1) {
 }
 
 /** One heading over both a date and a time would put every name over the wrong column. */
-export function spreadOverTime(titles, rows, { columns }) {
-  const heading = titles.at(-1);
-  const [first, second] = columns;
-  if (!heading || second !== first + 1 || !TIME_HEADING.test(heading.cells[first] ?? ''))
-    return titles;
-  const next = heading.cells[second];
-  const short = rows.every((row) => row.cells.length === heading.cells.length + 1);
-  if (!short || !isWord(next) || TIME_HEADING.test(next)) return titles;
-  const cells = [...heading.cells.slice(0, second), '', ...heading.cells.slice(second)];
-  return [...titles.slice(0, -1), { ...heading, cells }];
+export function spreadOverTime(cells, rows, [first, second]) {
+  const isShort =
+    second === first + 1 &&
+    TIME_HEADING.test(cells[first] ?? '') &&
+    isWord(cells[second]) &&
+    !TIME_HEADING.test(cells[second]) &&
+    rows.every((row) => row.cells.length === cells.length + 1);
+  return isShort ? [...cells.slice(0, second), '', ...cells.slice(second)] : cells;
 }
 
-/** `titles` are the rows above the readings, and `sample` some rows of readings. */
-export function describeColumns(columns, titles, sample) {
-  const nearestFirst = [...titles].reverse();
+/**
+ * `{ headerLine, describe }`, where `describe(column, rows)` gives its `heading` and `unit`.
+ * `numbers` are the columns with readings, and `titles` the rows above them.
+ */
+export function headingsOf(titles, times, numbers, chosenLine) {
+  const over = ({ cells }) => filled(numbers.map((at) => cells[at]));
   // In "A, B, C" the C is a name. In "C, C, %" it is a unit.
-  const isUnitRow = (row) => {
-    const cells = columns.map((column) => row[column]).filter(Boolean);
-    const isName = (cell) => /^[abde]$/i.test(cell) || /temp|\d/i.test(cell);
-    return cells.some((cell) => unitAlone(cell)) && !cells.some(isName);
-  };
-  const unitRows = nearestFirst.filter(isUnitRow);
-  const headings = nearestFirst.filter((row) => !unitRows.includes(row));
-  const names = namesOf(headings, columns);
-  const unitAfter = (cell) => unitAlone(cell) ?? (isNumber(cell) ? null : unitIn(cell));
-  const first = (rows, read) => rows.map(read).find(Boolean);
-  const units = columns.map(
-    (column, index) =>
-      first(sample, (row) => unitIn(row[column]) ?? unitAfter(row[column + 1])) ??
-      first(unitRows, (row) => unitAlone(row[column])) ??
-      unitIn(names[index]) ??
-      first(sample, (row) => unitAlone(row[column - 1])) ??
-      first(headings.slice(0, 2), (row) => unitIn(row[column])),
-  );
-  const stated = new Set(titles.map((row) => unitIn(row.join(' '))).filter(Boolean));
-  const common = stated.size === 1 && !units.some(Boolean) ? [...stated][0] : null;
-  return names.map((name, index) => ({ name, unit: units[index] ?? common }));
+  const isName = (cell) => /^[abde]$/i.test(cell) || (/temp|\d/i.test(cell) && !isOtherUnit(cell));
+  const areUnits = (cells) =>
+    cells.some(unitAlone) ? !cells.some(isName) : cells.length && cells.every(isOtherUnit);
+  const unitRows = titles.filter((row) => areUnits(over(row)));
+  const rows = titles.filter((row) => !unitRows.includes(row));
+  const namesTime = ({ cells }) => times.some((at) => TIME_HEADING.test(cells[at] ?? ''));
+  // The row that tells most columns apart; words beat numbers, and the nearest wins a tie.
+  const score = (row) =>
+    new Set(over(row)).size + (over(row).some(isWord) ? 0.5 + namesTime(row) : 0);
+  const best = rows.reduce((a, b) => (score(b) && score(b) >= score(a) ? b : a), { cells: [] });
+  const header =
+    chosenLine === undefined
+      ? best
+      : (titles.find(({ line }) => line === chosenLine) ?? { cells: [] });
+  const place = rows.indexOf(header);
+  const above = rows[place - 1];
+  const groups =
+    above && !above.cells[0] && over(above).length
+      ? [unmerged(above.cells, numbers.at(-1) + 1)]
+      : [];
+  const near = place < 0 ? [] : [...rows.slice(place + 1).map(({ cells }) => cells), ...groups];
+  const stated = new Set(filled(titles.map(({ cells }) => unitIn(cells.join(' ')))));
+
+  function nameOf(at, beside) {
+    const name = header.cells[at] ?? '';
+    const twins = numbers.filter((other) => other !== at && header.cells[other] === name);
+    // Another row may tell twins apart, or say that CH1 is the furnace. So may a list of channels.
+    const tags = [
+      ...near
+        .filter((cells) => new Set(numbers.map((each) => cells[each] ?? '')).size > 1)
+        .map((cells) => cells[at]),
+      ...rows
+        .filter(({ cells }) => at > 0 && cells[0] === name && cells !== header.cells)
+        .map(({ cells }) => cells[1]),
+    ];
+    const apart = near.find((cells) => twins.some((twin) => cells[twin] !== cells[at]))?.[at];
+    const where =
+      !isOffThePart(name) &&
+      filled(tags).find((tag) => tag !== apart && kindOfChannel(tag) === 'elsewhere');
+    const unit = [
+      ...unitRows.map(({ cells }) => cells[at]),
+      isOtherUnit(beside) ? beside : '',
+    ].find((cell) => /[^-]/.test(cell ?? '') && !unitAlone(cell));
+    const other = unit && numbers.includes(at) && `(${unit.replace(/[()[\]]/g, '')})`;
+    return filled([name, name && apart, name && where, other])
+      .join(' ')
+      .replace(/\s+/g, ' ')
+      .slice(0, LONGEST_NAME);
+  }
+
+  function describe(at, data) {
+    const heading = nameOf(at, data[0]?.cells[at + 1]);
+    const sample = data.slice(0, 20).map(({ cells }) => cells);
+    const unitAfter = (cell) => unitAlone(cell) ?? (isNumber(cell) ? null : unitIn(cell));
+    const first = (list, read) => list.map(read).find(Boolean);
+    const unit =
+      first(sample, (cells) => unitIn(cells[at]) ?? unitAfter(cells[at + 1])) ??
+      first(unitRows, ({ cells }) => unitAlone(cells[at])) ??
+      unitIn(heading) ??
+      first(sample, (cells) => unitAlone(cells[at - 1])) ??
+      first(near, (cells) => unitIn(cells[at]));
+    const kind = kindOfChannel(heading);
+    const shares =
+      kind === 'part' || (kind !== 'other' && !unitRows.length && !over(header).some(unitIn));
+    return { heading, unit: unit ?? (shares && stated.size === 1 ? [...stated][0] : null) };
+  }
+  return { headerLine: header.line ?? 0, describe };
 }

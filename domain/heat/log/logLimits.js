@@ -2,7 +2,7 @@
 export const LOG_LIMITS = {
   characters: 10 * 1024 * 1024,
   lineLength: 16_000,
-  titleLines: 60,
+  sampledCells: 64,
   rows: 500_000,
   columns: 512,
   cells: 4_000_000,

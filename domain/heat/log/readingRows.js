@@ -1,9 +1,9 @@
 // Tells a table's rows of readings from its titles, headings, notes and totals.
 import { logWords } from '../../../locales/recorderLog.js';
+import { refuse } from '../../paste/pasteError.js';
 import { isWord } from './cells.js';
-import { LogError } from './logError.js';
 
-const SUMMARY = /^(?:max|min|avg|average|mean|total|sum)(?:imum)?\.?:?$/i;
+const SUMMARY = /^(?:max|min|avg|average|mean|mittelwert|total|sum)(?:imum)?\.?:?$/i;
 const isSummary = ({ cells }) => cells.some((cell) => SUMMARY.test(cell));
 
 /** Where the readings begin. A title may carry a date too, but it lacks the table's numbers. */
@@ -22,7 +22,7 @@ function firstDataRow(rows, numbersIn) {
 }
 
 /** A reading whose time cannot be read is refused, never skipped. Notes and totals are skipped. */
-function refuseLostReadings(rows, start, numbersIn) {
+export function refuseLostReadings({ rows, start, numbersIn }) {
   const titles = new Set(rows.slice(0, start).map(({ cells }) => String(cells)));
   const end = rows.findLastIndex((row) => row.time);
   let before = null;
@@ -37,9 +37,9 @@ function refuseLostReadings(rows, start, numbersIn) {
       before &&
       (index < end || !row.cells.some(isWord)) &&
       [before, after].some((other) => other && numbersIn(other).join() === own);
-    if (alike && !written) throw new LogError(logWords.blankTime(row.line));
+    if (alike && !written) refuse(logWords.blankTime(row.line));
     const timeLike = /^\d+[-/.:]\w+[-/.: ]|^\d+:\d/.test(written);
-    if (alike || timeLike) throw new LogError(logWords.badTime(row.line, written.slice(0, 60)));
+    if (alike || timeLike) refuse(logWords.badTime(row.line, written.slice(0, 60)));
   });
 }
 
@@ -62,14 +62,14 @@ function withoutSummary(rows) {
   return rows.filter((row, at) => at < end || !times.has(row.written()));
 }
 
-/** `{ titles, data, between }`: the rows above the readings, the readings, and words among them. */
+/** `titles` are the rows above the readings, `data` the readings, and `between` words among them. */
 export function sortOutRows(rows, numbersIn) {
   const start = firstDataRow(rows, numbersIn);
-  refuseLostReadings(rows, start, numbersIn);
   const timed = rows.slice(start).filter((row) => row.time);
   const headings = datedHeadings(timed, numbersIn);
   const data = withoutSummary(timed.filter((row) => !headings.has(row)));
   return {
+    ...{ rows, start, numbersIn },
     titles: [...rows.slice(0, start), ...[...headings].slice(0, 1)],
     data,
     between: rows.filter((row, at) => at > start && !row.time && row.line < data.at(-1)?.line),

@@ -1,10 +1,10 @@
 // Logs with one row for each sensor. Read as one channel, a hot sensor would hide a cold one.
 import { logWords } from '../../../locales/recorderLog.js';
-import { DAY, MINUTE } from '../units.js';
+import { refuse } from '../../paste/pasteError.js';
+import { MINUTE } from '../units.js';
 import { isNumber, numberIn } from './cells.js';
-import { LogError } from './logError.js';
 
-const MOST_SENSORS = 128;
+export const MOST_SENSORS = 128;
 const NEARLY_ALL = 0.9;
 const SMOOTHER = 3;
 const TOGETHER = 5 * MINUTE;
@@ -14,10 +14,8 @@ const ROWS_SAMPLED = 240;
 const WIDE_JUMP = 5;
 
 const SENSOR =
-  /^(?:sensor|ch(?:an(?:nel)?)?|kanal|canal|probe|t\/?c|thermocouple|tag|point|input|pen)[ _.-]*(?:no|nr|num(?:ber)?|id|#|name)?\.?$/i;
+  /^(?:sensor|ch(?:an(?:nel)?)?|kanal|canal|probe|t\/?c|thermocouple|tag|point|input|pen|logger|device)[ _.-]*(?:no|nr|num(?:ber)?|id|#|name)?\.?$/i;
 const PART_OF_A_MINUTE = /^(?:m?s|m?secs?|(?:milli)?seconds?|milli\w*)$/i;
-
-const turnsIn = (list) => list.filter((item, at) => at > 0 && item !== list[at - 1]).length;
 
 /** Row numbers, in a sample that may skip rows. */
 export const isCounter = (values) =>
@@ -30,7 +28,7 @@ function zigzags(labels, traces, leastJump = 0) {
     const last = new Map();
     let [previous, across, along, pairs] = [null, 0, 0, 0];
     values.forEach((value, at) => {
-      if (value === null) return;
+      if (!Number.isFinite(value)) return;
       if (last.has(labels[at])) {
         across += Math.abs(value - previous);
         along += Math.abs(value - last.get(labels[at]));
@@ -44,103 +42,74 @@ function zigzags(labels, traces, leastJump = 0) {
   return ratios.length > 0 && ratios.every((ratio) => ratio > SMOOTHER);
 }
 
-/** For each row, how many rows just before it have its time. */
-function placesInRound(walls) {
-  let place = 0;
-  return walls.map((wall, at) => (place = wall === walls[at - 1] ? place + 1 : 0));
+/** Whether each block of rows that begins at one of `turns` goes back to the first row's time. */
+function startAgain(rows, turns) {
+  const msAt = (at) => rows[at].time.instant ?? rows[at].time.ms ?? rows[at].time.count * MINUTE;
+  const nearStart = (at) =>
+    rows[at].time.date === rows[0].time.date && Math.abs(msAt(at) - msAt(0)) <= TOGETHER;
+  return turns.every((at) => nearStart(at) && (!nearStart(at - 1) || msAt(at) < msAt(at - 1)));
 }
 
-/** Whether most times have several rows, and the same few labels tell those rows apart. */
-function sharesTimes(labels, walls, count) {
-  const places = placesInRound(walls);
-  const repeats = places.filter(Boolean).length;
-  const widest = places.reduce((most, place) => Math.max(most, place + 1), 1);
-  if (repeats < walls.length / 4 || count > widest) return false;
-  const distinct = new Set(labels.map((label, at) => `${walls[at]} ${label}`)).size;
-  return walls.length - distinct <= repeats * (1 - NEARLY_ALL);
-}
-
-/** Whether each label has one block of rows, and every block goes back to the same start. */
-function startsAgain(labels, walls, count) {
-  const starts = [...labels.keys()].filter((at) => at > 0 && labels[at] !== labels[at - 1]);
-  const goesBack = (at) =>
-    Math.abs(walls[at] - walls[0]) <= TOGETHER &&
-    (walls[at] - walls[at - 1] + DAY) % DAY > TOGETHER;
-  return starts.length === count - 1 && starts.every(goesBack);
-}
-
-function labelsIn(rows, column) {
-  const seen = new Set();
-  for (const { cells } of rows) {
-    if (seen.add(cells[column] ?? '').size > MOST_SENSORS) return null;
-  }
-  if (seen.size < 2) return null;
+function namesSensors(rows, { at: column, heading }, numbers) {
   const labels = rows.map(({ cells }) => cells[column] ?? '');
-  if (labels.filter(Boolean).length < rows.length * NEARLY_ALL) return null;
-  const numbers = [...seen].filter(isNumber).map((label) => numberIn(label));
-  if (!numbers.every(Number.isInteger) || /\d:\d/.test(labels[0])) return null;
-  const [least, most] = [Math.min(...numbers), Math.max(...numbers)];
-  return {
-    ...{ column, labels, count: seen.size, words: numbers.length === 0 },
-    low: least >= 0 && most <= MOST_SENSORS,
-    fromOne: numbers.includes(1),
-    inSeries: most - least < 2 * seen.size,
-  };
+  const names = [...new Set(labels)];
+  const others = numbers.filter((at) => at !== column);
+  if (names.length < 2 || names.length > MOST_SENSORS || !others.length) return false;
+  const ids = names.filter(isNumber).map(numberIn);
+  const fitting = labels.filter((label) => label && !/\d:\d/.test(label));
+  if (fitting.length < rows.length * NEARLY_ALL || !ids.every(Number.isInteger)) return false;
+  const turns = [...labels.keys()].filter((at) => at && labels[at] !== labels[at - 1]);
+  const plainly = !ids.length || (ids.includes(1) && Math.max(...ids) <= MOST_SENSORS);
+  const together = rows[turns[0]].written() === rows[0].written();
+  if (SENSOR.test(heading) && (plainly || together)) return true;
+  if (rows.length < 2 * names.length || PART_OF_A_MINUTE.test(heading)) return false;
+  if (turns.length === names.length - 1) return startAgain(rows, turns);
+
+  const isRelay = heading && ids.includes(0) && !together;
+  const inTurn = turns.length >= (rows.length - 1) * NEARLY_ALL;
+  if (plainly && inTurn && !isRelay && (!ids.length || rows.length >= 3 * names.length))
+    return true;
+  const inSeries = !(Math.max(...ids) - Math.min(...ids) >= 2 * ids.length);
+  const sample = rows.slice(0, ROWS_SAMPLED);
+  const traces = others.map((at) => sample.map(({ cells }) => numberIn(cells[at])));
+  return !isRelay && (inSeries || together) && zigzags(labels, traces);
 }
 
-/**
- * `{ column, labels, inBlocks }` of the column that says which sensor a row is, or undefined.
- * `read` holds each numeric column's values. `headingOf` gives '' where a column has no heading.
- */
-export function sensorColumn({ rows, walls, read, dated }, columns, headingOf) {
-  let order;
-  const inTime = (list) => {
-    order ??= [...rows.keys()].sort((a, b) => (dated ? walls[a] - walls[b] : 0));
-    return order.map((at) => list[at]);
-  };
-  function namesSensors({ column, labels: written, count, words, low, fromOne, inSeries }) {
-    const others = read.filter((each) => each.column !== column);
-    const heading = headingOf(column);
-    if (others.length === 0 || PART_OF_A_MINUTE.test(heading)) return false;
-    const rounds = rows.length / count;
-    const shared = () => sharesTimes(inTime(written), inTime(walls), count);
-    if (SENSOR.test(heading) && (words || (low && (fromOne || shared())))) return true;
-    if (rounds < 2) return false;
-    if (startsAgain(written, walls, count)) return true;
-    const labels = inTime(written);
-    const inTurn = turnsIn(labels) >= (rows.length - 1) * NEARLY_ALL;
-    if (words ? inTurn || shared() : inTurn && rounds >= 3 && (low || inSeries) && shared())
-      return true;
-    if (inTurn && rounds >= 3 && low && fromOne && (!heading || !written.includes('0')))
-      return true;
-    const traces = () => others.map(({ values }) => inTime(values));
-    return (low || inSeries || inTurn) && zigzags(labels, traces());
-  }
-  const rank = ({ column, words, low }) => 4 * SENSOR.test(headingOf(column)) + 2 * words + low;
-  const found = columns
-    .map((column) => labelsIn(rows, column))
-    .filter(Boolean)
-    .sort((a, b) => rank(b) - rank(a) || a.count - b.count)
-    .find(namesSensors);
-  return found && { ...found, inBlocks: turnsIn(found.labels) === found.count - 1 };
-}
-
-/** Whether the rows in the middle of the log come round in turns, each with a time of its own. */
-function takeTurns(traces) {
-  const from = Math.max(0, (traces[0].length - ROWS_SAMPLED) >> 1);
-  const sample = traces.map((values) => values.slice(from, from + ROWS_SAMPLED));
-  const placesIn = (size) => sample[0].map((_, at) => at % size);
-  return ROUND_SIZES.some(
-    (size) => sample[0].length >= 4 * size && zigzags(placesIn(size), sample, WIDE_JUMP),
-  );
+/** Those of `columns` that say which sensor a row is: a logger, say, and then its channel. */
+export function sensorColumns(rows, columns, numbers) {
+  const rank = ({ at, heading }) => 2 * SENSOR.test(heading) + !numbers.includes(at);
+  const found = [...columns]
+    .sort((a, b) => rank(b) - rank(a))
+    .find((column) => namesSensors(rows, column, numbers));
+  if (!found) return [];
+  const { at } = found;
+  const own = rows.filter(({ cells }) => cells[at] === rows[0].cells[at]);
+  return [
+    at,
+    ...sensorColumns(
+      own,
+      columns,
+      numbers.filter((other) => other !== at),
+    ),
+  ];
 }
 
 /** Several sensors' rows with nothing to say which is which. */
-export function refuseUnnamedSensors({ rows, walls, read }) {
-  const places = placesInRound(walls);
-  const traces = read.map(({ values }) => values);
+export function refuseUnnamedSensors({ rows, read }, walls) {
+  let place = 0;
+  const places = walls.map((wall, at) => (place = wall === walls[at - 1] ? place + 1 : 0));
   const shareTimes = places.filter(Boolean).length >= rows.length / 4;
-  if (shareTimes ? zigzags(places, traces) : takeTurns(traces)) {
-    throw new LogError(logWords.unnamedSensors(rows[shareTimes ? places.indexOf(1) : 1].line));
+  const from = Math.max(0, (rows.length - ROWS_SAMPLED) >> 1);
+  const sampled = (list) => list.slice(from, from + ROWS_SAMPLED);
+  const traces = read.map(({ values }) => sampled(values));
+  const inTurns = (size) =>
+    rows.length >= 4 * size &&
+    zigzags(
+      traces[0].map((_, at) => at % size),
+      traces,
+      WIDE_JUMP,
+    );
+  if (shareTimes ? zigzags(sampled(places), traces) : ROUND_SIZES.some(inTurns)) {
+    refuse(logWords.unnamedSensors(rows[shareTimes ? places.indexOf(1) : 1].line), 'columns');
   }
 }

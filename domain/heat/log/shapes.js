@@ -1,22 +1,19 @@
 // Refuses tables in which a column does not hold the same thing all the way down.
 import { logWords } from '../../../locales/recorderLog.js';
+import { refuse } from '../../paste/pasteError.js';
 import { DAY } from '../units.js';
 import { isNumber, isWord, momentReader, unitAlone, unitIn } from './cells.js';
 import { TIME_HEADING } from './headings.js';
-import { LogError } from './logError.js';
 import { isDayAfter } from './timeline.js';
-
-// A bare K is a type of thermocouple, and "0.1 °C" may be a resolution.
-const OTHER_SCALE = /kelvin|(?:°|deg\.? ?)k\b|tenths|(?:(?:\b|°[cf])x ?|[×*] ?|\b1\/)10(?![\d.,])/i;
 
 const filledWidth = ({ cells }) => cells.findLastIndex(Boolean) + 1;
 const namesTime = (row, { columns }) =>
   columns.some((at) => TIME_HEADING.test(row.cells[at] ?? ''));
 
 /** With commas between cells too, 612,5 would be read as two thermocouples: 612 and 5. */
-export function refuseSplitDecimals(heading, rows, layout) {
-  if (!heading || !namesTime(heading, layout)) return;
-  const isData = (column) => !layout.columns.includes(column);
+export function refuseSplitDecimals(heading, rows, clock) {
+  if (!heading || !namesTime(heading, clock)) return;
+  const isData = (column) => !clock.columns.includes(column);
   const width = filledWidth(heading);
   const names = heading.cells.slice(0, width).filter((_, column) => isData(column));
   if (!names.length || !names.every(isWord)) return;
@@ -27,7 +24,7 @@ export function refuseSplitDecimals(heading, rows, layout) {
     filledWidth(row) <= width + names.length &&
     row.cells.slice(width, filledWidth(row)).every(isNumber);
   const split = rows.every(isWhole) && rows.find(isSplit);
-  if (split) throw new LogError(logWords.splitDecimals(split.line));
+  if (split) refuse(logWords.splitDecimals(split.line));
 }
 
 /** Between spaces an empty cell leaves no trace, and every reading after it moves over. */
@@ -45,7 +42,7 @@ export function refuseShiftedCells(rows, numbersIn) {
     const moved = !usual.every((column) => own.includes(column));
     return own.at(-1) > usual.at(-1) && (moved || own.includes(usual.at(-1) + 1));
   });
-  if (shifted) throw new LogError(logWords.shifted(shifted.line));
+  if (shifted) refuse(logWords.shifted(shifted.line));
 }
 
 /** In rows of names and readings, a sensor that is left out moves the next one into its place. */
@@ -59,30 +56,22 @@ export function refuseShiftedNames(rows, columns) {
       !cells[named.at(-1) - 1] &&
       named.some((column, at) => names.includes(cells[column - 1], at + 1)),
   );
-  if (shifted) throw new LogError(logWords.shiftedNames(shifted.line));
-}
-
-/** Kelvin, or tenths of a degree, would pass for degrees. */
-export function refuseOtherScale(titles, columns) {
-  for (const { line, cells } of titles.slice(-2)) {
-    const column = columns.find((at) => OTHER_SCALE.test(cells[at] ?? ''));
-    if (column >= 0) throw new LogError(logWords.otherScale(line, cells[column].slice(0, 60)));
-  }
+  if (shifted) refuse(logWords.shiftedNames(shifted.line));
 }
 
 /** A heading further down that names other channels, or other units, begins another table. */
-export function refuseNewHeadings({ titles, between }, layout, columns) {
+export function refuseNewHeadings({ titles, between }, clock, columns) {
   const textOf = ({ cells }) => columns.map((at) => (cells[at] ?? '').toLowerCase()).join();
   const known = new Set(titles.map(textOf));
   const timeHeadings = new Set(
-    titles.filter((row) => namesTime(row, layout)).map((row) => row.written()),
+    titles.filter((row) => namesTime(row, clock)).map((row) => row.written()),
   );
   const isHeading = (row) =>
     timeHeadings.has(row.written()) || columns.every((at) => unitAlone(row.cells[at]));
   const changed = between.find(
     (row) => columns.some((at) => row.cells[at]) && isHeading(row) && !known.has(textOf(row)),
   );
-  if (changed) throw new LogError(logWords.secondTable(changed.line));
+  if (changed) refuse(logWords.secondTable(changed.line));
 }
 
 /** A unit in or beside each reading may change, when someone presses the recorder's button. */
@@ -91,7 +80,7 @@ export function refuseChangedUnit(rows, column) {
     (isNumber(cells[column]) && (unitIn(cells[column]) ?? unitAlone(cells[column + 1]))) || null;
   const unit = rows.slice(0, 20).map(unitOf).find(Boolean);
   const changed = unit && rows.find((row) => (unitOf(row) ?? unit) !== unit);
-  if (changed) throw new LogError(logWords.changedUnit(changed.line));
+  if (changed) refuse(logWords.changedUnit(changed.line));
 }
 
 /** Rows that go over the same hours again with other readings are another sensor's. */
@@ -113,7 +102,7 @@ export function refuseSecondPass({ rows, read }, instants) {
     const clashes = again.filter((at) => times.has(instants[at])).length;
     const long = rows.length / edges.length >= 2 && again.length >= 3;
     if (again.length >= own.length / 2 && (long || clashes >= 2)) {
-      throw new LogError(logWords.secondTable(rows[own[0]].line));
+      refuse(logWords.secondTable(rows[own[0]].line));
     }
     for (const at of own) {
       seen.add(readingsAt(at));
@@ -134,7 +123,7 @@ export function refuseRestartedClock({ data, between }) {
       stepTo(at) > 2 * stepTo(at - 1) &&
       between.some(({ line }) => line > data[at - 1].line && line < row.line),
   );
-  if (again) throw new LogError(logWords.secondTable(again.line));
+  if (again) refuse(logWords.secondTable(again.line));
 }
 
 /** Times of day are taken to run on. A date on a line of its own may say that they don't. */
@@ -149,7 +138,7 @@ export function refuseSkippedDay({ titles, data, between }) {
     while (data[below].line < row.line) below += 1;
     const pastMidnight = data[below].time.ms < data[below - 1]?.time.ms;
     if (last && !(pastMidnight && isDayAfter(date, last))) {
-      throw new LogError(logWords.skippedDay(row.line, date.text));
+      refuse(logWords.skippedDay(row.line, date.text));
     }
     last = date;
   }

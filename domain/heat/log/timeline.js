@@ -1,10 +1,12 @@
 // Turns the times written in a log into instants, over midnights and clock changes.
-import { isExists, isValid, parseISO } from 'date-fns';
+import { isValid, parseISO } from 'date-fns';
+import { pasteWords } from '../../../locales/paste.js';
 import { logWords } from '../../../locales/recorderLog.js';
+import { dayOf, orderOf } from '../../paste/dates.js';
+import { refuse } from '../../paste/pasteError.js';
 import { DAY, HOUR, MINUTE } from '../units.js';
 import { dayNumberIn, epochIn, momentReader, numberIn } from './cells.js';
 import { countFromStart, durationIn, elapsedOf } from './elapsed.js';
-import { LogError } from './logError.js';
 
 const NEAR_START = 31 * DAY;
 
@@ -12,12 +14,12 @@ const NEAR_START = 31 * DAY;
  * Makes a reader of a row's time: `{ instant }`, or `{ date, ms, zone }` where `ms` counts on a
  * wall clock from the date, or from 1970 without one, or a duration. It gives null for a row with no time.
  */
-export function timeReader({ kind, columns, separator }) {
+export function timeReader({ kind, columns }) {
   const momentIn = momentReader();
   const joined = (cells, from) => columns.slice(from).map((column) => cells[column] ?? '');
   let lastDay = null;
   return {
-    elapsed: (cells) => durationIn(cells[columns[0]], separator === ','),
+    elapsed: (cells) => durationIn(cells[columns[0]]),
     epoch(cells) {
       const instant = epochIn(cells[columns[0]]);
       return instant ? { instant } : null;
@@ -56,9 +58,10 @@ function startDayOf(startDate) {
   return isValid(start) ? Date.UTC(start.getFullYear(), start.getMonth(), start.getDate()) : NaN;
 }
 
-function orderOf(rows, dateOrder, startDay) {
+function orderOfLog(rows, dateOrder, startDay) {
   const open = rows.filter(({ time }) => time.date && !time.date.order);
-  const dates = [...new Set(open.map(({ time }) => time.date))].map((date) => date.parts);
+  const written = [...new Set(open.map(({ time }) => time.date))];
+  const dates = written.map((date) => date.parts);
   const distinct = (index) => new Set(dates.map((parts) => parts[index])).size;
   // No cycle runs for years: where only the last of three short numbers moves, it is the day.
   const short = dates.every((parts) => parts[2] <= 31 && parts[1] <= 12);
@@ -66,21 +69,10 @@ function orderOf(rows, dateOrder, startDay) {
   // Within one day, only the start date shows that "27/01/06" has its year first.
   const nearStart = (order) => Math.abs(dayOf({ parts: dates[0] }, order) - startDay) <= NEAR_START;
   if (short && dates.length && nearStart('ymd') && !['dmy', 'mdy'].some(nearStart)) return 'ymd';
-  const telling = dates.find(([first, second]) => first > 12 || second > 12);
-  if (telling) return telling[0] > 12 ? 'dmy' : 'mdy';
-  if (dateOrder === 'dmy' || dateOrder === 'mdy') return dateOrder;
-  const unclear = open.find(({ time }) => time.date.parts[0] !== time.date.parts[1]);
-  if (!unclear) return 'dmy';
-  throw new LogError(logWords.needs.dateOrder(unclear.line, unclear.time.date.text), 'dateOrder');
-}
-
-function dayOf({ parts, order: own }, order, startDay) {
-  const [written, month, day] = [...'ymd'].map((part) => parts[(own ?? order).indexOf(part)]);
-  // A date with no year takes the one that brings it nearest to the start.
-  const year =
-    written ?? 1970 + Math.round((startDay - Date.UTC(1970, month - 1, day)) / (365.25 * DAY));
-  const fullYear = year < 100 ? year + (year < 70 ? 2000 : 1900) : year;
-  return isExists(fullYear, month - 1, day) ? Date.UTC(fullYear, month - 1, day) : NaN;
+  const order = orderOf(written, dateOrder);
+  if (order) return order;
+  const { line, time } = open.find(({ time: { date } }) => date.parts[0] !== date.parts[1]);
+  return refuse(pasteWords.needs.dateOrder(line, time.date.text), 'dateOrder');
 }
 
 /** Whether `date` can be read as the day after `before`. */
@@ -118,7 +110,7 @@ function refuseHiddenTurn(walls, rows, kind) {
   const onTheDial = (wall) => wall % DAY >= HOUR && wall % DAY < 13 * HOUR;
   if (drops.length && allLong && (kind === 'clock' || walls.every(onTheDial))) {
     const { line, written } = rows[drops[0]];
-    throw new LogError(logWords.goesBack(line, written()));
+    refuse(logWords.goesBack(line, written()));
   }
 }
 
@@ -151,30 +143,30 @@ function inDeviceZone(walls) {
 }
 
 /** Each row's time as the log wrote it, in milliseconds. Rows are `{ line, time, written }`. */
-export function wallsOf(rows, layout, options) {
-  const { kind } = layout;
+export function wallsOf(rows, clock, options) {
+  const { kind } = clock;
   const { dateOrder, startDate, nearDate } = options;
   if (kind === 'epoch') return rows.map(({ time }) => time.instant);
-  if (kind === 'elapsed') return elapsedOf(rows, layout, options);
+  if (kind === 'elapsed') return elapsedOf(rows, clock, options);
   const startDay = startDayOf(startDate);
   const undated = kind === 'clock' ? rows[0] : rows.find(({ time }) => time.date?.parts.length < 3);
   if (undated && Number.isNaN(startDay)) {
     const words = kind === 'clock' ? logWords.needs.startDate : logWords.needs.year;
-    throw new LogError(words(undated.line), 'startDate');
+    refuse(words(undated.line), 'startDate');
   }
-  const order = orderOf(rows, dateOrder, startDayOf(startDate ?? nearDate));
+  const order = orderOfLog(rows, clock.order ?? dateOrder, startDayOf(startDate ?? nearDate));
   const days = new Map();
   return rows.map(({ line, time, written: text }) => {
     const { date, ms } = time;
     if (date && !days.has(date)) days.set(date, dayOf(date, order, startDay));
     const wall = date && ms > DAY ? NaN : (date ? days.get(date) : 0) + ms + (time.days ?? 0) * DAY;
-    if (Number.isNaN(wall)) throw new LogError(logWords.badTime(line, text()));
+    if (Number.isNaN(wall)) refuse(logWords.badTime(line, text()));
     return wall;
   });
 }
 
 /** The instants of `rows`, which one clock timed, given what `wallsOf` read in them. */
-export function instantsOf(rows, written, kind, { startDate, startAt }) {
+export function instantsOf(rows, written, { kind, zone: headed }, { startDate, startAt }) {
   if (kind === 'epoch') return written;
   const startDay = startDayOf(startDate);
   const backwards = runsBackwards(written, kind === 'clock' || rows[0].time.face);
@@ -184,7 +176,7 @@ export function instantsOf(rows, written, kind, { startDate, startAt }) {
   refuseHiddenTurn(walls, inOrder(rows), kind);
   const local = inOrder(inDeviceZone(walls));
   return inOrder(walls).map((wall, index) => {
-    const { zone } = rows[index].time;
-    return zone == null ? local[index] : wall - zone * MINUTE;
+    const { zone = headed } = rows[index].time;
+    return zone === undefined ? local[index] : wall - zone * MINUTE;
   });
 }

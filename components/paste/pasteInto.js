@@ -1,7 +1,7 @@
 // Hands on the clipboard's text, or says that there is none.
 import { getStringAsync } from 'expo-clipboard';
-import { kitWords } from '../locales/kit.js';
-import { showToast } from './kit/index.js';
+import { kitWords } from '../../locales/kit.js';
+import { showToast } from '../kit/index.js';
 
 export async function pasteInto(setText) {
   const text = await getStringAsync().catch(() => '');
