@@ -91,6 +91,8 @@ export const deviceWords = {
   ahead: 'The server needs an update',
   behind: 'An update is ready',
   behindHelp: 'The server has a newer release. Work goes on meanwhile.',
+  update: 'Update',
+  noUpdateYet: 'The update could not be fetched. Try again in a moment.',
   clock: (span, ahead) => `This device’s clock is ${span} ${ahead ? 'ahead' : 'behind'}`,
   clockHelp:
     'Records use the server’s time. If the server’s clock is the wrong one, tell a supervisor.',

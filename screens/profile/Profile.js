@@ -1,7 +1,8 @@
 // Profile: who is signed in, how sync stands, and this device's settings.
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { Avatar } from '../../components/Avatar.js';
 import {
   askToConfirm,
@@ -48,8 +49,11 @@ export function Profile() {
   const user = useUser();
   const serverUrl = useSession((session) => session.serverUrl);
   const { appearance, haptics, changeLook } = useLook();
+  const scroller = useRef(null);
+  // Whatever needs attention is at the top, and toasts lead here to it.
+  useFocusEffect(useCallback(() => void scroller.current?.scrollTo({ y: 0, animated: false }), []));
   return (
-    <Screen tab title={words.title}>
+    <Screen tab title={words.title} scrollRef={scroller}>
       <Card style={styles.person}>
         <Avatar large name={user.name} />
         <View style={styles.about}>

@@ -1,6 +1,11 @@
 // Work that must outlive a shared phone, a wrong clock, and a browser's store that fails.
+import path from 'node:path';
 import { expectAccessible } from '../support/browser/audit.js';
 import { expect, test } from '../support/browser/fixtures.js';
+import { damage } from '../support/damage.js';
+import { openDevice } from '../support/device.js';
+import { openNodeSqlite } from '../support/nodeSqlite.js';
+import { scratchFolder } from '../support/serverProcess.js';
 
 async function addPoint(page, point) {
   await page.press('Add point');
@@ -20,6 +25,7 @@ async function openDeposition({ openPhone, shop }, options) {
   const read = async () => (await shop.as('supervisor')).get(`/jobs/${job.id}`);
   return {
     page,
+    jobId: job.id,
     at,
     read,
     points: async () => (await read()).depositions.map(({ point }) => point),
@@ -40,6 +46,7 @@ test("a supervisor sends an absent inspector's entry, which their own approval w
   await page.field('E-mail address').fill('supervisor@shop.test');
   await page.press('Send code');
   await page.field('Code').fill(await shop.codeFor('supervisor@shop.test'));
+  await page.press('Sign in');
   await expect(page.control('Profile', 'tab')).toBeVisible();
   await reconnect(page);
   await page.open(at);
@@ -67,34 +74,40 @@ test('a clock that is years behind is named, and stamps nothing', async ({ openP
   expect(depositions[0].createdAt.slice(0, 4)).toBe(createdAt.slice(0, 4));
 });
 
-// Overwrites, in every file of the store, the pages that hold the job's stages.
-async function spoilStages() {
+// expo-sqlite keeps each file behind a header, which starts with the file's name.
+async function replaceStore(base64) {
+  const HEADER = 4096;
   const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-  const PAGE = 4096;
-  let spoilt = 0;
-  for await (const handle of folder.values()) {
-    const bytes = new Uint8Array(await (await handle.getFile()).arrayBuffer());
-    const textAt = (at) => new TextDecoder('latin1').decode(bytes.subarray(at, at + PAGE));
-    if (!textAt(PAGE).startsWith('SQLite format 3')) continue;
-    for (let at = 2 * PAGE; at < bytes.length; at += PAGE) {
-      if (textAt(at).includes('post_machiningpending') && bytes.fill(0xa5, at, at + PAGE))
-        spoilt += 1;
-    }
+  const handles = [];
+  for await (const handle of folder.values()) handles.push(handle);
+  for (const handle of handles) {
+    const header = (await handle.getFile()).slice(0, HEADER);
+    const [name] = (await header.text()).split('\0');
+    if (!name.includes('site-')) continue;
+    const content = name.endsWith('.db')
+      ? Uint8Array.from(atob(base64), (c) => c.charCodeAt(0))
+      : '';
     const file = await handle.createWritable();
-    await file.write(bytes);
+    await file.write(new Blob([await header.arrayBuffer(), content]));
     await file.close();
   }
-  return spoilt;
 }
 
 test('a damaged store is rebuilt, and its unsent change arrives', async ({ openPhone, shop }) => {
-  const { page, at, points } = await openDeposition({ openPhone, shop });
-  await cutOff(page);
-  await addPoint(page, 'Crown');
-  await expect(page.text('Crown')).toBeVisible();
+  const { page, at, points, jobId } = await openDeposition({ openPhone, shop });
+  const sqlite = openNodeSqlite(path.join(scratchFolder(), 'phone.sqlite'));
+  const { user, tokens } = (await shop.as('inspector')).kept;
+  const device = await (
+    await openDevice(null, { sqlite, serverUrl: shop.url })
+  ).signIn({ user, ...tokens });
+  await device.sync();
+  await device.save('deposition', 'create', { jobId, point: 'Crown', thicknessMm: 3.2 });
+  const bytes = await damage(sqlite, (pagesOf) => pagesOf('stages'));
   await page.goto(`${shop.url}/health`);
-  await expect.poll(() => page.evaluate(spoilStages).catch(() => 0)).toBeGreaterThan(0);
+  // The last page's worker may hold the files for a moment.
+  await expect(() => page.evaluate(replaceStore, bytes.toString('base64'))).toPass();
 
+  await cutOff(page);
   await page.open(at);
   await page.press('Details');
   await expect(page.text('1 change not yet sent was rescued. Nothing was lost.')).toBeVisible();
@@ -119,6 +132,7 @@ test('a full quota and a private window get plain words', async ({ openPhone, sh
   await expect.poll(points).toEqual(['Crown']);
 
   const refuse = () =>
+    navigator.storage &&
     (navigator.storage.getDirectory = () => Promise.reject(new DOMException('', 'UnknownError')));
   const hidden = await openPhone('operator', {
     prepare: (context) => context.addInitScript(refuse),

@@ -1,31 +1,22 @@
 // A store whose file is damaged gives up what can still be read, and says what cannot.
 import assert from 'node:assert/strict';
-import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import test from 'node:test';
 import { RESCUE_REPORT, rescueStore } from '../../services/store/rescue.js';
+import { damage } from '../support/damage.js';
 import { openNodeSqlite } from '../support/nodeSqlite.js';
 import { scratchFolder } from '../support/serverProcess.js';
 import { openSyncFloor } from '../support/syncFloor.js';
 
-const PAGE = 4096;
 const UNSENT = 40;
 
-// `choose(pagesOf)` answers the numbers of the pages to overwrite.
 async function damageAndRescue(t, choose) {
   const { phoneOf, points } = await openSyncFloor(t);
   const file = path.join(scratchFolder(), 'phone.sqlite');
   const phone = await phoneOf('inspector', { sqlite: openNodeSqlite(file) });
   for (let n = 0; n < UNSENT; n += 1) await phone.point(`P${n}`);
   await phone.store.drafts.set('form', { point: 'Half' });
-  const leaves = phone.sqlite.database.prepare(
-    `SELECT pageno FROM dbstat WHERE name = ? AND pagetype = 'leaf'`,
-  );
-  const pages = choose((name) => leaves.pluck().all(name));
-  await phone.sqlite.closeAsync();
-  const bytes = readFileSync(file);
-  for (const page of pages) bytes.fill(0xa5, (page - 1) * PAGE, page * PAGE);
-  writeFileSync(file, bytes);
+  await damage(phone.sqlite, choose);
 
   const [damaged, fresh] = [openNodeSqlite(file), openNodeSqlite()];
   await rescueStore(damaged, fresh);
