@@ -44,7 +44,9 @@ export async function workWithNoServer({ shop, job, phone: first, restart, origi
 
   await phone.goto(`${origin}/app/labels?ids=${job.id}`);
   await phone.press('Print or save as PDF');
-  expect((await phone.printed()).text).toContain(job.jobNumber);
+  const { text } = await phone.printed();
+  expect(text).toContain(job.jobNumber);
+  expect(text).not.toContain('Print or save');
 
   await phone.goto(`${origin}/app`);
   await phone.tab('Profile');
