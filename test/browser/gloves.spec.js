@@ -94,11 +94,12 @@ test('a list is ticked as fast as a finger moves, and a double tap leaves its ti
   await page.press('Start checklist');
   const boxes = page.getByRole('checkbox');
   const places = [];
-  for (const n of [0, 1, 2]) places.push(await middleOf(boxes.nth(n)));
+  for (const n of [0, 1, 2, 3]) places.push(await middleOf(boxes.nth(n)));
+  await tapTwice(page, places[0], '1 of 5 ticked');
   await inAnInstant(page, async () => {
-    for (const n of [0, 1, 1, 2]) await page.touchscreen.tap(...places[n]);
+    for (const place of places.slice(1)) await page.touchscreen.tap(...place);
   });
-  await see(page, '3 of 5 ticked');
+  await see(page, '4 of 5 ticked');
 });
 
 test('a toast covers neither the job’s number nor the main action', async ({ openAt }) => {
