@@ -16,6 +16,7 @@ export const networkWords = {
   notAnnounced: (reason) => `The server’s name could not be announced to phones: ${reason}`,
   onlyThisPc: 'HOST limits the server to this PC. Remove that setting, and restart the server.',
   onlyAtThePc: (origin) => `This can be switched only at the server’s PC, in ${origin}/app/`,
+  notSaved: (reason) => `The switch could not be saved in settings.env: ${reason}`,
   ownWay: 'The server’s settings decide how phones reach it',
   fixedBy: {
     SHOP_NETWORK: 'Set by SHOP_NETWORK, where the server is started',

@@ -1,6 +1,6 @@
 // settings.env in the data folder: one NAME=value a line, as people write it.
 import { existsSync, readFileSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, realpath, writeFile } from 'node:fs/promises';
 import { EOL } from 'node:os';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
@@ -22,7 +22,7 @@ export function readSettingsFile(file) {
 
 /** Sets one name, and leaves every other line as it was written. */
 export async function saveSetting(dataDir, name, value) {
-  const file = settingsFileIn(dataDir);
+  const file = await realpath(settingsFileIn(dataDir)).catch(() => settingsFileIn(dataDir));
   const earlier = new RegExp(`^[ \\t]*(export )?${name}[ \\t]*=.*(\\r?\\n)?`, 'gm');
   const others = textOf(file).replace(earlier, '').trimEnd();
   const text = `${others}${others && EOL}${name}=${value}${EOL}`;

@@ -64,7 +64,9 @@ export async function phoneRoutes(app) {
     async (request) => {
       const locked = whyLocked(request);
       if (locked) throw new Refusal(422, 'switch_locked', locked);
-      await app.network.turn(request.body.on);
+      await app.network.turn(request.body.on).catch((error) => {
+        throw new Refusal(422, 'not_saved', words.notSaved(error.message));
+      });
       return describePhones(request);
     },
   );

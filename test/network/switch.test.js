@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -50,8 +50,9 @@ test('the switch opens HTTPS under a lasting name, is remembered, and closes it 
   assert.match((await request(`${address}/health`, { root })).error, /ECONNREFUSED/);
 });
 
-test('the switch is refused through a proxy, and where the settings decide', async (t) => {
-  const server = await startServer(t, onLoopback());
+test('the switch is refused through a proxy, when it cannot be saved, and where the settings decide', async (t) => {
+  const shop = onLoopback();
+  const server = await startServer(t, shop);
   const boss = await server.signIn(BOSS);
   const relayed = await fetch(`${server.url}/server/phones`, {
     method: 'PUT',
@@ -63,6 +64,8 @@ test('the switch is refused through a proxy, and where the settings decide', asy
     },
   });
   assert.ok((await relayed.json()).message.includes(`at the server’s PC, in ${server.url}/app/`));
+  mkdirSync(path.join(shop.DATA_DIR, 'settings.env'));
+  assert.match((await turn(boss, true)).body.message, /could not be saved in settings\.env/);
   assert.equal((await phonesOf(boss)).way, 'off');
 
   for (const [env, way, reason] of [
