@@ -40,13 +40,14 @@ async function load() {
     'test/support/standIn',
     'test/support/database',
     'domain/entities/index',
+    'domain/heat/outcome',
     'server/database/migrate',
   ];
   const urlOf = (name) => pathToFileURL(path.join(HOME, `${name}.js`));
   return Object.assign({}, ...(await Promise.all(modules.map((name) => import(urlOf(name))))));
 }
 
-/** Release 0.1.0's openDevice, openStandIn, openTestDatabase, migrate and ENTITIES; null without the history. */
+/** Release 0.1.0's openDevice, openStandIn, openTestDatabase, migrate, outcomeOf and ENTITIES; null without the history. */
 export const firstRelease = existsSync(HOME) || unpack() ? await load() : null;
 
 export const needsHistory = { skip: !firstRelease && 'This copy has no git history' };

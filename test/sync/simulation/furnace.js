@@ -12,6 +12,7 @@ import { outcomeOf } from '../../../domain/heat/outcome.js';
 import { isClosed } from '../../../domain/status.js';
 import { minutesIn } from '../../support/cycles.js';
 import { isoAt } from '../../support/heatShop.js';
+import { firstRelease } from '../../support/releases.js';
 
 export const heatProcedureSample = ({ dice }) => ({
   name: `P-${dice.below(1e9)}`,
@@ -61,7 +62,8 @@ export async function auditFurnace({ saved, applied }, reader) {
   }
   for (const load of await reader.find('heatLoad')) {
     const batches = await reader.find('heatBatch', { loadId: load.id }, { bulky: true });
-    assert.deepEqual(load.outcome, outcomeOf(load, batches), 'the verdict covers every reading');
+    const judge = 'thermocoupleCount' in load.outcome ? outcomeOf : firstRelease.outcomeOf;
+    assert.deepEqual(load.outcome, judge(load, batches), 'the verdict covers every reading');
     for (const entry of await reader.find('heatTreatment', { loadId: load.id })) {
       assert.equal(Boolean(entry.frozen), isClosed(await reader.get('job', entry.jobId)));
       const { verdict } = (entry.frozen?.load ?? load).outcome;
