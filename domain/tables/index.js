@@ -8,6 +8,9 @@ import { jobSearchStep } from './004-jobSearch.js';
 import { safeSyncStep } from './005-safeSync.js';
 import { heatProofStep } from './006-heatProof.js';
 import { readingMarksStep } from './007-readingMarks.js';
+import { ordersStep } from './008-orders.js';
+import { boardStep } from './009-board.js';
+import { traceabilityStep } from './010-traceability.js';
 
 export const TABLE_STEPS = [
   jobCardTables,
@@ -17,6 +20,9 @@ export const TABLE_STEPS = [
   safeSyncStep,
   heatProofStep,
   readingMarksStep,
+  ordersStep,
+  boardStep,
+  traceabilityStep,
 ];
 
 // Phone and server tell each other this, since they are upgraded on different days.

@@ -1,0 +1,2 @@
+// What each job waits for, and finding it. Frozen once released.
+export const boardStep = { name: 'board' };
