@@ -1,5 +1,5 @@
 // What the app's frame shows of sync.
-import { allArrived, shareArrived, useQueue } from '../stores/queueStore.js';
+import { activeArrived, allArrived, shareArrived, useQueue } from '../stores/queueStore.js';
 import { useSession } from '../stores/sessionStore.js';
 
 export function useOutOfReach() {
@@ -10,6 +10,8 @@ export function useOutOfReach() {
 export const useShareArrived = () => useQueue(shareArrived);
 
 export const useAllArrived = () => useQueue(allArrived);
+
+export const useActiveArrived = () => useQueue(activeArrived);
 
 /** The count for the Profile tab's badge, or undefined when nothing needs attention. */
 export const useAttentionBadge = () =>

@@ -12,6 +12,10 @@ export const profileWords = {
   never: 'Not yet',
   syncNow: 'Sync now',
   downloading: 'Downloading job cards',
+  closedJobs: {
+    getting: 'Getting closed jobs',
+    missing: 'Some closed jobs have not reached this phone yet',
+  },
   percent: (fraction) => `${Math.floor(fraction * 100)}%`,
   outOfReach: 'Server out of reach. Saving on this device.',
   device: 'This device',

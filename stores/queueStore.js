@@ -17,6 +17,8 @@ export const IDLE_QUEUE = {
   syncing: false,
   // From 0 to 1 while a sync takes several pages; otherwise null.
   progress: null,
+  // Whether Setup and every open job are here. Closed jobs follow them.
+  hasActive: false,
   lastSyncAt: null,
   error: null,
   // 'ahead' of the server's release or 'behind' it; otherwise null.
@@ -32,6 +34,8 @@ export const shareArrived = ({ progress, lastSyncAt }) => progress ?? (lastSyncA
 
 /** Until then, finding none of a thing on the phone does not show that the shop has none. */
 export const allArrived = (queue) => shareArrived(queue) === null;
+
+export const activeArrived = (queue) => queue.hasActive || allArrived(queue);
 
 export const clockWarning = ({ clockError }) =>
   Math.abs(clockError) > CLOCK_SLACK_MS

@@ -20,10 +20,11 @@ export async function startShift({ user, api, onUser, onDamage }) {
   await store.admit(user.id).catch(() => {});
   followClock(store.now);
   const report = (state) => ended || useQueue.setState(state);
-  const { syncedAt = null, serverStep } = await store.connection.read(readPlace);
+  const { syncedAt = null, serverStep, hasActive } = await store.connection.read(readPlace);
   report({
     ...IDLE_QUEUE,
     lastSyncAt: syncedAt,
+    hasActive: Boolean(hasActive || syncedAt),
     release: releaseAgainst(serverStep),
     clockError: store.clock.error(),
   });

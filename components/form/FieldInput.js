@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { router } from 'expo-router';
 import { useController } from 'react-hook-form';
 import { useLive } from '../../hooks/useLive.js';
-import { useAllArrived } from '../../hooks/useQueueState.js';
+import { useActiveArrived } from '../../hooks/useQueueState.js';
 import { useUser } from '../../hooks/useShop.js';
 import { formWords } from '../../locales/form.js';
 import { kitWords } from '../../locales/kit.js';
@@ -58,7 +58,7 @@ function Typed({ field, value, onChange, inputRef, onNext, last, ...props }) {
 
 function Reference({ field, ...props }) {
   const { data, error, retry } = useLive((store) => store.find(field.entity, {}), [field.entity]);
-  const allArrived = useAllArrived();
+  const setupArrived = useActiveArrived();
   const options = (data ?? [])
     .filter(({ id, active }) => active !== false || field.inactiveToo || id === props.value)
     .sort(byName)
@@ -77,7 +77,7 @@ function Reference({ field, ...props }) {
   let emptyMessage = add ? formWords.noneYet : formWords.noneInSetup;
   if (error) emptyMessage = error.message;
   else if (!data) emptyMessage = kitWords.loading;
-  else if (!allArrived) emptyMessage = formWords.setupOnTheWay;
+  else if (!setupArrived) emptyMessage = formWords.setupOnTheWay;
   return <ChoiceField sheet {...{ options, emptyMessage, action }} {...props} />;
 }
 

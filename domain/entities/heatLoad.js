@@ -27,7 +27,6 @@ import {
   HEAT_STAGE,
   followLoad,
   followReadings,
-  isArchived,
   requireRecord,
   wasQueued,
 } from '../heat/loadRules.js';
@@ -192,13 +191,4 @@ export const heatBatch = {
     return derived;
   },
   afterWrite: (context, before, after) => followReadings(context, after.loadId),
-
-  async inPull(reader, batches) {
-    const loadIds = [...new Set(batches.map(({ loadId }) => loadId))];
-    const entries = new Map(loadIds.map((id) => [id, []]));
-    for (const entry of await reader.find('heatTreatment', { loadId: loadIds })) {
-      entries.get(entry.loadId).push(entry);
-    }
-    return batches.filter(({ loadId }) => !isArchived(entries.get(loadId)));
-  },
 };

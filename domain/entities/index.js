@@ -12,7 +12,6 @@
 // bulky               columns that lists, history and replies leave out
 // laneOf(payload)     whose order it keeps in the queue; by default its job's, or its own
 // uses(payload)       ids of the only records whose unsent creation it must wait for; by default all read
-// inPull(reader, rows) the changed rows that phones need ahead of time; by default all
 // idFor(payload)      the id that a phone gives a new one; by default a random one
 // asSeen(reader, payload)  values that pin what the author of a new one saw on their phone
 // countsOn(payload)   the fields over which an edit conflicts; by default any change does

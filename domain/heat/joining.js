@@ -1,7 +1,7 @@
 // Putting a job in a load, which gives it the load's verdict.
 import { heatRuleWords as says } from '../../locales/heatFields.js';
 import { Refusal } from '../refusal.js';
-import { isArchived, mirrorOf, requireRecord, setEnd, wasQueued } from './loadRules.js';
+import { mirrorOf, requireRecord, setEnd, wasQueued } from './loadRules.js';
 
 /** Whether a job that is put in now may have missed the soak. Screens ask for a reason if so. */
 export const isLateFor = ({ endAt, outcome }) =>
@@ -21,11 +21,6 @@ export async function joinLoad(context, { jobId, loadId, lateReason }) {
   const entries = await context.find('heatTreatment', { loadId });
   if (entries.some((entry) => entry.jobId === jobId)) {
     throw new Refusal(422, 'already_in_load', says.alreadyInLoad);
-  }
-  // Pulls have been leaving these batches out. Writing them again sends them to every phone.
-  if (isArchived(entries)) {
-    for (const { id } of await context.find('heatBatch', { loadId }))
-      await context.put('heatBatch', { id });
   }
   let load = await requireRecord(context, 'heatLoad', loadId);
   // It ended for want of jobs, but a phone that was out of reach had put this one in.

@@ -110,6 +110,3 @@ export function batchesSeenBy({ frozen }, batches) {
       struck.has(batch.id) ? batch : { ...batch, struckReason: '', struckBy: null },
     );
 }
-
-/** Whether these, a load's entries, all belong to closed jobs. Phones then need no batches. */
-export const isArchived = (entries) => entries.length > 0 && entries.every(({ frozen }) => frozen);

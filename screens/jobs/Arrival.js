@@ -9,10 +9,13 @@ import { useQueue } from '../../stores/queueStore.js';
 export function Arrival({ style }) {
   const share = useShareArrived();
   const stalled = useQueue(({ reachable, error }) => !reachable || Boolean(error));
+  const hasActive = useQueue((queue) => queue.hasActive);
   if (share === null) return null;
   // After a restart, only the server's next answer says how much is left.
   const measured = share > 0 || !stalled;
-  const label = stalled ? words.someMissing : words.getting;
+  const label = hasActive
+    ? profileWords.closedJobs[stalled ? 'missing' : 'getting']
+    : words[stalled ? 'someMissing' : 'getting'];
   return (
     <View style={[styles.arrival, style]}>
       <Inline spread>

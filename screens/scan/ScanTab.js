@@ -10,7 +10,7 @@ import { Glass } from '../../components/scanner/Glass.js';
 import { Viewfinder } from '../../components/scanner/Viewfinder.js';
 import { CONTROL_HEIGHT, GAP, GUTTER, RADIUS, READABLE } from '../../constants/measures.js';
 import { useCamera } from '../../hooks/useCamera.js';
-import { useShareArrived } from '../../hooks/useQueueState.js';
+import { useActiveArrived, useShareArrived } from '../../hooks/useQueueState.js';
 import { reachWords } from '../../locales/homeScreen.js';
 import { scanWords as words } from '../../locales/scan.js';
 import { useQueue } from '../../stores/queueStore.js';
@@ -24,6 +24,7 @@ const open = (job) => router.navigate(jobPath(job.id));
 function SyncState() {
   const reachable = useQueue((queue) => queue.reachable);
   const progress = useShareArrived();
+  const ready = useActiveArrived();
   if (!reachable) {
     return (
       <Tap label={`${words.offline}. ${reachWords.why}`} onPress={() => explainReach()}>
@@ -31,7 +32,7 @@ function SyncState() {
       </Tap>
     );
   }
-  if (progress === null) return null;
+  if (ready) return null;
   return <Glass icon="cloud-download-outline" text={words.gettingJobs(progress)} />;
 }
 

@@ -53,6 +53,7 @@ export const pageAnswer = z
     ),
     cursor,
     more: z.boolean(),
+    copy: z.string().nullable(),
     reset,
     ...about,
   })

@@ -7,7 +7,7 @@ import { isUndone } from './epochs.js';
 import { siteReader } from './siteReader.js';
 
 // About one step for each row written, so this bounds the size of a page.
-const PAGE_SPAN = 10_000;
+export const PAGE_SPAN = 10_000;
 const SHORT_SPAN = 500;
 const IDS_PER_QUERY = 5000;
 
@@ -16,7 +16,7 @@ async function readSite(db, siteId) {
   return (await runCompiled(db, 'site', [siteId], build))[0];
 }
 
-const inSnapshot = (db, siteId, read) =>
+export const inSnapshot = (db, siteId, read) =>
   db
     .transaction()
     .setIsolationLevel('repeatable read')
@@ -44,11 +44,6 @@ async function changedJobs({ reader, from, to }) {
   return [...jobs.values()];
 }
 
-export async function changedRecords({ reader, from, to }, { name, inPull }) {
-  const records = await reader.changed(name, from, to);
-  return inPull && records.length > 0 ? inPull(reader, records) : records;
-}
-
 const wasUndone = (db, siteId, site, text) => isUndone(db, siteId, site, text && readCursor(text));
 
 // `since` is where the caller's rows end. `newest` is the furthest that it has heard of, as when
@@ -65,7 +60,7 @@ export async function isFarBehind(db, siteId, asked) {
 }
 
 // How fresh an answer is, so that a phone never lays it over newer rows.
-async function freshnessOf(db, siteId, site, newest) {
+export async function freshnessOf(db, siteId, site, newest) {
   const reset = await wasUndone(db, siteId, site, newest);
   return { cursor: writeCursor(site), ...(reset && { reset }) };
 }
@@ -107,7 +102,8 @@ const NO_RECORDS = {
 export async function readPage(db, siteId, asked) {
   const { rows, ...page } = await readSpan(db, siteId, asked, async (span) => {
     const lists = { jobs: await changedJobs(span) };
-    for (const entity of SITE_ENTITIES) lists[entity.table] = await changedRecords(span, entity);
+    for (const { name, table } of SITE_ENTITIES)
+      lists[table] = await span.reader.changed(name, span.from, span.to);
     return lists;
   });
   return { ...NO_RECORDS, ...rows, ...page };
@@ -124,7 +120,7 @@ export const readWholeJobs = (db, siteId, where, newest) =>
     return { jobs, ...(await freshnessOf(trx, siteId, site, newest)) };
   });
 
-// Shaped like a page. The pull leaves out the batches of loads whose jobs are all closed.
+// Shaped like a page.
 export const readWholeLoad = (db, siteId, id, newest) =>
   inSnapshot(db, siteId, async (reader, site, trx) => ({
     jobs: [],

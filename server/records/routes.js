@@ -13,6 +13,7 @@ import { statusMove } from '../../domain/rules/statusMove.js';
 import { TABLE_STEP } from '../../domain/tables/index.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { batchAnswer, pageAnswer, recordAnswer, setupAnswer, wholeJobAnswer } from './answers.js';
+import { COPY_MARK } from './copyPages.js';
 import { readPage, readSetup, readWholeJobs, readWholeLoad } from './pages.js';
 import { anyObject, batchBody, changeId, describedBody, newest, since } from './schemas.js';
 import { createTablePager } from './tablePages.js';
@@ -152,6 +153,11 @@ export async function recordRoutes(app) {
     since: since.optional(),
     number: textSchema().optional(),
     form: z.literal('tables').optional().describe('Answer with `tables` in place of the lists'),
+    copy: z
+      .string()
+      .regex(COPY_MARK)
+      .optional()
+      .describe('With `form`: everything, open jobs first. "start", then the last answer’s `copy`'),
   });
   const summary = 'What changed since a cursor, or the job with a number';
   const page = { tags: ['Sync'], summary, querystring, answer: pageAnswer };

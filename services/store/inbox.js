@@ -3,7 +3,7 @@ import { readCursor } from '../../domain/cursor.js';
 import { ENTITIES, JOB_ENTITIES, SITE_ENTITIES } from '../../domain/entities/index.js';
 import { EVERYTHING } from './connection.js';
 import { QUEUE_TOPIC } from './pending.js';
-import { hearOf, movePlace, readPlace } from './place.js';
+import { hearOf, movePlace, NOWHERE, readPlace } from './place.js';
 import { layAllAgain, underPredictions } from './prediction.js';
 import { keysIn, writeRows, writeTable } from './tables.js';
 
@@ -52,8 +52,19 @@ export async function takePage(tx, page, now) {
     page,
     seen.map(({ lane }) => lane),
   );
-  const caughtUp = !page.more && { syncedAt: new Date(now).toISOString() };
+  const whole = !page.more && !(await readPlace(tx)).copy;
+  const caughtUp = whole && { syncedAt: new Date(now).toISOString(), hasActive: true };
   await hearOf(tx, page.head, { since: page.cursor, ...caughtUp });
+}
+
+export async function takeCopy(tx, page) {
+  await takeRows(tx, page);
+  const { since, hasActive } = await readPlace(tx);
+  await hearOf(tx, page.head, {
+    since: since || page.head,
+    copy: page.copy,
+    hasActive: hasActive || page.hasActive,
+  });
 }
 
 /**
@@ -75,7 +86,7 @@ export async function forgetRecords(tx) {
   const tables = [...ENTITIES.values()].map(({ table }) => table);
   for (const table of [...tables, 'touches', 'serverCopies'])
     await tx.run(`DELETE FROM "${table}"`);
-  await movePlace(tx, { since: '', syncedAt: null });
+  await movePlace(tx, NOWHERE);
   tx.changed.add(EVERYTHING);
 }
 

@@ -1,5 +1,7 @@
 // How far this phone has come in the server's sequence of changes, and what it knows of that server.
 //   since       the cursor at which its rows end
+//   copy        where its fetch of everything has got to; null once that has ended
+//   hasActive   whether that fetch has brought Setup and every open job
 //   newest      the furthest cursor in any answer. If a restore undoes that, work must be sent again
 //   step        the table step of the app that pulled those rows
 //   serverStep  the server's table step
@@ -7,9 +9,15 @@
 import { readCursor } from '../../domain/cursor.js';
 import { readValue, writeValue } from './keyValues.js';
 
+export const COPY_START = 'start';
+
+/** For a phone that holds no records. */
+export const NOWHERE = { since: '', copy: COPY_START, hasActive: false, syncedAt: null };
+
 export const readPlace = async (tx) => ({
   since: '',
   newest: '',
+  copy: COPY_START,
   ...(await readValue(tx, 'place')),
 });
 

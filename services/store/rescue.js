@@ -2,7 +2,7 @@
 import { connect, insertAll } from './connection.js';
 import { readValue, rememberedKeyOf, writeValue } from './keyValues.js';
 import { migrateStore } from './migrations.js';
-import { movePlace } from './place.js';
+import { movePlace, NOWHERE } from './place.js';
 
 export const RESCUE_REPORT = 'rescue';
 
@@ -71,7 +71,7 @@ export async function rescueStore(damaged, fresh) {
     }
     await writeValue(tx, 'tableStep', step);
     await writeValue(tx, 'lastSyncAt', null);
-    await movePlace(tx, { since: '', syncedAt: null, step: null });
+    await movePlace(tx, { ...NOWHERE, step: null });
     await writeValue(tx, rememberedKeyOf(RESCUE_REPORT), {
       kept: sum('kept'),
       lost,

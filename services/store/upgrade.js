@@ -1,7 +1,7 @@
 // Makes a store that another release has used fit for this one.
 import { TABLE_STEP } from '../../domain/tables/index.js';
 import { readValue, writeValue } from './keyValues.js';
-import { movePlace, readPlace } from './place.js';
+import { COPY_START, movePlace, readPlace } from './place.js';
 import { layAllAgain } from './prediction.js';
 
 // No server knows this cursor, so a 0.1.0 app that gets the store back starts from nothing.
@@ -23,6 +23,7 @@ async function takeOverFirstRelease(tx) {
   const { newest } = await readPlace(tx);
   const heard = cursor === HANDED_OVER ? '' : (cursor ?? '');
   await movePlace(tx, {
+    since: heard,
     newest: newest || heard,
     syncedAt: await readValue(tx, 'lastSyncAt'),
     step: null,
@@ -36,6 +37,6 @@ export async function upgradeStore(tx) {
   if (step === TABLE_STEP) return;
   // An older app passed over the tables and columns that it did not know. Its rows stay in use
   // while they are all fetched again.
-  await movePlace(tx, { step: TABLE_STEP, ...(!(step > TABLE_STEP) && { since: '' }) });
+  await movePlace(tx, { step: TABLE_STEP, ...(!(step > TABLE_STEP) && { copy: COPY_START }) });
   await layAllAgain(tx);
 }

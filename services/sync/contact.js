@@ -1,7 +1,7 @@
 // What each answer says of the server itself: its time and its table step.
 import { TABLE_STEP } from '../../domain/tables/index.js';
 import { forgetOldChanges } from '../store/inbox.js';
-import { movePlace } from '../store/place.js';
+import { COPY_START, movePlace, readPlace } from '../store/place.js';
 
 // Release 0.1.0 states none.
 const UNSTATED_STEP = 4;
@@ -20,7 +20,9 @@ export async function contact(link, request) {
   if (newTime || serverStep !== link.serverStep) {
     await connection.write(async (tx) => {
       await clock.keep(tx);
-      await movePlace(tx, { serverStep });
+      // An upgrade may have filled in values without numbering them as changes.
+      const upgraded = serverStep > ((await readPlace(tx)).serverStep ?? Infinity);
+      await movePlace(tx, { serverStep, ...(upgraded && { copy: COPY_START }) });
       // Only now is the date sure enough to throw anything away by.
       if (answer.now) await forgetOldChanges(tx, clock.earliest());
     });

@@ -15,7 +15,8 @@ async function fill(shop) {
   while (changes.length > 0) {
     await supervisor.post('/changes', { changes: changes.splice(0, LIMITS.changesPerBatch) });
   }
-  return shop.addJob({ jobNumber: 'LAST-1' });
+  // Jobs come in falling order of their ids.
+  return shop.addJob({ id: '00000000-0000-4000-8000-000000000000', jobNumber: 'LAST-1' });
 }
 
 // Holds every pull back. Answers a function that lets some more through.

@@ -179,7 +179,7 @@ test.each([
     await sync();
     phone.online = false;
     await restartApp({ at: route });
-    await act(async () => useQueue.setState({ progress: 0.5 }));
+    await act(async () => useQueue.setState({ progress: 0.5, hasActive: false }));
     for (const name of presses) await tap(name);
     await see('Setup is on its way');
     expect(shows(none)).toBe(false);

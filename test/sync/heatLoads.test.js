@@ -88,7 +88,7 @@ test('readings that arrive after an approval reopen the stage', async (t) => {
   assert.equal((await shop.cycle(shop.day, 0)).entry.verdict, 'fail');
 });
 
-test("a closed job's readings are fetched when it is opened, as it last saw them", async (t) => {
+test("a closed job's readings reach a new phone, as it last saw them", async (t) => {
   const shop = await openNight(t);
   await shop.save(shop.day, [...shop.start(), ...shop.rounds().slice(0, 4)]);
   await shop.syncAll();
@@ -100,13 +100,17 @@ test("a closed job's readings are fetched when it is opened, as it last saw them
 
   const fresh = await shop.phoneOf('operator');
   await fresh.sync();
-  assert.equal((await shop.cycle(fresh, 1)).complete, false);
-  await fetchLoad(fresh, shop.loadId);
   const [whole, part] = [await shop.cycle(fresh, 0), await shop.cycle(fresh, 1)];
   assert.deepEqual(
     [whole.batches.length, part.batches.length, part.complete],
     [GOOD.length, 4, true],
   );
+
+  // As when a first sync has yet to reach them.
+  await fresh.sqlite.execAsync('DELETE FROM heatBatches');
+  assert.equal((await shop.cycle(fresh, 1)).complete, false);
+  await fetchLoad(fresh, shop.loadId);
+  assert.equal((await shop.cycle(fresh, 1)).complete, true);
 });
 
 test('a cycle over midnight and a clock change lasts the same in every zone', async (t) => {

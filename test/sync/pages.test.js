@@ -60,6 +60,50 @@ test('a first sync in pages brings every row, and a save made on the way', async
   assert.deepEqual([...flushing], [FULL], 'a save between pages is flushed');
 });
 
+test('a new phone gets Setup and the open jobs whole before the closed ones, and misses no change', async (t) => {
+  const floor = await openShopFloor(t);
+  const [open, closing] = [await floor.newJob({ jobNumber: 'Open' }), await floor.newJob()];
+  await send(floor.supervisor, newPoint(open.id, 'A'));
+  for (const batch of [1, 2, 3]) {
+    const jobs = await send(
+      floor.supervisor,
+      ...Array.from({ length: 400 }, (_, n) => newJob(`J-${batch}-${n}`)),
+    );
+    const cancel = ({ id }) => ({
+      id: `cancel-${id}`,
+      entity: 'jobStatus',
+      op: 'update',
+      payload: { jobId: id, status: 'cancelled', version: 1 },
+    });
+    await send(floor.supervisor, ...jobs.map(cancel));
+  }
+  const phone = await (await openDevice(floor)).signIn('inspector');
+  phone.wire = (deliver) => deliver().finally(() => (phone.online = false));
+  await phone.sync();
+  assert.equal(phone.state.hasActive, true);
+  assert.ok((await phone.store.count('job')) < 1202);
+  assert.equal((await phone.findJob({ number: 'Open' })).id, open.id);
+  assert.deepEqual(
+    [await phone.store.count('deposition'), await phone.store.count('checklistTemplate')],
+    [1, 1],
+  );
+
+  await send(floor.supervisor, newPoint(open.id, 'B'));
+  await closing.move('supervisor', 'cancelled');
+  Object.assign(phone, { wire: null, online: true });
+  await phone.restart();
+  await phone.sync();
+  assert.deepEqual(
+    [
+      await phone.store.count('job', { status: 'cancelled' }),
+      await phone.store.count('stage'),
+      await phone.store.count('deposition'),
+    ],
+    [1201, 9 * 1202, 2],
+  );
+  assert.equal(phone.state.progress, null);
+});
+
 test('line breaks and quotes in what people typed come through a page as they were', async (t) => {
   const floor = await openShopFloor(t);
   const job = await floor.newJob();

@@ -52,8 +52,9 @@ test('after a restore, a reading whose gauge has not arrived does not stop the p
   assert.equal((await phone.store.find('dimension'))[0].gaugeName, 'Mic');
 });
 
-test('a job that a first sync left half there is fetched whole, or said to be missing', async (t) => {
+test('a job that a long pull left half there is fetched whole, or said to be missing', async (t) => {
   const { floor, phone, turnPage } = await openPhone(t);
+  await phone.sync();
   const job = await floor.newJob();
   await turnPage();
   const { call } = floor.inspector;
