@@ -15,3 +15,13 @@ export const nameSchema = z
   .trim()
   .max(LIMITS.shortText, accountWords.longName(LIMITS.shortText))
   .regex(/^\P{Cc}*$/u, accountWords.oneLineName);
+
+// Someone with no mailbox is given an address that no mail can reach, since .invalid is reserved.
+const NO_MAILBOX = '@no-mailbox.invalid';
+
+export const addressWithNoMailbox = (signInName) => signInName + NO_MAILBOX;
+
+export const hasMailbox = (email) => !email.endsWith(NO_MAILBOX);
+
+/** What a person types beside their code: their address, or the name that stands for one. */
+export const signInNameOf = (email) => (hasMailbox(email) ? email : email.split('@')[0]);

@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { LIMITS } from '../domain/limits.js';
 import { authRoutes } from './accounts/authRoutes.js';
 import { spendCode } from './accounts/codes.js';
+import { deviceRoutes } from './accounts/deviceRoutes.js';
 import { requireRole, requireSession } from './accounts/guards.js';
 import { openMail } from './accounts/mail.js';
 import { profileRoutes } from './accounts/profileRoutes.js';
@@ -43,6 +44,7 @@ async function signedInRoutes(app) {
   app.addHook('onRequest', requireSession(app.db));
   app.register(profileRoutes);
   app.register(userRoutes);
+  app.register(deviceRoutes);
   app.register(phoneRoutes);
   app.register(stateRoutes);
   app.register(shopRoutes);

@@ -1,4 +1,6 @@
 // Gets a sign-in code to whoever asks for one: by mail, or on the server's console.
+import { hasMailbox } from '../../domain/account.js';
+import { Refusal } from '../../domain/refusal.js';
 import { accountWords } from '../../locales/accounts.js';
 import { countCodeRequest, drawCode, forgetCodeRequest, makeCode } from './codes.js';
 import { inTurn } from './inTurn.js';
@@ -6,6 +8,7 @@ import { findUser, hasSupervisor } from './users.js';
 
 /** Answers with the way that it went, 'mail' or 'console'. */
 export async function deliverCode({ db, mail, output }, email) {
+  if (!hasMailbox(email)) throw new Refusal(422, 'no_mailbox', accountWords.noMailbox);
   const { request, shown } = await inTurn(db, async (trx) => ({
     request: await countCodeRequest(trx, email),
     // Whoever verifies first runs the shop, so that must be someone who can see the console.

@@ -4,6 +4,8 @@ import { Refusal } from '../../domain/refusal.js';
 import { accountWords } from '../../locales/accounts.js';
 import { sessionEnded, usersOfTokens } from './sessions.js';
 
+export const tokenOf = ({ headers }) => /^Bearer (\S+)$/i.exec(headers.authorization)?.[1];
+
 export function requireSession(db) {
   // Requests that arrive together share a query. Nothing is kept, so a sign-out applies at once.
   const users = new DataLoader((tokens) => usersOfTokens(db, tokens), {
@@ -11,7 +13,7 @@ export function requireSession(db) {
     batchScheduleFn: setImmediate,
   });
   return async (request) => {
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
+    const token = tokenOf(request);
     request.user = token && (await users.load(token));
     if (!request.user) throw sessionEnded();
   };

@@ -76,7 +76,19 @@ const makeServerIdentity = (db) =>
     .addColumn('issuerKey', 'text', required)
     .execute();
 
+const makeDeviceReports = (db) =>
+  db.schema
+    .createTable('deviceReports')
+    .addColumn('sessionId', 'text', key)
+    .addColumn('deviceId', 'text', required)
+    .addColumn('name', 'text', required)
+    .addColumn('release', 'text', required)
+    .addColumn('unsent', 'integer', required)
+    .addColumn('at', 'bigint', required)
+    .execute();
+
 export const accountMigrations = {
   '001-accounts': { up: makeAccounts },
   '002-server-identity': { up: makeServerIdentity },
+  '003-device-reports': { up: makeDeviceReports },
 };

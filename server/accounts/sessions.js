@@ -7,7 +7,7 @@ import { inList, listParameter } from '../database/lists.js';
 import { digest } from './digest.js';
 
 const HOUR = 3_600_000;
-const LIFETIME = { access: 12 * HOUR, refresh: 60 * 24 * HOUR };
+export const LIFETIME = { access: 12 * HOUR, refresh: 60 * 24 * HOUR };
 // A spent refresh token works this much longer, for a phone that never got the reply.
 const GRACE = 120_000;
 
@@ -27,6 +27,11 @@ export async function startSession(trx, user, sessionId = randomUUID()) {
   await trx
     .insertInto('tokens')
     .values([row('access', token), row('refresh', refreshToken)])
+    .execute();
+  await trx
+    .deleteFrom('deviceReports')
+    .where('at', '<=', now - LIFETIME.refresh)
+    .where('sessionId', 'not in', trx.selectFrom('tokens').select('sessionId'))
     .execute();
   return { token, refreshToken, user };
 }

@@ -1,22 +1,32 @@
 // Setup > Users: a supervisor adds people, sets their roles and issues codes.
 import { z } from 'zod';
+import { accountWords } from '../../locales/accounts.js';
+import { addressForPhones } from '../network/phoneRoutes.js';
 import { listAccountEvents } from './events.js';
 import { requireSupervisor } from './guards.js';
 import { inTurn } from './inTurn.js';
 import { email, idParams, listedUser, name, role, routesTagged } from './schemas.js';
 import { addUser, changeUser, issueCodeToColleague, listUsers } from './users.js';
 
-const newUser = z.object({ id: z.uuid().optional(), email, name: name.optional(), role });
+const mailbox = email.nullable().describe('Null for someone with no mailbox');
+const newUser = z
+  .object({ id: z.uuid().optional(), email: mailbox.optional(), name: name.optional(), role })
+  .refine((user) => user.email || user.name, { error: accountWords.nameOrEmail, path: ['name'] });
 const userChanges = z
-  .object({ email, name, role })
+  .object({ email: mailbox, name, role })
   .partial()
   .extend({ version: z.int().min(0) });
-const issuedCode = z.object({ email: z.string(), code: z.string(), expiresAt: z.string() });
+const issuedCode = z.object({
+  email: z.string(),
+  code: z.string(),
+  expiresAt: z.string(),
+  address: z.string().nullable().describe('Where phones reach the server, if it knows'),
+});
 const accountEvent = z.object({
   id: z.string(),
   userId: z.string(),
   byUserId: z.string().nullable(),
-  action: z.enum(['role_set', 'email_changed', 'code_issued']),
+  action: z.enum(['role_set', 'email_changed', 'code_issued', 'signed_out']),
   detail: z.string().nullable(),
   at: z.string(),
 });
@@ -48,11 +58,13 @@ export async function userRoutes(app) {
 
   app.post(
     '/users/:id/code',
-    described('Issue a sign-in code to read out', issuedCode, { params: idParams }),
+    described('Issue a sign-in code, for an invitation or to read out', issuedCode, {
+      params: idParams,
+    }),
     async ({ params, user }) => {
       const issued = await inTurn(db, (trx) => issueCodeToColleague(trx, params.id, user));
       app.output.log(`${user.email} issued a code to ${issued.email}`);
-      return issued;
+      return { ...issued, address: addressForPhones(app) };
     },
   );
 

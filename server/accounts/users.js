@@ -1,6 +1,7 @@
 // People and their roles. Whatever takes `trx` here expects to run inside `inTurn`.
 import { randomUUID } from 'node:crypto';
 import { v5 as namedUuid } from 'uuid';
+import { addressWithNoMailbox, hasMailbox } from '../../domain/account.js';
 import { Refusal } from '../../domain/refusal.js';
 import { accountWords } from '../../locales/accounts.js';
 import { publishPerson } from '../records/site.js';
@@ -60,9 +61,39 @@ async function saveUser(trx, before, changes, by) {
 
 const addressTaken = () => new Refusal(422, 'email_taken', accountWords.emailTaken);
 
+/** Anna Berg signs in as anna.berg, or as anna.berg2 if that is taken. */
+async function freeAddressFor(trx, name) {
+  const letters = name.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  const stem = (letters.match(/[a-z\d]+/g) ?? ['user']).slice(0, 3).join('.');
+  for (let n = 1; ; n += 1) {
+    const email = addressWithNoMailbox(n === 1 ? stem : stem + n);
+    if (!(await findUser(trx, 'email', email))) return email;
+  }
+}
+
+/** Only the name tells such people apart, so here it is the name that the id follows from. */
+async function addWithNoMailbox(trx, { id, name, siteId }) {
+  const repeated = id && (await findUser(trx, 'id', id));
+  if (repeated?.siteId === siteId && !hasMailbox(repeated.email)) return repeated;
+  const keyOf = (text) => text.toLowerCase().replace(/\s+/g, ' ');
+  const colleagues = await trx
+    .selectFrom('users')
+    .select('name')
+    .where('siteId', '=', siteId)
+    .execute();
+  if (colleagues.some((colleague) => keyOf(colleague.name) === keyOf(name))) {
+    throw new Refusal(422, 'name_taken', accountWords.nameTaken);
+  }
+  const byName = namedUuid(`${siteId}/${keyOf(name)}`, namedUuid.URL);
+  const free = (await findUser(trx, 'id', byName)) ? randomUUID() : byName;
+  return findOrAddUser(trx, await freeAddressFor(trx, name), id ?? free);
+}
+
 /** Adds someone ahead of time, or takes in someone who has signed in and is waiting. */
 export async function addUser(trx, { id, email, name, role, siteId }, by) {
-  const user = await findOrAddUser(trx, email, id);
+  const user = await (email
+    ? findOrAddUser(trx, email, id)
+    : addWithNoMailbox(trx, { id, name, siteId }));
   if (!user.siteId) return saveUser(trx, user, { name: name || user.name, role, siteId }, by);
   const isRepeat = user.siteId === siteId && user.role === role && (!name || user.name === name);
   if (isRepeat) return user;
@@ -95,7 +126,11 @@ export async function changeUser(trx, id, { version, ...changes }, by) {
   if (user.version !== version) {
     throw new Refusal(409, 'conflict', accountWords.conflict, { current: user });
   }
-  const { email = user.email, name, role = user.role } = changes;
+  const { name, role = user.role } = changes;
+  const email =
+    changes.email === null && hasMailbox(user.email)
+      ? await freeAddressFor(trx, name || user.name)
+      : (changes.email ?? user.email);
   if (user.role === 'supervisor' && role !== 'supervisor') {
     const others = supervisors(trx).where('siteId', '=', by.siteId).where('id', '!=', id);
     if (!(await others.executeTakeFirst())) {
@@ -105,7 +140,7 @@ export async function changeUser(trx, id, { version, ...changes }, by) {
   if (email !== user.email) {
     if (await findUser(trx, 'email', email)) throw addressTaken();
     // Whoever signed in with a mistyped address must not keep the account.
-    if (id !== by.id) await signOutEverywhere(trx, id);
+    if (id !== by.id && hasMailbox(user.email)) await signOutEverywhere(trx, id);
   }
   return saveUser(trx, user, { email, name: name || user.name, role, siteId: by.siteId }, by);
 }
@@ -115,7 +150,7 @@ async function signOutEverywhere(trx, userId) {
   await trx.deleteFrom('passkeys').where('userId', '=', userId).execute();
 }
 
-/** A code to read out to someone with no mailbox at hand. It opens their account, so it is logged. */
+/** A code for an invitation, or to read out. It opens their account, so it is logged. */
 export async function issueCode(trx, user, by) {
   if (!user.role) throw new Refusal(422, 'no_role', accountWords.roleBeforeCode);
   await logAccountEvent(trx, { user, by, action: 'code_issued' });

@@ -32,17 +32,26 @@ function whyLocked(request) {
   return isAtThisPc(request) ? null : words.onlyAtThePc(network.ownOrigin);
 }
 
+/** Null while phones have no way in, or the settings do not say which. */
+export function addressForPhones({ network, settings }) {
+  if (settings.hasOwnWay) return settings.publicUrl ?? null;
+  return network?.on && network.isOpen ? network.origin() : null;
+}
+
 function describePhones(request) {
   const { network, settings } = request.server;
-  const closed = { address: null, setUpUrls: [], fingerprint: null, problem: null };
-  const answer = { ...closed, locked: whyLocked(request) };
-  if (settings.hasOwnWay) return { ...answer, way: 'own', address: settings.publicUrl ?? null };
+  const closed = { setUpUrls: [], fingerprint: null, problem: null };
+  const answer = {
+    ...closed,
+    address: addressForPhones(request.server),
+    locked: whyLocked(request),
+  };
+  if (settings.hasOwnWay) return { ...answer, way: 'own' };
   if (!network?.on) return { ...answer, way: 'off' };
-  const { isOpen, setUpUrls, fingerprint, problem } = network;
+  const { setUpUrls, fingerprint, problem } = network;
   return {
     ...answer,
     way: 'shop_network',
-    address: isOpen ? network.origin() : null,
     setUpUrls,
     fingerprint,
     problem: problem ?? (isLoopback(settings.onlyHost) ? words.onlyThisPc : null),

@@ -5,6 +5,7 @@ import { Refusal } from '../../domain/refusal.js';
 import { serverWords } from '../../locales/server.js';
 import { requireSupervisor } from '../accounts/guards.js';
 import { routesTagged } from '../accounts/schemas.js';
+import { addressForPhones } from '../network/phoneRoutes.js';
 import { serverState, stateShape } from './serverState.js';
 
 const PRODUCT = 'welding-job-tracker';
@@ -16,13 +17,17 @@ const described = routesTagged('Server');
 const forAWhile = (work) => Promise.race([work, pause(PATIENCE, null, { ref: false })]);
 
 export async function healthRoute(app) {
-  const ready = z.object({ status: z.literal('ok'), product: z.string() });
+  const ready = z.object({
+    status: z.literal('ok'),
+    product: z.string(),
+    address: z.string().optional().describe('Where phones reach the server, if it knows'),
+  });
   app.get('/health', described('Is the server ready', ready, { security: [] }), async () => {
     await app.db.selectFrom('accountLock').select('turns').execute();
     if ((await app.disk.state()).level === 'full') {
       throw new Refusal(507, 'disk_full', serverWords.diskFull, { product: PRODUCT });
     }
-    return { status: 'ok', product: PRODUCT };
+    return { status: 'ok', product: PRODUCT, address: addressForPhones(app) ?? undefined };
   });
 }
 

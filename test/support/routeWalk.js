@@ -26,6 +26,7 @@ const BODIES = {
   'POST /auth/refresh': () => ({ refreshToken: 'spent' }),
   'POST /auth/sign-out': () => ({ refreshToken: 'spent' }),
   'POST /passkeys': () => ({ name: 'Phone', credential: { id: 'abc', response: {} } }),
+  'PUT /me/device': () => ({ id: randomUUID(), name: 'Bay 2', release: '0.2.0', unsent: 0 }),
   'POST /users': () => ({ email: `${randomUUID()}@shop.example`, name: 'New', role: 'operator' }),
   'PUT /users/:id': ({ user }) => ({ name: 'Renamed', version: user.version }),
   'POST /changes': ({ job }) => ({ changes: [newPoint(job.id, 'P1')] }),
