@@ -1,7 +1,8 @@
 // Comes before a phone's first sign-in in its browser, which an iPhone's home-screen app would not get.
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { Button, Group, Screen, Type } from '../../components/kit/index.js';
+import { StyleSheet } from 'react-native';
+import { Button, Group, Screen } from '../../components/kit/index.js';
+import { Welcome } from '../../components/Welcome.js';
 import { installWords as words } from '../../locales/homeScreen.js';
 import { keep, readKept } from '../../services/device/deviceStorage';
 import { PHONE_IN_BROWSER } from '../../services/device/homeScreen';
@@ -34,15 +35,7 @@ export function InstallFirst({ children }) {
   );
   return (
     <Screen footer={footer} contentStyle={styles.page}>
-      <View style={styles.welcome}>
-        <Image aria-hidden alt="" source={require('../../assets/splash.png')} style={styles.mark} />
-        <Type role="heading" variant="heading" center>
-          {words.title}
-        </Type>
-        <Type tone="muted" center>
-          {words.why[PHONE_IN_BROWSER]}
-        </Type>
-      </View>
+      <Welcome title={words.title} message={words.why[PHONE_IN_BROWSER]} />
       {!install && <Group>{installSteps()}</Group>}
     </Screen>
   );
@@ -50,6 +43,4 @@ export function InstallFirst({ children }) {
 
 const styles = StyleSheet.create({
   page: { maxWidth: 440, justifyContent: 'center' },
-  welcome: { alignItems: 'center', gap: 8, marginBottom: 8, paddingHorizontal: 8 },
-  mark: { width: 84, height: 84, marginBottom: 12 },
 });

@@ -1,7 +1,8 @@
 // The first step of Sign-in: who, and on a phone, which server.
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { Button, Notice, Screen, TextField, Type } from '../../components/kit/index.js';
+import { StyleSheet } from 'react-native';
+import { Button, Notice, Screen, TextField } from '../../components/kit/index.js';
+import { Welcome } from '../../components/Welcome.js';
 import { SERVER_IS_FIXED } from '../../config/presetServer';
 import { EMAIL_INPUT } from '../../constants/inputs.js';
 import { emailSchema } from '../../domain/account.js';
@@ -53,15 +54,7 @@ export function EmailStep({ lastEmail, onAsked }) {
 
   return (
     <Screen contentStyle={styles.page}>
-      <View style={styles.welcome}>
-        <Image aria-hidden alt="" source={require('../../assets/splash.png')} style={styles.mark} />
-        <Type role="heading" variant="heading" center>
-          {shellWords.appName}
-        </Type>
-        <Type tone="muted" center>
-          {words.tagline}
-        </Type>
-      </View>
+      <Welcome title={shellWords.appName} message={words.tagline} />
       {expired && <Notice tone="warning" title={words.expired} message={words.expiredHelp} />}
       {server !== null && (
         <TextField
@@ -119,6 +112,4 @@ export function EmailStep({ lastEmail, onAsked }) {
 
 const styles = StyleSheet.create({
   page: { maxWidth: 440, justifyContent: 'center', paddingHorizontal: 24 },
-  welcome: { alignItems: 'center', gap: 8, marginBottom: 16 },
-  mark: { width: 84, height: 84, marginBottom: 12 },
 });
