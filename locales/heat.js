@@ -12,6 +12,7 @@ export const heatWords = {
   emptyHelp: 'Start a cycle to log its readings and get a verdict, or make a quick entry.',
   gone: 'This job is no longer in the cycle',
   earlier: (count) => `${count} earlier`,
+  notPassed: (count) => `${count} earlier not passed`,
   phases: {
     waiting: 'Waiting for readings',
     heating: 'Heating',
@@ -79,7 +80,7 @@ export const heatWords = {
   lateEnded: 'The cycle has ended, and the job will get its verdict. The record shows the reason.',
   lateSoaking:
     'The soak has begun, and the job will be credited with all of it. The record shows the reason.',
-  lateReasons: ['In the furnace from the start, but not scanned'],
+  lateReasons: ['Loaded, but not scanned'],
   done: 'Done',
   strike: 'Strike out',
   strikeHelp: (text) => `${text}\nThese readings will not be judged, but stay in the record.`,

@@ -56,7 +56,7 @@ export const recordWords = {
   unfinished: 'The job was closed while this cycle was running.',
   joinedLate: (when, reason) => `This job was added to the load late, on ${when}: ${reason}`,
   leftOut: (name, reason, peak) =>
-    `${name} left out${peak ? ` (it read up to ${peak})` : ''}: ${reason}`,
+    `${name} left out: ${reason}${peak ? ` (its highest reading was ${peak})` : ''}`,
   struck: (name, reason) => `Struck out by ${name}: ${reason}`,
   cut: {
     before: (span, highest) => `Cut off the log’s start: ${span}. ${highest}`,

@@ -115,6 +115,11 @@ export function batchText({ readings, chart, unit = 'C', valueCount }, showTime)
 const outsideText = ({ count, from, to }) =>
   words.outside(words.readingsBetween(count, dayAndClockOf(from), dayAndClockOf(to)));
 
+function peakOf({ outcome, procedure, unit }, name) {
+  const left = outcome.leftOutPeaks?.find((each) => each.name === name);
+  return left && scaleOf(unit).reading(left.peakC, procedure.soakLowC, procedure.soakHighC);
+}
+
 /** What a reader should know beside the findings: an abort, a closed job, whatever was left out. */
 export const remarksOn = ({ entry, load, batches = [] }) =>
   [
@@ -124,7 +129,9 @@ export const remarksOn = ({ entry, load, batches = [] }) =>
       entry.lateReason &&
       words.joinedLate(dayAndClockOf(Date.parse(entry.createdAt)), entry.lateReason),
     load?.outcome.chartNumber && words.fromChart(load.outcome.chartNumber),
-    ...(load?.leftOut ?? []).map(({ name, reason }) => words.leftOut(name, reason)),
+    ...(load?.leftOut ?? []).map(({ name, reason }) =>
+      words.leftOut(name, reason, peakOf(load, name)),
+    ),
     load?.outcome.outside && outsideText(load.outcome.outside),
     ...inTimeOrder(batches)
       .filter(({ struckReason }) => !struckReason)

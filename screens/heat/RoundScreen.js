@@ -33,6 +33,7 @@ import { useRoom } from '../../hooks/useRoom.js';
 import { problemWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { heatLabels, heatRuleWords } from '../../locales/heatFields.js';
+import { hideToast } from '../../stores/promptStore.js';
 import { dayOf, showTime, showWhen } from '../../utils/dates.js';
 import { deviceDecimalMark } from '../../utils/decimalMark.js';
 import { isWithin, thisMinute } from './clockCheck.js';
@@ -44,8 +45,7 @@ function readingIn(text, unit) {
   try {
     const { value } = readNumber(text, { decimalMark: deviceDecimalMark() });
     const most = fromCelsius(mostOf('°C'), unit);
-    if (value > most && isTemperature(value))
-      return { problem: problemWords.atMost(most, `°${unit}`) };
+    if (value > most) return { problem: problemWords.atMost(most, `°${unit}`) };
     return isTemperature(value) ? { value } : { problem: heatRuleWords.notATemperature };
   } catch (error) {
     return { problem: error.message };
@@ -143,6 +143,8 @@ function Round({ cycle, draft }) {
     saving.current = true;
     saving.current = await store(current).catch((failure) => {
       buzz('error');
+      // The last round's "saved" may still be up.
+      hideToast();
       setError(failure.message);
     });
   }

@@ -81,10 +81,16 @@ export const heatPart = {
     if (!shown) return null;
     const badges = badgesOf(shown);
     const states = badges.map(({ label }) => label.toLowerCase());
-    if (cycles.length > 1) states.push(words.earlier(cycles.length - 1));
+    // A preheat that passed must not hide a PWHT that did not.
+    const doubted = cycles.filter(
+      (cycle) => cycle !== shown && !['pass', 'running'].includes(cycle.entry.verdict),
+    );
+    if (doubted.length > 0) states.push(words.notPassed(doubted.length));
+    else if (cycles.length > 1) states.push(words.earlier(cycles.length - 1));
+    const { tone } = badges.at(-1);
     return {
       text: `${choiceWords.cycle[shown.entry.cycle]} ${states.join(', ')}`,
-      tone: badges.at(-1).tone,
+      tone: tone === 'success' && doubted.length > 0 && stage.state !== 'done' ? 'warning' : tone,
     };
   },
 

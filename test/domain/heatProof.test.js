@@ -147,6 +147,12 @@ test('with every thermocouple left out, or every reading struck out, no soak is 
   assert.equal(judged([]).credited, 120);
 });
 
+test('a thermocouple that is left out still shows how hot it read', () => {
+  const { verdict, remarks } = judged([batchOf(logOf([GOOD, GOOD.with(7, 700)]))], leaving('TC2'));
+  assert.equal(verdict, 'pass');
+  assert.deepEqual(remarks, ['TC2 left out: Came off (its highest reading was 700 °C)']);
+});
+
 test('a paper chart shows the figures that were read from it, and only lacks the others', () => {
   const { rows, findings } = judged([chartOf({ heatRateCH: 100, spreadC: 10 })]);
   assert.deepEqual(rows, [

@@ -71,7 +71,7 @@ test('a half-typed round survives a restart offline, and shares one time', async
   await tap('Log a round');
   await keyIn('6000');
   await tap('Next');
-  await screen.findByText(/at most 4,000/);
+  await screen.findByText('At most 1,500 °C');
   await tap('Erase');
   await tap('Next');
   await keyIn('59');

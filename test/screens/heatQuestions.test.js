@@ -116,7 +116,7 @@ test('a busy furnace is asked about, and joining its soak needs a reason', async
   await tap('Start cycle');
   await screen.findByText('Furnace 2 is in use');
   await tap('Add this job to that cycle');
-  await tap('In the furnace from the start, but not scanned');
+  await tap('Loaded, but not scanned');
   await tap('Add');
   await screen.findByRole('heading', { name: 'Soaking' });
   expect(await loadOf(joining)).toBe(loadId);
@@ -180,4 +180,19 @@ test('a set temperature outside the band is asked about once', async () => {
   await typeInto('Set temperature', '590');
   await tap('Save');
   await screen.findByText('590 °C is outside the procedure’s band, 595–650 °C.');
+});
+
+test('a later pass does not hide an earlier failure on Job Detail', async () => {
+  const { jobIds, procedure } = await arrange((heat) => [
+    ...heat.rounds(GOOD.with(5, 590), START),
+    heat.end(START),
+  ]);
+  const again = heatShop();
+  const [load, job] = again.start(START + HOUR);
+  Object.assign(load.payload, { procedureId: procedure.id, furnaceId: null });
+  job.payload.jobId = jobIds[0];
+  const boss = await shop.as('supervisor');
+  await boss.send([load, job, ...again.rounds(GOOD, START + HOUR), again.end(START + HOUR)]);
+  await openApp('inspector', { at: `/job/${jobIds[0]}` });
+  await screen.findByText(/PWHT passed, 1 earlier not passed/);
 });
