@@ -34,11 +34,12 @@ export const jobsWords = {
   clearFilters: 'Clear search and filters',
   create: 'Create',
 
-  select: 'Select jobs for labels',
+  select: 'Select jobs',
   selected: (n) => `${n} selected`,
   selectAll: 'Select all',
-  cancel: 'Cancel',
-  labels: (n) => (n === 0 ? 'Labels' : count(n, 'label')),
+  endSelection: 'Stop selecting',
+  tooMany: (most) => `Select at most ${count(most, 'job')} at a time`,
+  labels: 'Labels',
 
   newJob: 'New job card',
   editJob: 'Edit job card',

@@ -1,55 +1,39 @@
 // Every job in the shop, with search and filters. A supervisor creates jobs and picks labels here.
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { router, useIsFocused } from 'expo-router';
 import {
   Button,
   ErrorState,
   IconButton,
-  Inline,
   LIST_PROPS,
   LoadingState,
   Screen,
 } from '../../components/kit/index.js';
-import { MOST_LABELS } from '../../constants/label.js';
-import { SUPERVISORS } from '../../domain/roles.js';
 import { useLive } from '../../hooks/useLive.js';
 import { useStore, useUser } from '../../hooks/useShop.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { useQueue } from '../../stores/queueStore.js';
+import {
+  endSelection,
+  MOST_SELECTED,
+  selectJobs,
+  selectMore,
+  toggleJob,
+  useSelection,
+} from '../../stores/selectionStore.js';
 import { jobPath } from '../job/paths.js';
 import { Arrival } from './Arrival.js';
+import { NEW_JOB_ACTIONS, openTo, SELECTION_ACTIONS } from './jobActions.js';
 import { JobFilters, NO_FILTERS } from './JobFilters.js';
 import { JobItem } from './JobItem.js';
 import { NoJobs, NoMatch } from './NoJobs.js';
-import { useLabelChoice } from './useLabelChoice.js';
+import { SelectionBar } from './SelectionBar.js';
 
 const PAGE = 30;
 
 const isNarrowed = (filters) => Object.values(filters).some(Boolean);
 const open = (id) => router.navigate(jobPath(id));
-const create = () => router.navigate('/job/new');
-
-function LabelActions({ choice, filters }) {
-  const store = useStore();
-  const selectAll = async () => {
-    // One past the limit, so that too many are refused and not cut short.
-    const jobs = await store.listJobs({ ...filters, limit: MOST_LABELS + 1 });
-    choice.add(jobs.map(({ id }) => id));
-  };
-  return (
-    <Inline>
-      <Button variant="secondary" title={words.selectAll} onPress={selectAll} style={styles.half} />
-      <Button
-        icon="qr-code-outline"
-        title={words.labels(choice.ids.length)}
-        disabled={choice.ids.length === 0}
-        onPress={choice.show}
-        style={styles.half}
-      />
-    </Inline>
-  );
-}
 
 function useJobList(filters, limit) {
   const paused = !useIsFocused();
@@ -68,10 +52,11 @@ function useJobList(filters, limit) {
 }
 
 export function JobsTab() {
-  const supervisor = SUPERVISORS.includes(useUser().role);
+  const [store, user] = [useStore(), useUser()];
+  const [adding, tools] = [NEW_JOB_ACTIONS, SELECTION_ACTIONS].map((all) => openTo(user, all));
   const [{ filters, limit }, setView] = useState({ filters: NO_FILTERS, limit: PAGE });
   const filter = (wanted) => setView({ filters: wanted, limit: PAGE });
-  const choice = useLabelChoice();
+  const { ids } = useSelection();
 
   const list = useJobList(filters, limit);
   const { jobs = [], counts, filters: shown = NO_FILTERS } = list.data ?? {};
@@ -80,16 +65,16 @@ export function JobsTab() {
   const renderItem = ({ item }) => (
     <JobItem
       job={item}
-      chosen={choice.ids?.includes(item.id)}
-      onPress={choice.ids ? choice.toggle : open}
-      onLongPress={supervisor ? choice.toggle : undefined}
+      chosen={ids?.has(item.id)}
+      onPress={ids ? toggleJob : open}
+      onLongPress={tools.length > 0 ? toggleJob : undefined}
     />
   );
 
   function body() {
     if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
     if (!list.data) return <LoadingState />;
-    if (!hasList) return <NoJobs onCreate={supervisor ? create : undefined} />;
+    if (!hasList) return <NoJobs actions={adding} />;
     return (
       <>
         <JobFilters filters={filters} counts={counts} onChange={filter} />
@@ -111,12 +96,31 @@ export function JobsTab() {
     );
   }
 
-  const actions = choice.ids ? (
-    <Button compact variant="neutral" title={words.cancel} onPress={choice.cancel} />
+  async function selectAll() {
+    // One past the limit, so that too many are refused and not cut short.
+    const all = await store.listJobs({ ...filters, limit: MOST_SELECTED + 1 });
+    selectMore(all.map(({ id }) => id));
+  }
+
+  const [main, ...others] = adding;
+  const actions = ids ? (
+    <>
+      <Button compact variant="secondary" title={words.selectAll} onPress={selectAll} />
+      <IconButton icon="close" label={words.endSelection} onPress={endSelection} />
+    </>
   ) : (
     <>
-      <IconButton icon="print-outline" label={words.select} onPress={() => choice.add([])} />
-      <Button compact icon="add" title={words.create} onPress={create} />
+      {tools.length > 0 && (
+        <IconButton
+          icon="checkmark-circle-outline"
+          label={words.select}
+          onPress={() => selectJobs()}
+        />
+      )}
+      {others.map(({ name, icon, run }) => (
+        <IconButton key={name} icon={icon} label={name} onPress={() => run()} />
+      ))}
+      {main && <Button compact icon={main.icon} title={main.name} onPress={() => main.run()} />}
     </>
   );
 
@@ -124,15 +128,11 @@ export function JobsTab() {
     <Screen
       tab
       scroll={false}
-      title={choice.ids ? words.selected(choice.ids.length) : words.title}
-      actions={supervisor && (hasList || choice.ids) && actions}
-      footer={choice.ids && <LabelActions choice={choice} filters={filters} />}
+      title={ids ? words.selected(ids.size) : words.title}
+      actions={(hasList || ids) && actions}
+      footer={ids && <SelectionBar actions={tools} ids={ids} />}
     >
       {body()}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flex: 1 },
-});

@@ -1,20 +1,33 @@
 // An empty Jobs list. It says that there are none only once the server has said so.
 import { StyleSheet } from 'react-native';
-import { EmptyState, ErrorState } from '../../components/kit/index.js';
+import { Button, EmptyState, ErrorState } from '../../components/kit/index.js';
 import { useAllArrived } from '../../hooks/useQueueState.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { syncNow } from '../../stores/fetching.js';
 import { Arrival } from './Arrival.js';
 
-/** `onCreate` is given for a supervisor, who can create a job even before the first sync. */
-export function NoJobs({ onCreate }) {
+/** `actions` are a supervisor's, who can add jobs even before the first sync. */
+export function NoJobs({ actions }) {
   const { reachable, error } = useQueue();
   const whole = useAllArrived();
-  const action = onCreate && { title: words.create, icon: 'add', onPress: onCreate };
+  const buttons = actions.map(({ name, icon, run }, n) => (
+    <Button
+      key={name}
+      title={name}
+      icon={icon}
+      variant={n === 0 ? 'primary' : 'secondary'}
+      onPress={() => run()}
+      style={[styles.action, n === 0 && styles.first]}
+    />
+  ));
   if (whole) {
-    const message = words.noneHelp[onCreate ? 'supervisor' : 'others'];
-    return <EmptyState icon="albums-outline" title={words.none} {...{ message, action }} />;
+    const message = words.noneHelp[actions.length > 0 ? 'supervisor' : 'others'];
+    return (
+      <EmptyState icon="albums-outline" title={words.none} message={message}>
+        {buttons}
+      </EmptyState>
+    );
   }
   if (error) return <ErrorState title={words.neverSynced} error={error} onRetry={syncNow} />;
   if (reachable) {
@@ -29,8 +42,9 @@ export function NoJobs({ onCreate }) {
       icon="cloud-offline-outline"
       title={words.neverSynced}
       message={words.neverSyncedHelp}
-      action={action}
-    />
+    >
+      {buttons}
+    </EmptyState>
   );
 }
 
@@ -47,5 +61,7 @@ export function NoMatch({ onClear }) {
 }
 
 const styles = StyleSheet.create({
+  action: { minWidth: 220 },
+  first: { marginTop: 12 },
   arrival: { width: '100%', maxWidth: 340, marginTop: 12 },
 });

@@ -85,10 +85,10 @@ test('every layout fits its paper, scans, and prints markup as text', async ({
   });
   for (let n = 1; n <= 9; n++) await shop.addJob({ jobNumber: `J-${n}`, dueDate: '2027-01-04' });
   const desk = await openPhone('supervisor', { at: '/jobs' });
-  await desk.press('Select jobs for labels');
+  await desk.press('Select jobs');
   await desk.press('Select all');
   await desk.shots('jobs-select');
-  await desk.press('11 labels');
+  await desk.press('Labels');
   await desk.shots('labels');
 
   const layouts = [

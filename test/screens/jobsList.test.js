@@ -52,16 +52,18 @@ test('selected jobs print on one sheet, and markup in them stays text', async ()
   await shop.addJob({ jobNumber: 'J-2' });
   await shop.addJob({ jobNumber: 'J-3' });
   await openApp('supervisor', { at: '/jobs' });
-  await tap('Select jobs for labels');
+  await tap('Select jobs');
   await tap('Select all');
   await screen.findByText('3 selected');
   await tap(/^J-2,/, 'checkbox');
-  await tap('2 labels');
+  await tap('Labels');
   await tap('Print');
   await waitFor(() => expect(phone.printed).toHaveLength(1));
   const { html } = phone.printed[0];
   expect(html.match(/>J-\d</g)).toEqual(['>J-1<', '>J-3<']);
   expect(html).toContain('&lt;img src=x&gt;<br />&amp; &quot;flange&quot;');
+  await tap('Back');
+  await screen.findByText('2 selected');
 });
 
 test('while a long sync brings jobs, the rows hold still and the count rises', async () => {
