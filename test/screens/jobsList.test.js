@@ -72,7 +72,7 @@ test('while a long sync brings jobs, the rows hold still and the count rises', a
   await supervisor.post('/changes', { changes });
   await openApp('operator', { at: '/jobs' });
   await screen.findByRole('radio', { name: 'All, 30' });
-  await act(async () => useQueue.setState({ progress: 0.5 }));
+  await act(async () => useQueue.setState({ progress: 0.5, hasActive: false }));
   await screen.findByRole('progressbar', { name: 'Getting the shop’s jobs' });
 
   const { id } = await shop.addJob({ jobNumber: 'J-500' });
