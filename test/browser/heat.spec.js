@@ -122,6 +122,8 @@ test('a pasted log draws its curve, and the record prints offline with text kept
         markup.replace('"', ''),
       ),
     );
+  await phone.press('Add 1,021 readings');
+  await phone.press('Yes, tick it');
   await expect(phone.getByTestId('trace')).toHaveCount(2);
   await phone.shots('heat-paste');
   await phone.press('Add 2,042 readings');
