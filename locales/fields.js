@@ -35,7 +35,17 @@ export const doubtWords = {
     `${weightKg} kg is unlikely from ${wireKg} kg of wire. Check it and the coil’s weights.`,
   thickness: (thicknessMm, leastMm) =>
     `${thicknessMm} mm is many times the required ${leastMm} mm. Check its decimal mark.`,
+  soft: (value, scale) => `${value} ${scale} is very soft for weld metal. Check the scale.`,
+  wireAsFlux: 'The same batch is chosen as the wire and as the flux.',
 };
+
+export const flagWords = {
+  welderLapsed: (count) =>
+    `${count} ${count === 1 ? 'entry' : 'entries'} by a welder whose qualification had lapsed`,
+  hardness: (count) => `${count} hardness ${count === 1 ? 'reading' : 'readings'} out of range`,
+};
+
+export const titleWords = { batch: (name, batchNumber) => `${name}, batch ${batchNumber}` };
 
 export const fieldWords = {
   id: 'Id',
@@ -65,25 +75,43 @@ export const fieldWords = {
   indications: 'Indications found',
   description: 'Description',
   result: 'Result',
+  timing: 'Tested',
+  procedure: 'Procedure',
+  penetrantBatch: 'Penetrant batch',
+  dwell: 'Dwell time',
+  developing: 'Developing time',
   layer: 'Layer',
   location: 'Location',
   machine: 'Machine',
   welder: 'Welder',
+  wire: 'Wire',
+  flux: 'Flux',
   weight: 'Weight deposited',
   coilStart: 'Coil weight before',
   coilEnd: 'Coil weight after',
+  consumed: 'Coil consumption',
   loggedAt: 'Logged at',
+  utcOffset: 'Minutes ahead of UTC',
+  welderLapsed: 'Qualification lapsed',
   amps: 'Amperage',
   volts: 'Voltage',
   travel: 'Travel speed',
   preheat: 'Preheat',
   interpass: 'Interpass temperature',
   gas: 'Gas flow',
+  heatInput: 'Heat input',
+  efficiency: 'Thermal efficiency',
+  outOfRange: 'Out of range',
   least: (label) => `${label}, minimum`,
   most: (label) => `${label}, maximum`,
   point: 'Point',
   thickness: 'Thickness',
   requiredMin: 'Required minimum',
+  belowMinimum: 'Below minimum',
+  hardness: 'Hardness',
+  scale: 'Scale',
+  allowedMax: 'Allowed maximum',
+  inRange: 'In range',
   cycle: 'Cycle type',
   setTemp: 'Set temperature',
   soak: 'Soak time',
@@ -96,12 +124,18 @@ export const fieldWords = {
   action: 'Action taken',
   closed: 'Closed',
   qualificationCode: 'Qualification code',
+  qualifiedUntil: 'Qualified until',
+  batchNumber: 'Batch number',
+  shopName: 'Shop name',
+  address: 'Address',
   wpsCode: 'WPS code',
 };
 
 export const choiceWords = {
   phase: { pre: 'Pre-machining', post: 'Post-machining' },
   result: { accept: 'Accept', reject: 'Reject' },
+  timing: { before_welding: 'Before welding', final: 'Final' },
+  scale: { HRC: 'HRC', HB: 'HB', HV: 'HV' },
   cycle: { preheat: 'Preheat', stress_relief: 'Stress relief', pwht: 'PWHT' },
 };
 
@@ -114,12 +148,15 @@ export const entityNames = {
   weldLine: 'Welding line entry',
   wpsReading: 'WPS reading',
   deposition: 'Deposition point',
+  hardness: 'Hardness reading',
   heatTreatment: 'Heat treatment',
   dispatchChecklist: 'Dispatch checklist',
   rework: 'Rework entry',
   machine: 'Machine',
   welder: 'Welder',
   wps: 'WPS',
+  consumable: 'Consumable',
+  shop: 'Name and address',
   checklistTemplate: 'Checklist template',
 };
 

@@ -39,6 +39,7 @@ export const wpsWords = {
     preheat: 'Preheat',
     interpass: 'Interpass',
     gas: 'Gas flow',
+    heatInput: 'Heat input',
   },
   range({ min, max }, unit) {
     if (min && max) return `${min}–${max} ${unit}`;

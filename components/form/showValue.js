@@ -3,10 +3,11 @@ import { unitOfFeature } from '../../domain/dimensions/calloutFields.js';
 import { showLength } from '../../domain/dimensions/units.js';
 import { fromCelsius, stepFromCelsius } from '../../domain/heat/units.js';
 import { showField } from '../../domain/numbers.js';
+import { titleOf } from '../../domain/title.js';
 import { formWords } from '../../locales/form.js';
 import { showDay, showInstant } from '../../utils/dates.js';
 
-export const nameOf = (record) => record.name ?? record.code ?? record.jobNumber ?? '';
+export const nameOf = titleOf;
 
 export const byName = (a, b) => nameOf(a).localeCompare(nameOf(b), undefined, { numeric: true });
 

@@ -1,6 +1,6 @@
 // The thickness of weld metal at one point.
 import { doubtWords, entityNames, fieldWords as label } from '../../locales/fields.js';
-import { quantity, text } from '../fields.js';
+import { quantity, text, yesOrNo } from '../fields.js';
 import { INSPECTORS } from '../roles.js';
 
 // Null when there is no minimum: such a point has no verdict.
@@ -24,6 +24,7 @@ export const deposition = {
     thicknessMm: quantity(label.thickness, 'mm', { most }),
     requiredMinMm: quantity(label.requiredMin, 'mm', { optional: true, most }),
   },
+  computed: { belowMinimum: yesOrNo(label.belowMinimum) },
   unlikely: ({ thicknessMm, requiredMinMm }) => ({
     thicknessMm:
       thicknessMm > TIMES_THE_MINIMUM * (requiredMinMm ?? Infinity) &&

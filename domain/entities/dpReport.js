@@ -1,7 +1,7 @@
 // A dye penetrant inspection of one area. A reject raises rework.
 import { choiceWords, entityNames, fieldWords as label } from '../../locales/fields.js';
 import { ruleWords } from '../../locales/workflow.js';
-import { choice, text, yesOrNo } from '../fields.js';
+import { choice, quantity, text, yesOrNo } from '../fields.js';
 import { INSPECTORS } from '../roles.js';
 import { raiseRework } from '../rules/rework.js';
 
@@ -20,6 +20,11 @@ export const dpReport = {
     indications: yesOrNo(label.indications),
     description: text(label.description, { optional: true, multiline: true }),
     result: choice(label.result, choiceWords.result),
+    timing: choice(label.timing, choiceWords.timing, { optional: true }),
+    procedure: text(label.procedure, { optional: true }),
+    penetrantBatch: text(label.penetrantBatch, { optional: true }),
+    dwellMin: quantity(label.dwell, 'min', { optional: true }),
+    developingMin: quantity(label.developing, 'min', { optional: true }),
   },
   flagged: isReject,
   urgent: isReject,

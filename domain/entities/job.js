@@ -52,4 +52,4 @@ export const stage = { name: 'stage', label: entityNames.stage, table: 'stages',
 export const historyEvent = { name: 'historyEvent', table: 'history', belongsTo: 'job' };
 
 // Names of users, so that a phone can say who recorded what while offline.
-export const person = { name: 'person', table: 'people', belongsTo: 'site' };
+export const person = { name: 'person', table: 'people', belongsTo: 'site', kept: ['name'] };

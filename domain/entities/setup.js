@@ -1,6 +1,7 @@
 // The lists that a supervisor keeps in Setup.
 import { entityNames, fieldWords as label, problemWords } from '../../locales/fields.js';
-import { lines, quantity, text, yesOrNo } from '../fields.js';
+import { day, lines, quantity, text, yesOrNo } from '../fields.js';
+import { inOrder } from '../order.js';
 import { SUPERVISORS } from '../roles.js';
 import { rangesOf, WPS_PARAMETERS } from '../wpsRanges.js';
 
@@ -14,12 +15,31 @@ export const setupList = ({ name, fields, ...rest }) => ({
   ...rest,
 });
 
+// The name and address on the shop's paperwork. Should two people each add one, the later counts.
+export const shop = {
+  name: 'shop',
+  label: entityNames.shop,
+  table: 'shops',
+  route: 'shops',
+  belongsTo: 'site',
+  setup: true,
+  writers: SUPERVISORS,
+  fields: {
+    name: text(label.shopName),
+    address: text(label.address, { optional: true, multiline: true, max: 400 }),
+  },
+  kept: ['name', 'address'],
+};
+
+export const readShop = async (reader) => inOrder('shop', await reader.find('shop')).at(-1) ?? null;
+
 export const machine = setupList({
   name: 'machine',
   table: 'machines',
   route: 'machines',
   uniqueBy: 'name',
   fields: { name: text(label.name) },
+  kept: ['name'],
 });
 
 export const welder = setupList({
@@ -29,7 +49,19 @@ export const welder = setupList({
   fields: {
     name: text(label.name),
     qualificationCode: text(label.qualificationCode, { optional: true }),
+    qualifiedUntil: day(label.qualifiedUntil, { optional: true }),
   },
+  kept: ['name', 'qualificationCode', 'qualifiedUntil'],
+});
+
+// One batch of a wire, electrode or flux.
+export const consumable = setupList({
+  name: 'consumable',
+  table: 'consumables',
+  route: 'consumables',
+  uniqueBy: 'batchNumber',
+  fields: { name: text(label.name), batchNumber: text(label.batchNumber) },
+  kept: ['name', 'batchNumber'],
 });
 
 // Every limit is optional: stick welding has no gas, and many procedures set no travel speed.
@@ -43,7 +75,12 @@ export const wps = setupList({
   table: 'wps',
   route: 'wps',
   uniqueBy: 'code',
-  fields: { code: text(label.wpsCode), ...Object.fromEntries(limitFields) },
+  fields: {
+    code: text(label.wpsCode),
+    ...Object.fromEntries(limitFields),
+    efficiency: quantity(label.efficiency, undefined, { optional: true, blank: 1, most: 1 }),
+  },
+  kept: ['code'],
   check: (values) =>
     Object.fromEntries(
       WPS_PARAMETERS.filter(({ min, max }) => values[min] > (values[max] ?? Infinity)).map(
@@ -65,3 +102,7 @@ export const checklistTemplate = setupList({
   route: 'checklist-templates',
   fields: { name: text(label.name), items: lines(label.items) },
 });
+
+// Who added or edited a Setup record. `old` and `new` hold the fields that changed; `old` is null
+// for one that was added.
+export const setupEvent = { name: 'setupEvent', table: 'setupHistory', belongsTo: 'site' };

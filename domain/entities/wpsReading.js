@@ -1,14 +1,27 @@
-// Actual welding parameters, held against the job's WPS.
+// Actual welding parameters, held against the WPS that the reading names, or else the job's.
 import { entityNames, fieldWords as label, problemWords } from '../../locales/fields.js';
-import { quantity, reference, whole } from '../fields.js';
+import { lines, quantity, reference, whole } from '../fields.js';
 import { ROLES } from '../roles.js';
-import { outOfRange, rangesOf, WPS_PARAMETERS } from '../wpsRanges.js';
-
-const unasked = { optional: true, hidden: true };
+import { HEAT_INPUT, judgeReading, rangesOf, READ_PARAMETERS } from '../wpsRanges.js';
 
 async function wpsOf(reader, { wpsId, jobId }) {
   const id = wpsId ?? (await reader.get('job', jobId))?.wpsId;
   return id ? reader.get('wps', id) : null;
+}
+
+// An edit is judged against the reading's own copy, since the WPS may have been revised, unless it
+// names another WPS.
+async function copyOfWps(context, record, before) {
+  if (before?.ranges && record.wpsId === before.wpsId) {
+    return { wpsVersion: before.wpsVersion, ranges: before.ranges };
+  }
+  const wps = await wpsOf(context, record);
+  if (!wps) return { wpsVersion: null, ranges: null };
+  // An unsent edit may be refused, and its version number then belongs to someone else's.
+  context.reliedOn.add(wps.id);
+  const seen = !before && wps.revisions?.find(({ version }) => version === record.wpsVersion);
+  const { version: wpsVersion, ranges } = seen || { ...wps, ranges: rangesOf(wps) };
+  return { wpsId: wps.id, wpsVersion, ranges };
 }
 
 export const wpsReading = {
@@ -21,35 +34,32 @@ export const wpsReading = {
   writers: ROLES,
   fields: {
     layer: whole(label.layer, 1, 99),
+    wpsId: reference(label.wps, 'wps', { optional: true, inactiveToo: true }),
     ...Object.fromEntries(
-      WPS_PARAMETERS.map(({ name, reading, unit, zero, signed }) => [
+      READ_PARAMETERS.map(({ name, reading, unit, zero, signed }) => [
         reading,
         quantity(label[name], unit, { optional: true, zero, signed }),
       ]),
     ),
-    wpsId: reference(label.wps, 'wps', { ...unasked, inactiveToo: true }),
-    wpsVersion: whole(label.version, 1, 2 ** 31 - 1, unasked),
+    wpsVersion: whole(label.version, 1, 2 ** 31 - 1, { optional: true, hidden: true, pin: true }),
   },
-  fixed: ['wpsId', 'wpsVersion'],
+  computed: {
+    heatInputKjMm: quantity(label.heatInput, HEAT_INPUT.unit),
+    outOfRange: lines(label.outOfRange),
+  },
   check: (values) => ({
     ampsA:
-      WPS_PARAMETERS.every(({ reading }) => values[reading] === null) && problemWords.noParameter,
+      READ_PARAMETERS.every(({ reading }) => values[reading] === null) && problemWords.noParameter,
   }),
   flagged: (record) => record.outOfRange.length > 0,
 
   async asSeen(reader, payload) {
     const wps = await wpsOf(reader, payload);
-    return wps && { wpsId: wps.id, wpsVersion: wps.version };
+    return wps && { wpsId: wps.id, wpsVersion: payload.wpsVersion ?? wps.version };
   },
 
-  // An edit is judged against the reading's own copy: the WPS may have been revised since.
-  async derive(context, record) {
-    const wps = !record.ranges && (await wpsOf(context, record));
-    if (!wps) return { outOfRange: outOfRange(record, record.ranges) };
-    // An unsent edit may be refused, and its version number then belongs to someone else's.
-    context.reliedOn.add(wps.id);
-    const seen = wps.revisions?.find(({ version }) => version === record.wpsVersion);
-    const { version: wpsVersion, ranges } = seen ?? { ...wps, ranges: rangesOf(wps) };
-    return { wpsId: wps.id, wpsVersion, ranges, outOfRange: outOfRange(record, ranges) };
+  async derive(context, record, before) {
+    const copy = await copyOfWps(context, record, before);
+    return { ...copy, ...judgeReading(record, copy.ranges) };
   },
 };

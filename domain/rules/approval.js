@@ -39,7 +39,9 @@ export async function reviewStage(reader, job, name) {
       review.concerns.push(...concerns);
       review.blocks.push(...blocks);
     } else if (entity.flagged && entries.some(entity.flagged)) {
-      review.concerns.push(ruleWords.flagged(entries.filter(entity.flagged).length));
+      review.concerns.push(
+        (entity.concern ?? ruleWords.flagged)(entries.filter(entity.flagged).length),
+      );
     }
   }
   if (recorded === 0) review.concerns.unshift(ruleWords.noEntries);

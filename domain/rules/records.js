@@ -18,6 +18,7 @@ import {
   requireVersion,
   wrongRole,
 } from './guards.js';
+import { logEdit, logSetupChange } from './history.js';
 import { stagesOf, touchStage } from './progress.js';
 
 async function checkAccess(context, entity, jobId, record, before) {
@@ -52,30 +53,10 @@ function decimalsOf(values, payload, before) {
   return kept.length > 0 ? Object.fromEntries(kept) : null;
 }
 
-async function keepOldValues(context, entity, before, after) {
-  const [old, fresh] = [before, after].map((record) => record && withoutBulk(entity.name, record));
-  const names = Object.keys(entity.fields).filter(
-    (name) => name in old && !(fresh && dequal(old[name], fresh[name])),
-  );
-  if (names.length === 0) return;
-  const pick = (record) => ({
-    ...Object.fromEntries(names.map((name) => [name, record[name]])),
-    ...(record.decimals && { decimals: record.decimals }),
-  });
-  const action = `${entity.name === 'job' ? 'job' : 'entry'}_${after ? 'edited' : 'deleted'}`;
-  await context.log(before.jobId ?? before.id, action, {
-    entity: entity.name,
-    entryId: before.id,
-    stage: stageOfEntry(entity, before) ?? null,
-    old: pick(old),
-    new: fresh && pick(fresh),
-    ...(!after && { origin: { createdBy: before.createdBy, createdAt: before.createdAt } }),
-  });
-}
-
 async function followWrite(context, entity, before, after) {
   const record = after ?? before;
-  if (before && entity.belongsTo !== 'site') await keepOldValues(context, entity, before, after);
+  if (entity.setup) logSetupChange(context, entity, before, after);
+  else if (before && entity.belongsTo !== 'site') await logEdit(context, entity, before, after);
   const stage = stageOfEntry(entity, record);
   if (stage) await touchStage(context, record.jobId, stage);
   await entity.afterWrite?.(context, before, after);

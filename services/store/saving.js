@@ -44,7 +44,7 @@ async function shapeChange(reader, change) {
   let { payload } = change;
   if (!described || change.op === 'delete') return { payload };
   if (change.op === 'create')
-    return { payload: { ...(await described.asSeen?.(reader, payload)), ...payload } };
+    return { payload: { ...payload, ...(await described.asSeen?.(reader, payload, change.at)) } };
   const base = await baseOf(reader, change);
   if (base && !isDecision(change)) payload = onlyChanged(described, payload, base);
   const names = described.countsOn?.(payload);

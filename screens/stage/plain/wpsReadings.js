@@ -11,8 +11,14 @@ import {
   usePalette,
 } from '../../../components/kit/index.js';
 import { RADIUS } from '../../../constants/measures.js';
-import { showField, showNumber } from '../../../domain/numbers.js';
-import { outOfRange, rangesOf, WPS_PARAMETERS } from '../../../domain/wpsRanges.js';
+import { showNumber } from '../../../domain/numbers.js';
+import {
+  judgeReading,
+  rangeOf,
+  rangesOf,
+  showReading,
+  WPS_PARAMETERS,
+} from '../../../domain/wpsRanges.js';
 import { fieldWords } from '../../../locales/fields.js';
 import { weldWords, wpsWords } from '../../../locales/plainStages.js';
 import { countingSummary } from '../basicPart.js';
@@ -24,7 +30,7 @@ const UNJUDGED = { label: wpsWords.notJudged, icon: 'help-circle' };
 const readIn = (entry) => WPS_PARAMETERS.filter(({ reading }) => entry[reading] !== null);
 
 function showRange(ranges, { name, unit }) {
-  const { min, max } = ranges[name];
+  const { min, max } = rangeOf(ranges, name);
   return wpsWords.range({ min: showNumber(min), max: showNumber(max) }, unit);
 }
 
@@ -32,15 +38,15 @@ function showRange(ranges, { name, unit }) {
 function verdictOf(entry) {
   if (entry.outOfRange.length > 0) return OUT;
   const limited = ({ name }) =>
-    (entry.ranges?.[name].min ?? entry.ranges?.[name].max ?? null) !== null;
+    Object.values(rangeOf(entry.ranges, name)).some((limit) => limit !== null);
   return readIn(entry).some(limited) ? IN : UNJUDGED;
 }
 
 function Reading({ entry, parameter }) {
   const palette = usePalette();
-  const { name, reading, unit } = parameter;
+  const { name, unit } = parameter;
   const out = entry.outOfRange.includes(name);
-  const value = `${showField(entry, reading)} ${unit}`;
+  const value = `${showReading(entry, parameter)} ${unit}`;
   return (
     <View
       role="group"
@@ -92,10 +98,11 @@ function Form({ form, entry, view }) {
 
   function fieldProps(field, values) {
     const parameter = WPS_PARAMETERS.find(({ reading }) => reading === field);
-    if (!parameter) return last && !entry && { aside: weldWords.lastLayer(last.layer) };
+    if (!parameter)
+      return field === 'layer' && last && !entry && { aside: weldWords.lastLayer(last.layer) };
     if (!ranges) return null;
     const aside = showRange(ranges, parameter);
-    const out = outOfRange(values, ranges).includes(parameter.name);
+    const out = judgeReading(values, ranges).outOfRange.includes(parameter.name);
     return { optional: false, aside, warning: out ? wpsWords.outside(aside) : undefined };
   }
 

@@ -37,13 +37,20 @@ function forget(model, id) {
   }
 }
 
+// What an author saw is the rules' to weigh, and nobody typed it.
+const withoutPins = (entity, values) =>
+  Object.fromEntries(
+    Object.entries(values).filter(([name]) => !ENTITIES.get(entity)?.fields?.[name]?.pin),
+  );
+
 // Replays the applied changes in the server's order, keeping only what people typed.
 function modelOf({ saved, applied, early }) {
   const model = new Map();
   for (const changeId of applied) {
     const change = saved.get(changeId);
     const { entity, op, payload, authorId, authorRole } = change;
-    const { id = payload.jobId, version, decimals, restore, wpsVersion, ...values } = payload;
+    const { id = payload.jobId, version, decimals, restore, ...given } = payload;
+    const values = withoutPins(entity, given);
     const known = model.get(id);
     // The server dates these itself.
     const at = early.has(changeId) ? undefined : change.at;
