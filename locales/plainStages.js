@@ -9,6 +9,11 @@ export const dpWords = {
   found: 'Indications found',
   clear: 'No indications',
   rejectHelp: 'A reject opens a rework entry and sends the job to rework.',
+  batch: (batch) => `Penetrant batch ${batch}`,
+  weldedSince: 'Welded after its last DP',
+  neverTested: 'Welded, with no DP report',
+  lastWelded: (when) => `No DP is recorded since the last weld, on ${when}.`,
+  open: 'Open DP',
   reports: counted('report', 'reports'),
   rejects: counted('reject', 'rejects'),
 };
@@ -18,10 +23,14 @@ export const weldWords = {
   layer: (layer) => `Layer ${layer}`,
   kg: (amount) => `${amount} kg`,
   coil: (start, end, used) => `Coil ${start} → ${end} kg, ${used} kg consumed`,
-  consumed: 'Coil consumption',
   used: (amount) => `${amount} kg consumed`,
   deposited: 'Deposited',
   lastLayer: (layer) => `Last: ${layer}`,
+  leftAt: (kg) => `The last entry left ${kg} kg`,
+  nextLayer: 'Next layer',
+  readingOf: (layer) => `Layer ${layer} WPS reading`,
+  lapsedOn: (day) => `The qualification ran out on ${day}. Approval will need a note.`,
+  someLapsed: (count) => `${count} with a lapsed qualification`,
   summary: (entries, kg) => `${entries}, ${kg} kg deposited`,
   noneInSetup: (label) => `Setup has no ${inSentence(label)} in use`,
   askSupervisor: 'Ask a supervisor to add one. What you type here is kept until then.',
@@ -46,9 +55,13 @@ export const wpsWords = {
     return min || max ? `${min ? 'min' : 'max'} ${min || max} ${unit}` : 'No limit';
   },
   against: (code) => `Held against ${code}`,
+  jobsOwn: (code) => `The job’s WPS is ${code}`,
+  heatInput: (amount) => `Heat input ${amount}`,
+  efficiency: (factor) => `At efficiency ${factor}`,
+  needs: 'Needs amperage, voltage and travel speed',
   leaveBlank: 'Leave blank what you did not read.',
   noWps: 'This job has no WPS',
-  noWpsHelp: 'Readings are saved, but not judged. A supervisor sets the WPS on the job card.',
+  noWpsHelp: 'A reading is judged only if it names one. A supervisor sets the job’s on its card.',
   outside: (range) => `Outside the WPS range (${range})`,
   inRange: 'In range',
   outOfRange: 'Out of range',
@@ -61,12 +74,19 @@ export const wpsWords = {
 
 export const depositionWords = {
   add: 'Add point',
-  emptyHelp: 'Add the thickness at each point that was measured.',
+  emptyHelp: 'Add the thickness or hardness at each point that was measured.',
   minimum: (amount) => `Required minimum ${amount}`,
   below: 'Below minimum',
   enough: 'Meets minimum',
   points: counted('point', 'points'),
   someBelow: (count) => `${count} below minimum`,
+};
+
+export const hardnessWords = {
+  add: 'Add hardness',
+  required: (range) => `Required ${range}`,
+  outside: 'Outside the required range',
+  readings: counted('hardness reading', 'hardness readings'),
 };
 
 export const reworkWords = {

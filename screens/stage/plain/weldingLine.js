@@ -22,7 +22,7 @@ const FIELDS = [
   'machineId',
   'welderId',
 ];
-const SHOWN_FIELDS = { ...weldLine.fields, consumed: text(weldWords.consumed) };
+const SHOWN_FIELDS = { ...weldLine.fields, consumed: text(weldLine.computed.consumedKg.label) };
 
 const inUse = (records) => records.filter(({ active }) => active);
 
@@ -38,7 +38,7 @@ function Above({ view: { entries } }) {
     <Card>
       <Inline wrap>
         <Total label={weldWords.deposited} amount={showDeposited(entries)} />
-        <Total label={weldWords.consumed} amount={showConsumed(entries)} />
+        <Total label={weldLine.computed.consumedKg.label} amount={showConsumed(entries)} />
       </Inline>
     </Card>
   );
