@@ -8,11 +8,18 @@ function initialsOf(name) {
   return [first, ...rest.slice(-1)].map((word) => [...word][0]?.toUpperCase()).join('');
 }
 
-export function Avatar({ name, tone = 'primary', large }) {
+export function Avatar({ name, tone = 'primary', large, small }) {
   const backgroundColor = usePalette()[tone].tint;
   return (
-    <View aria-hidden style={[styles.disc, large && styles.large, { backgroundColor }]}>
-      <Type variant={large ? 'heading' : 'label'} tone={tone} maxFontSizeMultiplier={1}>
+    <View
+      aria-hidden
+      style={[styles.disc, large && styles.large, small && styles.small, { backgroundColor }]}
+    >
+      <Type
+        variant={large ? 'heading' : small ? 'caption' : 'label'}
+        tone={tone}
+        maxFontSizeMultiplier={1}
+      >
         {initialsOf(name)}
       </Type>
     </View>
@@ -21,5 +28,6 @@ export function Avatar({ name, tone = 'primary', large }) {
 
 const styles = StyleSheet.create({
   disc: { width: 40, height: 40, borderRadius: 32, alignItems: 'center', justifyContent: 'center' },
+  small: { width: 30, height: 30 },
   large: { width: 64, height: 64 },
 });

@@ -9,9 +9,11 @@ export function Welcome({ title, message }) {
       <Type role="heading" variant="heading" center>
         {title}
       </Type>
-      <Type tone="muted" center>
-        {message}
-      </Type>
+      {message ? (
+        <Type tone="muted" center>
+          {message}
+        </Type>
+      ) : null}
     </View>
   );
 }

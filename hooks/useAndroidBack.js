@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 
 export function useAndroidBack(onBack) {
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
+    if (Platform.OS !== 'android' || !onBack) return undefined;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;

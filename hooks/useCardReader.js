@@ -1,5 +1,6 @@
 // Turns a camera's stream of codes into jobs, each once, and says why when a code gives none.
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { readInvitation } from '../domain/invitation.js';
 import { jobIdInPayload } from '../domain/qrPayload.js';
 import { scanWords } from '../locales/scan.js';
 import { ruleWords } from '../locales/workflow.js';
@@ -83,7 +84,7 @@ function startRun({ sightings, latest, show }) {
     if (timers.foreign || performance.now() - lastJobCodeAt < OUT_OF_VIEW_MS / 2) return;
     after('foreign', FOREIGN_WAIT_MS, () => {
       if (arrived) latest.current.buzz('error');
-      say(FOREIGN);
+      say(readInvitation(text) ? { ...FOREIGN, detail: scanWords.isInvitation } : FOREIGN);
     });
   }
 

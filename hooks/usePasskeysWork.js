@@ -6,6 +6,8 @@ import { useRemote } from './useRemote.js';
 
 export function usePasskeysWork() {
   const serverUrl = useSession((session) => session.serverUrl);
+  // A shared phone's screen lock is everyone's, so a passkey on it would be too.
+  const shared = useSession((session) => session.shared);
   const ask = useCallback(async () => Boolean(serverUrl) && passkeysWork(publicApi()), [serverUrl]);
-  return useRemote(ask).data === true;
+  return useRemote(ask).data === true && !shared;
 }

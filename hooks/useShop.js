@@ -4,7 +4,7 @@ import { shopWords } from '../locales/store.js';
 import { useSession } from '../stores/sessionStore.js';
 import { useLive } from './useLive.js';
 
-const NOBODY = { id: null, name: '', role: null };
+const NOBODY = { id: null, name: '', email: '', role: null };
 
 // A screen can draw once more after sign-out, before the guard removes it.
 export const useUser = () => useSession((session) => session.user ?? NOBODY);

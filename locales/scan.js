@@ -6,6 +6,7 @@ export const scanWords = {
   torch: 'Torch',
   retry: 'Try again',
   notOurs: 'That is not a job card’s code. If the card’s is beside it, cover this one.',
+  isInvitation: 'That is an invitation. To add its owner, open Profile.',
   help: {
     no_job: 'It may be deleted, or not sent yet from the device that made it.',
     offline: 'This job has not reached this phone yet. Connect to the shop’s network.',

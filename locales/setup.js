@@ -35,7 +35,7 @@ export const setupWords = {
 
 export const userWords = {
   title: 'Users',
-  detail: 'Roles and sign-in codes',
+  detail: 'Roles and invitations',
   add: 'Add user',
   newTitle: 'New user',
   editTitle: 'Edit user',
@@ -51,11 +51,16 @@ export const userWords = {
     none: 'Can sign in, but sees nothing',
   },
   failed: 'Users are kept on the server',
-  issue: 'Issue a sign-in code',
-  issueHelp: 'For someone with no mailbox at hand. Each code that is issued is logged.',
-  codeFor: (name) => `Code for ${name}`,
-  codeHelp: (email, time) =>
-    `They enter ${email}, choose “I have a code” and type this. It works once, until ${time}.`,
+  noMailbox: 'No mailbox',
+  emailHint: 'Without one, they sign in by invitation only.',
+  invite: 'Invite',
+  inviteNamed: (name) => `Invite ${name}`,
+  invitationFor: (name) => `Invitation for ${name}`,
+  invitationHelp: (time) => `In the app, they tap “Scan invitation”. It works once, until ${time}.`,
+  codeOf: (name) => `QR code that signs ${name} in`,
+  typeInstead: (signInName) =>
+    `With no camera: enter ${signInName} as the address, choose “I have a code”, and type`,
+  phonesShutOut: 'Phones cannot reach the server yet.',
   leaveTitle: 'Give up your own supervisor role?',
   leaveHelp: 'You will lose Setup, and only another supervisor can give it back.',
   leave: 'Change my role',

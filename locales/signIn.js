@@ -28,6 +28,30 @@ export const signInWords = {
   signOut: 'Sign out',
 };
 
+export const invitationWords = {
+  scan: 'Scan invitation',
+  or: 'or',
+  hint: 'Point at the invitation on your supervisor’s screen',
+  signingIn: 'Signing in…',
+  cameraWhy: 'The camera is needed to read the invitation. Without it, go back and type the code.',
+  notOne: 'That is not an invitation',
+  where: 'A supervisor shows yours under Setup > Users.',
+  spent: 'This invitation was used, or has expired',
+  spentHelp: 'Ask your supervisor for a new one.',
+  notFollowed: 'The invitation was not used here',
+  firstServer: (address) => ({
+    title: 'Use this server?',
+    message: `The invitation is from ${address}.`,
+    confirmLabel: 'Use it',
+  }),
+  otherServer: (address, inUse) => ({
+    title: 'This invitation is for another server',
+    message: `It is from ${address}, and this app uses ${inUse}. Go on only if your supervisor told you to.`,
+    confirmLabel: 'Go to the other server',
+    danger: true,
+  }),
+};
+
 export const passkeyWords = {
   signIn: 'Sign in with a passkey',
   title: 'Passkeys',

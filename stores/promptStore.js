@@ -38,6 +38,11 @@ export const showToast = (message, options) =>
 
 export const hideToast = () => usePrompts.setState({ toast: null });
 
+export function dismissPrompts() {
+  usePrompts.getState().prompt?.close();
+  hideToast();
+}
+
 /** Asks as askForNote does, and again with the text and the reason for as long as `act` throws. */
 export async function askUntilDone(question, act) {
   const text = await askForNote(question);

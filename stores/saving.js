@@ -1,4 +1,6 @@
 // What the signed-in person does to the records. Each write is local first, then starts a sync.
+import { sharingWords } from '../locales/sharing.js';
+import { noteActivity } from './handOver.js';
 import { currentShift, useSession } from './sessionStore.js';
 
 export { newId } from '../services/sqlite/siteStore.js';
@@ -6,8 +8,12 @@ export { newId } from '../services/sqlite/siteStore.js';
 // Lets the screen draw the result before the network's work begins.
 const SYNC_DELAY_MS = 50;
 
-async function thenSync(write) {
+async function thenSync(write, draftKey) {
+  noteActivity();
   const { shift, user } = useSession.getState();
+  // A form may finish its work after the phone has changed hands. Its draft's key names its owner.
+  const isOwn = shift && (!draftKey || draftKey.startsWith(`${user.id}/`));
+  if (!isOwn) throw new Error(sharingWords.handedOver);
   const result = await write(shift.store, user);
   setTimeout(shift.sync.run, SYNC_DELAY_MS);
   return result;
@@ -15,11 +21,12 @@ async function thenSync(write) {
 
 // `change` is { entity, op, payload }, with `seen` (the record as the form opened it) for an edit
 // and `draftKey` for a draft to drop. Answers the record, or throws a Refusal.
-export const save = (change) => thenSync((store, user) => store.save(user, change));
+export const save = (change) =>
+  thenSync((store, user) => store.save(user, change), change.draftKey);
 
 // Several changes, all or none.
 export const saveAll = (changes, draftKey) =>
-  thenSync((store, user) => store.saveAll(user, changes, draftKey));
+  thenSync((store, user) => store.saveAll(user, changes, draftKey), draftKey);
 
 export const applyAgain = (changeId, edits) =>
   thenSync((store, user) => store.applyAgain(user, changeId, edits));

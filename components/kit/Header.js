@@ -1,8 +1,10 @@
 // A screen's header: a large title on a tab, or a back button and a centred title.
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { router } from 'expo-router';
 import { GUTTER, READABLE, TARGET } from '../../constants/measures.js';
 import { TIGHT_GROWTH } from '../../constants/typeScale.js';
+import { HolderContext } from '../../contexts/HolderContext.js';
 import { kitWords } from '../../locales/kit.js';
 import { IconButton } from './Button.js';
 import { Type } from './Type.js';
@@ -36,7 +38,10 @@ export function Header({ title, subtitle, tab, actions, backTo, onBack }) {
           </Type>
         ) : null}
       </View>
-      <View style={styles.actions}>{actions}</View>
+      <View style={styles.actions}>
+        {actions}
+        {use(HolderContext)}
+      </View>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { scanWords as words } from '../../locales/scan.js';
 import { Button, Card, IconDisc, Inline, Type } from '../kit/index.js';
 
-export function CameraOff({ camera: { status, canAskAgain, ask, openSettings } }) {
+export function CameraOff({ camera: { status, canAskAgain, ask, openSettings }, why = words.why }) {
   const denied = status === 'denied';
   const action = { compact: true, variant: 'secondary', style: styles.grow };
   return (
@@ -14,7 +14,7 @@ export function CameraOff({ camera: { status, canAskAgain, ask, openSettings } }
           {words.blocked[status]}
         </Type>
       </Inline>
-      <Type tone="muted">{words.why}</Type>
+      <Type tone="muted">{why}</Type>
       {!denied && <Type>{words.missingHelp}</Type>}
       {denied && !openSettings && <Type>{words.browserHelp}</Type>}
       <Inline wrap>

@@ -1,4 +1,4 @@
-// The camera with its brackets, hint and torch. It calls `onJob` once for each card that comes into view.
+// The camera with its brackets, hint and torch.
 import { memo, useEffect, useState } from 'react';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CameraView } from 'expo-camera';
@@ -31,7 +31,7 @@ function Lens({ camera, reader, torch }) {
       onBarcodeScanned={reader.onCode}
       onCameraReady={() => {
         setReady(true);
-        reader.onReady();
+        reader.onReady?.();
       }}
       onMountError={camera.fail}
       style={StyleSheet.absoluteFill}
@@ -52,11 +52,10 @@ const Torch = memo(function Torch({ on, onChange }) {
 });
 
 /**
- * `camera` is from useCamera. With `once`, reading stops at the first job. `corner` lies across from
+ * `camera` is from useCamera, and `reader` is { onCode, onReady, notice }. `corner` lies across from
  * the torch and `children` along the foot; `padding` keeps all of them clear of the system's bars.
  */
-export function Viewfinder({ camera, onJob, once, hint, corner, padding, style, children }) {
-  const reader = useCardReader({ running: camera.running, once, onJob });
+export function CameraFrame({ camera, reader, hint, corner, padding, style, children }) {
   const [torch, setTorch] = useState(false);
   const { busy, ...notice } = reader.notice ?? {};
 
@@ -64,7 +63,6 @@ export function Viewfinder({ camera, onJob, once, hint, corner, padding, style, 
     if (notice.message) AccessibilityInfo.announceForAccessibility(notice.message);
   }, [notice.message]);
 
-  if (camera.blocked) return <CameraOff camera={camera} />;
   return (
     <View style={[styles.frame, style]}>
       <Lens {...{ camera, reader, torch }} />
@@ -75,10 +73,7 @@ export function Viewfinder({ camera, onJob, once, hint, corner, padding, style, 
         </View>
         <View style={styles.aim}>
           <Brackets shown={camera.running} />
-          <Glass
-            text={busy ? words.looking : (hint ?? words.hint)}
-            style={notice.message && styles.unseen}
-          >
+          <Glass text={hint} style={notice.message && styles.unseen}>
             {busy && <ActivityIndicator aria-hidden color={ON_GLASS} />}
           </Glass>
           {notice.message ? <Toast key={notice.message} {...notice} style={styles.notice} /> : null}
@@ -89,13 +84,27 @@ export function Viewfinder({ camera, onJob, once, hint, corner, padding, style, 
   );
 }
 
+/** Calls `onJob` once for each card that comes into view. With `once`, it stops at the first. */
+export function Viewfinder({ camera, onJob, once, hint = words.hint, ...frame }) {
+  const reader = useCardReader({ running: camera.running, once, onJob });
+  if (camera.blocked) return <CameraOff camera={camera} />;
+  return (
+    <CameraFrame
+      {...{ camera, reader }}
+      hint={reader.notice?.busy ? words.looking : hint}
+      {...frame}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden', backgroundColor: '#000000' },
   overlay: { flex: 1, gap: GAP, paddingVertical: GAP },
   top: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
+    gap: 8,
     paddingHorizontal: GUTTER,
   },
   torch: { width: 52, height: 52, paddingHorizontal: 0 },

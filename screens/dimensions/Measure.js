@@ -127,7 +127,7 @@ function Measuring(props) {
       scroll={false}
       toastOnTop
       title={stageNames[stage.stage]}
-      subtitle={`${progress} · ${job.jobNumber}`}
+      subtitle={`${job.jobNumber} · ${progress}`}
       actions={actions}
       contentStyle={styles.screen}
     >

@@ -12,18 +12,22 @@ import {
   Field,
   Group,
   Inline,
+  Row,
   Screen,
   Segments,
   ToggleRow,
   Type,
 } from '../../components/kit/index.js';
 import { useLook } from '../../contexts/LookContext.js';
+import { hasMailbox } from '../../domain/account.js';
 import { useUser } from '../../hooks/useShop.js';
 import { profileWords as words } from '../../locales/profile.js';
+import { sharingWords } from '../../locales/sharing.js';
 import { roleNames } from '../../locales/workflow.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { signOut, useSession } from '../../stores/sessionStore.js';
 import { OfflineGroup } from '../homeScreen/OfflineGroup.js';
+import { SharingGroup } from '../sharing/SharingGroup.js';
 import { Passkeys } from './Passkeys.js';
 import { SyncGroup } from './SyncGroup.js';
 import { SyncNotices } from './SyncNotices.js';
@@ -40,14 +44,13 @@ async function leave() {
     danger: true,
   };
   if (queued + review > 0 && !(await askToConfirm(warning))) return;
-  // The next person starts on Scan.
-  router.navigate('/');
   await signOut();
 }
 
 export function Profile() {
   const user = useUser();
   const serverUrl = useSession((session) => session.serverUrl);
+  const shared = useSession((session) => session.shared);
   const { appearance, haptics, changeLook } = useLook();
   const scroller = useRef(null);
   // Whatever needs attention is at the top, and toasts lead here to it.
@@ -58,9 +61,11 @@ export function Profile() {
         <Avatar large name={user.name} />
         <View style={styles.about}>
           <Type variant="header">{user.name}</Type>
-          <Type variant="note" tone="muted">
-            {user.email}
-          </Type>
+          {hasMailbox(user.email) && (
+            <Type variant="note" tone="muted">
+              {user.email}
+            </Type>
+          )}
           <Inline style={styles.role}>
             <Badge tone="primary" icon="id-card-outline" label={roleNames[user.role]} />
           </Inline>
@@ -71,6 +76,7 @@ export function Profile() {
       <SyncGroup />
       <WaitingChanges />
       <OfflineGroup />
+      {shared && <SharingGroup />}
       <Group title={words.device}>
         <Field label={words.appearance} style={styles.appearance}>
           <Segments
@@ -86,6 +92,15 @@ export function Profile() {
           value={haptics}
           onChange={(value) => changeLook({ haptics: value })}
         />
+        {!shared && (
+          <Row
+            icon="people-outline"
+            label={sharingWords.title}
+            title={sharingWords.title}
+            detail={sharingWords.detail}
+            onPress={() => router.push('/share')}
+          />
+        )}
       </Group>
       <Passkeys />
       <Button

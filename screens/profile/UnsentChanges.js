@@ -16,9 +16,11 @@ import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLive } from '../../hooks/useLive.js';
 import { usePeople, useUser } from '../../hooks/useShop.js';
 import { reviewWords, waitWords as words } from '../../locales/profile.js';
+import { sharingWords } from '../../locales/sharing.js';
 import { isHandledBy } from '../../services/store/pending.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { discardFor, sendFor } from '../../stores/saving.js';
+import { useSession } from '../../stores/sessionStore.js';
 import { ChangeCard } from './ChangeCard.js';
 
 const AT_A_TIME = 5;
@@ -66,14 +68,24 @@ function LeftBy({ authorId, changes }) {
   const name = usePeople()(authorId);
   const supervisor = SUPERVISORS.includes(useUser().role);
   const { attempt, error } = useAttempt();
+  const isSignedIn = useSession(({ people }) =>
+    people.some(({ user, api }) => user.id === authorId && user.role && api),
+  );
+  const goesByItself = isSignedIn && changes.every(({ mark }) => mark !== 'review');
   const after = (question, act) => () =>
     attempt('act', async () => (await askToConfirm(question)) && act(authorId));
   const grow = { compact: true, style: { flexGrow: 1 } };
   return (
     <>
       <SectionTitle>{words.leftBy(name, changes.length)}</SectionTitle>
-      {!supervisor && <Notice tone="neutral" message={words.untilBack(name)} />}
-      {supervisor && (
+      {goesByItself && <Notice tone="neutral" message={sharingWords.goesByItself(name)} />}
+      {!goesByItself && !supervisor && (
+        <Notice
+          tone="neutral"
+          message={isSignedIn ? sharingWords.theirsToReview(name) : words.untilBack(name)}
+        />
+      )}
+      {!goesByItself && supervisor && (
         <>
           <Cards changes={changes} readOnly />
           <FieldMessage error={error?.message} />

@@ -16,6 +16,7 @@ import { scanWords as words } from '../../locales/scan.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { explainReach } from '../homeScreen/ReachHelp.js';
 import { JOB_ROUTE, jobPath } from '../job/paths.js';
+import { Holder } from '../sharing/Holder.js';
 import { NumberEntry } from './NumberEntry.js';
 import { RecentStrip } from './RecentStrip.js';
 
@@ -72,7 +73,12 @@ export function ScanTab() {
       once
       camera={camera}
       onJob={openScanned}
-      corner={<SyncState />}
+      corner={
+        <View style={styles.corner}>
+          <Holder onGlass />
+          <SyncState />
+        </View>
+      }
       padding={{ paddingTop, paddingBottom }}
     >
       {camera.focused && <StatusBar style="light" />}
@@ -83,6 +89,13 @@ export function ScanTab() {
 }
 
 const styles = StyleSheet.create({
+  corner: {
+    flexShrink: 1,
+    minHeight: CONTROL_HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: 8,
+  },
   foot: { gap: GAP },
   gutter: { marginHorizontal: GUTTER },
   type: { minHeight: CONTROL_HEIGHT + 4, borderRadius: RADIUS.toast },

@@ -1,5 +1,6 @@
 // Setup > Phones: the switch that opens the shop network, and the one code that sets a phone up.
 import { useState } from 'react';
+import { router } from 'expo-router';
 import { CodeToScan } from '../../components/CodeToScan.js';
 import {
   askToConfirm,
@@ -10,12 +11,14 @@ import {
   Group,
   LoadingState,
   Notice,
+  Row,
   Screen,
   ToggleRow,
   Type,
 } from '../../components/kit/index.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { phonesWords as words } from '../../locales/serverSetup.js';
+import { isOnThisPc } from '../../services/api/serverAddress.js';
 import { useSession } from '../../stores/sessionStore.js';
 import { usePhones } from './usePhones.js';
 
@@ -25,7 +28,6 @@ const CLOSING = {
   confirmLabel: words.close,
   danger: true,
 };
-const THIS_PC_ONLY = /\/\/(localhost|127\.|\[::1\])/;
 
 const hostOf = (url) => url.split('/')[2].replace(/:\d+$/, '');
 const inRows = (fingerprint) => fingerprint.replaceAll(':', ' ').replace(/(.{23}) /g, '$1\n');
@@ -77,6 +79,17 @@ function SetUpCode({ urls }) {
   );
 }
 
+const ThenInvite = () => (
+  <Group>
+    <Row
+      icon="qr-code-outline"
+      title={words.invite}
+      detail={words.inviteHelp}
+      onPress={() => router.push('/users')}
+    />
+  </Group>
+);
+
 function Fact({ title, help, children }) {
   return (
     <Card>
@@ -100,6 +113,7 @@ function ShopNetwork({ phones, turn }) {
       {address ? (
         <>
           <SetUpCode urls={setUpUrls} />
+          <ThenInvite />
           <Fact title={words.fingerprint} help={words.fingerprintHelp}>
             {inRows(fingerprint)}
           </Fact>
@@ -114,8 +128,13 @@ function ShopNetwork({ phones, turn }) {
 function OwnWay({ phones }) {
   const inUse = useSession((session) => session.serverUrl);
   const address = phones.address ?? inUse;
-  if (THIS_PC_ONLY.test(address)) return <Notice message={words.noAddress} />;
-  return <SetUpCode urls={[`${address}/app/`]} />;
+  if (isOnThisPc(address)) return <Notice message={words.noAddress} />;
+  return (
+    <>
+      <SetUpCode urls={[`${address}/app/`]} />
+      <ThenInvite />
+    </>
+  );
 }
 
 export function Phones() {

@@ -3,6 +3,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { Group, Row, Screen } from '../../components/kit/index.js';
 import { useLive } from '../../hooks/useLive.js';
 import { useServerState } from '../../hooks/useServerState.js';
+import { devicesWords } from '../../locales/devices.js';
 import { phonesWords, serverStateWords } from '../../locales/serverSetup.js';
 import { setupWords as words, userWords } from '../../locales/setup.js';
 import { SETUP_LISTS } from './lists.js';
@@ -51,6 +52,12 @@ export function Setup() {
           title={phonesWords.title}
           detail={phonesWords.detail}
           onPress={() => router.push('/phones')}
+        />
+        <Row
+          icon="sync-outline"
+          title={devicesWords.title}
+          detail={devicesWords.detail}
+          onPress={() => router.push('/devices')}
         />
         <ServerRow />
       </Group>

@@ -9,6 +9,7 @@ import { DoubleTapShield } from '../../components/kit/DoubleTapShield.js';
 import { PromptHost } from '../../components/kit/PromptHost.js';
 import { ToastTimer } from '../../components/kit/Toast.js';
 import { LookProvider, useLook } from '../../contexts/LookContext.js';
+import { noteActivity } from '../../stores/handOver.js';
 import { usePrompts } from '../../stores/promptStore.js';
 import { useBundledFonts } from '../../hooks/useBundledFonts.js';
 import { askForTurn, useSoleTab } from '../../hooks/useSoleTab';
@@ -28,7 +29,7 @@ function Themed({ children }) {
   const { background, border } = palette;
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background, border } }}>
-      <View style={[styles.fill, { backgroundColor: background }]}>
+      <View onTouchStart={noteActivity} style={[styles.fill, { backgroundColor: background }]}>
         <StatusBar style={dark ? 'light' : 'dark'} />
         {/* TalkBack would otherwise read what lies under a prompt. */}
         <View

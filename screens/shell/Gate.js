@@ -1,31 +1,45 @@
 // Mounts the routes only for someone with a role, so that no route needs a guard of its own.
 import { useEffect } from 'react';
-import { Stack } from 'expo-router';
 import { ErrorState, LoadingState, Screen } from '../../components/kit/index.js';
+import { HolderContext } from '../../contexts/HolderContext.js';
 import { shellWords } from '../../locales/shell.js';
-import { resumeSession, useSession } from '../../stores/sessionStore.js';
+import { resumeSession, suspendSession, useSession } from '../../stores/sessionStore.js';
+import { Holder } from '../sharing/Holder.js';
+import { IdleLock } from '../sharing/IdleLock.js';
+import { Locked } from '../sharing/Locked.js';
 import { NoRole } from '../signIn/NoRole.js';
 import { SignIn } from '../signIn/SignIn.js';
+import { Routes, usePlaceOfLastTurn } from './Routes.js';
 
-// iOS 26 would take any rightward drag as Back: one along a curve, or one that closes a swiped row.
-const STACK = { headerShown: false, fullScreenGestureEnabled: false };
+const HOLDER = <Holder />;
 
-export function Gate() {
-  const { ready, fault, user, shift } = useSession();
-
-  useEffect(() => {
-    resumeSession();
-  }, []);
-
-  if (shift) return <Stack screenOptions={STACK} />;
-  if (ready && !fault) return user ? <NoRole /> : <SignIn />;
+function Opening({ fault, shared }) {
   return (
-    <Screen>
+    <Screen footer={fault && shared && HOLDER}>
       {fault ? (
         <ErrorState title={shellWords.cannotOpen} error={fault} onRetry={resumeSession} />
       ) : (
         <LoadingState />
       )}
     </Screen>
+  );
+}
+
+export function Gate() {
+  const { ready, fault, user, shift, shared } = useSession();
+  const lastTurn = usePlaceOfLastTurn();
+
+  useEffect(() => {
+    resumeSession();
+    return suspendSession;
+  }, []);
+
+  if (ready && !user) return shared ? <Locked /> : <SignIn />;
+  return (
+    <HolderContext value={shared ? HOLDER : null}>
+      {shift && <Routes key={user.id} lastTurn={lastTurn} />}
+      {!shift && (ready && !user.role ? <NoRole /> : <Opening {...{ fault, shared }} />)}
+      {shared && user ? <IdleLock /> : null}
+    </HolderContext>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Screen, showToast, TextField, Type } from '../../components/kit/index.js';
 import { INTER } from '../../constants/typeScale.js';
+import { hasMailbox, signInNameOf } from '../../domain/account.js';
 import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { kitWords } from '../../locales/kit.js';
@@ -32,7 +33,7 @@ export function CodeStep({ email, delivery: first, onBack }) {
 
   return (
     <Screen title={words.enterCode} onBack={onBack} contentStyle={styles.page}>
-      <Type tone="muted">{words.sent[delivery](email)}</Type>
+      <Type tone="muted">{words.sent[delivery](signInNameOf(email))}</Type>
       <TextField
         label={words.code}
         autoFocus
@@ -50,7 +51,14 @@ export function CodeStep({ email, delivery: first, onBack }) {
       />
       {error instanceof Unreachable && <ReachHelp />}
       <Button title={words.signIn} busy={busy === 'verify'} onPress={verify} />
-      <Button variant="plain" title={words.sendAgain} busy={busy === 'send'} onPress={sendAgain} />
+      {hasMailbox(email) && (
+        <Button
+          variant="plain"
+          title={words.sendAgain}
+          busy={busy === 'send'}
+          onPress={sendAgain}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-// Small values that outlive a restart: tokens in the phone's secure store, the rest beside the app.
+// Small values that outlive a restart: tokens and PINs in the phone's secure store, the rest beside the app.
 import * as SecureStore from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
 
@@ -17,8 +17,9 @@ const PLAIN = {
   remove: (key) => Storage.removeItemSync(key),
 };
 
-// iOS keeps the keychain after an uninstall. With the user kept elsewhere, a new install asks again.
-const shelfOf = (key) => (key === 'tokens' ? SECURE : PLAIN);
+// iOS keeps the keychain after an uninstall. With the people kept elsewhere, a new install asks again.
+// A secure value must stay under 2 KB, so each person has keys of their own.
+const shelfOf = (key) => (/^(tokens|pin|deviceId)(\.|$)/.test(key) ? SECURE : PLAIN);
 
 export const readKept = (key) => JSON.parse(shelfOf(key).read(key) ?? 'null');
 export const keep = (key, value) => shelfOf(key).write(key, JSON.stringify(value));

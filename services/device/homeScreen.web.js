@@ -8,8 +8,11 @@ function kindOfPhone() {
 
 const onHomeScreen = navigator.standalone || !window.matchMedia('(display-mode: browser)').matches;
 
-/** 'apple' or 'android'; null at a desk, and in the home-screen app itself. */
-export const PHONE_IN_BROWSER = onHomeScreen ? null : kindOfPhone();
+/** 'apple' or 'android'; null at a desk. */
+export const KIND_OF_PHONE = kindOfPhone();
+
+/** The same, but null in the home-screen app itself. */
+export const PHONE_IN_BROWSER = onHomeScreen ? null : KIND_OF_PHONE;
 
 /** Gives `onOffer` a function that installs the app, where the browser allows one, and later null. */
 export function watchInstallOffer(onOffer) {

@@ -56,7 +56,7 @@ async function open(name, site) {
 /** After `onDamage` is called, the store is past using, and opening it again rebuilds it. */
 export function openSiteStore(siteId, onDamage) {
   const site = opened.get(siteId) ?? opened.set(siteId, {}).get(siteId);
-  site.onDamage = onDamage;
+  if (onDamage) site.onDamage = onDamage;
   site.opening ??= open(siteName(siteId), site).catch((error) => {
     site.opening = null;
     throw inPlainWords(error);

@@ -42,7 +42,7 @@ export function createReader(connection, onTopic = () => {}) {
     marks: () => ask(QUEUE_TOPIC, readMarks),
     jobMark: (jobId) => ask(QUEUE_TOPIC, (tx) => readJobMark(tx, jobId)),
     countUnsent: (userId) => ask(QUEUE_TOPIC, (tx) => countUnsent(tx, userId)),
-    countBlocked: (userId) => ask(QUEUE_TOPIC, (tx) => countBlocked(tx, userId)),
+    countBlocked: (userId, present) => ask(QUEUE_TOPIC, (tx) => countBlocked(tx, userId, present)),
     recall: (key) => ask(rememberedKeyOf(key), (tx) => readValue(tx, rememberedKeyOf(key))),
   };
 }

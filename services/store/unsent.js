@@ -8,13 +8,15 @@ const STUCK_AFTER_TRIES = 5;
 const markOf = ({ state, tries }) =>
   state === 'review' ? 'review' : tries >= STUCK_AFTER_TRIES ? 'stuck' : 'local';
 
-// By change id, the colleague whose unsent work it builds on, however indirectly.
-function awaitedPeople(queued) {
+// By change id, the colleague whose unsent work it builds on, however indirectly. The work of
+// those `present` goes out by itself, so nothing waits for it.
+function awaitedPeople(queued, present = []) {
   const byId = new Map(queued.map((change) => [change.id, change]));
   const awaited = new Map();
   for (const change of queued) {
     for (const earlier of change.after.flatMap((id) => byId.get(id) ?? [])) {
-      const theirs = !isHandledBy(earlier, change.senderId ?? change.authorId);
+      const senders = [change.senderId ?? change.authorId, ...present];
+      const theirs = !senders.some((id) => isHandledBy(earlier, id));
       const person = theirs ? earlier.authorId : awaited.get(earlier.id);
       if (person) awaited.set(change.id, person);
     }
@@ -40,12 +42,12 @@ export async function readUnsent(tx) {
     }));
 }
 
-export async function countBlocked(tx, userId) {
+export async function countBlocked(tx, userId, present) {
   const queued = await readChanges(tx, {
     columns: 'id, "after", authorId, senderId',
     where: `state = 'queued'`,
   });
-  const awaited = awaitedPeople(queued);
+  const awaited = awaitedPeople(queued, present);
   return queued.filter((change) => isHandledBy(change, userId) && awaited.has(change.id)).length;
 }
 

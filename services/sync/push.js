@@ -1,4 +1,4 @@
-// Sends the signed-in person's queued changes, a batch at a time.
+// Sends one person's queued changes, a batch at a time.
 import { readCursor } from '../../domain/cursor.js';
 import { TABLE_STEP } from '../../domain/tables/index.js';
 import { ruleWords } from '../../locales/workflow.js';
@@ -47,7 +47,7 @@ async function onFailure({ store, backOff, isOnline }, changes, error) {
   if (error instanceof Unreachable) throw error;
 }
 
-async function onResults({ store, backOff, onRefused }, changes, { results, cursor }) {
+async function onResults({ store, userId, backOff, onRefused }, changes, { results, cursor }) {
   const accepted = idsOf(results.filter(({ status }) => status < 300));
   const refused = results.filter(isRefusal);
   const waiting = changes.filter((_, n) => isUndecided(results[n]));
@@ -57,36 +57,38 @@ async function onResults({ store, backOff, onRefused }, changes, { results, curs
   });
   for (const { lane } of changes) backOff.cleared(lane);
   backOff.failed(waiting);
-  if (refused.length > 0) onRefused?.(refused);
+  if (refused.length > 0) onRefused?.(refused, userId);
+  return accepted.length > 0;
 }
 
-/** False if changes wait because the server is not known to have the tables for them. */
+/** `sent` if any was accepted. Not `ready` if changes wait because the server is not known to have the tables for them. */
 export async function push(link) {
   const { store, userId, backOff } = link;
   // Each change goes once a round, however long the round takes.
   const tried = new Set();
   const mayGo = (lane, leader) => !tried.has(lane) && backOff.mayGo(lane, leader);
+  let sent = false;
   while (!link.stopped) {
     const batch = await store.connection.read((tx) => nextBatch(tx, userId, mayGo, store.now()));
     const { changes } = batch;
     if (changes.length === 0) break;
-    if (!(batch.serverStep >= TABLE_STEP)) return false;
+    if (!(batch.serverStep >= TABLE_STEP)) return { ready: false, sent };
     let answer;
     try {
       answer = await contact(link, () => post(link, batch));
     } catch (error) {
-      if (error.code === 'server_behind') return false;
+      if (error.code === 'server_behind') return { ready: false, sent };
       await onFailure(link, changes, error);
     }
     if (answer?.reset) {
       await store.connection.write((tx) => startOver(tx, answer.cursor, store.now()));
       continue;
     }
-    if (answer) await onResults(link, changes, answer);
+    if (answer && (await onResults(link, changes, answer))) sent = true;
     changes.forEach(({ lane }, n) => {
       const result = answer?.results[n];
       if (!result || isUndecided(result)) tried.add(lane);
     });
   }
-  return true;
+  return { ready: true, sent };
 }

@@ -80,28 +80,31 @@ test('a newcomer waits for a role, then lands on the page that was asked for', a
   await expect(newcomer.control('Setup', 'tab')).toBeHidden();
 });
 
-test('a code issued in Setup signs in someone with no mailbox', async ({ openPhone }) => {
+test('an invitation’s code can be typed by someone with no mailbox and no camera', async ({
+  openPhone,
+}) => {
   const office = await openPhone('supervisor', { at: '/users' });
   await office.press('Add user');
-  await office.field('E-mail address').fill('bay2@shop.test');
-  await office.press('Role: Choose');
-  await office.press('Operator');
-  await office.press('Save');
-  await office.text('Operator · bay2@shop.test').click();
+  await office.field('Name').fill('Bay 2');
   await expectAccessible(office);
   await office.shots('user-form');
-  await office.press('Issue a sign-in code');
+  await office.press('Save');
+  await office.press('Invite Bay 2');
+  await expect(office.text('Phones cannot reach the server yet.')).toBeVisible();
   const code = await office.getByTestId('issued-code').textContent();
   await expectAccessible(office);
-  await office.shots('issued-code');
+  await office.shots('invitation');
 
-  const page = await openPhone();
-  await page.field('E-mail address').fill('bay2@shop.test');
+  const page = await openPhone(null, { camera: 'denied' });
+  await page.press('Scan invitation');
+  await expect(page.text('Camera access is off')).toBeVisible();
+  await page.press('Back');
+  await page.field('E-mail address').fill('bay.2');
   await page.press('I have a code');
   await page.field('Code').fill(code);
   await page.press('Sign in');
   await page.tab('Profile');
-  await expect(page.text('bay2@shop.test')).toBeVisible();
+  await expect(page.text('Bay 2')).toBeVisible();
 });
 
 test('a passkey is registered and used, and refused when replayed or removed', async ({

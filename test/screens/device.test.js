@@ -2,7 +2,7 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { askForNote } from '../../stores/promptStore.js';
-import { keep, readKept } from '../../services/device/deviceStorage';
+import { keepTokens, readTokens } from '../../services/device/keptPeople.js';
 import { openApp, phone, restartApp, sync } from '../support/screens/app.js';
 
 const keyboard = (move, screenY) =>
@@ -12,20 +12,21 @@ const keyboard = (move, screenY) =>
   });
 
 test('a new install starts at Sign-in, though the keychain kept its tokens', async () => {
-  await openApp('supervisor');
-  expect([...phone.secureStore.keys()]).toEqual(['tokens']);
+  const { id } = await openApp('supervisor');
+  expect(phone.secureStore.has(`tokens.${id}`)).toBe(true);
+  expect([...phone.plainStore.values()].join()).not.toContain(readTokens(id).token);
   phone.plainStore.clear();
   await restartApp();
   expect(await screen.findByLabelText('Server address')).toBeTruthy();
 });
 
 test('tokens that are refreshed after the phone locks are kept', async () => {
-  await openApp('operator');
-  keep('tokens', { ...readKept('tokens'), token: 'lapsed' });
+  const { id } = await openApp('operator');
+  keepTokens(id, { ...readTokens(id), token: 'lapsed' });
   phone.locked = true;
   await restartApp();
   await sync();
-  expect(readKept('tokens').token).not.toBe('lapsed');
+  expect(readTokens(id).token).not.toBe('lapsed');
 });
 
 test('a sheet that opens over a raised keyboard sits above it', async () => {

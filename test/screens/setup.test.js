@@ -92,7 +92,7 @@ test('a user is added, after a failed save and a taken address that both keep th
   await openApp('supervisor', { at: '/users' });
   await tap('Add user');
   await typeInto('E-mail address', 'Operator@shop.test');
-  await tap('Role: Choose');
+  await tap('Role: Operator');
   await tap('Inspector');
   await setOnline(false);
   await tap('Save');

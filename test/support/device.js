@@ -35,10 +35,10 @@ export async function openDevice(server, options = {}) {
       onTokens: (tokens) => void (device.tokens = tokens),
       onExpired: () => void (device.user = null),
     });
+    const person = { userId: id, api: device.api };
     worker = createSync({
       store: device.store,
-      api: device.api,
-      userId: id,
+      people: () => [person],
       ticks,
       isOnline: () => device.online,
       onState: (state) => Object.assign(device.state, state),

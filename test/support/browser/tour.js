@@ -86,6 +86,8 @@ export const TOURS = {
       ['setup', '/setup', 'Machines'],
       ['users', '/users', 'Demo operator'],
       ['phones', '/phones', 'Let phones connect'],
+      ['devices', '/devices', 'This device'],
+      ['share', '/share', 'One phone, several people'],
       ['server', '/server', 'Last good backup'],
       ...Object.entries(LISTS).map(([list, row]) => [list, `/setup-list/${list}`, row]),
     ],

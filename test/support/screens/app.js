@@ -16,7 +16,6 @@ let running = null;
 export async function closeApp() {
   running?.unmount();
   running = null;
-  useSession.getState().shift?.end();
   useSession.setState(useSession.getInitialState(), true);
   useQueue.setState(useQueue.getInitialState(), true);
 }

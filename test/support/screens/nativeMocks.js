@@ -1,4 +1,5 @@
 // Stand-ins for native modules, written from their source. Each is built when first imported.
+import { hash, randomFillSync, randomUUID } from 'node:crypto';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { openNodeSqlite } from '../nodeSqlite.js';
@@ -18,10 +19,20 @@ export function secureStore() {
   return {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
     getItem: (key, options) => phone.secureStore.get(checked(key, options)) ?? null,
-    setItem: (key, value, options) => void phone.secureStore.set(checked(key, options), value),
+    setItem(key, value, options) {
+      if (Buffer.byteLength(value) > 2048) throw new Error(`Too large for SecureStore: ${key}`);
+      phone.secureStore.set(checked(key, options), value);
+    },
     deleteItemAsync: async (key, options) => void phone.secureStore.delete(checked(key, options)),
   };
 }
+
+export const crypto = () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (algorithm, text) => hash(algorithm, text),
+  getRandomValues: randomFillSync,
+  randomUUID,
+});
 
 export const plainStore = () => ({
   getItemSync: (key) => phone.plainStore.get(key) ?? null,

@@ -20,7 +20,7 @@ jest.mock('expo-sharing', () => require('./nativeMocks.js').sharing());
 jest.mock('expo-clipboard', () => ({
   getStringAsync: async () => require('./phone.js').phone.clipboard,
 }));
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-crypto', () => require('./nativeMocks.js').crypto());
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
 // On Android its import throws without the native module.
 jest.mock('@react-native-community/datetimepicker', () => ({

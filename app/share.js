@@ -1,0 +1,1 @@
+export { ShareDevice as default } from '../screens/sharing/ShareDevice.js';
