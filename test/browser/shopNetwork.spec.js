@@ -1,4 +1,4 @@
-// From the switch at the desk to the app on a phone, with the certificate really trusted.
+// From the switch at the desk to a welder's reading, with the certificate really trusted.
 import { X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -10,8 +10,11 @@ import { storedIdentity } from '../../server/network/identity.js';
 import { readSettings } from '../../server/settings.js';
 import { expectAccessible } from '../support/browser/audit.js';
 import { expect, test as base } from '../support/browser/fixtures.js';
+import { addJobToMeasure, workWithNoServer } from '../support/browser/noServer.js';
+import { openPhone as openApp } from '../support/browser/phone.js';
 import { newHandset, openNetworkShop } from '../support/browser/shopNetwork.js';
 import { serveAs } from '../support/network/impostor.js';
+import { readJob } from '../support/jobWork.js';
 import { runCommand, scratchFolder } from '../support/serverProcess.js';
 
 const { userAgent, viewport } = devices['Pixel 7'];
@@ -31,21 +34,8 @@ const test = base.extend({
   },
 });
 
-test('a phone is set up from the desk’s code, believes no other name, and outlives the PC', async ({
-  shop,
-  openPhone,
-  cleanUp,
-}) => {
-  const desk = await openPhone('supervisor', { at: '/setup', size: 'desk' });
-  await desk.getByRole('button', { name: phonesWords.detail }).click();
-  await desk.press(phonesWords.switch, 'switch');
-  const code = desk.getByRole('img', { name: phonesWords.codeOf('') });
-  const setUpUrl = (await code.getAttribute('aria-label')).replace(phonesWords.codeOf(''), '');
-  const { address } = await shop.phones();
-  await desk.shots('phones-on', ['desk', 'phone']);
-
-  const handset = newHandset();
-  cleanUp.after(handset.close);
+/** The set-up page, from a browser that refuses the server to one that opens the app. */
+async function trustTheShop({ handset, desk, setUpUrl, address }) {
   const openBrowser = async () => (await handset.newContext({ userAgent, viewport })).newPage();
   let page = await openBrowser();
   await expect(page.goto(`${address}/health`)).rejects.toThrow(/ERR_CERT_AUTHORITY_INVALID/);
@@ -69,26 +59,87 @@ test('a phone is set up from the desk’s code, believes no other name, and outl
   await page.route(`${address}/health`, (route) => route.abort(), { times: 2 });
   await page.goto(setUpUrl, { waitUntil: 'commit' });
   await page.waitForURL(`${address}/app/**`);
-  expect(await page.evaluate(() => window.isSecureContext)).toBe(true);
+  await expect(page.getByText('Add it to your home screen')).toBeVisible();
+}
 
+test('the whole way: switch on, trust, invitation, scan, work with no server, synced', async ({
+  shop,
+  openPhone,
+  cleanUp,
+}) => {
+  test.slow();
+  const job = await addJobToMeasure(shop);
+  const desk = await openPhone('supervisor', { at: '/setup', size: 'desk' });
+  await desk.getByRole('button', { name: phonesWords.detail }).click();
+  await desk.press(phonesWords.switch, 'switch');
+  const code = desk.getByRole('img', { name: phonesWords.codeOf('') });
+  const setUpUrl = (await code.getAttribute('aria-label')).replace(phonesWords.codeOf(''), '');
+  const { address } = await shop.phones();
+  await desk.shots('phones-on', ['desk', 'phone']);
+
+  const handset = newHandset();
+  cleanUp.after(handset.close);
+  await trustTheShop({ handset, desk, setUpUrl, address });
+
+  await desk.getByRole('button', { name: phonesWords.invite }).click();
+  await desk.press('Add user');
+  await desk.field('Name').fill('Bay 2');
+  await desk.press('Save');
+  await desk.press('Invite Bay 2');
+  const invitation = desk.getByRole('img', { name: 'QR code that signs Bay 2 in' });
+  await desk.shots('invitation-on', ['desk']);
+
+  const faults = [];
+  async function restart(url) {
+    const rig = { browser: handset, shop: { url: address }, faults };
+    const page = await openApp(rig, null, { userAgent, viewport });
+    await page.goto(url);
+    return page;
+  }
+  const phone = await restart(`${address}/app/`);
+  await phone.press('Carry on in the browser');
+  await phone.shots('sign-in-on-phone');
+  await phone.press('Scan invitation');
+  await phone.showCamera(await invitation.screenshot());
+  await phone.text('Type job number').waitFor();
+  await phone.showCamera();
+
+  const reopen = async () => cleanUp.after((await shop.reopen()).close);
+  await workWithNoServer({ shop: { ...shop, reopen }, job, phone, restart, origin: address });
+
+  await desk.open('/devices');
+  await expect(desk.getByText(/^Android, browser · Release/)).toBeVisible();
+  await desk.shots('devices');
+  const { users } = await (await shop.as('supervisor')).get('/users');
+  const [reading] = (await readJob(shop, job)).dimensions;
+  expect(users.find(({ id }) => id === reading.createdBy).name).toBe('Bay 2');
+  expect(faults).toEqual([]);
+});
+
+test('a phone that trusts the shop believes no other name, and outlives the PC', async ({
+  shop,
+  cleanUp,
+}) => {
+  const { address } = await shop.turnOn();
   const identity = await withDatabase(readSettings({ DATA_DIR: shop.dataDir }), storedIdentity);
-  const visit = async (name) =>
-    (await page.context().newPage()).goto(
-      `https://${name}:${await serveAs(cleanUp, identity, name)}`,
-    );
-  expect(await (await visit(identity.name)).text()).toBe('Believed');
+  const handset = newHandset();
+  cleanUp.after(handset.close);
+  handset.trust(identity.root);
+  const browser = await handset.newContext();
+  const visit = async (url) => (await browser.newPage()).goto(url);
+  const visitAs = async (name) =>
+    visit(`https://${name}:${await serveAs(cleanUp, identity, name)}`);
+  expect(await (await visitAs(identity.name)).text()).toBe('Believed');
   for (const other of ['bank.example', 'printer.local']) {
-    await expect(visit(other)).rejects.toThrow(/ERR_CERT_/);
+    await expect(visitAs(other)).rejects.toThrow(/ERR_CERT_/);
   }
 
   const [backup, dataDir] = [path.join(scratchFolder(), 'shop.sqlite'), scratchFolder()];
   await runCommand(['backup', backup], { DATA_DIR: shop.dataDir });
-  await desk.close();
   await shop.close();
   await runCommand(['restore', backup], { DATA_DIR: dataDir });
   const newPc = await shop.reopen({ dataDir });
   cleanUp.after(newPc.close);
   await newPc.turnOn();
-  page = await openBrowser();
-  expect(await (await page.goto(`${address}/health`)).json()).toMatchObject({ status: 'ok' });
+  expect(await (await visit(`${address}/health`)).json()).toMatchObject({ status: 'ok' });
 });
