@@ -1,6 +1,6 @@
 // Setup > Server: the last good backup, free space, mail and the certificate.
 import { StyleSheet, View } from 'react-native';
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import {
   Button,
   Card,
@@ -19,7 +19,7 @@ import { useServerState } from '../../hooks/useServerState.js';
 import { phonesWords, serverStateWords as words } from '../../locales/serverSetup.js';
 import { serverParts } from './serverParts.js';
 
-function Part({ icon, title, value, notes, warning, problem, inUse }) {
+function Part({ icon, title, value, notes, warning, problem, inUse, link }) {
   const tone = (problem && 'danger') || (warning && 'warning') || (inUse ? 'success' : 'neutral');
   return (
     <Card>
@@ -39,6 +39,14 @@ function Part({ icon, title, value, notes, warning, problem, inUse }) {
           {note}
         </Type>
       ))}
+      {link && (
+        <Button
+          compact
+          variant="secondary"
+          title={link.title}
+          onPress={() => router.push(link.to)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 // Puts each part of the server's state into words, with those that need attention first.
-import { serverStateWords as words } from '../../locales/serverSetup.js';
+import { phonesWords, serverStateWords as words } from '../../locales/serverSetup.js';
 import { showDay, showWhen } from '../../utils/dates.js';
 
 const [MB, GB] = [2 ** 20, 2 ** 30];
@@ -32,12 +32,13 @@ function mailPart(mail) {
 }
 
 function certificatePart(certificate) {
+  const link = { title: phonesWords.title, to: '/phones' };
   if (!certificate?.expiresAt)
-    return { value: words.noCertificate, notes: [words.noCertificateHelp] };
+    return { value: words.noCertificate, notes: [words.noCertificateHelp], link };
   const until = words.until(showDay(certificate.expiresAt));
   return certificate.renewsItself
-    ? { value: words.renewsItself, notes: [until], inUse: true }
-    : { value: until, inUse: true };
+    ? { value: words.renewsItself, notes: [until], inUse: true, link }
+    : { value: until, inUse: true, link };
 }
 
 const PARTS = [
