@@ -5,6 +5,7 @@ import { jobIdInPayload } from '../domain/qrPayload.js';
 import { scanWords } from '../locales/scan.js';
 import { ruleWords } from '../locales/workflow.js';
 import { findJob } from '../stores/fetching.js';
+import { useSession } from '../stores/sessionStore.js';
 import { createSightings, OUT_OF_VIEW_MS } from '../utils/sightings.js';
 import { useHaptics } from './useHaptics.js';
 
@@ -80,11 +81,14 @@ function startRun({ sightings, latest, show }) {
   }
 
   function readForeignCode(text) {
+    const invitation = readInvitation(text);
+    // Whoever has just signed in by theirs still has it in view.
+    if (invitation && invitation.email === useSession.getState().user?.email) return;
     const arrived = sightings.see(text);
     if (timers.foreign || performance.now() - lastJobCodeAt < OUT_OF_VIEW_MS / 2) return;
     after('foreign', FOREIGN_WAIT_MS, () => {
       if (arrived) latest.current.buzz('error');
-      say(readInvitation(text) ? { ...FOREIGN, detail: scanWords.isInvitation } : FOREIGN);
+      say(invitation ? { ...FOREIGN, detail: scanWords.isInvitation } : FOREIGN);
     });
   }
 

@@ -16,8 +16,7 @@ export const phonesWords = {
   network: 'This PC is on several networks. Choose the phone’s',
   notOpening:
     'If the page does not open, the phone is on another network, or this PC’s firewall is in the way.',
-  invite: 'Then invite its user',
-  inviteHelp: 'Once the app is on the phone’s home screen',
+  invite: 'Then invite the phone’s user',
   fingerprint: 'Certificate fingerprint (SHA-256)',
   fingerprintHelp: 'The phone’s settings must show the same one for the certificate.',
   address: 'Address',

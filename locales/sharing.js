@@ -21,6 +21,8 @@ export const sharingWords = {
   lock: 'Lock',
   mustSignIn: 'Must sign in again',
   noAccess: 'No access',
+  unshared: 'Only you are signed in here',
+  unsharedHelp: 'This device no longer asks for a PIN.',
 
   enterPin: 'Enter your PIN',
   currentPin: 'Enter your current PIN',

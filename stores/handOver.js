@@ -26,7 +26,9 @@ function letIn(id) {
   const shared = getState().people.length > 1;
   idleFor = startStopwatch();
   settle({ holderId: id, shared, asking: null });
-  if (!shared) forgetPin(id).catch(() => {});
+  if (shared) return;
+  forgetPin(id).catch(() => {});
+  showToast(words.unshared, { tone: 'primary', detail: words.unsharedHelp });
 }
 
 /** Whether it is theirs. `slips` is tryPin's. */

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { CodeToScan } from '../../components/CodeToScan.js';
 import {
   askToConfirm,
+  Button,
   Card,
   ChoiceField,
   ErrorNotice,
@@ -11,7 +12,6 @@ import {
   Group,
   LoadingState,
   Notice,
-  Row,
   Screen,
   ToggleRow,
   Type,
@@ -79,17 +79,6 @@ function SetUpCode({ urls }) {
   );
 }
 
-const ThenInvite = () => (
-  <Group>
-    <Row
-      icon="qr-code-outline"
-      title={words.invite}
-      detail={words.inviteHelp}
-      onPress={() => router.push('/users')}
-    />
-  </Group>
-);
-
 function Fact({ title, help, children }) {
   return (
     <Card>
@@ -113,7 +102,6 @@ function ShopNetwork({ phones, turn }) {
       {address ? (
         <>
           <SetUpCode urls={setUpUrls} />
-          <ThenInvite />
           <Fact title={words.fingerprint} help={words.fingerprintHelp}>
             {inRows(fingerprint)}
           </Fact>
@@ -129,19 +117,22 @@ function OwnWay({ phones }) {
   const inUse = useSession((session) => session.serverUrl);
   const address = phones.address ?? inUse;
   if (isOnThisPc(address)) return <Notice message={words.noAddress} />;
-  return (
-    <>
-      <SetUpCode urls={[`${address}/app/`]} />
-      <ThenInvite />
-    </>
-  );
+  return <SetUpCode urls={[`${address}/app/`]} />;
 }
 
 export function Phones() {
   const { phones, error, reload, turn } = usePhones();
   const Way = phones?.way === 'own' ? OwnWay : ShopNetwork;
+  const footer = phones && phones.way !== 'off' && (
+    <Button
+      variant="secondary"
+      icon="qr-code-outline"
+      title={words.invite}
+      onPress={() => router.push('/users')}
+    />
+  );
   return (
-    <Screen title={words.title} backTo="/setup">
+    <Screen title={words.title} backTo="/setup" footer={footer}>
       {error && <ErrorState title={words.failed} error={error} onRetry={reload} />}
       {!error && !phones && <LoadingState />}
       {phones && <Way phones={phones} turn={turn} />}

@@ -96,7 +96,10 @@ function AccountForm({ api, opened }) {
       state={state}
       title={user ? words.editTitle : words.newTitle}
       backTo="/users"
-      fieldProps={(name) => FIELD_PROPS[name]}
+      fieldProps={(name) => ({
+        ...FIELD_PROPS[name],
+        ...(name === 'name' && { autoFocus: !opened }),
+      })}
     />
   );
 }

@@ -1,6 +1,6 @@
 // All that a shared phone shows while nobody holds it: the names, a PIN pad, or Sign-in.
 import { StyleSheet } from 'react-native';
-import { Button, Group, Screen } from '../../components/kit/index.js';
+import { Button, Group, Screen, Type } from '../../components/kit/index.js';
 import { Welcome } from '../../components/Welcome.js';
 import { signInNameOf } from '../../domain/account.js';
 import { sharingWords as words } from '../../locales/sharing.js';
@@ -9,6 +9,9 @@ import { useSession } from '../../stores/sessionStore.js';
 import { SignIn } from '../signIn/SignIn.js';
 import { addPerson, byName, offerWithoutPin, PersonRow } from './PersonRow.js';
 import { GivePin, NewPin } from './pinSteps.js';
+
+// With more, the app's mark would push names off a small phone.
+const MOST_UNDER_MARK = 4;
 
 const showNames = () => lock();
 
@@ -41,7 +44,13 @@ export function Locked() {
         />
       }
     >
-      <Welcome title={words.who} />
+      {people.length > MOST_UNDER_MARK ? (
+        <Type role="heading" variant="heading" center>
+          {words.who}
+        </Type>
+      ) : (
+        <Welcome title={words.who} />
+      )}
       <Group>
         {byName(people).map((each) => (
           <PersonRow key={each.id} user={each} />

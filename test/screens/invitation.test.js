@@ -29,6 +29,15 @@ test('a new install learns its server from an invitation, once that is confirmed
   expect(readKept('server')).toBe(shop.url);
 });
 
+test('Scan passes over the invitation just used, and says what a colleague’s is for', async () => {
+  await openApp('operator');
+  await scanCodes(invitationFor('operator'), invitationFor('inspector'));
+  await screen.findByText('That is an invitation. To add its owner, open Profile.');
+  await openApp('operator');
+  await scanCodes(invitationFor('operator'), 'https://supplier.example');
+  await screen.findByText(/That is not a job card’s code/);
+});
+
 test('another server’s invitation is shown and asked about, and a no sends it nowhere', async () => {
   await openApp(null);
   await tap('Scan invitation');

@@ -82,7 +82,7 @@ test('signing out leaves the phone locked, and it is unshared once the last pers
   await restartApp();
   await tap('Supervisor');
   await keyPin(PINS.supervisor);
-  await screen.findByText('Type job number');
+  await screen.findAllByText('This device no longer asks for a PIN.');
   expect(screen.queryByLabelText(/^Recording as/)).toBeNull();
 });
 
