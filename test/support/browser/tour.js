@@ -22,6 +22,8 @@ export const TOURS = {
       ['number', '/job-number', 'Recently opened'],
       ['jobs', '/jobs', 'J-1011'],
       ['profile', '/profile', 'Sync queue'],
+      // Only a shared phone has a PIN to change.
+      ['pin', '/pin', 'Point at the code'],
       ['lost', '/nowhere', 'no such page'],
     ],
   },
