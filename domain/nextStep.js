@@ -2,6 +2,7 @@
 import { entriesOfStage } from './entities/index.js';
 import { INSPECTORS } from './roles.js';
 import { entryRefusal } from './rules/guards.js';
+import { isWaiting } from './rules/readyMark.js';
 import { WORK_STAGES } from './stages.js';
 import { isClosed } from './status.js';
 
@@ -9,7 +10,12 @@ import { isClosed } from './status.js';
 export function nextStep(user, job, stages) {
   if (isClosed(job)) return null;
   const entityOf = (name) => entriesOfStage(name)[0].entity;
-  const mayMarkReady = INSPECTORS.includes(user.role) && job.status === 'in_progress';
+  const inspects = INSPECTORS.includes(user.role);
+  const waits = (name) => isWaiting(job, stages[name]);
+  const marked = WORK_STAGES.find(waits);
+  if (marked && inspects && job.currentStage !== 'rework') return { stage: marked, waitsFor: null };
+
+  const mayMarkReady = inspects && job.status === 'in_progress';
   const theirs = (name) =>
     !entryRefusal(user, entityOf(name), { job, stage: stages[name] }) ||
     (name === 'dispatch' && mayMarkReady);
@@ -17,7 +23,8 @@ export function nextStep(user, job, stages) {
 
   // Nobody is steered past an inspection into work that has not begun.
   const begun = inState(job.currentStage === 'rework' ? 'rejected' : 'in_progress');
-  const stage = [job.currentStage, ...begun].find(theirs);
+  const stage = [job.currentStage, ...begun].find((name) => theirs(name) && !waits(name));
   if (stage) return { stage, waitsFor: null };
-  return { stage: job.currentStage, waitsFor: entityOf(job.currentStage).writers[0] };
+  const waitsFor = waits(job.currentStage) ? 'inspector' : entityOf(job.currentStage).writers[0];
+  return { stage: job.currentStage, waitsFor };
 }

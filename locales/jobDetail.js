@@ -4,6 +4,7 @@ import { stageNames, statusNames } from './workflow.js';
 export const detailWords = {
   title: 'Job card',
   edit: 'Edit job',
+  close: 'Close job card',
   label: 'Show QR label',
   changeStatus: 'Change Status',
   overdue: 'Overdue',
@@ -74,6 +75,8 @@ export const logWords = {
     };
     return `${stageNames[stage]} ${verbs[toState]}`;
   },
+  marked_ready: ({ detail }) => `${stageNames[detail.stage]} marked ready for inspection`,
+  mark_withdrawn: ({ detail }) => `${stageNames[detail.stage]} is no longer marked ready`,
   ticks_cleared: () => 'Checklist ticks cleared by rework',
   sent_late: ({ detail: { sentBy } }, what, nameOf) =>
     sentBy

@@ -3,12 +3,14 @@ import { entityNamed } from '../entities/index.js';
 import { derivedId } from '../ids.js';
 import { stageId } from '../stages.js';
 import { stageDecision } from './approval.js';
+import { readyMark } from './readyMark.js';
 import { statusMove } from './statusMove.js';
 
 // Changes that ask for a decision, as against those that carry a record's values.
 const DECISIONS = new Map([
   ['jobStatus', statusMove],
   ['stage', stageDecision],
+  ['readyMark', readyMark],
 ]);
 
 export const isDecision = (change) => DECISIONS.has(change.entity);
@@ -19,7 +21,7 @@ export const describeChange = ({ entity }) => DECISIONS.get(entity) ?? entityNam
 // The record whose version a change carries.
 export function targetOf({ id, entity, payload }) {
   if (entity === 'jobStatus') return { entity: 'job', id: payload.jobId };
-  if (entity === 'stage') return { entity, id: stageId(payload.jobId, payload.stage) };
+  if (DECISIONS.has(entity)) return { entity: 'stage', id: stageId(payload.jobId, payload.stage) };
   return { entity, id: payload.id ?? derivedId(id, 'record/1') };
 }
 

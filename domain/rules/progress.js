@@ -17,11 +17,13 @@ export async function stagesOf(reader, jobId) {
 }
 
 // One change raises a stage's version once, however many of its effects land there.
+// Whatever it did, the stage is no longer as it was when it was marked ready.
 export async function putStage(context, stage, values) {
   const stored = (await context.reader.get('stage', stage.id)) ?? { version: 1 };
   const undone = values.state !== stage.state && { approvedBy: null, approvedAt: null, note: null };
   context.jobsToSettle.add(stage.jobId);
-  return context.put('stage', { ...stage, ...undone, ...values, version: stored.version + 1 });
+  const fresh = { readyBy: null, readyAt: null, version: stored.version + 1 };
+  return context.put('stage', { ...stage, ...undone, ...values, ...fresh });
 }
 
 export async function moveStage(context, stage, state, note) {

@@ -9,6 +9,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
 import { stageDecision } from '../../domain/rules/approval.js';
 import { noJob } from '../../domain/rules/guards.js';
+import { readyMark } from '../../domain/rules/readyMark.js';
 import { statusMove } from '../../domain/rules/statusMove.js';
 import { TABLE_STEP } from '../../domain/tables/index.js';
 import { ruleWords } from '../../locales/workflow.js';
@@ -107,6 +108,17 @@ function addWriteRoutes(app, write) {
     tags: ['Jobs'],
     summary: 'Approve, reject or reopen a stage',
     body: describedBody(stageDecision, undefined, ['stage']),
+    answer: recordAnswer('stage'),
+  });
+  addRoute({
+    method: 'PUT',
+    url: '/jobs/:id/stages/:stage/ready',
+    entity: 'readyMark',
+    op: 'update',
+    address: ({ id, stage }) => ({ jobId: jobIdIn(id), stage }),
+    tags: ['Jobs'],
+    summary: 'Mark a stage ready for inspection, or take the mark back',
+    body: describedBody(readyMark, undefined, ['stage']),
     answer: recordAnswer('stage'),
   });
 }

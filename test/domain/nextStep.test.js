@@ -8,9 +8,12 @@ const ALL_DONE = Object.fromEntries(WORK_STAGES.map((name) => [name, 'done']));
 const MEASURED = { pre_machining: 'done' };
 const REWORK = { rework: 'in_progress' };
 
+const MARKED = { state: 'in_progress', readyAt: '2027-01-10T08:00:00.000Z' };
+const recordOf = (given) => (typeof given === 'string' ? { state: given } : given);
+
 function stepFor(role, status, states) {
   const stages = Object.fromEntries(
-    STAGES.map((stage) => [stage, { stage, state: states[stage] ?? 'pending' }]),
+    STAGES.map((stage) => [stage, { stage, state: 'pending', ...recordOf(states[stage]) }]),
   );
   return nextStep({ id: 'me', role }, { status, currentStage: currentStageOf(stages) }, stages);
 }
@@ -39,6 +42,21 @@ for (const [why, role, status, states, stage, waitsFor = null] of [
     { ...REWORK, dp: 'rejected' },
     'rework',
     'inspector',
+  ],
+  [
+    'a marked stage is the inspector’s',
+    'operator',
+    'in_progress',
+    { pre_machining: MARKED },
+    'pre_machining',
+    'inspector',
+  ],
+  [
+    'a marked stage comes first',
+    'inspector',
+    'in_progress',
+    { welding_line: MARKED },
+    'welding_line',
   ],
   ['rework comes first', 'inspector', 'rework', { ...REWORK, dp: 'rejected' }, 'rework'],
   ['a finished job is marked ready', 'inspector', 'in_progress', ALL_DONE, 'dispatch'],

@@ -31,6 +31,10 @@ const BODIES = {
   'PUT /users/:id': ({ user }) => ({ name: 'Renamed', version: user.version }),
   'POST /changes': ({ job }) => ({ changes: [newPoint(job.id, 'P1')] }),
   'POST /jobs/:id/status': ({ job }) => ({ status: 'on_hold', version: job.version }),
+  'PUT /jobs/:id/stages/:stage/ready': ({ job }) => ({
+    ready: true,
+    version: job.stages.find(({ id }) => id === stageId(job.id, 'deposition')).version,
+  }),
   'PUT /jobs/:id/stages/:stage': ({ job }) => ({
     state: 'done',
     note: 'Done on paper',

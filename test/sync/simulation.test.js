@@ -27,7 +27,7 @@ test(`${SEEDS} simulated days lose nothing and repeat nothing`, async (t) => {
   }
   t.diagnostic(`${totals.saved} changes saved, ${totals.applied} applied, the rest reviewed`);
   const writable = WRITTEN.map(({ name }) => name);
-  const missed = [...writable, 'stage', 'jobStatus', ...EVENTS].filter(
+  const missed = [...writable, 'stage', 'readyMark', 'jobStatus', ...EVENTS].filter(
     (name) => !covered.has(name),
   );
   if (SEEDS >= QUICK) assert.deepEqual(missed, [], 'every entity and every mishap takes part');

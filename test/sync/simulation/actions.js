@@ -39,6 +39,13 @@ async function decideStage(turn, name, state) {
   await turn.save('stage', 'update', { jobId, stage: name, state, version, note: 'Seen' });
 }
 
+// Release 0.1.0 refuses this on the spot, and its stages must come through a mark all the same.
+async function markStage(turn) {
+  const name = turn.dice.pick(WORK_STAGES.slice(0, 3));
+  const { jobId, version, readyAt } = (await stagesOf(turn.store, turn.job.id))[name];
+  await turn.save('readyMark', 'update', { jobId, stage: name, ready: !readyAt, version });
+}
+
 async function moveStatus(turn, wanted) {
   const job = await turn.store.get('job', turn.job.id);
   const moves = movesOpenTo(turn.user.role, await readMoveFacts(turn.store, job));
@@ -75,6 +82,7 @@ export const ACTIONS = [
       ),
     ),
   ],
+  [8, onJob(markStage)],
   [6, onJob((turn) => moveStatus(turn))],
   [3, onJob(finishJob)],
   [25, onJob(tendFurnace)],
