@@ -3,11 +3,16 @@ import { NativeTabs } from 'expo-router/unstable-native-tabs';
 import { TABS } from '../constants/tabs.js';
 import { useAttentionBadge } from '../hooks/useQueueState.js';
 import { useServerBadge } from '../hooks/useServerState.js';
+import { useWaitingBadge } from '../hooks/useWaitingBadge.js';
 import { shellWords } from '../locales/shell.js';
 import { usePalette } from './kit/index.js';
 
 export function ShopTabs({ supervisor }) {
-  const badges = { profile: useAttentionBadge(), setup: useServerBadge(supervisor) };
+  const badges = {
+    jobs: useWaitingBadge(),
+    profile: useAttentionBadge(),
+    setup: useServerBadge(supervisor),
+  };
   return (
     <NativeTabs tintColor={usePalette().primary.ink} disableTransparentOnScrollEdge>
       {TABS.map(({ name, symbol, supervisors }) => (

@@ -40,3 +40,14 @@ export function jobIdTyped(text) {
 /** Whether typed text is plainly a scanned code: a link, a mangled label, or too long for a number. */
 export const looksScanned = (text) =>
   /:\/\/|^\s*WJ\d+:/i.test(text) || text.replace(/\s/g, '').length > LIMITS.jobNumber;
+
+const CODE_LENGTH = 40;
+
+/** { id, rest } of a code that a scanner typed into other text, or null. */
+export function codeAmong(text) {
+  for (let at = text.length - CODE_LENGTH; at >= 0; at -= 1) {
+    const id = jobIdTyped(text.slice(at, at + CODE_LENGTH));
+    if (id) return { id, rest: text.slice(0, at) + text.slice(at + CODE_LENGTH) };
+  }
+  return null;
+}

@@ -1,7 +1,7 @@
 // How much room the window and the size of its text leave.
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { READABLE_WIDTH } from '../constants/measures.js';
+import { DESK_WIDTH, READABLE_WIDTH } from '../constants/measures.js';
 
 // Above this text size, two labels no longer fit side by side on a phone.
 const MOST_PAIRED_SCALE = 1.25;
@@ -14,6 +14,7 @@ export function useRoom() {
   const clearHeight = height - top - bottom;
   return {
     wide: width > READABLE_WIDTH,
+    desk: width >= DESK_WIDTH,
     tall: clearHeight >= TALL_HEIGHT,
     largeText: fontScale > MOST_PAIRED_SCALE,
   };

@@ -21,6 +21,7 @@ export const scanWords = {
   open: 'Open job',
   typeFirst: 'Type the number printed on the job card',
   matches: 'Matching jobs',
+  chooseMatch: 'Choose the job below, or type its whole number.',
   noMatch: 'No match on this phone. “Open job” asks the server too.',
   recent: 'Recently opened',
   recentFailed: 'Recent jobs could not be read',

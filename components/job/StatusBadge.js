@@ -1,11 +1,11 @@
 // A job's status as a chip, and the mark of a job that is past its due date.
 import { daysOverdue } from '../../domain/dueDate.js';
+import { useNow } from '../../hooks/useNow.js';
 import { detailWords } from '../../locales/jobDetail.js';
 import { statusNames } from '../../locales/workflow.js';
-import { shopNow } from '../../utils/shopClock.js';
 import { Badge } from '../kit/index.js';
 
-const STATUS_LOOKS = {
+export const STATUS_LOOKS = {
   open: { tone: 'neutral', icon: 'ellipse-outline' },
   in_progress: { tone: 'primary', icon: 'time' },
   on_hold: { tone: 'warning', icon: 'pause-circle' },
@@ -20,6 +20,6 @@ export const StatusBadge = ({ status, large }) => (
 );
 
 export function DueBadge({ job, large }) {
-  if (!(daysOverdue(job, shopNow()) > 0)) return null;
+  if (!(daysOverdue(job, useNow()) > 0)) return null;
   return <Badge large={large} label={detailWords.overdue} tone="danger" icon="alarm" />;
 }

@@ -16,9 +16,9 @@ export const goBack = (fallback = '/') =>
 // A header has one line for each text, and room for little more than this.
 const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_GROWTH };
 
-export function Header({ title, subtitle, tab, actions, backTo, onBack }) {
+export function Header({ title, subtitle, tab, actions, backTo, onBack, wide }) {
   return (
-    <View style={[READABLE, styles.header, tab && styles.tabHeader]}>
+    <View style={[!wide && READABLE, styles.header, tab && styles.tabHeader]}>
       {!tab && (
         <IconButton
           icon="chevron-back"

@@ -9,7 +9,7 @@ import { KeyboardRoom } from './KeyboardRoom.js';
 import { ReachBanner } from './ReachBanner.js';
 import { ToastPlace } from './Toast.js';
 
-/** `toastOnTop` is for a screen whose content ends in its main controls. */
+/** `toastOnTop` is for a screen whose content ends in its main controls. A `wide` one fills the window. */
 export function Screen(props) {
   const { scroll = true, scrollRef, footer, contentStyle, toastOnTop, children, ...header } = props;
   const palette = usePalette();
@@ -38,7 +38,9 @@ export function Screen(props) {
               {children}
             </ScrollView>
           ) : (
-            <View style={[READABLE, styles.fill, styles.fixed, contentStyle]}>{children}</View>
+            <View style={[!header.wide && READABLE, styles.fill, styles.fixed, contentStyle]}>
+              {children}
+            </View>
           )}
           <ToastPlace top={toastOnTop ? 0 : undefined} />
         </View>

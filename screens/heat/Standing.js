@@ -1,5 +1,4 @@
 // Where a cycle stands: its progress while it runs, and its verdict with the findings after.
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -14,10 +13,10 @@ import {
 import { passNote, remarksOn, soakRequiredBy } from '../../domain/heat/comparison.js';
 import { MINUTE } from '../../domain/heat/units.js';
 import { durationOf, findingsOfCycle } from '../../domain/heat/wording.js';
+import { useNow } from '../../hooks/useNow.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { recordWords } from '../../locales/heatRecord.js';
 import { showTime, showWhen } from '../../utils/dates.js';
-import { shopNow } from '../../utils/shopClock.js';
 import { offerRework } from './offerRework.js';
 import { phaseLook, verdictLook } from './looks.js';
 
@@ -40,11 +39,7 @@ const Span = ({ label, value }) => (
 );
 
 function Progress({ load: { startAt, procedure, outcome } }) {
-  const [now, setNow] = useState(shopNow);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(shopNow()), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useNow(TICK_MS);
   const { soakedMin, remainingMin, coolFrom, readBy } = outcome.progress;
   const overdue = readBy !== null && now > readBy;
   const cooling = coolFrom && !overdue ? showTime(wholeMinuteAfter(coolFrom)) : recordWords.none;

@@ -19,11 +19,15 @@ import {
 import { ENTRY_ENTITIES } from '../../domain/entities/index.js';
 import { nextStep } from '../../domain/nextStep.js';
 import { SUPERVISORS } from '../../domain/roles.js';
-import { isClosed } from '../../domain/status.js';
+import { isWaiting } from '../../domain/rules/readyMark.js';
+import { isClosed, planMove } from '../../domain/status.js';
 import { useLive } from '../../hooks/useLive.js';
 import { useJobVisit } from '../../hooks/useRecentJobs.js';
 import { usePeople, useStore, useUser } from '../../hooks/useShop.js';
+import { inspectionWords } from '../../locales/inspection.js';
 import { detailWords, logWords } from '../../locales/jobDetail.js';
+import { Checklist, readTemplates } from '../stage/plain/Checklist.js';
+import { MoveButton } from '../stage/plain/dispatch.js';
 import { partOf } from '../stage/registry.js';
 import { attempt } from './attempt.js';
 import { JobLoader } from './JobLoader.js';
@@ -39,13 +43,21 @@ function CarryOn({ job, stages, step: { stage: name, waitsFor } }) {
   const store = useStore();
   const user = useUser();
   const stage = stages[name];
+  const inspecting = isWaiting(job, stage);
   const go = async () => {
-    const direct = !waitsFor && (await partOf(name).carryOn?.(store, { job, stage, user }));
+    const direct =
+      !waitsFor && !inspecting && (await partOf(name).carryOn?.(store, { job, stage, user }));
     router.navigate(direct || stagePath(job.id, name));
   };
   if (!waitsFor) {
     const words = stage.state === 'pending' ? detailWords.start : detailWords.carryOn;
-    return <Button title={words(name)} onPress={go} style={styles.large} />;
+    return (
+      <Button
+        title={(inspecting ? inspectionWords.inspect : words)(name)}
+        onPress={go}
+        style={styles.large}
+      />
+    );
   }
   return (
     <>
@@ -79,7 +91,7 @@ async function hasNoEntries(store, jobId) {
   return (await Promise.all(counts)).every((count) => count === 0);
 }
 
-function DeleteJob({ job }) {
+function DeleteJob({ job, onGone }) {
   const { data: empty } = useLive((store) => hasNoEntries(store, job.id), [job.id]);
   async function remove() {
     const sure = await askToConfirm({
@@ -90,7 +102,7 @@ function DeleteJob({ job }) {
     });
     const payload = { id: job.id, version: job.version };
     const change = { entity: 'job', op: 'delete', payload, seen: job };
-    if (sure && (await attempt([change], detailWords.removed(job.jobNumber)))) goBack('/jobs');
+    if (sure && (await attempt([change], detailWords.removed(job.jobNumber)))) onGone();
   }
   if (!empty) return null;
   return (
@@ -98,17 +110,17 @@ function DeleteJob({ job }) {
   );
 }
 
-function Foot({ job, supervisor, paused }) {
+function Foot({ job, supervisor, paused, onGone }) {
   return (
     <>
       <RecentLog {...{ job, paused }} />
-      {supervisor && job.status === 'open' && <DeleteJob job={job} />}
+      {supervisor && job.status === 'open' && <DeleteJob {...{ job, onGone }} />}
     </>
   );
 }
 
 // The store answers one question at a time, so what is in sight asks first.
-function Progress({ job, stages, supervisor }) {
+function Progress({ job, stages, supervisor, onGone }) {
   const paused = !useIsFocused();
   const read = (store) => readSummaries(store, job, stages);
   const { data: summaries, error, retry } = useLive(read, [job, stages], { paused });
@@ -116,12 +128,22 @@ function Progress({ job, stages, supervisor }) {
     <>
       {error && <ErrorNotice title={detailWords.summariesUnread} error={error} onRetry={retry} />}
       <Timeline {...{ job, stages, summaries }} />
-      {(summaries || error) && <Foot {...{ job, supervisor, paused }} />}
+      {(summaries || error) && <Foot {...{ job, supervisor, paused, onGone }} />}
     </>
   );
 }
 
-const JobDetail = memo(function JobDetail({ job, stages, wpsCode }) {
+// A finished job needs only its ticks, so a supervisor gets them here and opens no stage.
+async function readDispatch(store, { job }) {
+  if (job.currentStage !== 'dispatch' || isClosed(job) || job.status === 'on_hold') return null;
+  const checklists = await store.find('dispatchChecklist', { jobId: job.id });
+  return { dispatch: { checklists, templates: await readTemplates(store) } };
+}
+
+const toJobs = () => goBack('/jobs');
+
+const JobDetail = memo(function JobDetail(props) {
+  const { job, stages, wpsCode, dispatch, Frame = Screen, onGone = toJobs } = props;
   const store = useStore();
   const user = useUser();
   const supervisor = SUPERVISORS.includes(user.role);
@@ -137,13 +159,23 @@ const JobDetail = memo(function JobDetail({ job, stages, wpsCode }) {
       onPress={() => router.navigate(`${jobPath(job.id)}/edit`)}
     />
   );
+  const footer = dispatch ? (
+    <MoveButton job={job} move={planMove({ job, stages, ...dispatch }, 'dispatched')} />
+  ) : (
+    step && <CarryOn {...{ job, stages, step }} />
+  );
   return (
-    <Screen
-      title={detailWords.title}
-      actions={edit}
-      footer={step && <CarryOn {...{ job, stages, step }} />}
-    >
+    <Frame title={detailWords.title} actions={edit} footer={footer}>
       <JobSummary {...{ job, wpsCode }} />
+      {dispatch && (
+        <Checklist
+          mayChange
+          job={job}
+          stage={stages.dispatch}
+          checklist={dispatch.checklists[0]}
+          templates={dispatch.templates}
+        />
+      )}
       {(supervisor || !isClosed(job)) && (
         <Inline wrap>
           {!isClosed(job) && (
@@ -165,12 +197,24 @@ const JobDetail = memo(function JobDetail({ job, stages, wpsCode }) {
         </Inline>
       )}
       <SectionTitle>{detailWords.stages}</SectionTitle>
-      <Progress {...{ job, stages, supervisor }} />
-    </Screen>
+      <Progress {...{ job, stages, supervisor, onGone }} />
+    </Frame>
   );
 });
 
-export const JobDetailScreen = () => <JobLoader>{(card) => <JobDetail {...card} />}</JobLoader>;
+/** The Jobs table's pane gives all three. A whole screen needs none. */
+export function JobDetailScreen({ jobId, Frame, onGone }) {
+  const supervisor = SUPERVISORS.includes(useUser().role);
+  return (
+    <JobLoader
+      {...{ jobId, Frame }}
+      read={supervisor ? readDispatch : undefined}
+      deps={[supervisor]}
+    >
+      {(card) => <JobDetail {...card} {...{ Frame, onGone }} />}
+    </JobLoader>
+  );
+}
 
 const styles = StyleSheet.create({
   large: { minHeight: 60 },

@@ -26,9 +26,14 @@ function NotOnPhone({ id }) {
   return <EmptyState icon="help-circle-outline" title={miss.message} action={toJobs} />;
 }
 
-/** `children({ job, stages, ...more })` draws the screen; `read(store, card)` gives `more`. */
-export function JobLoader({ title = detailWords.title, read, deps = [], children }) {
-  const id = jobIdInPayload(qrPayloadOf(useLocalSearchParams().id));
+/**
+ * `children({ job, stages, ...more })` draws the screen; `read(store, card)` gives `more`. Where the
+ * job is only a part of the screen, `jobId` names it and `Frame` stands for the Screen.
+ */
+export function JobLoader(props) {
+  const { title = detailWords.title, read, deps = [], jobId, Frame = Screen, children } = props;
+  const params = useLocalSearchParams();
+  const id = jobId ?? jobIdInPayload(qrPayloadOf(params.id));
   const { data, error, loading, retry } = useLive(
     async (store) => {
       const card = id && (await store.card({ id }));
@@ -40,9 +45,9 @@ export function JobLoader({ title = detailWords.title, read, deps = [], children
 
   if (data && !loading) return children(data);
   return (
-    <Screen title={title}>
+    <Frame title={title}>
       {loading && <LoadingState />}
       {!loading && (error ? <ErrorState error={error} onRetry={retry} /> : <NotOnPhone id={id} />)}
-    </Screen>
+    </Frame>
   );
 }

@@ -13,6 +13,8 @@ import { showWhen } from '../../utils/dates.js';
 const LOOKS = {
   job_created: { icon: 'add', tone: 'primary' },
   status_changed: { icon: 'swap-horizontal', tone: 'primary' },
+  marked_ready: { icon: 'flag', tone: 'primary' },
+  mark_withdrawn: { icon: 'flag-outline', tone: 'neutral' },
   ticks_cleared: { icon: 'checkbox-outline', tone: 'warning' },
   sent_late: { icon: 'people-outline', tone: 'warning' },
   entry_deleted: { icon: 'trash-outline', tone: 'danger' },

@@ -11,6 +11,9 @@ import { formWords } from '../../locales/form.js';
 import { detailWords } from '../../locales/jobDetail.js';
 import { showDay } from '../../utils/dates.js';
 
+const FACTS = ['customer', 'customerRef', 'serialNumber', 'drawing', 'material'];
+// Many shops keep none of the others, and blanks would push the stages down.
+const ALWAYS = ['customerRef', 'material'];
 const FACT = { variant: 'label', figures: false, selectable: true };
 
 const Fact = ({ label, value }) => (
@@ -30,14 +33,18 @@ function UnsentMark({ job }) {
 }
 
 // Whoever picks up a held or cancelled part wants to know why.
-function Stopped({ job }) {
+function Held({ job }) {
+  const { data } = useLive((store) => store.standing(job.id), [job.id]);
+  return (
+    <Notice tone="warning" icon="pause-circle" title={detailWords.held} message={data?.heldFor} />
+  );
+}
+
+function Closed({ job }) {
   const mark = useMark(job);
   const where = { jobId: job.id, toStatus: job.status };
   const { data: events } = useLive((store) => store.find('historyEvent', where), [where]);
   const reason = events?.at(-1)?.detail?.note;
-  if (!isClosed(job)) {
-    return <Notice tone="warning" icon="pause-circle" title={detailWords.held} message={reason} />;
-  }
   const message = ['local', 'stuck'].includes(mark) ? detailWords.closingUnsent : reason;
   const title = detailWords.closed(job.status);
   return <Notice tone="neutral" icon="lock-closed" {...{ title, message }} />;
@@ -65,13 +72,15 @@ export function JobSummary({ job, wpsCode }) {
           <UnsentMark job={job} />
         </Inline>
         <View style={[styles.facts, { borderColor }]}>
-          <Fact label={fieldWords.customerRef} value={job.customerRef} />
-          <Fact label={fieldWords.material} value={job.material} />
+          {FACTS.filter((name) => job[name] || ALWAYS.includes(name)).map((name) => (
+            <Fact key={name} label={fieldWords[name]} value={job[name]} />
+          ))}
           <Fact label={fieldWords.wps} value={wpsCode} />
           <Fact label={fieldWords.dueDate} value={job.dueDate && showDay(job.dueDate)} />
         </View>
       </Card>
-      {(isClosed(job) || job.status === 'on_hold') && <Stopped job={job} />}
+      {job.status === 'on_hold' && <Held job={job} />}
+      {isClosed(job) && <Closed job={job} />}
     </>
   );
 }

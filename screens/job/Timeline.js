@@ -2,11 +2,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { router } from 'expo-router';
+import { timeAtStage } from '../../components/job/standing.js';
 import { STATE_LOOKS } from '../../components/job/StageState.js';
-import { Card, Icon, Tap, Type, usePalette } from '../../components/kit/index.js';
+import { Badge, Card, Icon, Tap, Type, usePalette } from '../../components/kit/index.js';
 import { GAP, RADIUS } from '../../constants/measures.js';
+import { isWaiting } from '../../domain/rules/readyMark.js';
 import { STAGES } from '../../domain/stages.js';
 import { isClosed } from '../../domain/status.js';
+import { useNow } from '../../hooks/useNow.js';
+import { inspectionWords } from '../../locales/inspection.js';
 import { detailWords } from '../../locales/jobDetail.js';
 import { stageNames, stageStateNames } from '../../locales/workflow.js';
 import { partOf } from '../stage/registry.js';
@@ -46,21 +50,31 @@ const Track = memo(function Track({ index, state }) {
 
 const CHEVRON = <Icon name="chevron-forward" size={20} tone="muted" />;
 
-function Step({ job, stage, index, summary }) {
+const TimeAtStage = ({ standing }) => (
+  <Type variant="note" tone="neutral">
+    {` · ${timeAtStage(standing, useNow())}`}
+  </Type>
+);
+
+function Step({ job, stage, index, summary, standing }) {
   const palette = usePalette();
   const { stage: name, state } = stage;
   const current = name === job.currentStage && !isClosed(job);
+  const waiting = isWaiting(job, stage) && inspectionWords.waiting;
   return (
     <Tap
       label={`${stageNames[name]}, ${stageStateNames[state]}`}
-      accessibilityHint={summary?.text ?? (current ? detailWords.current : undefined)}
+      accessibilityHint={(waiting || summary?.text) ?? (current ? detailWords.current : undefined)}
       aria-current={current ? 'step' : undefined}
       onPress={() => router.navigate(stagePath(job.id, name))}
       style={[styles.step, current && { backgroundColor: palette.primary.tint }]}
     >
       <Track {...{ index, state }} />
       <View style={styles.words}>
-        <Type variant="strong">{stageNames[name]}</Type>
+        <Type variant="strong">
+          {stageNames[name]}
+          {current && standing?.atStageSince ? <TimeAtStage standing={standing} /> : null}
+        </Type>
         <Type variant="note" tone="neutral">
           <Type variant={state === 'pending' ? 'note' : 'caption'} tone={STATE_LOOKS[state].tone}>
             {stageStateNames[state]}
@@ -72,6 +86,14 @@ function Step({ job, stage, index, summary }) {
             </Type>
           ) : null}
         </Type>
+        {waiting && (
+          <Badge
+            icon="flag"
+            tone="primary"
+            label={waiting}
+            style={[styles.mark, current && styles.onTint]}
+          />
+        )}
       </View>
       {CHEVRON}
     </Tap>
@@ -84,14 +106,20 @@ export async function readSummaries(store, job, stages) {
   for (const name of STAGES) {
     summaries[name] = await partOf(name).summary(store, { job, stage: stages[name] });
   }
-  return summaries;
+  return { ...summaries, standing: await store.standing(job.id) };
 }
 
 export function Timeline({ job, stages, summaries }) {
   return (
     <Card style={styles.card}>
       {STAGES.map((name, index) => (
-        <Step key={name} {...{ job, index }} stage={stages[name]} summary={summaries?.[name]} />
+        <Step
+          key={name}
+          {...{ job, index }}
+          stage={stages[name]}
+          summary={summaries?.[name]}
+          standing={summaries?.standing}
+        />
       ))}
     </Card>
   );
@@ -116,5 +144,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  mark: { alignSelf: 'flex-start', marginTop: 4 },
+  onTint: { paddingHorizontal: 0, marginTop: 0 },
   words: { flex: 1, paddingVertical: 8 },
 });

@@ -6,6 +6,9 @@ export const JOB_ROUTE = 'job/[id]/index';
 
 export const stagePath = (jobId, stage) => `${jobPath(jobId)}/stage/${stage}`;
 
+/** The same screen, as one of a run through the stages that wait for inspection. */
+export const inspectionPath = (jobId, stage) => `${stagePath(jobId, stage)}?inspect=1`;
+
 export const entryPath = (jobId, stage, entryId) =>
   `${jobPath(jobId)}/entry/${stage}${entryId ? `?entry=${encodeURIComponent(entryId)}` : ''}`;
 

@@ -38,8 +38,8 @@ const mayDispatch = ({ jobNumber }) =>
     confirmLabel: moveWords.dispatchNow,
   });
 
-/** `move` comes from planMove or movesOpenTo. */
-export async function makeMove(job, move) {
+/** `move` comes from planMove or movesOpenTo. With `sure`, a dispatch asks no question. */
+export async function makeMove(job, move, { sure } = {}) {
   const payload = { jobId: job.id, status: move.to, version: job.version };
   const changesOf = (note) => [
     { entity: 'jobStatus', op: 'update', payload: { ...payload, note }, seen: job },
@@ -50,7 +50,7 @@ export async function makeMove(job, move) {
     const note = { ...NOTES[move.name](job.jobNumber), optional: true, maxLength: LIMITS.remarks };
     return attemptWithNote({ ...note, about: job.id, changesOf, success });
   }
-  if (move.name === 'dispatch' && !(await mayDispatch(job))) return false;
+  if (move.name === 'dispatch' && !sure && !(await mayDispatch(job))) return false;
   return attempt(changesOf(''), success);
 }
 

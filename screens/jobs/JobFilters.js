@@ -1,62 +1,30 @@
-// Search, and the status and stage filters. Each count is what choosing that filter would show.
+// A phone's filters: search, stage and a row of pills, and the line that counts and sorts the list.
 import { StyleSheet } from 'react-native';
-import {
-  askToChoose,
-  Button,
-  Inline,
-  Pills,
-  SearchField,
-  Type,
-} from '../../components/kit/index.js';
-import { LIMITS } from '../../domain/limits.js';
-import { STAGES } from '../../domain/stages.js';
-import { STATUSES } from '../../domain/status.js';
-import { heatWords } from '../../locales/heat.js';
+import { askToChoose, Button, Inline, Pills, Type } from '../../components/kit/index.js';
 import { jobsWords as words } from '../../locales/jobs.js';
-import { stageNames, statusNames } from '../../locales/workflow.js';
+import { stageNames } from '../../locales/workflow.js';
+import { filterJobs } from '../../stores/selectionStore.js';
+import { chooseShow, shownOption, showOptions, stageOptions } from './filterOptions.js';
+import { sortOf } from './useJobList.js';
 
-export const NO_FILTERS = { search: '', status: '', stage: '', running: false };
+const SORTS = ['createdAt', 'dueDate', 'atStageSince', 'jobNumber'];
 
-const sum = (counts) => Object.values(counts).reduce((total, count) => total + count, 0);
-
-export function JobFilters({ filters, counts: { total, byStatus, byStage, running }, onChange }) {
-  const change = (part) => onChange({ ...filters, ...part });
-  const statuses = STATUSES.filter((status) => byStatus[status] || status === filters.status).map(
-    (value) => ({ value, label: statusNames[value], count: byStatus[value] ?? 0 }),
+export function JobFilters({ filters, counts, search }) {
+  const chosen = shownOption(filters);
+  const shows = showOptions(filters, counts).filter(
+    ({ value, count, always }) => always || count !== 0 || value === chosen,
   );
-  if (running > 0 || filters.running) {
-    statuses.unshift({
-      value: 'running',
-      label: heatWords.runningFilter,
-      icon: 'flame',
-      count: running,
-    });
-  }
 
   async function chooseStage() {
-    const stages = STAGES.map((value) => ({
-      value,
-      label: stageNames[value],
-      detail: words.jobs(byStage[value] ?? 0),
-    }));
-    const stage = await askToChoose({
-      title: words.stage,
-      selected: filters.stage,
-      options: [{ value: '', label: words.anyStage, detail: words.jobs(sum(byStage)) }, ...stages],
-    });
-    if (stage !== null) change({ stage });
+    const options = stageOptions(counts).map((one) => ({ ...one, detail: words.jobs(one.count) }));
+    const stage = await askToChoose({ title: words.stage, selected: filters.stage, options });
+    if (stage !== null) filterJobs({ stage });
   }
 
   return (
     <>
       <Inline>
-        <SearchField
-          label={words.search}
-          value={filters.search}
-          maxLength={LIMITS.shortText}
-          onChangeText={(search) => change({ search })}
-          style={styles.grow}
-        />
+        {search}
         <Button
           compact
           icon="filter"
@@ -66,26 +34,17 @@ export function JobFilters({ filters, counts: { total, byStatus, byStage, runnin
           style={styles.stage}
         />
       </Inline>
-      <Pills
-        label={words.status}
-        options={[{ value: '', label: words.all, count: sum(byStatus) }, ...statuses]}
-        value={filters.running ? 'running' : filters.status}
-        onChange={(value) =>
-          change(
-            value === 'running' ? { status: '', running: true } : { status: value, running: false },
-          )
-        }
-      />
+      <Pills label={words.show} options={shows} value={chosen} onChange={chooseShow} />
       {filters.stage ? (
-        <Inline style={styles.summary}>
+        <Inline style={styles.atStage}>
           <Type variant="label" tone="muted" style={styles.grow}>
-            {words.atStage(total, stageNames[filters.stage])}
+            {words.atStage(counts.total, stageNames[filters.stage])}
           </Type>
           <Button
             compact
             variant="plain"
             title={words.clear}
-            onPress={() => change({ stage: '' })}
+            onPress={() => filterJobs({ stage: '' })}
           />
         </Inline>
       ) : null}
@@ -93,8 +52,37 @@ export function JobFilters({ filters, counts: { total, byStatus, byStage, runnin
   );
 }
 
+/** Heads the list, and scrolls away with it. `children` go at its end. */
+export function SortLine({ filters, children }) {
+  const by = sortOf(filters)?.by ?? SORTS[0];
+  async function chooseSort() {
+    const sorts = filters.show === 'waiting' ? ['readyAt', ...SORTS] : SORTS;
+    const options = sorts.map((value) => ({ value, label: words.sorts[value] }));
+    const wanted = await askToChoose({ title: words.sortBy, selected: by, options });
+    if (wanted)
+      filterJobs({ sort: wanted === 'readyAt' ? null : { by: wanted, down: wanted === SORTS[0] } });
+  }
+  const name = words.sorts[by] ?? words.columns[by];
+  return (
+    <Inline spread style={styles.sortLine}>
+      <Button
+        compact
+        variant="plain"
+        icon="swap-vertical"
+        title={name}
+        label={words.sortedBy(name)}
+        onPress={chooseSort}
+        style={styles.sort}
+      />
+      {children}
+    </Inline>
+  );
+}
+
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   stage: { alignSelf: 'stretch' },
-  summary: { marginVertical: -10, marginLeft: 4 },
+  atStage: { marginVertical: -10, marginLeft: 4 },
+  sortLine: { marginTop: -4, marginBottom: -8, marginHorizontal: -10 },
+  sort: { flexShrink: 1 },
 });

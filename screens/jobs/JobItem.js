@@ -1,90 +1,99 @@
-// One job in the list. While jobs are being chosen for labels, it is a checkbox.
+// One job in a phone's list. While jobs are being selected, it is a checkbox.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dequal } from 'dequal/lite';
+import { dueLook, timeAtStage, waitingStages } from '../../components/job/standing.js';
 import { StatusBadge } from '../../components/job/StatusBadge.js';
-import { Badge, Card, Icon, Inline, Type } from '../../components/kit/index.js';
+import { Badge, Card, Icon, Type } from '../../components/kit/index.js';
 import { GAP } from '../../constants/measures.js';
-import { daysOverdue } from '../../domain/dueDate.js';
-import { isClosed } from '../../domain/status.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { stageNames, statusNames } from '../../locales/workflow.js';
-import { showDay } from '../../utils/dates.js';
-import { shopNow } from '../../utils/shopClock.js';
 
-function dueLook(job) {
-  const days = daysOverdue(job, shopNow());
-  if (days === null) return null;
-  if (days > 0) return { label: words.overdue(days), tone: 'danger', icon: 'alarm' };
-  if (days === 0) return { label: words.dueToday, tone: 'warning', icon: 'alarm-outline' };
-  return { label: words.due(showDay(job.dueDate)), icon: 'calendar-clear-outline' };
-}
+const joined = (parts, joint = ' · ') => parts.filter(Boolean).join(joint);
 
-function JobRow({ job, chosen, onPress, onLongPress }) {
+// A hard flick draws several of these in a frame, so each is made of as few parts as will do.
+function JobRow({ job, now, chosen, onPress, onLongPress }) {
+  const { id, jobNumber, partDescription, serialNumber, drawing, status, heldFor } = job;
   const choosing = chosen !== undefined;
-  const stage = !isClosed(job) && stageNames[job.currentStage];
-  const due = dueLook(job);
-  const { jobNumber, partDescription, customerRef, status } = job;
-  const spoken = [jobNumber, partDescription, customerRef, statusNames[status], stage, due?.label];
+  const whose = joined([job.customer, job.customerRef]);
+  const which = joined([
+    serialNumber && words.serial(serialNumber),
+    drawing && words.drawing(drawing),
+  ]);
+  const stage = job.atStageSince && joined([stageNames[job.currentStage], timeAtStage(job, now)]);
+  const due = dueLook(job, now);
+  const waiting = job.waiting.length > 0 && words.toInspect(waitingStages(job));
+  const spoken = [jobNumber, partDescription, whose, which, statusNames[status], heldFor];
   return (
     <Card
       role={choosing ? 'checkbox' : 'button'}
       aria-checked={chosen}
-      label={spoken.filter(Boolean).join(', ')}
-      onPress={() => onPress(job.id)}
-      onLongPress={onLongPress && (() => onLongPress(job.id))}
-      style={styles.card}
+      label={joined([...spoken, stage, due?.label, waiting], ', ')}
+      onPress={() => onPress(job)}
+      onLongPress={onLongPress && (() => onLongPress(id))}
+      style={[styles.card, choosing && styles.indented]}
     >
       {choosing && (
-        <Icon
-          name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
-          tone={chosen ? 'primary' : 'muted'}
-          size={28}
-        />
-      )}
-      <View style={styles.body}>
-        <Inline wrap spread gap={6}>
-          <Type variant="heading" style={styles.number}>
-            {jobNumber}
-          </Type>
-          <StatusBadge status={status} />
-        </Inline>
-        <View>
-          <Type numberOfLines={2}>{partDescription}</Type>
-          {customerRef ? (
-            <Type variant="note" tone="muted" numberOfLines={1}>
-              {customerRef}
-            </Type>
-          ) : null}
+        <View style={styles.tick}>
+          <Icon
+            name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+            tone={chosen ? 'primary' : 'muted'}
+            size={TICK}
+          />
         </View>
-        {stage ? (
-          <Inline wrap gap={6} style={styles.badges}>
-            <Badge icon="layers-outline" label={stage} />
-            {due && <Badge {...due} />}
-          </Inline>
-        ) : null}
+      )}
+      <View style={styles.line}>
+        <Type variant="heading" style={styles.number}>
+          {jobNumber}
+        </Type>
+        <StatusBadge status={status} />
       </View>
+      <Type numberOfLines={2}>{partDescription}</Type>
+      {whose || which ? (
+        <Type variant="note" tone="muted" numberOfLines={3}>
+          {joined([whose, which], '\n')}
+        </Type>
+      ) : null}
+      {stage ? (
+        <View style={[styles.line, styles.standing]}>
+          <Type variant="caption" tone="neutral">
+            {stage}
+          </Type>
+          {due && (
+            <Type variant={due.tone ? 'caption' : 'note'} tone={due.tone ?? 'muted'}>
+              {due.label}
+            </Type>
+          )}
+        </View>
+      ) : null}
+      {heldFor ? (
+        <Type variant="caption" tone="warning" numberOfLines={2}>
+          {heldFor}
+        </Type>
+      ) : null}
+      {waiting && <Badge icon="flag" tone="primary" label={waiting} style={styles.waiting} />}
     </Card>
   );
 }
 
 // Each further page reads the earlier jobs again, as new objects with the same values.
-const SteadyRow = memo(
-  JobRow,
-  (before, now) =>
-    before.onPress === now.onPress &&
-    before.onLongPress === now.onLongPress &&
-    before.chosen === now.chosen &&
-    before.day === now.day &&
-    dequal(before.job, now.job),
-);
+export const JobItem = memo(JobRow, dequal);
 
-// A new day draws the row again, for its due date.
-export const JobItem = (props) => <SteadyRow {...props} day={new Date(shopNow()).getDate()} />;
+const TICK = 28;
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  body: { flex: 1, gap: 4 },
+  card: { gap: 2 },
+  indented: { paddingLeft: TICK + 2 * GAP },
+  tick: { position: 'absolute', left: GAP, top: 0, bottom: 0, justifyContent: 'center' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    rowGap: 2,
+  },
   number: { maxWidth: '100%', fontSize: 19, lineHeight: 24 },
-  badges: { marginTop: 4 },
+  standing: { marginTop: 6 },
+  waiting: { alignSelf: 'flex-start', marginTop: 6 },
 });

@@ -1,138 +1,125 @@
-// Every job in the shop, with search and filters. A supervisor creates jobs and picks labels here.
-import { useState } from 'react';
-import { FlatList } from 'react-native';
-import { router, useIsFocused } from 'expo-router';
+// The shop's jobs: cards on a phone, a table on a wide screen. Both have the same filters and actions.
+import { StyleSheet } from 'react-native';
 import {
   Button,
   ErrorState,
   IconButton,
-  LIST_PROPS,
+  Inline,
   LoadingState,
   Screen,
+  SearchField,
 } from '../../components/kit/index.js';
-import { useLive } from '../../hooks/useLive.js';
+import { LIMITS } from '../../domain/limits.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useStore, useUser } from '../../hooks/useShop.js';
 import { jobsWords as words } from '../../locales/jobs.js';
-import { useQueue } from '../../stores/queueStore.js';
 import {
   endSelection,
+  filterJobs,
   MOST_SELECTED,
-  selectJobs,
   selectMore,
-  toggleJob,
   useSelection,
 } from '../../stores/selectionStore.js';
-import { jobPath } from '../job/paths.js';
-import { Arrival } from './Arrival.js';
 import { NEW_JOB_ACTIONS, openTo, SELECTION_ACTIONS } from './jobActions.js';
-import { JobFilters, NO_FILTERS } from './JobFilters.js';
-import { JobItem } from './JobItem.js';
-import { NoJobs, NoMatch } from './NoJobs.js';
+import { JobBoard } from './JobBoard.js';
+import { JobCards } from './JobCards.js';
+import { NoJobs } from './NoJobs.js';
 import { SelectionBar } from './SelectionBar.js';
+import { askedOf, isNarrowed, useJobList } from './useJobList.js';
+import { useOpening } from './useOpening.js';
 
-const PAGE = 30;
-
-const isNarrowed = (filters) => Object.values(filters).some(Boolean);
-const open = (id) => router.navigate(jobPath(id));
-
-function useJobList(filters, limit) {
-  const paused = !useIsFocused();
-  const arriving = useQueue(({ progress }) => progress !== null) && !isNarrowed(filters);
-  const { data: soFar } = useLive((store) => store.countJobs(), [], {
-    paused: paused || !arriving,
-  });
-  // Each page of a long sync brings newer jobs, which would replace the rows under a finger.
-  const still = arriving && soFar?.total >= PAGE;
-  const list = useLive(
-    async (store) => ({ filters, ...(await store.jobList({ ...filters, limit })) }),
-    [filters, limit],
-    { paused, still },
+// The main one comes last, at the edge. A phone's header has room to name only that one.
+function NewJobButtons({ actions, desk }) {
+  const buttons = actions.map(({ name, icon, run }, n) =>
+    n === 0 || desk ? (
+      <Button
+        key={name}
+        compact
+        variant={n === 0 ? 'primary' : 'secondary'}
+        icon={icon}
+        title={name}
+        onPress={() => run()}
+      />
+    ) : (
+      <IconButton key={name} icon={icon} label={name} onPress={() => run()} />
+    ),
   );
-  return still && list.data ? { ...list, data: { ...list.data, counts: soFar } } : list;
+  return buttons.reverse();
 }
 
 export function JobsTab() {
-  const [store, user] = [useStore(), useUser()];
+  const [store, user, now] = [useStore(), useUser(), useNow()];
+  const { desk } = useRoom();
+  const { filters, ids } = useSelection();
+  const { data: list, error, retry, readMore } = useJobList(filters, now);
+  const { search: field, submit, press, close, openId, cursor } = useOpening(list, desk);
   const [adding, tools] = [NEW_JOB_ACTIONS, SELECTION_ACTIONS].map((all) => openTo(user, all));
-  const [{ filters, limit }, setView] = useState({ filters: NO_FILTERS, limit: PAGE });
-  const filter = (wanted) => setView({ filters: wanted, limit: PAGE });
-  const { ids } = useSelection();
+  const hasList =
+    Boolean(list) && (list.jobs.length > 0 || [filters, list.filters].some(isNarrowed));
 
-  const list = useJobList(filters, limit);
-  const { jobs = [], counts, filters: shown = NO_FILTERS } = list.data ?? {};
-  const hasList = [filters, shown].some(isNarrowed) || jobs.length > 0;
+  async function selectAll() {
+    // One past the limit, so that too many are refused and not cut short.
+    const asked = { ...askedOf(list.filters, now), show: list.show, limit: MOST_SELECTED + 1 };
+    selectMore((await store.listJobs(asked)).map(({ id }) => id));
+  }
 
-  const renderItem = ({ item }) => (
-    <JobItem
-      job={item}
-      chosen={ids?.has(item.id)}
-      onPress={ids ? toggleJob : open}
-      onLongPress={tools.length > 0 ? toggleJob : undefined}
+  const search = (
+    <SearchField
+      ref={field}
+      label={words.search}
+      value={filters.search}
+      maxLength={LIMITS.shortText}
+      onChangeText={(text) => filterJobs({ search: text })}
+      // A scanner types faster than the screen draws, so the field's own text is the true one.
+      onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+      blurOnSubmit={!desk}
+      style={desk ? styles.deskSearch : styles.search}
     />
   );
 
   function body() {
-    if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
-    if (!list.data) return <LoadingState />;
+    if (error) return <ErrorState error={error} onRetry={retry} />;
+    if (!list) return <LoadingState />;
     if (!hasList) return <NoJobs actions={adding} />;
-    return (
-      <>
-        <JobFilters filters={filters} counts={counts} onChange={filter} />
-        <Arrival />
-        <FlatList
-          {...LIST_PROPS}
-          // A new filter starts again from the top.
-          key={JSON.stringify(shown)}
-          data={jobs}
-          renderItem={renderItem}
-          initialNumToRender={6}
-          // Rows are drawn a few at a time, so that a slow phone keeps answering a finger.
-          maxToRenderPerBatch={4}
-          windowSize={7}
-          onEndReached={() => jobs.length === limit && setView({ filters, limit: limit + PAGE })}
-          ListEmptyComponent={<NoMatch onClear={() => filter(NO_FILTERS)} />}
-        />
-      </>
-    );
+    const selection = { ids, allowed: tools.length > 0, selectAll };
+    const shared = { list, filters, now, selection, readMore, onPress: press };
+    if (!desk) return <JobCards {...shared} search={search} />;
+    return <JobBoard {...shared} {...{ openId, cursor }} onClose={close} />;
   }
 
-  async function selectAll() {
-    // One past the limit, so that too many are refused and not cut short.
-    const all = await store.listJobs({ ...filters, limit: MOST_SELECTED + 1 });
-    selectMore(all.map(({ id }) => id));
-  }
-
-  const [main, ...others] = adding;
-  const actions = ids ? (
-    <>
-      <Button compact variant="secondary" title={words.selectAll} onPress={selectAll} />
-      <IconButton icon="close" label={words.endSelection} onPress={endSelection} />
-    </>
-  ) : (
-    <>
-      {tools.length > 0 && (
-        <IconButton
-          icon="checkmark-circle-outline"
-          label={words.select}
-          onPress={() => selectJobs()}
+  const actions = (
+    <Inline gap={desk ? 8 : 4}>
+      {desk && hasList && search}
+      {ids ? (
+        <Button
+          compact
+          variant="neutral"
+          title={words.done}
+          label={words.endSelection}
+          onPress={endSelection}
         />
+      ) : (
+        hasList && <NewJobButtons actions={adding} desk={desk} />
       )}
-      {others.map(({ name, icon, run }) => (
-        <IconButton key={name} icon={icon} label={name} onPress={() => run()} />
-      ))}
-      {main && <Button compact icon={main.icon} title={main.name} onPress={() => main.run()} />}
-    </>
+    </Inline>
   );
 
   return (
     <Screen
       tab
+      wide={desk}
       scroll={false}
       title={ids ? words.selected(ids.size) : words.title}
-      actions={(hasList || ids) && actions}
+      actions={actions}
       footer={ids && <SelectionBar actions={tools} ids={ids} />}
     >
       {body()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { flex: 1 },
+  deskSearch: { width: 340 },
+});

@@ -5,6 +5,7 @@ import { useAllArrived } from '../../hooks/useQueueState.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { syncNow } from '../../stores/fetching.js';
+import { filterJobs, NO_FILTERS, useSelection } from '../../stores/selectionStore.js';
 import { Arrival } from './Arrival.js';
 
 /** `actions` are a supervisor's, who can add jobs even before the first sync. */
@@ -48,8 +49,13 @@ export function NoJobs({ actions }) {
   );
 }
 
-export function NoMatch({ onClear }) {
+export function NoMatch() {
+  const onClear = () => filterJobs(NO_FILTERS);
+  const { search, show, stage } = useSelection((state) => state.filters);
   const whole = useAllArrived();
+  if (whole && !search && !stage && show in words.allClear) {
+    return <EmptyState icon="checkmark-done-circle-outline" title={words.allClear[show]} />;
+  }
   return (
     <EmptyState
       icon="search-outline"

@@ -17,7 +17,7 @@ import { useRecentJobs } from '../../hooks/useRecentJobs.js';
 import { scanWords as words } from '../../locales/scan.js';
 import { findJob } from '../../stores/fetching.js';
 
-const SUGGESTIONS = { numbersOnly: true, limit: 6 };
+const SUGGESTIONS = 6;
 
 function JobRows({ title, failed, none, query: { data: jobs, error, retry }, onOpen }) {
   if (error) return <ErrorNotice title={failed} error={error} onRetry={retry} />;
@@ -37,7 +37,7 @@ function JobRows({ title, failed, none, query: { data: jobs, error, retry }, onO
           key={job.id}
           label={`${job.jobNumber}, ${job.partDescription}`}
           title={job.jobNumber}
-          detail={job.partDescription}
+          detail={[job.partDescription, job.customer, job.serialNumber].filter(Boolean).join(' · ')}
           trailing={<StatusBadge status={job.status} />}
           chevron={false}
           onPress={() => onOpen(job)}
@@ -57,9 +57,12 @@ export function NumberEntry({ label, autoFocus, onJob }) {
   const recent = useRecentJobs();
   const search = text.trim();
   const matches = useLive(
-    (store) => (search ? store.listJobs({ search, ...SUGGESTIONS }) : null),
+    (store) => (search ? store.listJobs({ search, limit: SUGGESTIONS }) : null),
     [search],
   );
+
+  // Part of a number opens nothing by itself, and is no fault while it lists a job to choose.
+  const toChoose = Boolean(search) && matches.data?.length > 0;
 
   function type(typed) {
     turn.current++;
@@ -82,7 +85,7 @@ export function NumberEntry({ label, autoFocus, onJob }) {
       if (mine === turn.current && field.current) open(job);
     } catch (error) {
       if (mine !== turn.current) return;
-      buzz('error');
+      if (!toChoose) buzz('error');
       // A scanner's next code must not be added to the end of this one.
       if (jobIdTyped(typed) || looksScanned(typed)) setText('');
       setState({ error: error.message });
@@ -95,7 +98,8 @@ export function NumberEntry({ label, autoFocus, onJob }) {
         ref={field}
         label={label}
         value={text}
-        error={state.error}
+        error={toChoose ? undefined : state.error}
+        hint={toChoose && state.error ? words.chooseMatch : undefined}
         onChangeText={type}
         // A scanner types faster than the screen draws, so the field's own text is the true one.
         onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}

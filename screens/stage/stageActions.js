@@ -1,9 +1,11 @@
-// Deleting an entry and deciding a stage, each with the question that comes first.
-import { askToConfirm } from '../../components/kit/index.js';
+// Deleting an entry, and marking or deciding a stage, each with the question that comes first.
+import { askToConfirm, showToast } from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { WORK_STAGES } from '../../domain/stages.js';
+import { inspectionWords } from '../../locales/inspection.js';
 import { decisionWords, stageWords } from '../../locales/stage.js';
 import { ruleWords } from '../../locales/workflow.js';
+import { currentShift } from '../../stores/sessionStore.js';
 import { attempt } from '../job/attempt.js';
 import { attemptWithNote } from '../job/attemptWithNote.js';
 
@@ -47,22 +49,45 @@ function noteFor(state, concerns) {
   return { message: ruleWords.noteNeeded(concerns), suggestions };
 }
 
+const changeOf = (entity, { jobId, stage, version }, values) => ({
+  entity,
+  op: 'update',
+  payload: { jobId, stage, version, ...values },
+});
+
+export const markReady = (record, ready) =>
+  attempt(
+    [changeOf('readyMark', record, { ready })],
+    ready && inspectionWords.marked(record.stage),
+  );
+
+/** Reopens the stage, and puts it back among those that wait. */
+export async function undoApproval({ jobNumber }, { id }) {
+  const record = await currentShift().store.get('stage', id);
+  if (record?.state !== 'done') return showToast(inspectionWords.changedSince, { tone: 'warning' });
+  const changes = [
+    changeOf('stage', record, { state: 'in_progress', note: inspectionWords.undoNote }),
+    changeOf('readyMark', record, { ready: true, version: record.version + 1 }),
+  ];
+  return attempt(changes, `${jobNumber}: ${decisionWords.decided.in_progress(record.stage)}`);
+}
+
 // The version is the one on screen at the tap, so entries that arrive meanwhile refuse it.
-export async function decide({ id, jobId, stage, version }, state, concerns) {
+// `atOnce` approves a clean stage with no question, and `quiet` leaves the toast to the caller.
+export async function decide(record, state, concerns, { atOnce, quiet } = {}) {
+  const { id, stage } = record;
   const verb = decisionWords[state];
   const question = {
     title: decisionWords.title(verb, stage),
     confirmLabel: decisionWords.confirm(verb),
   };
-  const changesOf = (note) => [
-    { entity: 'stage', op: 'update', payload: { jobId, stage, state, version, note } },
-  ];
-  const success = decisionWords.decided[state](stage);
+  const changesOf = (note) => [changeOf('stage', record, { state, note })];
+  const success = !quiet && decisionWords.decided[state](stage);
   const note = noteFor(state, concerns);
   if (note) {
     const saving = { about: id, changesOf, success, maxLength: LIMITS.remarks };
     return attemptWithNote({ ...question, ...note, ...saving });
   }
-  const sure = await askToConfirm({ ...question, message: decisionWords.approveHelp });
+  const sure = atOnce || (await askToConfirm({ ...question, message: decisionWords.approveHelp }));
   return sure && attempt(changesOf(''), success);
 }

@@ -4,7 +4,8 @@
 export const EVERYTHING = '*';
 
 // `sqlite` has expo-sqlite's async interface. A turn is given `tx`: { all, run, changed }.
-export function connect(sqlite) {
+// `beforeCommit(tx)` ends each write.
+export function connect(sqlite, beforeCommit) {
   let last = Promise.resolve();
   let flushing = null;
   const listeners = new Set();
@@ -38,6 +39,7 @@ export function connect(sqlite) {
       let result;
       try {
         result = await turn(tx);
+        await beforeCommit?.(tx);
         if (tx.failure) throw tx.failure;
         await sqlite.execAsync('COMMIT');
       } catch (error) {

@@ -1,95 +1,147 @@
-// The Jobs list and its counts, which must stay quick with tens of thousands of jobs.
-import { jobKeyOf } from '../../domain/jobNumber.js';
+// The Jobs list and its counts. Closed jobs pile up for years, so they are read only when asked for.
+//
+// Filters are { search, show, stage, sort, today }, all optional. `show` is a status, one of
+// CONDITIONS, 'active', or 'all'. `sort` is { by, down }. `today` is the day on the phone.
+import { plainly } from '../../domain/jobSearch.js';
+import { WORK_STAGES } from '../../domain/stages.js';
+import { CLOSED_STATUSES, STATUSES } from '../../domain/status.js';
 import { layoutOf } from '../../domain/tables/rows.js';
-import { asList, IN_LIST } from './connection.js';
+import {
+  allOf,
+  CONDITIONS,
+  IS_ACTIVE,
+  IS_CLOSED,
+  orderBy,
+  searchTests,
+  STANDING,
+} from './jobQuery.js';
 
-// As the indexes have it, so that a search never opens the rows that it passes over.
-const WORDS = `jobKey || char(10) || partDescription || char(10) || coalesce(customerRef, '')`;
-const IN_FURNACE = `id IN (SELECT jobId FROM heatTreatments WHERE verdict = 'running')`;
+const NEWEST = { by: 'createdAt', down: true };
+const SHOWN = `id, jobNumber, partDescription, customer, customerRef, serialNumber, drawing,
+  dueDate, status, currentStage, ${STANDING}`;
 
-function inEitherCase(letter) {
-  const cases = [letter.toLowerCase(), letter.toUpperCase()].filter((one) => one.length === 1);
-  return /[\p{L}*?[]/u.test(letter) ? `[${letter}${cases.join('')}]` : letter;
+const isClosedStatus = (show) => CLOSED_STATUSES.includes(show);
+
+function testsOf({ show, stage, today }) {
+  const tests = stage ? [['currentStage = ?', stage]] : [];
+  if (STATUSES.includes(show)) tests.push(['status = ?', show]);
+  if (show in CONDITIONS) tests.push(CONDITIONS[show](today));
+  return tests;
 }
 
-// LIKE is the quicker, but ignores case only from A to Z.
-function containing(column, text) {
-  return /^[ -~]*$/.test(text)
-    ? [`${column} LIKE ? ESCAPE '\\'`, `%${text.replace(/[\\%_]/g, '\\$&')}%`]
-    : [`${column} GLOB ?`, `*${[...text].map(inEitherCase).join('')}*`];
+// The inner query picks the rows from an index, so that `columns` are worked out for those alone.
+function readRows(tx, columns, tests, [order, ...ranks], limit) {
+  const [where, ...values] = allOf(tests);
+  const picked = `SELECT rowid FROM jobs WHERE ${where} ORDER BY ${order} LIMIT ?`;
+  const sql = `SELECT ${columns} FROM jobs WHERE rowid IN (${picked}) ORDER BY ${order}`;
+  return tx.all(sql, ...values, ...ranks, limit, ...ranks);
 }
 
-function searchTest(search, numbersOnly) {
-  const [inNumber, key] = containing('jobKey', jobKeyOf(search));
-  const [inWords, words] = containing(WORDS, search.trim());
-  if (numbersOnly) return [inNumber, key];
-  if (key === words.toUpperCase()) return [inWords, words];
-  return [`(${inNumber} OR ${inWords})`, key, words];
-}
-
-function filtered({ search = '', numbersOnly, key, status, stage, ids, running }, searched) {
-  const tests = search.trim() ? [searchTest(search, numbersOnly)] : [];
-  const index = tests.length > 0 && !running ? `INDEXED BY ${searched}` : '';
-  if (key) tests.push(['jobKey = ?', key]);
-  // The plus has SQLite start from the one number or the furnace's few jobs, not a whole stage.
-  const last = key || running ? '+' : '';
-  if (status) tests.push([`${last}status = ?`, status]);
-  if (stage) tests.push([`${last}currentStage = ?`, stage]);
-  if (running) tests.push([IN_FURNACE]);
-  if (ids) tests.push([`id ${IN_LIST}`, asList(ids)]);
-  const where = tests.map(([test]) => test).join(' AND ') || '1';
-  return [`FROM jobs ${index} WHERE ${where}`, ...tests.flatMap(([, ...values]) => values)];
-}
-
-// The very number searched for comes first. Then jobs in the shop before closed ones, newer first.
-export async function listJobs(tx, { limit = 50, ...filters } = {}) {
-  const key = jobKeyOf(filters.search ?? '');
-  // Each order is that of an index, so a list stops at the limit with no sorting.
-  const closedLast = key || !filters.status ? `status IN ('dispatched', 'cancelled'),` : '';
-  function listed(wanted) {
-    const [from, ...values] = filtered(wanted, 'jobs_listed');
-    return tx.all(
-      `SELECT * ${from} ORDER BY ${closedLast} createdAt DESC LIMIT ?`,
-      ...values,
-      limit,
-    );
+// The very number searched for comes first, even if it is closed. Then active jobs, then closed ones.
+async function readList(tx, columns, { limit = 50, show = 'all', search = '', sort, ...rest }) {
+  const tests = testsOf({ ...rest, show });
+  const order = orderBy(sort ?? NEWEST);
+  const number = plainly(search);
+  const others = [...tests, ...searchTests(search)];
+  const parts = [];
+  if (number) {
+    // The plus has SQLite start from the number, and not from a status or a due date.
+    const [where, ...values] = allOf([show in CONDITIONS ? IS_ACTIVE : ['1'], ...tests]);
+    parts.push([[[`searchNumber = ? AND +(${where})`, number, ...values]], [order]]);
   }
-  const exact = key ? await listed({ ...filters, search: '', key }) : [];
-  const rest = (await listed(filters)).filter(({ jobKey }) => jobKey !== key);
-  return [...exact, ...rest].slice(0, limit).map(layoutOf('job').toRecord);
+  if (!isClosedStatus(show)) {
+    const ranked = number && !sort ? [`instr(searchNumber, ?) = 0, ${order}`, number] : [order];
+    parts.push([[IS_ACTIVE, ...others], ranked]);
+  }
+  if (show === 'all' || isClosedStatus(show)) parts.push([[IS_CLOSED, ...others], [order]]);
+
+  const rows = new Map();
+  for (const [wanted, ordered] of parts) {
+    if (rows.size >= limit) break;
+    for (const row of await readRows(tx, columns, wanted, ordered, limit)) rows.set(row.id, row);
+  }
+  return [...rows.values()].slice(0, limit);
 }
 
-// Triggers keep the counts of all jobs. Only a search has to count its matches.
-function countsOf(tx, filters) {
-  const [from, ...values] = filtered(filters, 'jobs_counted');
-  const counted =
-    values.length > 0 ? `count(*) AS count ${from}` : 'sum(count) AS count FROM jobCounts';
-  return tx.all(`SELECT status, currentStage, ${counted} GROUP BY 1, 2`, ...values);
+/** Whole records. With no filter, of every job. */
+export async function listJobs(tx, filters = {}) {
+  const { columns, toRecord } = layoutOf('job');
+  return (await readList(tx, `"${columns.join('","')}"`, filters)).map(toRecord);
 }
 
-// Each filter's counts honour the other filter, so a count is what tapping it would show.
-export async function countJobs(tx, { status, stage, running, ...filters } = {}) {
-  const counts = { total: 0, byStatus: {}, byStage: {} };
-  for (const row of await countsOf(tx, filters)) {
-    if (row.count === 0) continue;
-    const inStatus = !status || row.status === status;
-    const inStage = !stage || row.currentStage === stage;
-    if (inStage) counts.byStatus[row.status] = (counts.byStatus[row.status] ?? 0) + row.count;
-    if (inStatus) {
-      counts.byStage[row.currentStage] = (counts.byStage[row.currentStage] ?? 0) + row.count;
+function withStages({ waiting, ...row }) {
+  const marked = waiting?.split(',') ?? [];
+  return { ...row, waiting: WORK_STAGES.filter((name) => marked.includes(name)) };
+}
+
+/** How one job stands: { atStageSince, heldFor, waiting }. */
+export async function readStanding(tx, id) {
+  const [row] = await tx.all(`SELECT ${STANDING} FROM jobs WHERE id = ?`, id);
+  return row && withStages(row);
+}
+
+export async function countWaiting(tx) {
+  const [where] = allOf([IS_ACTIVE, CONDITIONS.waiting()]);
+  return (await tx.all(`SELECT count(*) AS count FROM jobs WHERE ${where}`))[0].count;
+}
+
+// Rows of { shows, stage, count }, in one statement: each costs several trips to SQLite's thread.
+function readTallies(tx, { search, show, today }) {
+  const typed = searchTests(search);
+  function counting(shows, ...tests) {
+    const [where, ...values] = allOf([...tests, ...typed]);
+    const sql = `SELECT ${shows}, currentStage, count(*) FROM jobs WHERE ${where} GROUP BY 1, 2`;
+    return [sql, ...values];
+  }
+  // Triggers keep the counts of all jobs. Only a search has to count its matches.
+  const statuses =
+    typed.length > 0
+      ? counting('+status', isClosedStatus(show) ? ['1'] : IS_ACTIVE)
+      : ['SELECT status, currentStage, count FROM jobCounts'];
+  const [sql, ...values] = allOf(
+    [
+      [
+        `SELECT 'closed' AS shows, '' AS stage, sum(count) AS count FROM jobCounts WHERE ${IS_CLOSED}`,
+      ],
+      statuses,
+      ...Object.entries(CONDITIONS).map(([name, test]) =>
+        counting(`'${name}'`, IS_ACTIVE, test(today)),
+      ),
+    ],
+    'UNION ALL',
+  );
+  return tx.all(sql, ...values);
+}
+
+/**
+ * { total, byShow, byStage, hasClosed }. Each of the two filters' counts honours the other, so a
+ * count is what choosing it would show. Closed jobs are counted only if `show` is their status.
+ */
+export async function countJobs(tx, { show = 'active', stage, ...filters }) {
+  const counts = { total: 0, byShow: {}, byStage: {}, hasClosed: false };
+  const add = (tally, key, count) => (tally[key] = (tally[key] ?? 0) + count);
+  const chosen = show === 'all' ? 'active' : show;
+  for (const row of await readTallies(tx, { ...filters, show })) {
+    if (!row.count || (isClosedStatus(row.shows) && row.shows !== show)) continue;
+    if (row.shows === 'closed') counts.hasClosed = true;
+    const isActiveStatus = STATUSES.includes(row.shows) && !isClosedStatus(row.shows);
+    for (const name of isActiveStatus ? [row.shows, 'active'] : [row.shows]) {
+      if (name !== 'closed' && (!stage || row.stage === stage)) add(counts.byShow, name, row.count);
+      if (name === chosen) add(counts.byStage, row.stage, row.count);
     }
-    if (inStatus && inStage) counts.total += row.count;
   }
-  const [heated, ...heatedValues] = filtered({ ...filters, stage, running: true });
-  counts.running = (await tx.all(`SELECT count(*) AS count ${heated}`, ...heatedValues))[0].count;
-  return running ? { ...counts, total: counts.running } : counts;
+  return { ...counts, total: counts.byShow[chosen] ?? 0 };
 }
 
-/** The list and its counts. A search that found all of its few matches counts just those. */
-export async function readJobList(tx, { limit, ...filters }) {
-  const jobs = await listJobs(tx, { ...filters, limit });
-  const { search, ...others } = filters;
-  const isWhole = search && jobs.length < limit && !Object.values(others).some(Boolean);
-  const counted = isWhole ? { ids: jobs.map(({ id }) => id) } : filters;
-  return { jobs, counts: await countJobs(tx, counted) };
+/** The list's rows and counts. Where no active job is found, `show` widens to the closed ones. */
+export async function readJobList(tx, { show = 'active', ...filters }) {
+  const counts = await countJobs(tx, { ...filters, show });
+  const read = async (shown) => ({
+    show: shown,
+    counts,
+    jobs: (await readList(tx, SHOWN, { ...filters, show: shown })).map(withStages),
+  });
+  const list = await read(show);
+  const widens = show === 'active' && !filters.stage && list.jobs.length === 0 && counts.hasClosed;
+  return widens ? read('all') : list;
 }

@@ -2,7 +2,7 @@
 import { inOrder } from '../../domain/order.js';
 import { readCard } from './card.js';
 import { EVERYTHING } from './connection.js';
-import { countJobs, listJobs, readJobList } from './jobList.js';
+import { countJobs, countWaiting, listJobs, readJobList, readStanding } from './jobList.js';
 import { readValue, rememberedKeyOf } from './keyValues.js';
 import { QUEUE_TOPIC } from './pending.js';
 import { tableReader, topicOf } from './tables.js';
@@ -13,8 +13,8 @@ export function createReader(connection, onTopic = () => {}) {
     onTopic(topic);
     return connection.read(question);
   }
-  function askWithFurnace(question) {
-    onTopic('heatTreatment');
+  function askOfJobs(question) {
+    ['stage', 'heatTreatment'].forEach((topic) => onTopic(topic));
     return ask('job', question);
   }
   const listTopic = (entity, where) =>
@@ -32,12 +32,14 @@ export function createReader(connection, onTopic = () => {}) {
       [topicOf('stage', where.id), 'wps'].forEach((topic) => onTopic(topic));
       return ask(where.id ?? 'job', (tx) => readCard(tx, where));
     },
-    listJobs(filters) {
-      if (filters?.running) onTopic('heatTreatment');
-      return ask('job', (tx) => listJobs(tx, filters));
+    listJobs: (filters) => askOfJobs((tx) => listJobs(tx, filters)),
+    countJobs: (filters) => askOfJobs((tx) => countJobs(tx, filters)),
+    countWaiting: () => askOfJobs(countWaiting),
+    jobList: (filters) => askOfJobs((tx) => readJobList(tx, filters)),
+    standing(id) {
+      onTopic(topicOf('stage', id));
+      return ask(id, (tx) => readStanding(tx, id));
     },
-    countJobs: (filters) => askWithFurnace((tx) => countJobs(tx, filters)),
-    jobList: (filters) => askWithFurnace((tx) => readJobList(tx, filters)),
     unsent: () => ask(QUEUE_TOPIC, readUnsent),
     marks: () => ask(QUEUE_TOPIC, readMarks),
     jobMark: (jobId) => ask(QUEUE_TOPIC, (tx) => readJobMark(tx, jobId)),

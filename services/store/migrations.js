@@ -75,6 +75,18 @@ const OWN_SQL = {
       code TEXT, message TEXT, visibleAt INTEGER, settledAt INTEGER, resentAt INTEGER,
       seenAt TEXT, saw TEXT, base TEXT, patch TEXT, payload TEXT);
     CREATE INDEX savedChanges_state ON savedChanges (state, position)`,
+  // Release 0.1.0 names jobs_listed and jobs_counted in its queries, so both names must stay.
+  board: `
+    ALTER TABLE jobs ADD COLUMN searchNumber TEXT;
+    ALTER TABLE jobs ADD COLUMN searchText TEXT;
+    DROP INDEX jobs_stage;
+    DROP INDEX jobs_listed;
+    DROP INDEX jobs_counted;
+    CREATE INDEX jobs_listed ON jobs (
+      status IN ('dispatched', 'cancelled'), createdAt DESC, status, currentStage, searchText);
+    CREATE INDEX jobs_counted ON jobs (status IN ('dispatched', 'cancelled'), dueDate, currentStage);
+    CREATE INDEX jobs_searchNumber ON jobs (searchNumber);
+    CREATE INDEX stages_marked ON stages (jobId) WHERE readyAt IS NOT NULL`,
 };
 
 export async function migrateStore(tx, sqlite) {

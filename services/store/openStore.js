@@ -10,6 +10,7 @@ import { createReader, watch } from './liveQueries.js';
 import { applyAgain, discard } from './review.js';
 import { createRightOfWay } from './rightOfWay.js';
 import { saveChange } from './saving.js';
+import { fillSearchText, keepSearchText } from './searchText.js';
 import { upgradeStore } from './upgrade.js';
 
 export async function openStore(
@@ -24,11 +25,12 @@ export async function openStore(
   await sqlite.execAsync('PRAGMA cache_size = -16000');
   // Without this, a row that REPLACE removes would stay in the counts of jobs.
   await sqlite.execAsync('PRAGMA recursive_triggers = ON');
-  const connection = connect(sqlite);
+  const connection = connect(sqlite, keepSearchText);
   const { read, write } = connection;
   await write(async (tx) => {
     await migrateStore(tx, sqlite);
     await upgradeStore(tx);
+    await fillSearchText(tx);
   });
   const clock = await openClock(connection, deviceNow, ticks);
   const instant = () => new Date(clock.now()).toISOString();

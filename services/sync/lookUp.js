@@ -1,5 +1,6 @@
 // Finds a scanned or typed job: on this phone first, and only on a miss from the server.
 import { jobKeyOf } from '../../domain/jobNumber.js';
+import { spellsNumber } from '../../domain/jobSearch.js';
 import { jobIdTyped, looksScanned } from '../../domain/qrPayload.js';
 import { Refusal } from '../../domain/refusal.js';
 import { noJob } from '../../domain/rules/guards.js';
@@ -34,10 +35,18 @@ export async function fetchJob({ store, api, sync }, wanted) {
   if (!(await fetchAhead(store, ask))) await sync.run();
 }
 
+// Two numbers may differ only in their signs. Then it is for the person to choose.
+async function cardNumbered(store, number) {
+  const card = await store.card({ jobKey: jobKeyOf(number) });
+  const alike = card ? [] : await store.listJobs({ search: number, limit: 10 });
+  const spelt = alike.filter(({ jobNumber }) => spellsNumber(number, jobNumber));
+  return spelt.length === 1 ? store.card({ id: spelt[0].id }) : card;
+}
+
 // Takes { id } or { number }, which may be a whole code from a keyboard-style scanner. Answers
 // its card, or throws a Refusal whose message is the one to show.
 export async function lookUpCard(shop, { number, id = jobIdTyped(number) }) {
-  const cached = () => shop.store.card(id ? { id } : { jobKey: jobKeyOf(number) });
+  const cached = () => (id ? shop.store.card({ id }) : cardNumbered(shop.store, number));
   const fetched = () =>
     id || !looksScanned(number) ? fetchJob(shop, { id, number }).then(cached) : null;
   const card = (await cached()) ?? (await fetched());

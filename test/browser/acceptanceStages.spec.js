@@ -82,20 +82,18 @@ test('8. Rework cycle', async ({ shop, openPhone }) => {
 test('9. Dispatch gate', async ({ shop, openPhone }) => {
   const job = await addJobAwaitingOneTick(shop);
   const supervisor = await openPhone('supervisor', { at: `/job/${job.id}` });
-  await supervisor.press('Carry on: Dispatch checklist');
   await see(supervisor, '1 checklist item is not ticked');
   await expect(supervisor.control('Dispatch')).toBeDisabled();
 
   await supervisor.press('Packed', 'checkbox');
   await expect(supervisor.control('Dispatch')).toBeEnabled();
   await supervisor.press('Dispatch');
-  await supervisor.press('Dispatch job');
   await onServer(shop, job, { status: 'dispatched' });
-  await expect(supervisor.control('Packed', 'checkbox')).toBeDisabled();
-  await supervisor.shots('dispatched');
-  await supervisor.press('Back');
   await see(supervisor, 'This job is dispatched and read-only');
   await expect(supervisor.control(/Change Status|Edit job|Carry on/)).toHaveCount(0);
+  await supervisor.press('Dispatch checklist, Done');
+  await expect(supervisor.control('Packed', 'checkbox')).toBeDisabled();
+  await supervisor.shots('dispatched');
 });
 
 test('10. Offline sync', async ({ shop, openPhone }) => {

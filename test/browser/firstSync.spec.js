@@ -70,7 +70,7 @@ test('a first sync shows its progress, and a job can be scanned and saved to bef
   letThrough(Infinity);
   await onServer(shop, job, { depositions: [{ point: 'Crown', thicknessMm: 3.1 }] });
   await phone.open('/jobs');
-  await expect(phone.control(`All, ${JOBS}`, 'radio')).toBeVisible({ timeout: 30_000 });
+  await expect(phone.control(`Active, ${JOBS}`, 'radio')).toBeVisible({ timeout: 30_000 });
   await expect(bar).toBeHidden();
   await phone.text('LAST-1').click();
   await phone.press('Deposition thickness, In progress');

@@ -91,7 +91,6 @@ test('a list is ticked as fast as a finger moves, and a double tap leaves its ti
   openAt,
 }) => {
   const page = await openAt('supervisor', '/job/J-1008/stage/dispatch');
-  await page.press('Start checklist');
   const boxes = page.getByRole('checkbox');
   const places = [];
   for (const n of [0, 1, 2, 3]) places.push(await middleOf(boxes.nth(n)));

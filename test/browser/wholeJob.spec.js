@@ -87,13 +87,9 @@ test('a job goes through all nine stages, with a reject and its rework, to dispa
   await inStage(inspector, 'dispatch', 'Pending', () => inspector.press('Mark ready for dispatch'));
 
   await see(supervisor, 'In progress → Ready for dispatch');
-  await supervisor.press('Start: Dispatch checklist');
-  await supervisor.press('Start checklist');
   await see(supervisor, '0 of 5 ticked');
   for (const box of await supervisor.getByRole('checkbox').all()) await box.click();
   await supervisor.press('Dispatch');
-  await supervisor.press('Dispatch job');
-  await supervisor.press('Back');
 
   for (const page of [operator, inspector, supervisor]) {
     await see(page, 'This job is dispatched and read-only');

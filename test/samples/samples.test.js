@@ -58,6 +58,10 @@ for (const release of releases) {
     }
     assert.equal((await phone.counts()).queued, queued);
     assert.deepEqual(await phone.store.drafts.get(draft.key), draft.value);
+    const search = synced.job.partDescription.toUpperCase();
+    const { jobs } = await phone.store.jobList({ search, today: '2027-01-10' });
+    const { atStageSince } = jobs.find(({ id }) => id === synced.job.id);
+    assert.ok(atStageSince >= synced.job.createdAt, 'it is found, with a time at its stage');
 
     await phone.sync();
     assert.deepEqual(await phone.store.unsent(), []);

@@ -93,20 +93,19 @@ test('8. Rework cycle', async () => {
 test('9. Dispatch gate', async () => {
   const job = await addJobAwaitingOneTick(shop);
   await openJob('supervisor', job);
-  await tap('Carry on: Dispatch checklist');
   await see('1 checklist item is not ticked');
   expect(button('Dispatch')).toBeDisabled();
 
   await tap('Packed', 'checkbox');
   await tap('Dispatch');
-  await tap('Dispatch job');
+  await see('This job is dispatched and read-only');
+  expect((await onServer(job)).status).toBe('dispatched');
+  expect(button(/Change Status|Edit job|Carry on/)).toBeNull();
+
+  await tap('Dispatch checklist, Done');
   await see('This job is dispatched and can no longer be changed');
   expect(screen.getByRole('checkbox', { name: 'Packed' })).toBeDisabled();
-  expect((await onServer(job)).status).toBe('dispatched');
-
   await goBack();
-  await see('This job is dispatched and read-only');
-  expect(button(/Change Status|Edit job|Carry on/)).toBeNull();
   await tap('DP report, Done');
   await see('Nothing recorded yet');
   expect(button(/Add|Reopen|Reject/)).toBeNull();

@@ -19,7 +19,7 @@ const EMPTY_STAGES = {
   pre_machining: 'Nothing measured yet',
   heat_treatment: 'No heat treatment yet',
   post_machining: 'Nothing measured yet',
-  dispatch: 'No checklist yet',
+  dispatch: '0 of 5 ticked',
   rework: 'No rework',
 };
 
@@ -69,7 +69,7 @@ async function withRefusedChange() {
 
 // [list, how to reach it, part of its own read, what it shows at its emptiest]
 const LISTS = [
-  ['jobs', at('/jobs'), 'SELECT * FROM jobs', 'No job cards yet'],
+  ['jobs', at('/jobs'), 'FROM jobs WHERE rowid', 'No job cards yet'],
   ['labels', at('/labels?ids=gone'), rowsOf('wps'), 'No job to label'],
   [
     'history',
@@ -85,7 +85,7 @@ const LISTS = [
   ]),
   ['measuring plan', inJob('/dimensions/plan'), rowsOf('planFeature'), 'No plan yet'],
   ['spots to measure', inJob('/dimensions/measure'), rowsOf('planFeature'), 'No plan yet'],
-  ['plans to copy', inJob('/dimensions/copy'), 'SELECT * FROM jobs', /^No job with a plan/],
+  ['plans to copy', inJob('/dimensions/copy'), 'FROM jobs WHERE rowid', /^No job with a plan/],
   ['heat procedures', inJob('/heat/start'), rowsOf('heatProcedure'), 'No heat procedures yet'],
   ['readings of a cycle', inCycle(''), rowsOf('heatBatch'), 'Waiting for readings'],
   ['jobs of a cycle', inCycle('/jobs'), rowsOf('heatTreatment'), 'J-1001'],

@@ -55,7 +55,8 @@ test('a first sync in pages brings every row, and a save made on the way', async
   assert.equal(onServer.length, 2);
   assert.deepEqual((await phone.store.find('deposition')).sort(byPoint), onServer);
   assert.equal(await phone.store.count('stage'), 9 * 1202);
-  assert.deepEqual((await phone.store.countJobs()).byStatus, { open: 1201, on_hold: 1 });
+  const { byShow } = await phone.store.countJobs({ today: '2027-01-10' });
+  assert.deepEqual(byShow, { active: 1202, open: 1201, on_hold: 1 });
   assert.equal(phone.state.progress, null);
   assert.deepEqual([...flushing], [FULL], 'a save between pages is flushed');
 });

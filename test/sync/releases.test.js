@@ -191,7 +191,9 @@ test(
     assert.deepEqual([old.state.error, await pc.points()], [null, ['Meanwhile']]);
 
     await pc.start(thisRelease);
-    await synced(pc.phone(thisRelease, phone.sqlite));
+    const back = await pc.phone(thisRelease, phone.sqlite);
+    assert.equal((await back.store.listJobs({ search: 'j1' })).length, 1);
+    await synced(back);
     assert.deepEqual(await pc.points(), ['Acknowledged', 'Meanwhile', 'Unsent']);
   },
 );

@@ -1,56 +1,15 @@
 // The dispatch stage: the checklist, and the Dispatch button that it gates.
-import { router } from 'expo-router';
 import { RecordForm } from '../../../components/form/RecordForm.js';
-import { byName } from '../../../components/form/showValue.js';
-import { askToChoose, Button, EmptyState, Notice } from '../../../components/kit/index.js';
+import { Button, Notice } from '../../../components/kit/index.js';
 import { isClosed, movesOpenTo, planMove } from '../../../domain/status.js';
-import { useAttempt } from '../../../hooks/useAttempt.js';
 import { fieldWords } from '../../../locales/fields.js';
-import { formWords } from '../../../locales/form.js';
 import { detailWords, markWords, moveWords } from '../../../locales/jobDetail.js';
 import { dispatchWords } from '../../../locales/plainStages.js';
 import { statusNames } from '../../../locales/workflow.js';
 import { showWhen } from '../../../utils/dates.js';
-import { attempt } from '../../job/attempt.js';
 import { makeMove } from '../../job/statusActions.js';
 import { AddFooter, FooterNote } from '../AddFooter.js';
-import { Checklist, countTicks } from './Checklist.js';
-
-async function startChecklist({ job, entity, extra: { templates } }) {
-  const options = templates.map(({ id, name, items }) => ({
-    value: id,
-    label: name,
-    detail: formWords.items(items.length),
-  }));
-  const id =
-    templates.length > 1
-      ? await askToChoose({ title: dispatchWords.which, options })
-      : templates[0].id;
-  const template = templates.find((candidate) => candidate.id === id);
-  if (!template) return false;
-  const items = template.items.map((label) => ({ label, checked: false }));
-  return attempt([{ entity: entity.name, op: 'create', payload: { jobId: job.id, items } }]);
-}
-
-function NoChecklist({ view }) {
-  const starting = useAttempt();
-  const start = () => starting.attempt('start', () => startChecklist(view));
-  const toSetup = () => router.navigate('/setup-list/checklistTemplate/new');
-  const offer =
-    view.extra.templates.length > 0
-      ? { message: dispatchWords.emptyHelp, action: { title: dispatchWords.start, onPress: start } }
-      : {
-          message: dispatchWords.noTemplate,
-          action: { title: dispatchWords.addTemplate, onPress: toSetup },
-        };
-  return (
-    <EmptyState
-      icon="checkbox-outline"
-      title={dispatchWords.empty}
-      {...(view.refusal ? { message: dispatchWords.notYours } : offer)}
-    />
-  );
-}
+import { Checklist, countTicks, readTemplates, wasJustTicked } from './Checklist.js';
 
 function Dispatched({ view: { stage, nameOf }, mark }) {
   if (mark === 'local' || mark === 'stuck') {
@@ -62,14 +21,32 @@ function Dispatched({ view: { stage, nameOf }, mark }) {
 }
 
 function Above({ view, markOf }) {
-  const { job, entries } = view;
+  const { job, stage, entries, extra, refusal } = view;
+  const [checklist] = entries;
   return (
     <>
       {job.status === 'dispatched' && <Dispatched view={view} mark={markOf(job.id)} />}
-      {entries.length === 0 && <NoChecklist view={view} />}
-      {entries.map((checklist) => (
-        <Checklist key={checklist.id} {...{ checklist, view }} mark={markOf(checklist.id)} />
-      ))}
+      <Checklist
+        {...{ job, stage, checklist }}
+        templates={extra.templates}
+        mayChange={!refusal}
+        mark={markOf(checklist?.id)}
+      />
+    </>
+  );
+}
+
+// Whoever has just gone through the list has been deliberate enough, and is not asked again.
+export function MoveButton({ job, move }) {
+  const note = move.blocked ?? (move.name === 'dispatch' && moveWords.final);
+  return (
+    <>
+      {note ? <FooterNote>{note}</FooterNote> : null}
+      <Button
+        title={moveWords[move.name]}
+        disabled={Boolean(move.blocked)}
+        onPress={() => makeMove(job, move, { sure: wasJustTicked(job) })}
+      />
     </>
   );
 }
@@ -84,24 +61,14 @@ function Footer(props) {
   const move = refusal
     ? movesOpenTo(user.role, card).find(({ name }) => name === 'ready')
     : planMove(job.status === 'open' ? asStarted(card) : card, 'dispatched');
-  if (!move || isClosed(job)) return <AddFooter {...props} />;
-  return (
-    <>
-      {move.blocked ? <FooterNote>{move.blocked}</FooterNote> : null}
-      <Button
-        title={moveWords[move.name]}
-        disabled={Boolean(move.blocked)}
-        onPress={() => makeMove(job, move)}
-      />
-    </>
-  );
+  return move && !isClosed(job) ? <MoveButton {...{ job, move }} /> : <AddFooter {...props} />;
 }
 
 export const dispatchPart = {
   empty: null,
   rows: () => [],
   load: async (store) => ({
-    templates: (await store.find('checklistTemplate', { active: true })).sort(byName),
+    templates: await readTemplates(store),
   }),
   Above,
   Footer,

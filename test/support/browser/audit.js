@@ -28,20 +28,20 @@ function misfits(controls, target) {
   });
 }
 
-async function controlFaults(page) {
+async function controlFaults(page, target) {
   const anyOf = (options) =>
     ROLES.map((role) => page.getByRole(role, options)).reduce((all, one) => all.or(one));
   const unnamed = anyOf({ name: /^[^\p{L}\p{N}\p{S}\p{P}]*$/u });
   return [
     ...(await unnamed.evaluateAll((nodes) => nodes.map((node) => `No name: ${node.outerHTML}`))),
-    ...(await anyOf().evaluateAll(misfits, TARGET)),
+    ...(await anyOf().evaluateAll(misfits, target)),
   ];
 }
 
 /** Looks again until it passes, since a screen that is fading in has too little contrast. */
-export const expectAccessible = (page, message) =>
+export const expectAccessible = (page, message, { target = TARGET } = {}) =>
   expect
-    .poll(async () => [...(await axeFaults(page)), ...(await controlFaults(page))], {
+    .poll(async () => [...(await axeFaults(page)), ...(await controlFaults(page, target))], {
       message,
       timeout: 60_000,
     })
