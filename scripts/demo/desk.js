@@ -62,6 +62,12 @@ export async function openDesk(db, siteId) {
         state: 'done',
         note,
       }),
+    markReady: (jobId, stage) =>
+      ask('operator', 'readyMark', ['stages', stageId(jobId, stage)], {
+        jobId,
+        stage,
+        ready: true,
+      }),
     move: (jobId, status, note) =>
       ask('supervisor', 'jobStatus', ['jobs', jobId], { jobId, status, note }),
   };

@@ -23,9 +23,9 @@ const create = (entity, payload) => ({ entity, op: 'create', payload });
  * Gives lists of `{ entity, op, payload }`: `gauge` for a supervisor, `plan` for an inspector, and
  * `pre` and `post` for anyone. Four pre-machining readings are out, so approving needs a note.
  */
-export function measuredRoll(jobId, today) {
+export function measuredRoll(jobId, today, gaugeId = derivedId(jobId, 'gauge')) {
   const dueOn = `${Number(today.slice(0, 4)) + 1}-01-31`;
-  const gauge = { id: derivedId(jobId, 'gauge'), name: 'Micrometer set', serial: 'MS-04', dueOn };
+  const gauge = { id: gaugeId, name: 'Micrometer set', serial: 'MS-04', dueOn };
   const plan = readPlanRows(PLAN).map(({ feature }, index) => ({
     ...feature,
     id: derivedId(jobId, `feature/${index}`),

@@ -1,9 +1,11 @@
 // What the demo shop holds: Setup, and a job at every stage and in every status.
+import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns';
 import { WORK_STAGES } from '../../domain/stages.js';
 import { firstChecklist } from '../../locales/fields.js';
 import { dayOf } from '../../utils/dates.js';
 import { openDesk } from './desk.js';
+import { lastVisit, rollOrder } from './earlierWork.js';
 import { demoHeat } from './heat.js';
 import { measuredRoll } from './measuredRoll.js';
 
@@ -23,6 +25,7 @@ const JOBS = {
   gone: ['Table roller', 'C45', -1, 'dispatch'],
   cancelled: ['Bucket pin', '42CrMo4', 30, null],
 };
+const CUSTOMERS = ['Harbour Pumps', 'Ridgeway Cement', 'Eastgate Paper'];
 const MEASURED_ROLLS = ['measured', 'finishing'];
 
 const WPS = {
@@ -73,13 +76,22 @@ async function stockSetup(desk) {
   };
 }
 
+function cardOf(key, wpsId) {
+  const [partDescription, material, days] = JOBS[key];
+  const n = Object.keys(JOBS).indexOf(key);
+  const whose = partDescription.startsWith('Caster roll')
+    ? { customer: 'Northfield Steel', serialNumber: `CR-${112 + 3 * n}`, drawing: 'NS-4410-C' }
+    : { customer: CUSTOMERS[n % CUSTOMERS.length], drawing: `D-${2200 + 31 * n}` };
+  return {
+    ...{ jobNumber: `J-${1001 + n}`, customerRef: `PO ${48210 + 17 * n}`, ...whose },
+    ...{ partDescription, material, wpsId, dueDate: dayOf(addDays(new Date(), days)) },
+  };
+}
+
 async function createJobs(desk, wpsId) {
   const ids = {};
-  for (const [key, [partDescription, material, days]] of Object.entries(JOBS)) {
-    const serial = Object.keys(ids).length;
-    const card = { jobNumber: `J-${1001 + serial}`, customerRef: `PO ${48210 + 17 * serial}` };
-    const rest = { partDescription, material, wpsId, dueDate: dayOf(addDays(new Date(), days)) };
-    ids[key] = (await desk.add('supervisor', 'job', { ...card, ...rest })).id;
+  for (const key of Object.keys(JOBS)) {
+    ids[key] = (await desk.add('supervisor', 'job', cardOf(key, wpsId))).id;
   }
   return ids;
 }
@@ -107,6 +119,8 @@ async function giveEndings(desk, ids) {
     ...{ jobId: ids.reworking, area: 'Corner radius', indications: true, result: 'reject' },
     description: 'Linear indication, 12 mm long',
   });
+  await desk.markReady(ids.measured, 'pre_machining');
+  await desk.markReady(ids.reading, 'wps_readings');
   await desk.move(ids.held, 'on_hold', 'Waiting for material');
   await desk.move(ids.cancelled, 'cancelled', 'The customer bought a new part');
   await desk.move(ids.ready, 'ready_for_dispatch');
@@ -118,23 +132,24 @@ async function giveEndings(desk, ids) {
 /** Fills a new site, or adds to the one given, and answers with one user of each role. */
 export async function stockShop(db, siteId) {
   const desk = await openDesk(db, siteId);
-  desk.rewind(96);
+  desk.rewind(365 * 24);
   const { wpsId, crew } = await stockSetup(desk);
+  const gaugeId = randomUUID();
+  const rollIn = (jobId) => measuredRoll(jobId, dayOf(new Date()), gaugeId);
+  await desk.send('supervisor', rollIn(gaugeId).gauge);
+  await lastVisit(desk, cardOf('measured', wpsId), gaugeId);
+  await rollOrder(desk, wpsId);
+
+  desk.rewind(96);
   const ids = await createJobs(desk, wpsId);
-  const rollOf = (key) => measuredRoll(ids[key], dayOf(new Date()));
-  const [gauge] = rollOf('measured').gauge;
-  await desk.send('supervisor', [gauge]);
+  const rollOf = (key) => rollIn(ids[key]);
   for (const key of ['planned', ...MEASURED_ROLLS]) await desk.send('inspector', rollOf(key).plan);
 
   const recordPlain = plainWork(desk, crew);
   async function record(key, stage) {
     const phase = { pre_machining: 'pre', post_machining: 'post' }[stage];
     if (!phase || !MEASURED_ROLLS.includes(key)) return void (await recordPlain(ids[key], stage));
-    const withGauge = (change) => ({
-      ...change,
-      payload: { ...change.payload, gaugeId: gauge.payload.id },
-    });
-    await desk.send('operator', rollOf(key)[phase].map(withGauge));
+    await desk.send('operator', rollOf(key)[phase]);
     return 'Worn as expected. Build up to the finish sizes.';
   }
   await advance(desk, ids, WORK_STAGES.slice(0, 5), record);

@@ -32,6 +32,7 @@ test('the demo has a way in for each role, and jobs at every stage and status', 
   assert.deepEqual(distinct(jobs, 'currentStage'), [...STAGES].sort());
   assert.deepEqual(distinct(jobs, 'status'), [...STATUSES].sort());
   assert.ok(jobs.some((job) => job.dimensions?.some((reading) => reading.planFeatureId)));
+  assert.ok(jobs.some((job) => job.stages.some(({ readyAt }) => readyAt)));
   const cycles = jobs.flatMap((job) => job.heatTreatments ?? []);
   assert.ok(cycles.some(({ endAt }) => endAt) && cycles.some(({ endAt }) => !endAt));
 });
