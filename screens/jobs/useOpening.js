@@ -70,7 +70,7 @@ export function useOpening(list, desk) {
     const code = codeAmong(text) ?? foreign;
     try {
       if (code) await openScanned(code);
-      else if (cursor) press(cursor);
+      else if (cursor && list.filters.search === text) press(cursor);
       else if (desk && text.trim()) await openFirst(text);
     } catch (error) {
       buzz('error');
