@@ -13,7 +13,6 @@ export const dpWords = {
   weldedSince: 'Welded after its last DP',
   neverTested: 'Welded, with no DP report',
   lastWelded: (when) => `No DP is recorded since the last weld, on ${when}.`,
-  open: 'Open DP',
   reports: counted('report', 'reports'),
   rejects: counted('reject', 'rejects'),
 };
@@ -27,8 +26,9 @@ export const weldWords = {
   deposited: 'Deposited',
   lastLayer: (layer) => `Last: ${layer}`,
   leftAt: (kg) => `The last entry left ${kg} kg`,
+  newCoil: 'A new coil? Check the wire’s batch.',
   nextLayer: 'Next layer',
-  readingOf: (layer) => `Layer ${layer} WPS reading`,
+  readingOf: (layer) => `WPS reading, layer ${layer}`,
   lapsedOn: (day) => `The qualification ran out on ${day}. Approval will need a note.`,
   someLapsed: (count) => `${count} with a lapsed qualification`,
   summary: (entries, kg) => `${entries}, ${kg} kg deposited`,
@@ -67,6 +67,7 @@ export const wpsWords = {
   outOfRange: 'Out of range',
   notJudged: 'Not judged',
   reading: (label, value, out) => `${label} ${value}${out ? ', out of range' : ''}`,
+  saved: (layer) => `Layer ${layer} reading saved`,
   savedOut: 'Saved, but out of range',
   readings: counted('reading', 'readings'),
   someOut: (count) => `${count} out of range`,
@@ -105,9 +106,7 @@ export const reworkWords = {
 
 export const dispatchWords = {
   empty: 'No checklist yet',
-  emptyHelp: 'It starts as a copy of a template from Setup.',
   notYours: 'A supervisor fills it in before the job is dispatched.',
-  start: 'Start checklist',
   which: 'Which checklist?',
   noTemplate: 'Setup has no checklist template in use.',
   addTemplate: 'Add a template',

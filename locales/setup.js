@@ -8,6 +8,7 @@ export const setupWords = {
   lists: {
     machine: 'Machines',
     welder: 'Welders',
+    consumable: 'Wire and flux',
     wps: 'WPS records',
     checklistTemplate: 'Checklist templates',
   },
@@ -16,6 +17,8 @@ export const setupWords = {
   purposes: {
     machine: 'Needed to record welding',
     welder: 'Needed to record welding',
+    consumable: 'The batches that weld lines are traced to',
+    shop: 'Printed on a dossier’s cover',
     wps: 'The ranges that readings are held to',
     gauge: 'Recorded with each dimension',
     checklistTemplate: 'What is ticked before dispatch',
@@ -30,6 +33,8 @@ export const setupWords = {
   least: (label) => `Min. ${inSentence(label)}`,
   most: (label) => `Max. ${inSentence(label)}`,
   shortNames: { interpass: 'Interpass' },
+  efficiencyHint:
+    'For heat input. ASME IX counts 1. EN 1011-1 uses 1.0 for SAW, 0.8 for MMA, MAG and FCAW, and 0.6 for TIG.',
   limitsHint: 'Leave a limit blank if the procedure sets none.',
 };
 

@@ -1,6 +1,5 @@
 // The control for one field of an entity, chosen by the field's kind.
 import { Platform, StyleSheet } from 'react-native';
-import { router } from 'expo-router';
 import { useController } from 'react-hook-form';
 import { useLive } from '../../hooks/useLive.js';
 import { useActiveArrived } from '../../hooks/useQueueState.js';
@@ -17,6 +16,7 @@ import {
   TextField,
   ToggleRow,
 } from '../kit/index.js';
+import { addToSetup } from './addToSetup.js';
 import { byName, nameOf } from './showValue.js';
 
 const YES_NO = [
@@ -56,11 +56,11 @@ function Typed({ field, value, onChange, inputRef, onNext, last, ...props }) {
   );
 }
 
-function Reference({ field, ...props }) {
+function Reference({ field, inactiveToo = field.inactiveToo, ...props }) {
   const { data, error, retry } = useLive((store) => store.find(field.entity, {}), [field.entity]);
   const setupArrived = useActiveArrived();
   const options = (data ?? [])
-    .filter(({ id, active }) => active !== false || field.inactiveToo || id === props.value)
+    .filter(({ id, active }) => active !== false || inactiveToo || id === props.value)
     .sort(byName)
     .map((record) => ({
       value: record.id,
@@ -71,7 +71,7 @@ function Reference({ field, ...props }) {
   const add = useUser().role === 'supervisor' && {
     title: setupWords.add(field.label),
     icon: 'add',
-    onPress: () => router.push(`/setup-list/${field.entity}/new`),
+    onPress: () => addToSetup(field.entity, props.onChange),
   };
   const action = error ? { title: kitWords.retry, icon: 'refresh', onPress: retry } : add;
   let emptyMessage = add ? formWords.noneYet : formWords.noneInSetup;

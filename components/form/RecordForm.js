@@ -3,6 +3,8 @@
 // entity, record  the entity or its name, and the record to edit
 // initial         starting values of a new record, as a record would hold them
 // proposed        what an edit starts with already typed. Such a form has a draft of its own
+// follow          (values) => more of them, kept up to date until they are typed over
+// draftName       tells its draft from those of like forms
 // fixed           values that are saved but not asked for, such as jobId
 // beforeSave      (payload) => false to stop, or more values to save
 // changesOf       (payload) => the changes to save, where they are not one record of the entity
@@ -17,25 +19,19 @@ import { useRefusedChange } from '../../hooks/useRefusedChange.js';
 import { formWords } from '../../locales/form.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { goBack, LoadingScreen, Notice, useHaptics } from '../kit/index.js';
+import { differing, draftOf, pick } from './drafts.js';
 import { FormScreen, plainFields } from './FormScreen.js';
 import { useEntityForm } from './useEntityForm.js';
 import { ValueList } from './ValueList.js';
 
-const differing = (a, b) => Object.keys(a).filter((name) => !dequal(a[name], b[name]));
-const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
-
-// A draft of an edit holds only the fields that were changed, so it undoes nobody else's work.
-function draftOf(typed, untouched, editing) {
-  const changed = differing(typed, untouched);
-  if (changed.length === 0) return null;
-  return editing ? { typed: pick(typed, changed), was: pick(untouched, changed) } : { typed };
-}
+const namesIn = ({ decimals, ...values }) => Object.keys(values);
 
 function OpenForm({
   entity,
   record,
   initial,
   proposed,
+  follow,
   fixed,
   draft,
   refused,
@@ -53,6 +49,7 @@ function OpenForm({
   const [restored, setRestored] = useState(Boolean(draft.found));
   const [theirs, setTheirs] = useState(() => differing(draft.found?.was ?? {}, untouched));
   const lastSent = useRef(null);
+  const following = useRef(follow ? pick(untouched, namesIn(follow(initial))) : {});
 
   // Takes in what a colleague changed, wherever nothing was typed over it.
   function adopt(current) {
@@ -113,13 +110,26 @@ function OpenForm({
   });
   const { form } = state;
 
+  useEffect(() => {
+    if (!follow || lastSent.current) return;
+    const values = follow(state.values);
+    const was = following.current;
+    following.current = pick(formValues(entity, values), namesIn(values));
+    for (const name of differing(following.current, was)) {
+      if (form.getValues(name) === was[name]) form.setValue(name, following.current[name]);
+    }
+  });
+
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
         callback: ({ values }) => {
           if (lastSent.current) return;
-          const unsaved = draftOf(values, untouched, Boolean(record));
+          const unsaved = draftOf(values, untouched, {
+            editing: Boolean(record),
+            following: following.current,
+          });
           if (unsaved) draft.keep(unsaved);
           else draft.drop();
         },
@@ -128,7 +138,7 @@ function OpenForm({
   );
 
   const startOver = () => {
-    form.reset({ ...untouched, ...proposed });
+    form.reset({ ...untouched, ...following.current, ...proposed });
     draft.drop();
     setRestored(false);
     setTheirs([]);
@@ -160,17 +170,20 @@ function OpenForm({
   );
 }
 
-export function RecordForm({ entity: given, ...props }) {
+export function RecordForm({ entity: given, draftName = '', ...props }) {
   const entity = typeof given === 'string' ? entityNamed(given) : given;
   const { record, fixed, subtitle, backTo } = props;
   const inReview = useRefusedChange();
   const refused = inReview?.entity === entity.name ? inReview : null;
   const proposed = refused ? formValues(entity, { ...refused.record, ...fixed }) : props.proposed;
-  const name = `${entity.name}/${record?.id ?? JSON.stringify(fixed ?? {})}`;
+  const name = `${entity.name}/${record?.id ?? JSON.stringify(fixed ?? {})}${draftName}`;
   const draft = useRecordDraft(proposed ? `${name}/${refused?.id ?? Object.keys(proposed)}` : name);
   const title = props.title ?? (record ? formWords.editTitle : formWords.newTitle)(entity.label);
   if (draft.found === undefined || inReview === undefined) {
     return <LoadingScreen {...{ title, subtitle, backTo }} />;
   }
-  return <OpenForm key={name} {...props} {...{ entity, draft, title, proposed, refused }} />;
+  const follow = record || proposed ? undefined : props.follow;
+  return (
+    <OpenForm key={name} {...props} {...{ entity, draft, title, proposed, follow, refused }} />
+  );
 }

@@ -11,6 +11,7 @@ import { exactDifference } from '../numbers.js';
 import { judgeWelder } from '../qualification.js';
 import { ROLES } from '../roles.js';
 
+export const LAST_LAYER = 99;
 // Flux and powder add metal, and spatter and stubs waste it, but neither by this much.
 const FURTHEST_RATIO = 3;
 // What a coil's scale may not show.
@@ -34,7 +35,7 @@ export const weldLine = {
   stage: 'welding_line',
   writers: ROLES,
   fields: {
-    layer: whole(label.layer, 1, 99),
+    layer: whole(label.layer, 1, LAST_LAYER),
     location: text(label.location),
     machineId: reference(label.machine, 'machine'),
     welderId: reference(label.welder, 'welder'),

@@ -3,6 +3,7 @@ import { entityNames, fieldWords as label, problemWords } from '../../locales/fi
 import { lines, quantity, reference, whole } from '../fields.js';
 import { ROLES } from '../roles.js';
 import { HEAT_INPUT, judgeReading, rangesOf, READ_PARAMETERS } from '../wpsRanges.js';
+import { LAST_LAYER } from './weldLine.js';
 
 async function wpsOf(reader, { wpsId, jobId }) {
   const id = wpsId ?? (await reader.get('job', jobId))?.wpsId;
@@ -33,7 +34,7 @@ export const wpsReading = {
   stage: 'wps_readings',
   writers: ROLES,
   fields: {
-    layer: whole(label.layer, 1, 99),
+    layer: whole(label.layer, 1, LAST_LAYER),
     wpsId: reference(label.wps, 'wps', { optional: true, inactiveToo: true }),
     ...Object.fromEntries(
       READ_PARAMETERS.map(({ name, reading, unit, zero, signed }) => [

@@ -1,5 +1,5 @@
 // One reading with its own requirement and no plan. It also edits any reading, or takes it again.
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useLocalSearchParams } from 'expo-router';
 import { KeepSize } from '../../components/dimensions/KeepSize.js';
 import { LimitBar } from '../../components/dimensions/LimitBar.js';
@@ -62,17 +62,6 @@ function Given({ result, again, user }) {
       )}
     </Card>
   );
-}
-
-// The gauge follows the feature's name, until the person picks another.
-function FollowGauge({ form, id }) {
-  const offered = useRef(id);
-  useEffect(() => {
-    const untouched = (form.getValues('gaugeId') || null) === offered.current;
-    if (untouched && id !== offered.current) form.setValue('gaugeId', id);
-    offered.current = id;
-  }, [form, id]);
-  return null;
 }
 
 const newestQuickEntry = (sheet) => sheet?.unplanned.findLast(({ removed }) => !removed)?.reading;
@@ -174,6 +163,7 @@ export function QuickEntry({ view, entry: record, form: shared }) {
         partTempC: null,
         gaugeId: offeredGauge(again?.feature),
       }}
+      follow={({ feature }) => ({ gaugeId: offeredGauge(feature) })}
       fixed={{
         ...shared.fixed,
         ...(again && { supersedesId: again.id, planFeatureId, station, direction, balloon }),
@@ -191,15 +181,13 @@ export function QuickEntry({ view, entry: record, form: shared }) {
               onPress={() => carryOver(form)}
             />
           )}
-          {record ? (
+          {record && (
             <KeepSize
               form={form}
               name="measuredMm"
               unit={unitOfReading(values)}
               saved={{ text: formValues(entity, record).measuredMm, unit: unitOfReading(record) }}
             />
-          ) : (
-            <FollowGauge form={form} id={offeredGauge(values.feature)} />
           )}
         </>
       )}

@@ -93,7 +93,7 @@ function Start({ job, stages, procedures, furnaces, running }) {
   function fieldProps(name, values, form) {
     if (name === 'procedureId') {
       const chosen = procedureWith(values.procedureId);
-      const onChange = (id) => fillIn(form, START, valuesUnder(procedureWith(id)));
+      const onChange = (id, added) => fillIn(form, START, valuesUnder(added ?? procedureWith(id)));
       return { onChange, hint: chosen && soakRequiredBy(chosen, values.unit) };
     }
     if (name !== 'furnaceId') return unitProps(START, name, values, form);

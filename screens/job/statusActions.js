@@ -1,4 +1,5 @@
 // Asking for a status move, with the question that each one needs first.
+import { readDpWarning } from '../../components/job/WeldedAfterDp.js';
 import { askToChoose, askToConfirm } from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { readMoveFacts } from '../../domain/rules/statusMove.js';
@@ -31,15 +32,15 @@ const NOTES = {
   }),
 };
 
-const mayDispatch = ({ jobNumber }) =>
+const mayDispatch = ({ jobNumber }, warning) =>
   askToConfirm({
     title: moveWords.dispatchTitle(jobNumber),
-    message: moveWords.final,
+    message: warning ? `${warning.title}. ${moveWords.final}` : moveWords.final,
     confirmLabel: moveWords.dispatchNow,
   });
 
 /** `move` comes from planMove or movesOpenTo. With `sure`, a dispatch asks no question. */
-export async function makeMove(job, move, { sure } = {}) {
+export async function makeMove(job, move, { sure, warning } = {}) {
   const payload = { jobId: job.id, status: move.to, version: job.version };
   const changesOf = (note) => [
     { entity: 'jobStatus', op: 'update', payload: { ...payload, note }, seen: job },
@@ -50,7 +51,7 @@ export async function makeMove(job, move, { sure } = {}) {
     const note = { ...NOTES[move.name](job.jobNumber), optional: true, maxLength: LIMITS.remarks };
     return attemptWithNote({ ...note, about: job.id, changesOf, success });
   }
-  if (move.name === 'dispatch' && !sure && !(await mayDispatch(job))) return false;
+  if (move.name === 'dispatch' && !sure && !(await mayDispatch(job, warning))) return false;
   return attempt(changesOf(''), success);
 }
 
@@ -69,5 +70,5 @@ export async function changeStatus(store, user, job) {
       ...LOOKS[option.name],
     })),
   }).then((chosen) => moves.find(({ to }) => to === chosen));
-  if (move) await makeMove(job, move);
+  if (move) await makeMove(job, move, { warning: await readDpWarning(store, job.id) });
 }

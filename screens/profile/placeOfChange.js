@@ -16,7 +16,8 @@ function formPath(entity, { job, current, record }) {
   if (entity.name === 'heatTreatment' && !current) return '/refused-cycle';
   if (entity.name === 'planFeature')
     return dimensionPath(job.id, 'feature', current ? { feature: current.id } : {});
-  return entryPath(job.id, stageOfEntry(entity, record), current?.id);
+  const path = entryPath(job.id, stageOfEntry(entity, record), current?.id);
+  return current ? path : `${path}?entity=${entity.name}`;
 }
 
 /** Null where there is nothing to type, as for a deletion or a furnace's readings. */

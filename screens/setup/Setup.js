@@ -1,24 +1,12 @@
 // The Setup tab: the shop's people, its phones and server, and its lists.
 import { router, useFocusEffect } from 'expo-router';
 import { Group, Row, Screen } from '../../components/kit/index.js';
-import { useLive } from '../../hooks/useLive.js';
 import { useServerState } from '../../hooks/useServerState.js';
 import { devicesWords } from '../../locales/devices.js';
 import { phonesWords, serverStateWords } from '../../locales/serverSetup.js';
 import { setupWords as words, userWords } from '../../locales/setup.js';
-import { SETUP_LISTS } from './lists.js';
-
-function ListRow({ list: { entity, title, icon } }) {
-  const { data: count } = useLive((store) => store.count(entity, { active: true }), [entity]);
-  return (
-    <Row
-      {...{ title, icon }}
-      detail={count === 0 ? words.purposes[entity] : undefined}
-      value={count}
-      onPress={() => router.push(`/setup-list/${entity}`)}
-    />
-  );
-}
+import { ShopLists, Tracing } from './ShopLists.js';
+import { DueSoon, StillNeeded } from './ToDo.js';
 
 function ServerRow() {
   const { state, problems, reload } = useServerState();
@@ -38,6 +26,8 @@ function ServerRow() {
 export function Setup() {
   return (
     <Screen tab title={words.title}>
+      <StillNeeded />
+      <DueSoon />
       <Group title={words.people}>
         <Row
           icon="people-outline"
@@ -61,11 +51,8 @@ export function Setup() {
         />
         <ServerRow />
       </Group>
-      <Group title={words.shop}>
-        {SETUP_LISTS.map((list) => (
-          <ListRow key={list.entity} list={list} />
-        ))}
-      </Group>
+      <ShopLists />
+      <Tracing />
     </Screen>
   );
 }

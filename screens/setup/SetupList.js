@@ -23,6 +23,7 @@ import { useLive } from '../../hooks/useLive.js';
 import { setupWords as words } from '../../locales/setup.js';
 import { NoSuchPage } from '../shell/DeadEnds.js';
 import { setupListOf } from './lists.js';
+import { recordPath } from './paths.js';
 
 const SEARCH_FROM = 8;
 const RETIRED = { label: words.retired, icon: 'pause-circle-outline' };
@@ -52,7 +53,7 @@ function Records({ list }) {
   const { entity, title, icon } = list;
   const [search, setSearch] = useState('');
   const { data: records, error, retry } = useLive((store) => store.find(entity), [entity]);
-  const open = (id) => router.push(`/setup-list/${entity}/${id}`);
+  const open = (id) => router.push(recordPath(entity, id));
   const matches = (record) =>
     `${nameOf(record)} ${list.detail?.(record) ?? ''}`
       .toLowerCase()

@@ -35,9 +35,10 @@ const blankHint = (
 );
 
 export const wpsForm = {
-  fields: ['code', ...pairs],
+  fields: ['code', ...pairs, 'efficiency'],
   fieldProps: (name) => {
     if (name === 'code') return { ...CODE_INPUT, after: blankHint };
+    if (name === 'efficiency') return { hint: words.efficiencyHint };
     return { label: LIMIT_LABELS.get(name), optional: false };
   },
 };

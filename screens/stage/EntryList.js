@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { SwipeListView } from 'react-native-swipe-list-view';
 import { LIST_PROPS, openSheet } from '../../components/kit/index.js';
 import { stageWords } from '../../locales/stage.js';
+import { entityOf } from './basicPart.js';
 import { ACTION_WIDTH, EntryRow, EntrySheet, SwipeActions } from './EntryRow.js';
 import { deleteEntry } from './stageActions.js';
 
@@ -14,7 +15,12 @@ const SWIPE_FROM = 12;
 function actionsOn(entry, view, part) {
   if (!view.mayChange(entry)) return [];
   const edit = () => part.edit(entry, view);
-  const remove = async () => deleteEntry(entry, view, await part.deletion?.(entry, view));
+  const remove = async () =>
+    deleteEntry(
+      entry,
+      { ...view, entity: entityOf(entry, view) },
+      await part.deletion?.(entry, view),
+    );
   return [
     part.mayEdit(entry, view) && {
       title: stageWords.edit,
@@ -29,7 +35,7 @@ function actionsOn(entry, view, part) {
 function showEntry(entry, view, part) {
   const actions = actionsOn(entry, view, part);
   return openSheet({
-    title: view.entity.label,
+    title: entityOf(entry, view).label,
     cancelLabel: stageWords.close,
     render: (close) => <EntrySheet {...{ entry, view, part, actions, close }} />,
   });

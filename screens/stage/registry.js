@@ -1,7 +1,7 @@
 // What each stage adds to the one stage screen. Every key of a part is optional.
 //
 // view                      { job, stages, stage, user, entity, entries, extra, refusal,
-//                             mayChange(entry), nameOf(userId) }
+//                             mayChange(entry), nameOf(userId) }; `entity` is the stage's first
 // load(store, card)         `view.extra`, read live with the entries; card is { job, stage, entries }
 // rows(view)                the entries to list
 // describe(entry, view)     { title, value, tone, detail, badges, struck }; RowExtra draws below them

@@ -26,3 +26,20 @@ export const listAccountEvents = (db, siteId) =>
     .orderBy('id', 'desc')
     .limit(SHOWN)
     .execute();
+
+/** Newest first. Every change of role is logged, so each starts from the one before it. */
+export async function listRoleChanges(db, siteId) {
+  const events = await db
+    .selectFrom('accountEvents')
+    .select(['id', 'userId', 'byUserId', 'detail as to', 'at'])
+    .where('siteId', '=', siteId)
+    .where('action', '=', 'role_set')
+    .orderBy('id')
+    .execute();
+  const roles = new Map();
+  for (const event of events) {
+    event.from = roles.get(event.userId) ?? null;
+    roles.set(event.userId, event.to);
+  }
+  return events.reverse();
+}

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { accountWords } from '../../locales/accounts.js';
 import { addressForPhones } from '../network/phoneRoutes.js';
-import { listAccountEvents } from './events.js';
+import { listAccountEvents, listRoleChanges } from './events.js';
 import { requireSupervisor } from './guards.js';
 import { inTurn } from './inTurn.js';
 import { email, idParams, listedUser, name, role, routesTagged } from './schemas.js';
@@ -30,6 +30,9 @@ const accountEvent = z.object({
   detail: z.string().nullable(),
   at: z.string(),
 });
+const roleChange = accountEvent
+  .omit({ action: true, detail: true })
+  .extend({ from: listedUser.shape.role, to: listedUser.shape.role });
 
 const described = routesTagged('Users');
 
@@ -72,5 +75,11 @@ export async function userRoutes(app) {
     '/account-events',
     described('The latest 200 account events', z.object({ events: z.array(accountEvent) })),
     async ({ user }) => ({ events: await listAccountEvents(db, user.siteId) }),
+  );
+
+  app.get(
+    '/account-events/roles',
+    described('Every change of role', z.object({ changes: z.array(roleChange) })),
+    async ({ user }) => ({ changes: await listRoleChanges(db, user.siteId) }),
   );
 }

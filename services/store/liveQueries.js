@@ -7,6 +7,7 @@ import { readValue, rememberedKeyOf } from './keyValues.js';
 import { QUEUE_TOPIC } from './pending.js';
 import { tableReader, topicOf } from './tables.js';
 import { countBlocked, countUnsent, readJobMark, readMarks, readUnsent } from './unsent.js';
+import { readPenetrantBatches, readUsedOn } from './usedOn.js';
 
 export function createReader(connection, onTopic = () => {}) {
   function ask(topic, question) {
@@ -40,6 +41,8 @@ export function createReader(connection, onTopic = () => {}) {
       onTopic(topicOf('stage', id));
       return ask(id, (tx) => readStanding(tx, id));
     },
+    usedOn: (asked) => ask('job', (tx) => readUsedOn(tx, asked)),
+    penetrantBatches: () => ask('dpReport', readPenetrantBatches),
     unsent: () => ask(QUEUE_TOPIC, readUnsent),
     marks: () => ask(QUEUE_TOPIC, readMarks),
     jobMark: (jobId) => ask(QUEUE_TOPIC, (tx) => readJobMark(tx, jobId)),

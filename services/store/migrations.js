@@ -87,6 +87,15 @@ const OWN_SQL = {
     CREATE INDEX jobs_counted ON jobs (status IN ('dispatched', 'cancelled'), dueDate, currentStage);
     CREATE INDEX jobs_searchNumber ON jobs (searchNumber);
     CREATE INDEX stages_marked ON stages (jobId) WHERE readyAt IS NOT NULL`,
+  // For "Used on". Only the largest table's index holds all that is read, to spare a first sync.
+  traceability: `
+    CREATE INDEX dimensions_gauge ON dimensions (gaugeId, measuredOn, jobId) WHERE gaugeId IS NOT NULL;
+    CREATE INDEX weldLines_machine ON weldLines (machineId);
+    CREATE INDEX weldLines_welder ON weldLines (welderId);
+    CREATE INDEX weldLines_wire ON weldLines (consumableId) WHERE consumableId IS NOT NULL;
+    CREATE INDEX weldLines_flux ON weldLines (fluxId) WHERE fluxId IS NOT NULL;
+    CREATE INDEX wpsReadings_wps ON wpsReadings (wpsId);
+    CREATE INDEX dpReports_batch ON dpReports (penetrantBatch, createdAt) WHERE penetrantBatch > ''`,
 };
 
 export async function migrateStore(tx, sqlite) {

@@ -74,8 +74,7 @@ test('with no machine or welder in Setup, each role is shown a way on', async ()
   await fillIn({ Location: 'Bore' });
   await tap('Add a machine');
   await saveForm({ Name: 'MIG 9' });
-  await tap('Machine: Choose');
-  await tap('MIG 9');
+  await screen.findByRole('button', { name: 'Machine: MIG 9' });
   await seeGone('Setup has no machine in use');
   expect(screen.getByLabelText('Location')).toHaveDisplayValue('Bore');
 });

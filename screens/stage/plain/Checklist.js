@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { router } from 'expo-router';
 import { byName } from '../../../components/form/showValue.js';
 import { SyncMark } from '../../../components/job/SyncMark.js';
+import { WeldedAfterDp } from '../../../components/job/WeldedAfterDp.js';
 import {
   Button,
   ChoiceField,
@@ -90,7 +91,7 @@ function NoChecklist({ mayChange }) {
 }
 
 /** With no `checklist` yet, it shows a template's items. With no `mark`, it shows only the list. */
-export function Checklist({ job, stage, checklist, templates, mayChange, mark }) {
+function Ticks({ job, stage, checklist, templates, mayChange, mark }) {
   const store = useStore();
   const [templateId, setTemplateId] = useState();
   if (!checklist && (!mayChange || templates.length === 0))
@@ -134,3 +135,10 @@ export function Checklist({ job, stage, checklist, templates, mayChange, mark })
     </>
   );
 }
+
+export const Checklist = (props) => (
+  <>
+    <WeldedAfterDp job={props.job} />
+    <Ticks {...props} />
+  </>
+);

@@ -1,30 +1,21 @@
-// The welding line stage: each run with its coil consumption, and the job's totals.
+// The welding line stage: each run with its coil consumption, the job's totals, and what comes next.
 import { StyleSheet } from 'react-native';
-import { router } from 'expo-router';
-import { RecordForm } from '../../../components/form/RecordForm.js';
-import { ValueList } from '../../../components/form/ValueList.js';
-import { Card, Figure, Inline, Notice } from '../../../components/kit/index.js';
-import { OnceSetupIsHere } from '../../../components/OnceSetupIsHere.js';
-import { machine, welder } from '../../../domain/entities/setup.js';
-import { weldLine } from '../../../domain/entities/weldLine.js';
-import { text } from '../../../domain/fields.js';
+import { Button, Card, Figure, Inline } from '../../../components/kit/index.js';
+import { LAST_LAYER } from '../../../domain/entities/weldLine.js';
+import { wpsReading } from '../../../domain/entities/wpsReading.js';
+import { lastRunOf } from '../../../domain/nextRun.js';
 import { showField } from '../../../domain/numbers.js';
+import { entryRefusal } from '../../../domain/rules/guards.js';
+import { titleOf } from '../../../domain/title.js';
 import { showConsumed, showDeposited } from '../../../domain/weldTotals.js';
+import { fieldWords } from '../../../locales/fields.js';
 import { weldWords } from '../../../locales/plainStages.js';
 import { stageWords } from '../../../locales/stage.js';
-import { readEntries } from '../basicPart.js';
+import { AddFooter } from '../AddFooter.js';
+import { isFlagged, openNewEntry, readEntries, tally } from '../basicPart.js';
+import { WeldLineForm } from './WeldLineForm.js';
 
-// What is typed comes first. The machine and welder are usually filled in already.
-const FIELDS = [
-  ['layer', 'weightKg'],
-  'location',
-  ['coilStartKg', 'coilEndKg'],
-  'machineId',
-  'welderId',
-];
-const SHOWN_FIELDS = { ...weldLine.fields, consumed: text(weldLine.computed.consumedKg.label) };
-
-const inUse = (records) => records.filter(({ active }) => active);
+const LAPSED = { label: fieldWords.welderLapsed, tone: 'warning', icon: 'warning' };
 
 const Total = ({ label, amount }) => (
   <Figure label={label} style={styles.total}>
@@ -38,75 +29,69 @@ function Above({ view: { entries } }) {
     <Card>
       <Inline wrap>
         <Total label={weldWords.deposited} amount={showDeposited(entries)} />
-        <Total label={weldLine.computed.consumedKg.label} amount={showConsumed(entries)} />
+        <Total label={fieldWords.consumed} amount={showConsumed(entries)} />
       </Inline>
     </Card>
   );
 }
 
 function describe(entry, { extra }) {
-  const named = (list, id) => list.find((record) => record.id === id)?.name;
-  const crew = [named(extra.machine, entry.machineId), named(extra.welder, entry.welderId)];
-  const coil = ['coilStartKg', 'coilEndKg'].map((name) => showField(entry, name));
+  const named = (list, id) => titleOf(list.find((record) => record.id === id) ?? {});
+  const lines = [
+    [named(extra.machine, entry.machineId), named(extra.welder, entry.welderId)],
+    [
+      weldWords.coil(
+        showField(entry, 'coilStartKg'),
+        showField(entry, 'coilEndKg'),
+        showConsumed([entry]),
+      ),
+    ],
+    [named(extra.consumable, entry.consumableId)],
+    [named(extra.consumable, entry.fluxId)],
+  ];
   return {
     title: `${weldWords.layer(entry.layer)} · ${entry.location}`,
     value: weldWords.kg(showField(entry, 'weightKg')),
-    detail: `${crew.filter(Boolean).join(' · ')}\n${weldWords.coil(...coil, showConsumed([entry]))}`,
+    detail: lines
+      .map((parts) => parts.filter(Boolean).join(' · '))
+      .filter(Boolean)
+      .join('\n'),
+    badges: entry.welderLapsed ? [LAPSED] : [],
   };
 }
 
-// The next run is usually the same welder at the same machine, on what is left of the coil.
-function followingOn(last, extra) {
-  const likely = (records, id) => {
-    const usable = inUse(records);
-    return usable.length === 1 ? usable[0].id : usable.find((record) => record.id === id)?.id;
-  };
-  return {
-    machineId: likely(extra.machine, last?.machineId),
-    welderId: likely(extra.welder, last?.welderId),
-    coilStartKg: last?.coilEndKg || null,
-    decimals: { coilStartKg: last?.decimals?.coilEndKg },
-  };
-}
-
-function MissingFromSetup({ view: { extra, user } }) {
-  const missing = [machine, welder].filter(({ name }) => inUse(extra[name]).length === 0);
-  const notices = missing.map(({ name, label, writers }) => {
-    const mayAdd = writers.includes(user.role);
-    const add = {
-      title: weldWords.addOne,
-      label: weldWords.addToSetup(label),
-      onPress: () => router.navigate(`/setup-list/${name}/new`),
-    };
-    return (
-      <Notice
-        key={name}
-        tone="warning"
-        title={weldWords.noneInSetup(label)}
-        {...(mayAdd ? { action: add } : { message: weldWords.askSupervisor })}
-      />
-    );
-  });
-  return missing.length > 0 && <OnceSetupIsHere>{notices}</OnceSetupIsHere>;
-}
-
-function consumption(values) {
-  const { coilStartKg: start, coilEndKg: end } = values;
-  if (typeof start !== 'number' || typeof end !== 'number' || end > start) return null;
-  return { hint: weldWords.used(showConsumed([values])) };
-}
-
-function Form({ form, entry, view }) {
-  const last = view.entries.at(-1);
-  const lastLayer = last && !entry && { aside: weldWords.lastLayer(last.layer) };
+function WhatNext({ view: { job, stage, stages, user, entries } }) {
+  const { layer } = lastRunOf(user, entries);
+  const lesser = { compact: true, variant: 'secondary', style: styles.next };
+  const mayRead = !entryRefusal(user, wpsReading, { job, stage: stages[wpsReading.stage] });
   return (
-    <RecordForm
-      {...form}
-      fields={entry ? [...FIELDS, 'loggedAt'] : FIELDS}
-      initial={followingOn(last, view.extra)}
-      fieldProps={(name, values) => ({ layer: lastLayer, coilEndKg: consumption(values) })[name]}
-      above={!entry && <MissingFromSetup view={view} />}
-    />
+    <Inline wrap>
+      {mayRead && (
+        <Button
+          {...lesser}
+          title={weldWords.readingOf(layer)}
+          onPress={() => openNewEntry(job, wpsReading.stage, { layer })}
+        />
+      )}
+      {layer < LAST_LAYER && (
+        <Button
+          {...lesser}
+          title={weldWords.nextLayer}
+          onPress={() => openNewEntry(job, stage.stage, { layer: layer + 1 })}
+        />
+      )}
+    </Inline>
+  );
+}
+
+function Footer(props) {
+  const { entries, refusal, stage } = props.view;
+  const goesOn = entries.length > 0 && !refusal && stage.state !== 'done';
+  return (
+    <>
+      {goesOn && <WhatNext view={props.view} />}
+      <AddFooter {...props} />
+    </>
   );
 }
 
@@ -115,23 +100,24 @@ export const weldingLinePart = {
   load: async (store) => ({
     machine: await store.find('machine'),
     welder: await store.find('welder'),
+    consumable: await store.find('consumable'),
   }),
   describe,
   Above,
-  Form,
-  Details: ({ entry }) => (
-    <ValueList
-      fields={SHOWN_FIELDS}
-      record={{ ...entry, consumed: weldWords.kg(showConsumed([entry])) }}
-    />
-  ),
+  Footer,
+  Form: WeldLineForm,
   async summary(store, { job, stage }) {
     const entries = await readEntries(store, job, stage);
     if (entries.length === 0) return null;
-    return { text: weldWords.summary(stageWords.entries(entries.length), showDeposited(entries)) };
+    const counted = tally(entries, stageWords.entries, weldWords.someLapsed);
+    return {
+      text: weldWords.summary(counted, showDeposited(entries)),
+      tone: entries.some(isFlagged) ? 'warning' : undefined,
+    };
   },
 };
 
 const styles = StyleSheet.create({
   total: { flexGrow: 1, minWidth: '40%' },
+  next: { flexGrow: 1 },
 });

@@ -1,38 +1,18 @@
 // The WPS readings stage: actual parameters beside the procedure's ranges.
 import { StyleSheet, View } from 'react-native';
-import { RecordForm } from '../../../components/form/RecordForm.js';
-import {
-  goBack,
-  Icon,
-  Inline,
-  Notice,
-  showToast,
-  Type,
-  usePalette,
-} from '../../../components/kit/index.js';
+import { Icon, Inline, Type, usePalette } from '../../../components/kit/index.js';
 import { RADIUS } from '../../../constants/measures.js';
-import { showNumber } from '../../../domain/numbers.js';
-import {
-  judgeReading,
-  rangeOf,
-  rangesOf,
-  showReading,
-  WPS_PARAMETERS,
-} from '../../../domain/wpsRanges.js';
+import { rangeOf, showReading, WPS_PARAMETERS } from '../../../domain/wpsRanges.js';
 import { fieldWords } from '../../../locales/fields.js';
 import { weldWords, wpsWords } from '../../../locales/plainStages.js';
 import { countingSummary } from '../basicPart.js';
+import { NoWps, showRange, WpsReadingForm } from './WpsReadingForm.js';
 
 const OUT = { label: wpsWords.outOfRange, tone: 'danger', icon: 'warning' };
 const IN = { label: wpsWords.inRange, tone: 'success', icon: 'checkmark-circle' };
 const UNJUDGED = { label: wpsWords.notJudged, icon: 'help-circle' };
 
 const readIn = (entry) => WPS_PARAMETERS.filter(({ reading }) => entry[reading] !== null);
-
-function showRange(ranges, { name, unit }) {
-  const { min, max } = rangeOf(ranges, name);
-  return wpsWords.range({ min: showNumber(min), max: showNumber(max) }, unit);
-}
 
 // A reading is in range only if something in it had a limit.
 function verdictOf(entry) {
@@ -89,52 +69,18 @@ function Details({ entry }) {
   );
 }
 
-const NoWps = () => <Notice tone="warning" title={wpsWords.noWps} message={wpsWords.noWpsHelp} />;
-
-function Form({ form, entry, view }) {
-  // An edit is held against the ranges that the reading kept.
-  const ranges = entry?.ranges ?? view.extra.ranges;
-  const last = view.entries.at(-1);
-
-  function fieldProps(field, values) {
-    const parameter = WPS_PARAMETERS.find(({ reading }) => reading === field);
-    if (!parameter)
-      return field === 'layer' && last && !entry && { aside: weldWords.lastLayer(last.layer) };
-    if (!ranges) return null;
-    const aside = showRange(ranges, parameter);
-    const out = judgeReading(values, ranges).outOfRange.includes(parameter.name);
-    return { optional: false, aside, warning: out ? wpsWords.outside(aside) : undefined };
-  }
-
-  function onSaved(saved) {
-    const detail = saved.outOfRange.map((name) => fieldWords[name]).join(', ');
-    if (detail) showToast(wpsWords.savedOut, { tone: 'warning', detail });
-    goBack(form.backTo);
-  }
-
-  const above = ranges ? (
-    <Notice
-      icon="document-text"
-      title={wpsWords.against(ranges.code)}
-      message={wpsWords.leaveBlank}
-    />
-  ) : (
-    <NoWps />
-  );
-  return <RecordForm {...form} {...{ above, fieldProps, onSaved }} />;
-}
-
 export const wpsReadingsPart = {
   addLabel: wpsWords.add,
   empty: { icon: 'speedometer-outline', message: wpsWords.emptyHelp },
-  async load(store, { job }) {
-    const wps = job.wpsId && (await store.get('wps', job.wpsId));
-    return { ranges: wps ? rangesOf(wps) : null };
-  },
-  describe: (entry) => ({ title: weldWords.layer(entry.layer), badges: [verdictOf(entry)] }),
+  load: async (store) => ({ wps: await store.find('wps') }),
+  describe: (entry) => ({
+    title: weldWords.layer(entry.layer),
+    detail: entry.ranges && wpsWords.against(entry.ranges.code),
+    badges: [verdictOf(entry)],
+  }),
   RowExtra: Readings,
-  Above: ({ view }) => !view.extra.ranges && <NoWps />,
-  Form,
+  Above: ({ view }) => !view.job.wpsId && <NoWps />,
+  Form: WpsReadingForm,
   Details,
   summary: countingSummary(wpsWords.readings, wpsWords.someOut),
 };
@@ -144,7 +90,7 @@ const styles = StyleSheet.create({
   reading: {
     flexGrow: 1,
     flexBasis: '40%',
-    maxWidth: '50%',
+    maxWidth: '49%',
     paddingHorizontal: 8,
     paddingVertical: 6,
     borderRadius: RADIUS.badge,
