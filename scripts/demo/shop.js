@@ -8,6 +8,7 @@ import { openDesk } from './desk.js';
 import { lastVisit, rollOrder } from './earlierWork.js';
 import { demoHeat } from './heat.js';
 import { measuredRoll } from './measuredRoll.js';
+import { cleanDp, stockWelding } from './welding.js';
 
 // Part, material, days until due, and the stage that the work has reached.
 const JOBS = {
@@ -28,51 +29,25 @@ const JOBS = {
 const CUSTOMERS = ['Harbour Pumps', 'Ridgeway Cement', 'Eastgate Paper'];
 const MEASURED_ROLLS = ['measured', 'finishing'];
 
-const WPS = {
-  code: 'WPS-114',
-  ...{ ampsMin: 120, ampsMax: 160, voltsMin: 22, voltsMax: 27, travelMin: 250, travelMax: 400 },
-  ...{ preheatMinC: 150, interpassMaxC: 300, gasMin: 14, gasMax: 20 },
-};
-
-function plainWork(desk, crew) {
+function plainWork(desk, welding) {
   const size = { feature: 'Bearing seat', callout: 'Ø120 ±0.2' };
-  const run = (layer, weightKg, coilStartKg, coilEndKg) => ({
-    ...{ layer, location: 'Wear face', ...crew },
-    ...{ weightKg, coilStartKg, coilEndKg },
-  });
-  const meters = { volts: 24.5, travelMmMin: 320, preheatC: 180, interpassC: 240, gasLMin: 16 };
   const point = (name, thicknessMm) => ({ point: name, thicknessMm, requiredMinMm: 3 });
-  const clean = { area: 'Wear face', indications: false, result: 'accept' };
+  const hardness = { point: 'Mid face', value: 45, scale: 'HRC', least: 42, most: 48 };
   const work = {
-    pre_machining: ['operator', 'dimension', { ...size, phase: 'pre', measuredMm: 119.86 }],
-    dp: ['inspector', 'dpReport', clean],
-    welding_line: ['operator', 'weldLine', run(1, 3.9, 15, 10.8), run(2, 4.1, 10.8, 6.4)],
-    wps_readings: [
-      'operator',
-      'wpsReading',
-      { ...meters, layer: 1, ampsA: 145 },
-      { ...meters, layer: 2, ampsA: 168 },
+    pre_machining: [['operator', 'dimension', { ...size, phase: 'pre', measuredMm: 119.86 }]],
+    dp: [['inspector', 'dpReport', cleanDp('before_welding')]],
+    welding_line: [['operator', 'weldLine', ...welding.welding_line]],
+    wps_readings: [['operator', 'wpsReading', ...welding.wps_readings]],
+    deposition: [
+      ['inspector', 'deposition', point('Drive end', 3.4), point('Free end', 3.2)],
+      ['inspector', 'hardness', hardness],
     ],
-    deposition: ['inspector', 'deposition', point('Drive end', 3.4), point('Free end', 3.2)],
-    post_machining: ['operator', 'dimension', { ...size, phase: 'post', measuredMm: 120.04 }],
+    post_machining: [['operator', 'dimension', { ...size, phase: 'post', measuredMm: 120.04 }]],
   };
-  return (jobId, stage) => {
-    const [role, entity, ...entries] = work[stage];
-    return desk.add(role, entity, ...entries.map((entry) => ({ ...entry, jobId })));
-  };
-}
-
-async function stockSetup(desk) {
-  const add = (entity, ...records) => desk.add('supervisor', entity, ...records);
-  const machine = await add('machine', { name: 'Sub-arc lathe 1' }, { name: 'MIG bay 2' });
-  const welder = await add(
-    'welder',
-    { name: 'Welder 07', qualificationCode: 'ISO 14732' },
-    { name: 'Welder 14', qualificationCode: 'ISO 9606-1 135' },
-  );
-  return {
-    wpsId: (await add('wps', WPS)).id,
-    crew: { machineId: machine.id, welderId: welder.id },
+  return async (jobId, stage) => {
+    for (const [role, entity, ...entries] of work[stage]) {
+      await desk.add(role, entity, ...entries.map((entry) => ({ ...entry, jobId })));
+    }
   };
 }
 
@@ -125,6 +100,8 @@ async function giveEndings(desk, ids) {
   await desk.move(ids.cancelled, 'cancelled', 'The customer bought a new part');
   await desk.move(ids.ready, 'ready_for_dispatch');
   await checklist('ready', firstChecklist.items.length - 1);
+  await desk.add('inspector', 'dpReport', { ...cleanDp('final'), jobId: ids.gone });
+  await desk.approve(ids.gone, 'dp');
   await checklist('gone', firstChecklist.items.length);
   await desk.move(ids.gone, 'dispatched');
 }
@@ -133,7 +110,7 @@ async function giveEndings(desk, ids) {
 export async function stockShop(db, siteId) {
   const desk = await openDesk(db, siteId);
   desk.rewind(365 * 24);
-  const { wpsId, crew } = await stockSetup(desk);
+  const { wpsId, work } = await stockWelding(desk);
   const gaugeId = randomUUID();
   const rollIn = (jobId) => measuredRoll(jobId, dayOf(new Date()), gaugeId);
   await desk.send('supervisor', rollIn(gaugeId).gauge);
@@ -145,7 +122,7 @@ export async function stockShop(db, siteId) {
   const rollOf = (key) => rollIn(ids[key]);
   for (const key of ['planned', ...MEASURED_ROLLS]) await desk.send('inspector', rollOf(key).plan);
 
-  const recordPlain = plainWork(desk, crew);
+  const recordPlain = plainWork(desk, work);
   async function record(key, stage) {
     const phase = { pre_machining: 'pre', post_machining: 'post' }[stage];
     if (!phase || !MEASURED_ROLLS.includes(key)) return void (await recordPlain(ids[key], stage));
