@@ -25,8 +25,8 @@ export const save = (change) =>
   thenSync((store, user) => store.save(user, change), change.draftKey);
 
 // Several changes, all or none.
-export const saveAll = (changes, draftKey) =>
-  thenSync((store, user) => store.saveAll(user, changes, draftKey), draftKey);
+export const saveAll = (changes, draftKey, onProgress) =>
+  thenSync((store, user) => store.saveAll(user, changes, draftKey, onProgress), draftKey);
 
 export const applyAgain = (changeId, edits) =>
   thenSync((store, user) => store.applyAgain(user, changeId, edits));

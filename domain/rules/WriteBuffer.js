@@ -22,6 +22,9 @@ function inner(maps, entity) {
   return maps.get(entity);
 }
 
+// Of a record or a `where`: the job that it belongs to, or a job's own number.
+const jobOf = (values) => values?.jobId ?? values?.jobKey;
+
 // The same reader, asked each question once.
 function remembering(reader) {
   const [records, answers] = [new Map(), new Map()];
@@ -56,11 +59,10 @@ export class WriteBuffer {
   }
 
   // The writes that `where` could match. Without this, a long batch costs its length squared.
-  writesNear(entity, { jobId }) {
+  writesNear(entity, where) {
+    const job = jobOf(where);
     const writes =
-      typeof jobId === 'string'
-        ? this.writtenByJob.get(entity)?.get(jobId)
-        : this.written.get(entity);
+      typeof job === 'string' ? this.writtenByJob.get(entity)?.get(job) : this.written.get(entity);
     return writes?.values() ?? [];
   }
 
@@ -95,8 +97,8 @@ export class WriteBuffer {
     const write = Object.assign(earlier ?? { entity, id, before }, { after });
     writes.set(id, write);
     // An id that is deleted and used again on another job is listed under both.
-    for (const record of [before, after]) {
-      if (record?.jobId) inner(inner(this.writtenByJob, entity), record.jobId).set(id, write);
+    for (const job of [jobOf(before), jobOf(after)]) {
+      if (job) inner(inner(this.writtenByJob, entity), job).set(id, write);
     }
     return after;
   }

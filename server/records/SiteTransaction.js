@@ -1,12 +1,12 @@
 // The writes of one transaction on one site, numbered in sequence and stored together.
 import { entityNamed } from '../../domain/entities/index.js';
+import { withSharedReads } from '../../domain/rules/sharedReads.js';
 import { WriteBuffer } from '../../domain/rules/WriteBuffer.js';
 import { layoutOf, toCell } from '../../domain/tables/rows.js';
 import { runCompiled } from '../database/compiled.js';
 import { epochFor, leaveEpoch } from './epochs.js';
 import { siteReader } from './siteReader.js';
 import { insertRows } from './insertRows.js';
-import { withSharedReads } from './sharedReads.js';
 
 // A page of the pull is a span of the sequence, so long traces take up more of it.
 const BYTES_PER_STEP = 400;

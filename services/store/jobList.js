@@ -1,7 +1,7 @@
 // The Jobs list and its counts. Closed jobs pile up for years, so they are read only when asked for.
 //
-// Filters are { search, show, stage, sort, today }, all optional. `show` is a status, one of
-// CONDITIONS, 'active', or 'all'. `sort` is { by, down }. `today` is the day on the phone.
+// Filters are { search, show, stage, planned, sort, today }, all optional. `show` is a status,
+// one of CONDITIONS, 'active', or 'all'. `sort` is { by, down }. `today` is the phone's day.
 import { plainly } from '../../domain/jobSearch.js';
 import { WORK_STAGES } from '../../domain/stages.js';
 import { CLOSED_STATUSES, STATUSES } from '../../domain/status.js';
@@ -22,8 +22,9 @@ const SHOWN = `id, jobNumber, partDescription, customer, customerRef, serialNumb
 
 const isClosedStatus = (show) => CLOSED_STATUSES.includes(show);
 
-function testsOf({ show, stage, today }) {
+function testsOf({ show, stage, planned, today }) {
   const tests = stage ? [['currentStage = ?', stage]] : [];
+  if (planned) tests.push(['EXISTS (SELECT 1 FROM planFeatures WHERE jobId = jobs.id)']);
   if (STATUSES.includes(show)) tests.push(['status = ?', show]);
   if (show in CONDITIONS) tests.push(CONDITIONS[show](today));
   return tests;

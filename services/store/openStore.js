@@ -9,7 +9,7 @@ import { admit, discardFor, endAccess, sendFor } from './people.js';
 import { createReader, watch } from './liveQueries.js';
 import { applyAgain, discard } from './review.js';
 import { createRightOfWay } from './rightOfWay.js';
-import { saveChange } from './saving.js';
+import { saveChanges } from './saving.js';
 import { fillSearchText, keepSearchText } from './searchText.js';
 import { upgradeStore } from './upgrade.js';
 
@@ -45,18 +45,21 @@ export async function openStore(
     return watch(connection, run, onResult);
   }
 
-  function stamp({ entity, op, payload, seen }) {
+  function stamp({ entity, op, payload, seen }, time) {
     const idOfNew = () => entityNamed(entity)?.idFor?.(payload) ?? newId();
     const id = op === 'create' && !payload.id ? { id: idOfNew() } : {};
-    return { id: newId(), at: instant(), entity, op, payload: { ...payload, ...id }, seen };
+    const at = new Date(time).toISOString();
+    return { id: newId(), at, entity, op, payload: { ...payload, ...id }, seen };
   }
 
   // All or none. The form's draft goes in the same transaction, so a crash cannot save it twice.
-  const saveAll = (author, changes, draftKey) =>
+  const saveAll = (author, changes, draftKey, onProgress) =>
     way.take(() =>
       write(async (tx) => {
-        const records = [];
-        for (const change of changes) records.push(await saveChange(tx, author, stamp(change)));
+        // A millisecond apart, since lists are ordered by time.
+        const start = clock.now();
+        const stamped = changes.map((change, n) => stamp(change, start + n));
+        const records = await saveChanges(tx, author, stamped, onProgress);
         if (draftKey) await writeValue(tx, draftKeyOf(draftKey), null);
         return records;
       }),

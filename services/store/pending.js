@@ -4,7 +4,7 @@
 //   done    kept for a while, in case the server is restored from a backup
 //   review  refused, and waiting for its author to apply it again or discard it
 import { TABLE_STEP } from '../../domain/tables/index.js';
-import { asList, IN_LIST } from './connection.js';
+import { asList, IN_LIST, insertAll } from './connection.js';
 
 export const QUEUE_TOPIC = 'queue';
 
@@ -22,13 +22,11 @@ export async function readChanges(tx, { columns = '*', where }, ...values) {
   return changes;
 }
 
-export async function queueChange(tx, row) {
-  const names = Object.keys(row);
-  await tx.run(
-    `INSERT INTO savedChanges (state, step, "${names.join('","')}")
-     VALUES ('queued', ${TABLE_STEP}, ${names.map(() => '?')})`,
-    ...Object.values(row),
-  );
+/** `changes` all have the same columns. */
+export async function queueChanges(tx, changes) {
+  const columns = ['state', 'step', ...Object.keys(changes[0])];
+  const rows = changes.map((change) => ['queued', TABLE_STEP, ...Object.values(change)]);
+  await insertAll(tx, 'INSERT', 'savedChanges', columns, rows);
   tx.changed.add(QUEUE_TOPIC);
 }
 

@@ -3,6 +3,7 @@
 import { ENTITIES } from '../../domain/entities/index.js';
 import { isDecision } from '../../domain/rules/changes.js';
 import { startSeries } from '../../domain/rules/decide.js';
+import { withSharedReads } from '../../domain/rules/sharedReads.js';
 import { WriteBuffer } from '../../domain/rules/WriteBuffer.js';
 import { asList, IN_LIST, insertAll } from './connection.js';
 import { readChanges, UNDERSTOOD } from './pending.js';
@@ -99,14 +100,15 @@ async function withStoredRows(reader, writes) {
 
 async function layAgain(tx, lanes) {
   const where = `state IN ('queued', 'sent') AND lane ${IN_LIST} AND ${UNDERSTOOD}`;
-  const buffer = new WriteBuffer(tableReader(tx));
+  const changes = await readChanges(tx, { where }, lanes);
+  const buffer = new WriteBuffer(withSharedReads(tableReader(tx), changes));
   const touches = [];
   function keep(writes, change) {
     for (const write of writes) buffer.keep(write);
     touches.push(...touchesOf(change, writes));
   }
   const series = startSeries(buffer, keep);
-  for (const change of await readChanges(tx, { where }, lanes)) {
+  for (const change of changes) {
     const actor = { id: change.authorId, role: change.authorRole };
     // Between pages a job may lack a stage, or a reading its gauge. Failing here would undo the
     // page, and the next pull would fail on it again. A database fault still does undo it.

@@ -29,6 +29,11 @@ export function tableReader(tx) {
       const [from, ...values] = filtered(entity, where);
       return (await tx.all(`SELECT count(*) AS count ${from}`, ...values))[0].count;
     },
+    async countByJob(entity, jobId) {
+      const [from, ...values] = filtered(entity, { jobId });
+      const rows = await tx.all(`SELECT jobId, count(*) AS count ${from} GROUP BY 1`, ...values);
+      return new Map(rows.map((row) => [row.jobId, row.count]));
+    },
   };
 }
 

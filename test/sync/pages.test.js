@@ -34,7 +34,8 @@ test('a first sync in pages brings every row, and a save made on the way', async
   const { runAsync, database } = phone.sqlite;
   const flushing = new Set();
   phone.sqlite.runAsync = (sql, values) => {
-    if (/INTO savedChanges/.test(sql)) flushing.add(database.pragma('synchronous')[0].synchronous);
+    if (/INTO "savedChanges"/.test(sql))
+      flushing.add(database.pragma('synchronous')[0].synchronous);
     return runAsync(sql, values);
   };
 
