@@ -6,6 +6,8 @@ export const LIMITS = {
   quantity: 1_000_000,
   entriesPerType: 5000,
   checklistItems: 100,
+  jobsAtOnce: 2000,
+  featuresAtOnce: 10_000,
   changesPerBatch: 500,
   bodyBytes: 10 * 1024 * 1024,
   signedOutBodyBytes: 16 * 1024,

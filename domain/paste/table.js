@@ -22,7 +22,10 @@ export function sampleOf(list) {
 function parsed(text, delimiter) {
   const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
   // Two ditto marks look like quotes round all that lies between them.
-  const swallows = (cell) => cell.includes('\n') && (cell.includes('\t') || cell[0] === delimiter);
+  const swallows = (cell) =>
+    cell.includes('\n')
+      ? cell.includes('\t') || cell[0] === delimiter
+      : cell[0] === delimiter && cell.at(-1) === delimiter;
   return errors.length || data.some((cells) => cells.some(swallows)) ? null : data;
 }
 

@@ -1,10 +1,12 @@
-// Pasted plans and logs with their right results, from the folder in REFERENCE_DATA.
+// Pasted plans, logs and job lists with their right results, from the folder in REFERENCE_DATA.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseCallout } from '../../domain/dimensions/callout.js';
 import { readPlanRows } from '../../domain/dimensions/planRows.js';
 import { likelyChannels, nameIn } from '../../domain/heat/paste.js';
 import { parseRecorderLog } from '../../domain/heat/recorderLog.js';
+import { readJobRows } from '../../domain/jobs/jobRows.js';
+import { PasteError } from '../../domain/paste/pasteError.js';
 import { readReference } from '../support/referenceData.js';
 
 process.env.TZ = 'UTC';
@@ -57,5 +59,14 @@ for (const each of JSON.parse(readReference('log-pastes.json'))) {
       );
     }
     if (firstTime) assert.equal(log.times[0], Date.parse(firstTime));
+  });
+}
+
+for (const { kind, text, options, jobs, asks } of JSON.parse(readReference('job-pastes.json'))) {
+  test(`jobs: ${kind}`, () => {
+    const read = () =>
+      readJobRows(text, options).map(({ job, problem }) => (problem ? 'problem' : job));
+    if (asks) assert.throws(read, PasteError);
+    else assert.deepEqual(read(), jobs);
   });
 }
