@@ -15,7 +15,7 @@ export const LABEL = {
   codeLeftsMm: [0.5, 64.5],
   // Boxes for text, centred, also in millimetres.
   number: { top: 2.5, width: 92, height: 12 },
-  details: { top: 17.5, width: 28, height: 29, sizes: [2.9, 2.5, 2.2], leading: 1.2 },
+  details: { top: 16, width: 28, height: 31, sizes: [2.9, 2.5, 2.2], leading: 1.2 },
 };
 
 export const LABELS_PER_SHEET = 10;

@@ -120,7 +120,7 @@ export const planWords = {
   copyTitle: 'Copy an earlier plan',
   search: 'Search job number or part',
   noPlans: 'No job with a plan was found',
-  noPlansMessage: 'The newest jobs are listed. Search for an older one.',
+  noPlansMessage: 'Try fewer words, or paste the plan from a spreadsheet.',
   features: (count) => counted(count, 'feature'),
   copyQuestion: (count, number) => `Copy ${counted(count, 'feature')} from ${number}?`,
   copyConfirm: 'Copy',

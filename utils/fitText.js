@@ -1,4 +1,5 @@
 // Fits a label's text to its boxes, the same on screen and on any printer.
+import { labelWords } from '../locales/labels.js';
 
 // Widths in ems that no bold sans-serif on a phone or desk exceeds by much.
 function emsOf(character) {
@@ -31,23 +32,51 @@ function linesOf(text, ems) {
   return lines.map((line) => line.trim()).filter(Boolean);
 }
 
+// As many of the characters as fit.
+function upToWidth(characters, ems) {
+  let used = 0;
+  return characters.filter((character) => (used += widthOf(character)) <= ems);
+}
+
 // The end stays, since it is an order's last figures that tell it from the next.
-const cutTo = (most, lines) =>
-  lines.length > most ? [...lines.slice(0, most - 2), '…', lines.at(-1)] : lines;
+function cutTo(most, lines, ems) {
+  if (lines.length <= most) return lines;
+  const start = most > 1 ? '' : upToWidth([...lines[0]], ems / 3).join('');
+  const rest = [...lines.slice(most - 1).join(' ')].reverse();
+  const end = upToWidth(rest, ems - widthOf(`${start}…`)).reverse();
+  return [...lines.slice(0, most - 1), `${start}…${end.join('').trim()}`];
+}
+
+// Takes a line at a time from whichever text has most, until all fit in `room`.
+function shares(texts, room) {
+  const counts = texts.map((lines) => lines.length);
+  for (let over = counts.reduce((a, b) => a + b) - room; over > 0; over -= 1) {
+    counts[counts.indexOf(Math.max(...counts))] -= 1;
+  }
+  return counts;
+}
 
 /**
- * The lines of a job's `part` and customer `reference`, and the largest of the box's `sizes` that
- * holds them above one more line. What the smallest cannot hold gives way to a line of dots.
+ * The lines of a job's `part` and of its other `details`, and the largest of the box's `sizes` that
+ * holds them above one more line. What the smallest cannot hold gives way to dots.
  */
 export function fitDetails(job, { width, height, sizes, leading }) {
+  const texts = [
+    job.partDescription,
+    job.serialNumber && labelWords.serial(job.serialNumber),
+    job.drawing && labelWords.drawing(job.drawing),
+    job.customer,
+    job.customerRef,
+  ];
   const fits = sizes.map((size) => ({
     size,
     room: Math.floor(height / (size * leading)) - 1,
-    part: linesOf(job.partDescription, width / size),
-    reference: linesOf(job.customerRef ?? '', width / size),
+    lines: texts.map((text) => linesOf(text ?? '', width / size)),
   }));
-  const { size, room, part, reference } =
-    fits.find((fit) => fit.part.length + fit.reference.length <= fit.room) ?? fits.at(-1);
-  const shown = cutTo(room - Math.min(part.length, 4), reference);
-  return { size, part: cutTo(room - shown.length, part), reference: shown };
+  const { size, room, lines } =
+    fits.find((fit) => fit.lines.flat().length <= fit.room) ?? fits.at(-1);
+  const [part, ...details] = shares(lines, room).map((most, n) =>
+    cutTo(most, lines[n], width / size),
+  );
+  return { size, part, details: details.flat() };
 }

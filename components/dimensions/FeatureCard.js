@@ -4,6 +4,8 @@ import { RADIUS } from '../../constants/measures.js';
 import { resultsOfFeature } from '../../domain/dimensions/beforeWelding.js';
 import { currentOfLine, resultsOfLine, tallyOf } from '../../domain/dimensions/sheet.js';
 import { findingLines, measuredSpan } from '../../domain/dimensions/wording.js';
+import { wearOf } from '../../domain/jobs/wear.js';
+import { wearLines } from '../../domain/jobs/wearWording.js';
 import { verdictWords } from '../../locales/dimensions.js';
 import { measuringWords as words } from '../../locales/measuring.js';
 import { Button, Card, Figure, Inline, usePalette } from '../kit/index.js';
@@ -27,7 +29,7 @@ function Tile({ label, text, stressed }) {
   );
 }
 
-/** `sheets` is the line's `sheet`, with the one from `before` welding if there is one. */
+/** `sheets` is the line's `sheet`, with the one from `before` welding or the part's earlier `visits`. */
 export function FeatureCard({ line, sheets, onMeasure }) {
   const tally = tallyOf(resultsOfLine(line), line.spots);
   const found = findingLines(line, sheets).map(({ key, text, perSide }) => ({
@@ -36,6 +38,7 @@ export function FeatureCard({ line, sheets, onMeasure }) {
     label: perSide ? `${verdictWords[key]} ${verdictWords.perSide}` : verdictWords[key],
   }));
   const earlier = sheets.before && resultsOfFeature(sheets.before, line.feature);
+  const current = resultsOfFeature(sheets.sheet, line.feature);
   const figures = [
     !found.some(({ key }) => key === 'least') && {
       key: 'measured',
@@ -44,6 +47,7 @@ export function FeatureCard({ line, sheets, onMeasure }) {
     },
     ...found,
     earlier && { key: 'before', label: verdictWords.before, text: measuredSpan(earlier) },
+    ...wearLines(wearOf(sheets, line.feature, current), current),
   ].filter((figure) => figure?.text);
   const measure = onMeasure && tally.missing > 0 && (
     <Button

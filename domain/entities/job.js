@@ -3,6 +3,7 @@ import { entityNames, fieldWords as label } from '../../locales/fields.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { day, reference, text } from '../fields.js';
 import { jobKeyOf } from '../jobNumber.js';
+import { partKeyOf } from '../jobs/partKey.js';
 import { LIMITS } from '../limits.js';
 import { qrPayloadOf } from '../qrPayload.js';
 import { Refusal } from '../refusal.js';
@@ -36,8 +37,9 @@ export const job = {
       const message = ruleWords.duplicateNumber(record.jobNumber);
       throw new Refusal(422, 'duplicate_job_number', message, { fields: { jobNumber: message } });
     }
-    if (before) return { jobKey };
-    return { jobKey, qrPayload: qrPayloadOf(record.id), status: 'open', currentStage: STAGES[0] };
+    const keys = { jobKey, partKey: partKeyOf(record) };
+    if (before) return keys;
+    return { ...keys, qrPayload: qrPayloadOf(record.id), status: 'open', currentStage: STAGES[0] };
   },
 
   async afterWrite(context, before, after) {

@@ -1,5 +1,6 @@
 // Whose part a job is, and which one. Frozen once released.
 export const ordersStep = {
   name: 'orders',
-  add: { jobs: { customer: 'text', serialNumber: 'text', drawing: 'text' } },
+  add: { jobs: { customer: 'text', serialNumber: 'text', drawing: 'text', partKey: 'text' } },
+  indexes: [['jobs', 'partKey']],
 };

@@ -32,7 +32,7 @@ import { WithSheet } from './WithSheet.js';
 
 const QUESTIONS = { decimalMark: pasteQuestions.decimalMark, minusSign: minusSignQuestion };
 
-function Paste({ job, header, draft }) {
+function Paste({ header, draft, addAll, onAdded, progress }) {
   const [{ text, options, chosen }, change] = useKeptState(draft, {
     text: '',
     options: { unit: 'mm', generalTolerance: null },
@@ -50,17 +50,15 @@ function Paste({ job, header, draft }) {
   );
   const setText = (typed) => change({ text: typed });
   const [busy, setBusy] = useState(false);
-  const { addAll } = usePlanEdits(job.id);
   const good = rows.filter((row) => row.feature);
   const bad = rows.filter((row) => row.problem);
-  const backTo = dimensionPath(job.id, 'plan');
 
   async function add() {
     setBusy(true);
     const features = good.map((row) => row.feature);
     if (!(await addAll(features, draft.key))) return setBusy(false);
     await step.remember({ unit: choices.unit, minusSign });
-    return goBack(backTo);
+    return onAdded();
   }
 
   const withRole = (...roles) => layout?.columns.filter(({ role }) => roles.includes(role)) ?? [];
@@ -82,6 +80,7 @@ function Paste({ job, header, draft }) {
   const unanswered = bad.find(({ needs }) => QUESTIONS[needs]);
   const footer = (
     <>
+      {progress}
       <FieldMessage
         warning={unanswered?.problem ?? (bad.length > 0 && words.badRows(bad.length))}
       />
@@ -94,7 +93,7 @@ function Paste({ job, header, draft }) {
     </>
   );
   return (
-    <Screen {...header} {...{ backTo, footer }}>
+    <Screen {...header} footer={footer}>
       <TextField
         multiline
         label={words.rows}
@@ -154,12 +153,25 @@ function Paste({ job, header, draft }) {
   );
 }
 
-function KeptPaste(props) {
-  const draft = useRecordDraft(`planPaste/${props.job.id}`);
+/** `addAll(features, draftKey)` resolves to whether they were saved. */
+export function PlanPaste({ draftName, ...props }) {
+  const draft = useRecordDraft(draftName);
   if (draft.found === undefined) return <LoadingScreen {...props.header} />;
   return <Paste {...props} draft={draft} />;
 }
 
+function IntoJob({ job, header }) {
+  const backTo = dimensionPath(job.id, 'plan');
+  return (
+    <PlanPaste
+      header={{ ...header, backTo }}
+      draftName={`planPaste/${job.id}`}
+      addAll={usePlanEdits(job.id).addAll}
+      onAdded={() => goBack(backTo)}
+    />
+  );
+}
+
 export const PastePlan = () => (
-  <WithSheet title={words.pasteTitle} writes={planFeature} Body={KeptPaste} />
+  <WithSheet title={words.pasteTitle} writes={planFeature} Body={IntoJob} />
 );

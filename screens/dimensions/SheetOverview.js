@@ -22,6 +22,7 @@ import { entryWords, measuringWords as words, planWords } from '../../locales/me
 import { stageWords } from '../../locales/stage.js';
 import { dimensionReport } from '../../services/print/dimensionReport.js';
 import { shopNow } from '../../utils/shopClock.js';
+import { useLastPlanRow } from '../orders/PartHistory.js';
 import { FooterNote } from '../stage/AddFooter.js';
 import { dimensionPath } from './paths.js';
 
@@ -34,6 +35,7 @@ export const measurePath = (job, sheet, params) =>
 export function SheetOverview({ view: { job, user, refusal, extra } }) {
   const { sheet } = extra;
   const [showAll, setShowAll] = useState(false);
+  const lastPlan = useLastPlanRow(job);
   const planned = sheet.lines.length > 0;
   const measure = (line) =>
     router.navigate(measurePath(job, sheet, { spot: openSpotAfter(line.spots).key }));
@@ -42,6 +44,7 @@ export function SheetOverview({ view: { job, user, refusal, extra } }) {
       <TallyBadges large tally={sheet.tally} />
       {(planned || !entryRefusal(user, planFeature, { job })) && (
         <Group>
+          {lastPlan}
           <Row
             icon="list-outline"
             title={planned ? planWords.title : planWords.make}

@@ -1,14 +1,13 @@
 // Changes to a plan, each with the question that must come before it.
 import { askToConfirm } from '../../components/kit/index.js';
 import { featuresNotIn, planFeature, stagesChangedBy } from '../../domain/entities/planFeature.js';
+import { addingFeatures } from '../../domain/jobs/plans.js';
 import { stagesOf } from '../../domain/rules/progress.js';
 import { useStore } from '../../hooks/useShop.js';
 import { planWords as words } from '../../locales/measuring.js';
 import { stageNames } from '../../locales/workflow.js';
 import { attempt } from '../job/attempt.js';
 import { changeTo } from '../stage/stageActions.js';
-
-const COPIED = Object.keys(planFeature.fields).filter((name) => name !== 'position');
 
 export function usePlanEdits(jobId) {
   const store = useStore();
@@ -30,17 +29,8 @@ export function usePlanEdits(jobId) {
   async function addAll(offered, draftKey) {
     const features = await newAmong(offered);
     if (features.length > 0 && !(await mayChange(null, features[0]))) return false;
-    const payloadOf = (feature) => ({
-      jobId,
-      ...Object.fromEntries(COPIED.map((name) => [name, feature[name]])),
-    });
-    const changes = features.map((feature) => ({
-      entity: planFeature.name,
-      op: 'create',
-      payload: payloadOf(feature),
-    }));
     return attempt(
-      changes,
+      addingFeatures(jobId, features),
       words.added(features.length, offered.length - features.length),
       draftKey,
     );

@@ -15,6 +15,8 @@ import {
   tallyLine,
   verdictOf,
 } from '../../domain/dimensions/wording.js';
+import { finishedBefore, wearOf } from '../../domain/jobs/wear.js';
+import { wearLines } from '../../domain/jobs/wearWording.js';
 import { dimensionLabels, reportWords, verdictWords } from '../../locales/dimensions.js';
 import { measuringWords as words } from '../../locales/measuring.js';
 import { stageWords } from '../../locales/stage.js';
@@ -24,8 +26,18 @@ import { reopensPost } from './questions.js';
 import { QuickEntry } from './QuickEntry.js';
 import { MeasureFooter, measurePath, ReportButton, SheetOverview } from './SheetOverview.js';
 
-const load = (store, { job, stage, entries }) =>
+const sheetsOf = (store, { job, stage, entries }) =>
   readSheets(store, job.id, phaseOfStage(stage.stage), entries);
+
+async function load(store, card) {
+  const sheets = await sheetsOf(store, card);
+  return sheets.before ? sheets : { ...sheets, visits: await finishedBefore(store, card.job) };
+}
+
+const wearFacts = (sheets, result) =>
+  wearLines(wearOf(sheets, result.spot?.feature ?? { name: result.reading.feature }, [result]), [
+    result,
+  ]).map(({ label, text }) => [label, text]);
 
 const titleOf = (result) =>
   [result.spot?.feature.name ?? result.reading.feature, placeOf(result)]
@@ -44,6 +56,8 @@ function describe(entry, { extra }) {
       `${result.requirement.text} · ${limitsLine(result.requirement)}`,
       past,
       earlier && words.before(earlier),
+      // A planned feature has a card for this.
+      ...(result.spot ? [] : wearFacts(extra, result).map((fact) => fact.join(': '))),
     ]
       .filter(Boolean)
       .join('\n'),
@@ -67,6 +81,7 @@ function Details({ entry, view: { job, stage, refusal, extra }, close }) {
       [superseded && verdictWords.superseded, word, past].filter(Boolean).join(', '),
     ],
     [verdictWords.before, alongsideText(extra.before, result)],
+    ...wearFacts(extra, result),
     [dimensionLabels.gauge, entry.gaugeName],
     [dimensionLabels.partTemp, entry.partTempC !== null && `${entry.partTempC} °C`],
   ].filter(([, value]) => value);
@@ -113,7 +128,7 @@ export const dimensionPart = {
   },
 
   async summary(store, card) {
-    const { tally } = (await load(store, card)).sheet;
+    const { tally } = (await sheetsOf(store, card)).sheet;
     const text = tallyLine(tally);
     return text
       ? { text, tone: ['out', ...MARKS].some((key) => tally[key] > 0) ? 'warning' : undefined }
@@ -121,7 +136,7 @@ export const dimensionPart = {
   },
 
   async carryOn(store, card) {
-    const { sheet } = await load(store, card);
+    const { sheet } = await sheetsOf(store, card);
     return sheet.tally.missing > 0 ? measurePath(card.job, sheet) : null;
   },
 };

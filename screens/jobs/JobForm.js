@@ -5,6 +5,7 @@ import { RecordForm } from '../../components/form/RecordForm.js';
 import {
   askToConfirm,
   Button,
+  FieldMessage,
   goBack,
   IconDisc,
   Inline,
@@ -12,15 +13,40 @@ import {
   showToast,
   Type,
 } from '../../components/kit/index.js';
+import { earlierJobs } from '../../domain/jobs/partHistory.js';
+import { partKeyOf } from '../../domain/jobs/partKey.js';
+import { useLive } from '../../hooks/useLive.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { labelWords } from '../../locales/labels.js';
+import { partWords } from '../../locales/orders.js';
+import { showDay } from '../../utils/dates.js';
 import { JobLoader } from '../job/JobLoader.js';
 import { jobPath, labelsPath } from '../job/paths.js';
 import { supervisorsOnly } from '../setup/supervisorsOnly.js';
 import { LabelPreview } from './LabelPreview.js';
 
-const fieldProps = (name) =>
-  name === 'jobNumber' ? { autoCapitalize: 'characters', autoCorrect: false } : undefined;
+export const CODE_INPUT = { autoCapitalize: 'characters', autoCorrect: false };
+
+// What only some shops fill in comes last, so that nobody has to pass it.
+const FIELDS = [
+  ...['jobNumber', 'partDescription', 'material', 'customerRef', 'wpsId', 'dueDate'],
+  ...['customer', 'serialNumber', 'drawing'],
+];
+
+function SeenBefore({ values, record }) {
+  const partKey = partKeyOf(values);
+  const { data: [last] = [], loading } = useLive(
+    (store) => earlierJobs(store, { ...record, partKey }),
+    [partKey],
+  );
+  if (!last || loading) return null;
+  return <FieldMessage hint={partWords.seenBefore(last.jobNumber, showDay(last.createdAt))} />;
+}
+
+const fieldPropsFor = (record) => (name, values) => ({
+  ...(['jobNumber', 'serialNumber', 'drawing'].includes(name) && CODE_INPUT),
+  ...(name === 'serialNumber' && { after: <SeenBefore {...{ values, record }} /> }),
+});
 
 function Created({ job, onAnother }) {
   const lesser = { variant: 'secondary', compact: true, style: { flexGrow: 1 } };
@@ -60,7 +86,8 @@ export const NewJob = supervisorsOnly(function NewJobForm() {
       entity="job"
       title={words.newJob}
       backTo="/jobs"
-      fieldProps={fieldProps}
+      fields={FIELDS}
+      fieldProps={fieldPropsFor()}
       onSaved={setJob}
     />
   );
@@ -82,7 +109,8 @@ export const EditJob = supervisorsOnly(() => (
         record={job}
         title={words.editJob}
         backTo={jobPath(job.id)}
-        fieldProps={fieldProps}
+        fields={FIELDS}
+        fieldProps={fieldPropsFor(job)}
         onSaved={(saved) => afterEdit(saved, job.jobNumber)}
       />
     )}

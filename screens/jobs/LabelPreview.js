@@ -24,7 +24,7 @@ export function LabelPreview({ job }) {
     allowFontScaling: false,
     style: { fontSize: sizeMm * mm, lineHeight: sizeMm * mm * leading },
   });
-  const { size, part, reference } = fitDetails(job, details);
+  const { size, part, details: lines } = fitDetails(job, details);
   const small = ink(size, details.leading);
   const named = { accessible: true, role: 'img', 'aria-label': words.codeOf(job.jobNumber) };
   const square = { top: codeTopMm * mm, padding: QUIET * codeMm * mm };
@@ -49,7 +49,7 @@ export function LabelPreview({ job }) {
         <Type variant="label" {...small}>
           {part.join('\n')}
         </Type>
-        {reference.length > 0 && <Type {...small}>{reference.join('\n')}</Type>}
+        {lines.length > 0 && <Type {...small}>{lines.join('\n')}</Type>}
         {job.dueDate ? <Type {...small}>{words.due(showDay(job.dueDate))}</Type> : null}
       </View>
     </View>

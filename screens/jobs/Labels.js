@@ -12,6 +12,7 @@ import {
 } from '../../components/kit/index.js';
 import { PrintActions } from '../../components/PrintActions.js';
 import { LABELS_PER_SHEET, MOST_LABELS } from '../../constants/label.js';
+import { jobsWithIds } from '../../domain/jobs/selection.js';
 import { useLive } from '../../hooks/useLive.js';
 import { officePaper } from '../../hooks/usePrinting.js';
 import { useSyncMarks } from '../../hooks/useShop.js';
@@ -20,6 +21,7 @@ import { keep, readKept } from '../../services/device/deviceStorage';
 import { jobCards } from '../../services/print/jobCard.js';
 import { labelRoll, labelSheet } from '../../services/print/labels.js';
 import { useQueue } from '../../stores/queueStore.js';
+import { useSelection } from '../../stores/selectionStore.js';
 import { LabelPreview } from './LabelPreview.js';
 
 const LAYOUTS = { label: labelRoll, card: jobCards, sheet: labelSheet };
@@ -29,11 +31,11 @@ const KEPT = 'labels';
 const optionsOf = (names) => Object.entries(names).map(([value, label]) => ({ value, label }));
 
 async function readJobs(store, ids) {
-  const jobs = await store.find('job', { id: ids });
+  const jobs = await jobsWithIds(store, ids);
   const wpsCodes = new Map((await store.find('wps')).map(({ id, code }) => [id, code]));
   return jobs
-    .map((job) => ({ ...job, wpsCode: wpsCodes.get(job.wpsId) }))
-    .sort((a, b) => a.jobNumber.localeCompare(b.jobNumber, undefined, { numeric: true }));
+    .filter(({ jobNumber }) => jobNumber)
+    .map((job) => ({ ...job, wpsCode: wpsCodes.get(job.wpsId) }));
 }
 
 // A shop has one kind of printer, so the last choices stand, apart for one job and for several.
@@ -57,14 +59,25 @@ function usePrintChoices(count) {
   };
 }
 
-function LabelsToPrint({ jobs, missing }) {
-  const { layout, setLayout, paper, setPaper } = usePrintChoices(jobs.length);
+// A phone cannot lay out thousands of pages at once.
+function lotsOf(jobs) {
+  return Array.from({ length: Math.ceil(jobs.length / MOST_LABELS) }, (_, value) => {
+    const lot = jobs.slice(value * MOST_LABELS, (value + 1) * MOST_LABELS);
+    return { value, jobs: lot, label: words.lotOf(lot[0].jobNumber, lot.at(-1).jobNumber) };
+  });
+}
+
+function LabelsToPrint({ all, missing }) {
+  const [lot, setLot] = useState(0);
+  const lots = lotsOf(all);
+  const { jobs } = lots[lot] ?? lots[0];
+  const { layout, setLayout, paper, setPaper } = usePrintChoices(all.length);
   const markOf = useSyncMarks();
   const reachable = useQueue((queue) => queue.reachable);
   const sheets = Math.ceil(jobs.length / LABELS_PER_SHEET);
   return (
     <Screen
-      title={words.title(jobs.length)}
+      title={words.title(all.length)}
       backTo="/jobs"
       footer={<PrintActions build={() => LAYOUTS[layout](jobs, paper)} />}
     >
@@ -72,6 +85,16 @@ function LabelsToPrint({ jobs, missing }) {
       {missing > 0 && <Notice tone="warning" message={words.missing(missing)} />}
       {!reachable && jobs.some(({ id }) => markOf(id) !== 'synced') && (
         <Notice icon="cloud-offline-outline" message={words.unsent} />
+      )}
+      {lots.length > 1 && (
+        <ChoiceField
+          sheet
+          label={words.lot}
+          options={lots}
+          value={lot}
+          onChange={setLot}
+          hint={words.lotHelp(MOST_LABELS)}
+        />
       )}
       <ChoiceField
         label={words.layout}
@@ -99,23 +122,19 @@ function LabelsToPrint({ jobs, missing }) {
   );
 }
 
+/** Of the jobs that the address names, or else of the selected ones. */
 export function Labels() {
-  const ids = [...new Set(String(useLocalSearchParams().ids ?? '').split(','))].filter(Boolean);
-  const tooMany = ids.length > MOST_LABELS;
-  const live = useLive((store) => readJobs(store, tooMany ? [] : ids), ids);
+  const selected = useSelection().ids ?? [];
+  const named = useLocalSearchParams().ids;
+  const ids = [...new Set(named ? String(named).split(',') : selected)].filter(Boolean);
+  const live = useLive((store) => readJobs(store, ids), ids);
   const jobs = live.loading ? undefined : live.data;
-  if (jobs?.length) return <LabelsToPrint jobs={jobs} missing={ids.length - jobs.length} />;
+  if (jobs?.length) return <LabelsToPrint all={jobs} missing={ids.length - jobs.length} />;
   return (
     <Screen title={words.title(1)} backTo="/jobs">
       {live.error && <ErrorState error={live.error} onRetry={live.retry} />}
       {!live.error && !jobs && <LoadingState />}
-      {jobs && (
-        <EmptyState
-          icon="qr-code-outline"
-          title={tooMany ? words.tooMany(MOST_LABELS) : words.none}
-          message={words.noneHelp}
-        />
-      )}
+      {jobs && <EmptyState icon="qr-code-outline" title={words.none} message={words.noneHelp} />}
     </Screen>
   );
 }

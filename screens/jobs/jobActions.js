@@ -1,25 +1,35 @@
 // What the Jobs tab offers to do. Each action is { name, icon, roles, run }, in the order shown.
 import { router } from 'expo-router';
-import { showToast } from '../../components/kit/index.js';
-import { MOST_LABELS } from '../../constants/label.js';
-import { SUPERVISORS } from '../../domain/roles.js';
+import { INSPECTORS, SUPERVISORS } from '../../domain/roles.js';
 import { jobsWords as words } from '../../locales/jobs.js';
-import { labelWords } from '../../locales/labels.js';
-import { labelsPath } from '../job/paths.js';
+import { listWords, selectionWords } from '../../locales/orders.js';
+import { GIVE_PLAN_PATH, PASTE_JOBS_PATH } from '../orders/paths.js';
+import { holdJobs, setDueDate } from '../orders/selectionActions.js';
+
+const opening = (path) => () => router.navigate(path);
 
 /** Ways to add jobs. The first is the main one. */
 export const NEW_JOB_ACTIONS = [
-  { name: words.create, icon: 'add', roles: SUPERVISORS, run: () => router.navigate('/job/new') },
+  { name: words.create, icon: 'add', roles: SUPERVISORS, run: opening('/job/new') },
+  {
+    name: listWords.title,
+    icon: 'clipboard-outline',
+    roles: SUPERVISORS,
+    run: opening(PASTE_JOBS_PATH),
+  },
 ];
-
-function printLabels(jobIds) {
-  if (jobIds.length <= MOST_LABELS) router.navigate(labelsPath(jobIds));
-  else showToast(labelWords.tooMany(MOST_LABELS), { tone: 'warning' });
-}
 
 /** `run(jobIds)` is given the selected jobs, which may be closed, or deleted since. */
 export const SELECTION_ACTIONS = [
-  { name: words.labels, icon: 'qr-code-outline', roles: SUPERVISORS, run: printLabels },
+  {
+    name: selectionWords.plan,
+    icon: 'list-outline',
+    roles: INSPECTORS,
+    run: opening(GIVE_PLAN_PATH),
+  },
+  { name: selectionWords.dueDate, icon: 'calendar-outline', roles: SUPERVISORS, run: setDueDate },
+  { name: selectionWords.hold, icon: 'pause-outline', roles: INSPECTORS, run: holdJobs },
+  { name: words.labels, icon: 'qr-code-outline', roles: SUPERVISORS, run: opening('/labels') },
 ];
 
 export const openTo = ({ role }, actions) => actions.filter(({ roles }) => roles.includes(role));

@@ -81,12 +81,12 @@ const broken = (lines) => lines.map((line) => html`${line}<br />`);
 
 function label(job) {
   const code = jobCode(job);
-  const { size, part, reference } = fitDetails(job, details);
+  const { size, part, details: lines } = fitDetails(job, details);
   return html`<div class="label">
     ${jobNumberIn(number, job)} ${code} ${code}
     <div class="details" style="font-size: ${size}mm">
       <p class="part">${broken(part)}</p>
-      <p>${broken(reference)}</p>
+      <p>${broken(lines)}</p>
       <p>${job.dueDate && words.due(showDay(job.dueDate))}</p>
     </div>
   </div>`;

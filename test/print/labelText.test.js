@@ -10,30 +10,43 @@ const fit = (partDescription, customerRef) => fitDetails({ partDescription, cust
 const bare = (text) => text.replace(/\s/g, '');
 
 test('short details keep the largest type, and a long reference shrinks to stay whole', () => {
-  assert.deepEqual(fit('Valve body', ''), { size: 2.9, part: ['Valve body'], reference: [] });
+  assert.deepEqual(fit('Valve body', ''), { size: 2.9, part: ['Valve body'], details: [] });
   const customerRef = 'Northern Integrated Steelworks PO 4500048210/0030';
-  const { size, reference } = fit(
-    'Continuous caster foot roll, segment 4, drive side',
-    customerRef,
+  const long = fit('Continuous caster foot roll, segment 4, drive side', customerRef);
+  assert.ok(long.size < 2.9);
+  assert.equal(bare(long.details.join('')), bare(customerRef));
+});
+
+test('a usual order’s serial, drawing, customer and reference are all whole', () => {
+  const job = {
+    ...{ partDescription: 'Caster roll, segment 4', serialNumber: 'CR-0417', drawing: 'D-4471 B' },
+    ...{ customer: 'Northern Steelworks', customerRef: 'PO 4500048210' },
+  };
+  assert.equal(
+    fitDetails(job, details).details.join(' '),
+    'S/N CR-0417 Dwg D-4471 B Northern Steelworks PO 4500048210',
   );
-  assert.ok(size < 2.9);
-  assert.equal(bare(reference.join('')), bare(customerRef));
 });
 
 test('any text is whole or shows its cut, keeps its end, and fits the box', () => {
   const unit = fc.constantFrom(...'WWmi0478ae -/ ');
   const text = fc.string({ unit, minLength: 1, maxLength: 200, size: 'max' }).filter(bare);
-  const property = fc.property(text, text, (partDescription, customerRef) => {
-    const { size, part, reference } = fit(partDescription, customerRef);
-    assert.ok((part.length + reference.length + 1) * size * details.leading <= details.height);
-    for (const [lines, whole] of [
-      [part, bare(partDescription)],
-      [reference, bare(customerRef)],
-    ]) {
-      const [start, end] = bare(lines.join('')).split('…');
-      if (end === undefined) assert.equal(start, whole);
-      else assert.ok(start && end && whole.startsWith(start) && whole.endsWith(end));
-    }
+  const fields = ['partDescription', 'serialNumber', 'drawing', 'customer', 'customerRef'];
+  const job = fc.record(Object.fromEntries(fields.map((name) => [name, text])), {
+    requiredKeys: ['partDescription'],
+  });
+  const property = fc.property(job, (given) => {
+    const { size, part, details: rest } = fitDetails(given, details);
+    const lines = [...part, ...rest];
+    assert.ok((lines.length + 1) * size * details.leading <= details.height);
+    const prefixes = { serialNumber: 'S/N', drawing: 'Dwg' };
+    const wholes = fields
+      .filter((name) => given[name])
+      .map((name) => bare((prefixes[name] ?? '') + given[name]));
+    const joined = wholes.join('');
+    const pieces = bare(lines.join('')).split('…');
+    assert.match(joined, new RegExp(`^${pieces.join('.+')}$`));
+    for (const whole of wholes) assert.ok(pieces.some((piece) => piece.includes(whole.slice(-2))));
   });
   fc.assert(property, { seed: 1 });
 });

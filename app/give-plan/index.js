@@ -1,0 +1,1 @@
+export { GivePlan as default } from '../../screens/orders/GivePlan.js';

@@ -1,0 +1,1 @@
+export { GivePastedPlan as default } from '../../screens/orders/GivePlan.js';

@@ -1,0 +1,1 @@
+export { CopyJob as default } from '../../../screens/orders/CopyJob.js';

@@ -1,0 +1,1 @@
+export { PasteJobs as default } from '../screens/orders/PasteJobs.js';
