@@ -116,7 +116,9 @@ function OpenForm({
     const was = following.current;
     following.current = pick(formValues(entity, values), namesIn(values));
     for (const name of differing(following.current, was)) {
-      if (form.getValues(name) === was[name]) form.setValue(name, following.current[name]);
+      const isDrafted = restored && name in draft.found.typed;
+      if (!isDrafted && form.getValues(name) === was[name])
+        form.setValue(name, following.current[name]);
     }
   });
 
