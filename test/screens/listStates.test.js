@@ -29,10 +29,14 @@ const screenAround = (node) =>
   node.props.testID === 'keyboard-room' ? node : screenAround(node.parent);
 const shows = (text) => screen.queryAllByText(text).length > 0;
 
+// A read that a failed test left held would stall every test after it.
+let fail;
+afterEach(() => fail?.());
+
 /** Holds each query or request with the words of `part`, until `fail` makes them all fail. */
 function holdReads(part) {
-  let fail;
   const held = new Promise((_, reject) => (fail = () => reject(new Error('disk I/O error'))));
+  held.catch(() => {});
   const hold = jest.fn(() => held);
   phone.gate = (asked) => `${asked} `.includes(`${part} `) && hold();
   return {
@@ -116,7 +120,7 @@ test.each(LISTS)(
   async (_, arrange, read, least) => {
     const reads = await openHeld(arrange, read);
     // On iOS every tab is mounted, and one that is out of sight may be loading too.
-    const loading = (await screen.findAllByLabelText('Loading')).map(screenAround);
+    const loading = await waitFor(() => screen.getAllByLabelText('Loading').map(screenAround));
     expect(shows(least)).toBe(false);
 
     await reads.fail();

@@ -1,7 +1,8 @@
 // Profile: stuck and refused changes, signing out, and settings.
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { save } from '../../stores/saving.js';
+import { save, saveAll } from '../../stores/saving.js';
 import { useSession } from '../../stores/sessionStore.js';
+import { heatShop } from '../support/heatShop.js';
 import {
   openApp,
   phone,
@@ -178,4 +179,26 @@ test('someone whose access ends is shown no job at the next contact', async () =
   await screen.findByText('Ask your supervisor for access');
   expect(screen.queryAllByText('J-1001')).toHaveLength(0);
   await waitFor(async () => expect(await store.count('job')).toBe(0));
+});
+
+test('a refused cycle is corrected in its own unit, and its job and readings follow it', async () => {
+  const heat = heatShop(['J-1001']);
+  await (await shop.as('supervisor2')).send(heat.changes);
+  await sync();
+  await shop.set({ conflict: true });
+  const [start, ...rest] = [...heat.start(), ...heat.rounds().slice(0, 2)];
+  await saveAll([{ ...start, payload: { ...start.payload, unit: 'F' } }, ...rest]);
+  await screen.findByText('Needs review (4)');
+  await screen.findByText('1130 °F');
+  await shop.set({ conflict: false });
+
+  await tap('Edit');
+  await screen.findByDisplayValue('1130');
+  await typeInto('Set temperature', '1148');
+  await tap('Save');
+  await noCards();
+  const { heatTreatments } = await onServer({ id: heat.jobIds[0] });
+  expect(heatTreatments).toMatchObject([{ setTempC: 620, verdict: 'running' }]);
+  const { heatBatches } = await (await shop.as('inspector')).get(`/heat-loads/${heat.loadId}`);
+  expect(heatBatches).toHaveLength(2);
 });
