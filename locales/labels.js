@@ -31,8 +31,6 @@ export const labelWords = {
   lot: 'Jobs to print',
   lotOf: (first, last) => (first === last ? first : `${first} to ${last}`),
   lotHelp: (most) => `${most} are printed at a time.`,
-  serial: (number) => `S/N ${number}`,
-  drawing: (number) => `Dwg ${number}`,
   due: (day) => `Due ${day}`,
   cardColumns: ['Stage', 'Name', 'Date', 'Remarks'],
   scanEither: 'Scan either code with Welding Job Tracker to open this job.',

@@ -71,6 +71,7 @@ export const selectionWords = {
   planTitle: 'Give a plan',
   pastePlan: 'Paste a plan',
   pastePlanHelp: 'From a spreadsheet',
+  fromJob: 'Or copy a job’s plan',
   lastPlans: 'Each part’s last plan',
   lastPlansHelp: (n) => `${count(n, 'part')} had one on an earlier job`,
   planQuestion: (n, from) => `Give ${jobs(n)} ${from ? `the plan of ${from}` : 'their last plan'}?`,

@@ -1,5 +1,5 @@
 // Fits a label's text to its boxes, the same on screen and on any printer.
-import { labelWords } from '../locales/labels.js';
+import { jobsWords } from '../locales/jobs.js';
 
 // Widths in ems that no bold sans-serif on a phone or desk exceeds by much.
 function emsOf(character) {
@@ -63,8 +63,8 @@ function shares(texts, room) {
 export function fitDetails(job, { width, height, sizes, leading }) {
   const texts = [
     job.partDescription,
-    job.serialNumber && labelWords.serial(job.serialNumber),
-    job.drawing && labelWords.drawing(job.drawing),
+    job.serialNumber && jobsWords.serial(job.serialNumber),
+    job.drawing && jobsWords.drawing(job.drawing),
     job.customer,
     job.customerRef,
   ];

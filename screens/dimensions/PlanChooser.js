@@ -33,6 +33,9 @@ async function plannedJobs(store, search, like, exceptId) {
   );
   const jobs = (await Promise.all(lists)).flat().filter(({ id }) => id !== exceptId);
   const plans = await plansOf(store, jobs);
+  const isSame = (job, name) => Number(Boolean(like[name]) && job[name] === like[name]);
+  const likeness = (job) => 2 * isSame(job, 'drawing') + isSame(job, 'partDescription');
+  if (!isSearch) jobs.sort((a, b) => likeness(b) - likeness(a));
   const listed = new Map();
   for (const job of jobs) {
     const plan = plans.get(job.id);

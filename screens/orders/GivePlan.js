@@ -1,4 +1,5 @@
 // Gives the selected jobs a plan: another job's, each part's last, or one that is pasted.
+import { View } from 'react-native';
 import { Redirect, router } from 'expo-router';
 import {
   EmptyState,
@@ -8,8 +9,10 @@ import {
   LoadingScreen,
   Row,
   Screen,
+  SectionTitle,
   showToast,
 } from '../../components/kit/index.js';
+import { GAP } from '../../constants/measures.js';
 import { planFeature } from '../../domain/entities/planFeature.js';
 import { lastPlans } from '../../domain/jobs/partHistory.js';
 import { givingPlans, jobsWithIds } from '../../domain/jobs/selection.js';
@@ -63,22 +66,25 @@ function Choose({ ids, header }) {
     if (share === null && (await give(planFor, { confirm }))) goBack('/jobs');
   }
   const otherWays = data && (
-    <Group>
-      {data.last.size > 0 && (
+    <View style={{ gap: GAP }}>
+      <Group>
+        {data.last.size > 0 && (
+          <Row
+            icon="time-outline"
+            title={words.lastPlans}
+            detail={words.lastPlansHelp(data.last.size)}
+            onPress={() => giveAndLeave(({ id }) => data.last.get(id)?.plan)}
+          />
+        )}
         <Row
-          icon="time-outline"
-          title={words.lastPlans}
-          detail={words.lastPlansHelp(data.last.size)}
-          onPress={() => giveAndLeave(({ id }) => data.last.get(id)?.plan)}
+          icon="clipboard-outline"
+          title={words.pastePlan}
+          detail={words.pastePlanHelp}
+          onPress={() => router.push(`${GIVE_PLAN_PATH}/paste`)}
         />
-      )}
-      <Row
-        icon="clipboard-outline"
-        title={words.pastePlan}
-        detail={words.pastePlanHelp}
-        onPress={() => router.push(`${GIVE_PLAN_PATH}/paste`)}
-      />
-    </Group>
+      </Group>
+      <SectionTitle>{words.fromJob}</SectionTitle>
+    </View>
   );
   return (
     <Screen {...header} scroll={false} footer={share > 0 && <SaveProgress share={share} />}>

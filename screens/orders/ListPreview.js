@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, Group, Notice, Row, SectionTitle, ToggleRow } from '../../components/kit/index.js';
 import { showValue } from '../../components/form/showValue.js';
 import { job as jobCard } from '../../domain/entities/job.js';
-import { labelWords } from '../../locales/labels.js';
+import { jobsWords } from '../../locales/jobs.js';
 import { listWords as words } from '../../locales/orders.js';
 import { showDay } from '../../utils/dates.js';
 
@@ -33,8 +33,8 @@ function detailsOf({ values }, wpsCodes) {
   const { partDescription, material, customer, customerRef, serialNumber, drawing } = values;
   return [
     ...[partDescription, material, customer, customerRef],
-    serialNumber && labelWords.serial(serialNumber),
-    drawing && labelWords.drawing(drawing),
+    serialNumber && jobsWords.serial(serialNumber),
+    drawing && jobsWords.drawing(drawing),
     wpsCodes[values.wpsId],
   ]
     .filter(Boolean)

@@ -24,7 +24,7 @@ test('a usual order’s serial, drawing, customer and reference are all whole', 
   };
   assert.equal(
     fitDetails(job, details).details.join(' '),
-    'S/N CR-0417 Dwg D-4471 B Northern Steelworks PO 4500048210',
+    'S/N CR-0417 Drg D-4471 B Northern Steelworks PO 4500048210',
   );
 });
 
@@ -39,7 +39,7 @@ test('any text is whole or shows its cut, keeps its end, and fits the box', () =
     const { size, part, details: rest } = fitDetails(given, details);
     const lines = [...part, ...rest];
     assert.ok((lines.length + 1) * size * details.leading <= details.height);
-    const prefixes = { serialNumber: 'S/N', drawing: 'Dwg' };
+    const prefixes = { serialNumber: 'S/N', drawing: 'Drg' };
     const wholes = fields
       .filter((name) => given[name])
       .map((name) => bare((prefixes[name] ?? '') + given[name]));
