@@ -10,6 +10,7 @@ import { requireRole, requireSession } from './accounts/guards.js';
 import { openMail } from './accounts/mail.js';
 import { profileRoutes } from './accounts/profileRoutes.js';
 import { userRoutes } from './accounts/userRoutes.js';
+import { exportRoutes } from './export/routes.js';
 import { answerError, answerNoSuchRoute } from './http/errors.js';
 import { setCommonHeaders } from './http/headers.js';
 import { describeApi } from './http/openApi.js';
@@ -47,6 +48,7 @@ async function signedInRoutes(app) {
   app.register(deviceRoutes);
   app.register(phoneRoutes);
   app.register(stateRoutes);
+  app.register(exportRoutes);
   app.register(shopRoutes);
 }
 

@@ -11,6 +11,7 @@ import { restore } from './backups/restore.js';
 import { snapshot } from './backups/snapshot.js';
 import { moveToPostgres } from './database/moveToPostgres.js';
 import { withDatabase } from './database/open.js';
+import { exportToFile } from './export/toFile.js';
 import { serve } from './serve.js';
 import { SetupError } from './SetupError.js';
 
@@ -33,10 +34,12 @@ function needSqlite({ databaseUrl }, advice) {
   if (databaseUrl) throw new SetupError(`This shop is in PostgreSQL. ${advice}`);
 }
 
-function inShop(settings, work) {
+function withShop(settings, work) {
   if (!settings.databaseUrl) needFile(settings);
-  return withDatabase(settings, (db) => inTurn(db, work));
+  return withDatabase(settings, work);
 }
+
+const inShop = (settings, work) => withShop(settings, (db) => inTurn(db, work));
 
 async function backUp(settings, place) {
   needSqlite(settings, 'Back it up with pg_dump.');
@@ -76,6 +79,10 @@ async function printCode(settings, givenEmail) {
   return accountWords.consoleCode(email, code);
 }
 
+async function exportTo(settings, place, options) {
+  return `Exported to ${await withShop(settings, (db) => exportToFile(db, place, options))}`;
+}
+
 async function move(settings) {
   if (!settings.databaseUrl)
     throw new SetupError('Set DATABASE_URL to an empty PostgreSQL database.');
@@ -89,7 +96,10 @@ async function resync(settings) {
   return AFTER_RESTORE;
 }
 
-/** `takes` names the arguments, as the help shows them. Those in brackets may be left out. */
+/**
+ * `takes` names the arguments, as the help shows them. Those in brackets may be left out. A command
+ * with `options` gets their values after its arguments.
+ */
 export const COMMANDS = {
   start: { takes: [], does: 'Run the server (the default)', run: serve },
   backup: { takes: ['[file or folder]'], does: 'Back up now, running or not', run: backUp },
@@ -97,6 +107,17 @@ export const COMMANDS = {
     takes: ['<file>'],
     does: 'Go back to a backup; stop the server first',
     run: restoreFrom,
+  },
+  export: {
+    takes: ['<file or folder>'],
+    options: {
+      from: ['<day>', 'The first day, such as 2027-01-31'],
+      to: ['<day>', 'The last day'],
+      zone: ['<name>', 'The time zone of days and times (this PC’s)'],
+      site: ['<name>', 'Which site, if there are several'],
+    },
+    does: 'Write the records as a workbook, running or not',
+    run: exportTo,
   },
   'add-site': {
     takes: ['<name>', '<e-mail>'],

@@ -10,15 +10,27 @@ import { SetupError } from './SetupError.js';
 const OPTIONS = {
   help: { type: 'boolean', short: 'h' },
   version: { type: 'boolean', short: 'v' },
+  ...Object.fromEntries(
+    Object.values(COMMANDS)
+      .flatMap(({ options = {} }) => Object.keys(options))
+      .map((option) => [option, { type: 'string' }]),
+  ),
 };
 
 const usageOf = (name) => [name, ...COMMANDS[name].takes].join(' ');
 
+const helpOn = (name) =>
+  [
+    [usageOf(name), COMMANDS[name].does],
+    ...Object.entries(COMMANDS[name].options ?? {}).map(([option, [takes, does]]) => [
+      `  --${option} ${takes}`,
+      does,
+    ]),
+  ].map(([usage, does]) => `  ${usage.padEnd(27)}${does}`);
+
 const help = () => `Usage: welding-job-tracker [command]
 
-${Object.keys(COMMANDS)
-  .map((name) => `  ${usageOf(name).padEnd(27)}${COMMANDS[name].does}`)
-  .join('\n')}
+${Object.keys(COMMANDS).flatMap(helpOn).join('\n')}
   --help, --version
 
 Settings come from the environment, or from ${settingsFile()}
@@ -44,16 +56,19 @@ async function main() {
   const [name = 'start', ...given] = positionals;
   if (values.help || name === 'help') return help();
   if (values.version) return VERSION;
-  const [option] = Object.keys(values);
-  if (option) throw new SetupError(`There is no option "${option}". See --help.`);
   if (!Object.hasOwn(COMMANDS, name))
     throw new SetupError(`There is no command "${name}". See --help.`);
-  const { takes, run } = COMMANDS[name];
+  const { takes, options, run } = COMMANDS[name];
+  for (const [option, value] of Object.entries(values)) {
+    if (!Object.hasOwn(options ?? {}, option))
+      throw new SetupError(`There is no option "${option}". See --help.`);
+    if (value === true) throw new SetupError(`--${option} needs a value. See --help.`);
+  }
   const needed = takes.filter((argument) => argument.startsWith('<'));
   if (given.length < needed.length || given.length > takes.length) {
     throw new SetupError(`Usage: welding-job-tracker ${usageOf(name)}`);
   }
-  return run(loadSettings(), ...given);
+  return run(loadSettings(), ...given, ...(options ? [values] : []));
 }
 
 // Errors from the system or a database carry a code, and a stack would only bury their message.

@@ -112,8 +112,8 @@ export function batchText({ readings, chart, unit = 'C', valueCount }, showTime)
   return `${span}: ${names.join(', ')}`;
 }
 
-const outsideText = ({ count, from, to }) =>
-  words.outside(words.readingsBetween(count, dayAndClockOf(from), dayAndClockOf(to)));
+const outsideText = ({ count, from, to }, showTime) =>
+  words.outside(words.readingsBetween(count, showTime(from), showTime(to)));
 
 function peakOf({ outcome, procedure, unit }, name) {
   const left = outcome.leftOutPeaks?.find((each) => each.name === name);
@@ -121,19 +121,19 @@ function peakOf({ outcome, procedure, unit }, name) {
 }
 
 /** What a reader should know beside the findings: an abort, a closed job, whatever was left out. */
-export const remarksOn = ({ entry, load, batches = [] }) =>
+export const remarksOn = ({ entry, load, batches = [] }, showTime = dayAndClockOf) =>
   [
     load?.abortReason && words.aborted(load.abortReason),
     entry.verdict === 'unfinished' && words.unfinished,
     load &&
       entry.lateReason &&
-      words.joinedLate(dayAndClockOf(Date.parse(entry.createdAt)), entry.lateReason),
+      words.joinedLate(showTime(Date.parse(entry.createdAt)), entry.lateReason),
     load?.outcome.chartNumber && words.fromChart(load.outcome.chartNumber),
     ...(load?.leftOut ?? []).map(({ name, reason }) =>
       words.leftOut(name, reason, peakOf(load, name)),
     ),
-    load?.outcome.outside && outsideText(load.outcome.outside),
+    load?.outcome.outside && outsideText(load.outcome.outside, showTime),
     ...inTimeOrder(batches)
       .filter(({ struckReason }) => !struckReason)
-      .map((batch) => cutLines(batch).join('\n')),
+      .map((batch) => cutLines(batch, showTime).join('\n')),
   ].filter(Boolean);

@@ -47,11 +47,11 @@ export function isCutHot({ cut, readings, unit }, procedure) {
 }
 
 /** A line for each end that was cut off, and one for the reason. */
-export function cutLines({ cut, unit }) {
+export function cutLines({ cut, unit }, showTime = dayAndClockOf) {
   const lines = SIDES.filter((side) => cut?.[side]).map((side) => {
     const { count, from, to, peak, channel, at } = cut[side];
-    const span = words.readingsBetween(count, dayAndClockOf(from), dayAndClockOf(to));
-    return words.cut[side](span, words.highest(`${peak} °${unit}`, channel, dayAndClockOf(at)));
+    const span = words.readingsBetween(count, showTime(from), showTime(to));
+    return words.cut[side](span, words.highest(`${peak} °${unit}`, channel, showTime(at)));
   });
   return cut?.reason ? [...lines, words.cutReason(cut.reason)] : lines;
 }

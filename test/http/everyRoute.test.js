@@ -15,7 +15,7 @@ const LEAST = [
     'nobody',
   ],
   [/ \/(me|me\/device|passkeys.*)$/, 'no role'],
-  [/ \/(users|devices|account-events|server)/, 'supervisor'],
+  [/ \/(users|devices|account-events|server|export)/, 'supervisor'],
   [/^GET |^POST \/(changes|jobs\/:id\/(status|dimensions|weld-lines|wps-readings))$/, 'operator'],
   [/\/ready$/, 'operator'],
   [/ \/setup\/| \/jobs(\/:id)?$|dispatch-checklists/, 'supervisor'],
