@@ -9,6 +9,10 @@ const DAY_ZERO = Date.UTC(1899, 11, 30);
 const FONT = { fontName: 'Calibri', size: 11 };
 const DATE_FORMATS = { day: 'yyyy-mm-dd', instant: 'yyyy-mm-dd hh:mm:ss' };
 
+// Some readers cut a day's fraction short, and would make 02:30 into 02:29:59.999.
+const NUDGE_MS = 0.002;
+const serialOf = (time) => (time - DAY_ZERO + (time % DAY ? NUDGE_MS : 0)) / DAY;
+
 export const columnLetters = (n) =>
   (n < 26 ? '' : columnLetters(Math.floor(n / 26) - 1)) + String.fromCharCode(65 + (n % 26));
 
@@ -57,8 +61,7 @@ export function cellWriter(styleSheet) {
       const { type, letters } = columns[n];
       const place = letters + line;
       if (typeof value === 'string') xml += textCell(place, fitted(value));
-      else if (DATE_FORMATS[type])
-        xml += numberCell(place, (value - DAY_ZERO) / DAY, DATE_FORMATS[type]);
+      else if (DATE_FORMATS[type]) xml += numberCell(place, serialOf(value), DATE_FORMATS[type]);
       else if (typeof value === 'number') xml += numberCell(place, value);
       else xml += numberCell(place, value.value, `0.${'0'.repeat(value.decimals)}`);
     });
