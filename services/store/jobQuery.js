@@ -19,10 +19,11 @@ export const CONDITIONS = {
   running: () => [`id IN (SELECT jobId FROM heatTreatments WHERE verdict = 'running')`],
 };
 
+// A word holds only letters and digits, so it needs no escaping.
 export const searchTests = (search = '') =>
   wordsOf(search).map((spellings) => [
-    `(${spellings.map(() => 'instr(searchText, ?)').join(' OR ')})`,
-    ...spellings,
+    `(${spellings.map(() => 'searchText GLOB ?').join(' OR ')})`,
+    ...spellings.map((spelling) => `*${spelling}*`),
   ]);
 
 export const allOf = (tests, joint = 'AND') => [
