@@ -1,14 +1,21 @@
-// The Print and Share buttons for a printout. `build(paper)` makes it, as in usePrinting.
+// The Print and Share buttons for a printout. `build()` makes it, as in usePrinting.
 import { StyleSheet } from 'react-native';
 import { usePrinting } from '../hooks/usePrinting.js';
+import { labelWords } from '../locales/labels.js';
 import { printWords as words } from '../locales/print.js';
-import { Button, Inline, Notice } from './kit/index.js';
+import { Button, ChoiceField, Inline, Notice } from './kit/index.js';
 
-export function PrintActions({ build, disabled }) {
+const PAPERS = Object.entries(labelWords.papers).map(([value, label]) => ({ value, label }));
+
+export const PaperChoice = (props) => (
+  <ChoiceField label={labelWords.paper} options={PAPERS} {...props} />
+);
+
+export function PrintActions({ build }) {
   const { print, share, busy, error } = usePrinting(build);
   const stateOf = (name) => ({
     busy: busy === name,
-    disabled: disabled || (busy !== null && busy !== name),
+    disabled: busy !== null && busy !== name,
     style: styles.button,
   });
   return (

@@ -55,6 +55,14 @@ export function judgeReading(values, ranges) {
   return { heatInputKjMm, outOfRange };
 }
 
+/** A reading is in range only if something in it had a limit. */
+export const isJudged = (entry) =>
+  WPS_PARAMETERS.some(
+    ({ name, reading }) =>
+      typeof entry[reading] === 'number' &&
+      Object.values(rangeOf(entry.ranges, name)).some((limit) => limit !== null),
+  );
+
 // Two decimals, or as many more as it takes to stay on its own side of each limit.
 function showHeatInput({ heatInputKjMm: value, ranges }, decimals = 2) {
   const range = rangeOf(ranges, HEAT_INPUT.name);

@@ -2,12 +2,23 @@
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { printWords } from '../locales/print.js';
+import { keep, readKept } from '../services/device/deviceStorage';
 import { officePaperIn } from '../services/print/page.js';
 import { canSharePdf, sendToPrinter, sharePdf } from '../services/print/printer';
 
-export const officePaper = () => officePaperIn(getLocales()[0].regionCode);
+const KEPT = 'labels';
 
-/** `build(paper)` returns a printout, or a promise of one. `paper` is the region's office paper. */
+/** A shop has one kind of printer, so the last choices stand. `paper` starts as the region's. */
+export function usePrintChoices(defaults) {
+  const [kept, setKept] = useState(() => readKept(KEPT));
+  function choose(name, value) {
+    setKept({ ...kept, [name]: value });
+    keep(KEPT, { ...kept, [name]: value });
+  }
+  return [{ ...defaults, paper: officePaperIn(getLocales()[0].regionCode), ...kept }, choose];
+}
+
+/** `build()` returns a printout, or a promise of one. */
 export function usePrinting(build) {
   const [busy, setBusy] = useState(null);
   const [error, setError] = useState(null);
@@ -16,7 +27,7 @@ export function usePrinting(build) {
     setBusy(name);
     setError(null);
     try {
-      await send(await build(officePaper()));
+      await send(await build());
     } catch (failure) {
       setError(printWords.failed(failure.message));
     } finally {

@@ -103,21 +103,10 @@ export const verdictWords = {
 };
 
 export const reportWords = {
-  title: (stage) => `${stage} dimension report`,
-  result: 'Result',
-  approval: 'Approval',
-  approved: (who, when) => `Approved by ${who}, ${when}`,
-  notApproved: (state) => `Not approved (${state.toLowerCase()})`,
-  unsent: 'Some of this is only on the phone that printed it, and has not reached the server.',
-  printed: (who, when) => `Printed by ${who}, ${when}`,
-  nothing: 'Nothing is recorded',
   feature: 'Feature',
   limits: 'Limits',
   measured: 'Measured',
   deviation: 'Deviation',
   verdict: 'Verdict',
-  taken: 'Who and when',
-  due: (day) => `due ${day}`,
-  edited: (who, when) => `Edited by ${who}, ${when}`,
   findings: 'Form and build-up',
 };

@@ -2,8 +2,8 @@
 import { counted } from './counted.js';
 
 export const recordWords = {
-  title: 'Heat treatment record',
-  fileTitle: (jobNumber) => `Heat treatment record ${jobNumber}`,
+  cycle: (number, cycles, name) => (cycles > 1 ? `Cycle ${number} of ${cycles}, ${name}` : name),
+  outcome: (cycle, verdict) => `${cycle}: ${verdict.toLowerCase()}`,
   figures: 'Required against actual',
   columns: { check: 'Check', required: 'Required', actual: 'Actual', result: 'Result' },
   checks: {
@@ -58,6 +58,8 @@ export const recordWords = {
   leftOut: (name, reason, peak) =>
     `${name} left out: ${reason}${peak ? ` (its highest reading was ${peak})` : ''}`,
   struck: (name, reason) => `Struck out by ${name}: ${reason}`,
+  struckOut: (count, reasons) =>
+    `${counted(count, 'set')} of readings struck out: ${reasons.join('; ')}`,
   cut: {
     before: (span, highest) => `Cut off the log’s start: ${span}. ${highest}`,
     after: (span, highest) => `Cut off the log’s end: ${span}. ${highest}`,
@@ -75,10 +77,7 @@ export const recordWords = {
   total: 'Time at temperature',
   totalOver: (cycles) => `Across ${counted(cycles, 'stress relief or PWHT cycle')} of this job`,
   totalStated: (duration) => `${duration} of it stated without readings`,
-  approval: 'Approval',
-  approved: (name, when) => `Stage approved by ${name} on ${when}`,
-  notApproved: 'The heat treatment stage has not been approved.',
-  zone: (offset, when) => `Printed ${when}. Times are local, at UTC${offset} when the cycle began.`,
+  readingsAway: 'This cycle’s readings had not reached the device, so its curve is not shown.',
   method: 'Method',
   methodText: (p) =>
     [

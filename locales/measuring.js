@@ -47,14 +47,12 @@ export const measuringWords = {
   measure: 'Measure',
   remeasure: 'Measure again',
   before: (readings) => `Before welding: ${readings}`,
-  report: 'Dimension report',
   features: 'Features',
   allFeatures: (count) => `Show all ${count} features`,
   measureFeature: (name) => `Measure ${name}`,
   empty: 'Nothing measured yet',
   emptyMessage:
     'Log one size with a quick entry, or work through a plan that an inspector has made.',
-  reportHelp: 'The report is made on this device, with or without a connection.',
 };
 
 export const entryWords = {

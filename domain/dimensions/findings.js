@@ -6,9 +6,10 @@ import { calloutFor, currentOfLine } from './sheet.js';
 
 const formOfResults = (results) => formOf(results.map((result) => result.reading));
 
+const isToBeWelded = (feature) => feature.finishCallout || typeof feature.allowanceMm === 'number';
+
 function buildUpNeeded(feature, worn) {
-  const welded = feature.finishCallout || typeof feature.allowanceMm === 'number';
-  if (!welded || !worn) return null;
+  if (!isToBeWelded(feature) || !worn) return null;
   const finish = finishSize(requirementOf(calloutFor(feature, 'post')));
   return buildUp(feature.kind, worn, finish, feature.allowanceMm);
 }
@@ -20,7 +21,9 @@ function weldLeft(feature, sheet, before) {
     return (worn && metalAdded(feature.kind, worn, result.reading.measuredMm)) ?? [];
   });
   added.sort((a, b) => a.cmp(b));
-  return added.length > 0 ? [added[0], added.at(-1)] : null;
+  // A journal that was only skimmed has no weld, not one of less than nothing.
+  const welded = added.length > 0 && (isToBeWelded(feature) || added.at(-1).gt(0));
+  return welded ? [added[0], added.at(-1)] : null;
 }
 
 // `before` is the pre-machining sheet, given with a post-machining one.

@@ -1,27 +1,14 @@
-// What a machining stage shows around its readings: tally, plan, features, report and main action.
+// What a machining stage shows around its readings: tally, plan, features and main action.
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { router } from 'expo-router';
 import { FeatureCard } from '../../components/dimensions/FeatureCard.js';
 import { TallyBadges } from '../../components/dimensions/Verdict.js';
-import {
-  Button,
-  Group,
-  IconButton,
-  Inline,
-  openSheet,
-  Row,
-  SectionTitle,
-} from '../../components/kit/index.js';
-import { PrintActions } from '../../components/PrintActions.js';
+import { Button, Group, Inline, Row, SectionTitle } from '../../components/kit/index.js';
 import { openSpotAfter } from '../../domain/dimensions/sheet.js';
 import { planFeature } from '../../domain/entities/planFeature.js';
 import { entryRefusal } from '../../domain/rules/guards.js';
-import { useStore } from '../../hooks/useShop.js';
 import { entryWords, measuringWords as words, planWords } from '../../locales/measuring.js';
-import { stageWords } from '../../locales/stage.js';
-import { dimensionReport } from '../../services/print/dimensionReport.js';
-import { shopNow } from '../../utils/shopClock.js';
 import { useLastPlanRow } from '../orders/PartHistory.js';
 import { FooterNote } from '../stage/AddFooter.js';
 import { dimensionPath } from './paths.js';
@@ -93,26 +80,6 @@ export function MeasureFooter({ view: { job, refusal, extra }, add }) {
       />
     </Inline>
   );
-}
-
-export function ReportButton({ view: { job, stage, user, entries, extra, nameOf } }) {
-  const store = useStore();
-  async function build(paper) {
-    const marks = await store.marks();
-    const unsent = [stage, ...entries].some(({ id }) => marks.has(id));
-    return dimensionReport(
-      { job, stage, ...extra, nameOf, printedBy: user.name, now: shopNow(), unsent },
-      paper,
-    );
-  }
-  const open = () =>
-    openSheet({
-      title: words.report,
-      message: words.reportHelp,
-      cancelLabel: stageWords.close,
-      render: () => <PrintActions build={build} />,
-    });
-  return <IconButton icon="print-outline" label={words.report} onPress={open} />;
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,7 @@ import { currentShift } from '../../stores/sessionStore.js';
 import { entryPath } from '../job/paths.js';
 import { reopensPost } from './questions.js';
 import { QuickEntry } from './QuickEntry.js';
-import { MeasureFooter, measurePath, ReportButton, SheetOverview } from './SheetOverview.js';
+import { MeasureFooter, measurePath, SheetOverview } from './SheetOverview.js';
 
 const sheetsOf = (store, { job, stage, entries }) =>
   readSheets(store, job.id, phaseOfStage(stage.stage), entries);
@@ -119,7 +119,6 @@ export const dimensionPart = {
   Form: QuickEntry,
   Above: SheetOverview,
   Footer: MeasureFooter,
-  Actions: ReportButton,
   empty: { icon: 'resize-outline', title: words.empty, message: words.emptyMessage },
 
   async deletion(entry) {

@@ -9,13 +9,13 @@ import {
   Notice,
   Screen,
 } from '../../components/kit/index.js';
-import { PrintActions } from '../../components/PrintActions.js';
+import { openDossiers } from '../../components/DossierSheet.js';
 import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
 import { drawingOf } from '../../domain/heat/outcome.js';
 import { choiceWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
+import { dossierWords } from '../../locales/print.js';
 import { stageNames } from '../../locales/workflow.js';
-import { heatRecord } from '../../services/print/heatRecord.js';
 import { refreshLoad } from '../../stores/fetching.js';
 import { stagePath } from '../job/paths.js';
 import { Curve } from './Curve.js';
@@ -48,7 +48,9 @@ function Trace({ load, batches }) {
 
 function Footer({ cycle }) {
   if (cycle.entry.verdict !== 'running' || cycle.refusal) {
-    return <PrintActions build={(paper) => heatRecord(cycle, paper)} disabled={!cycle.complete} />;
+    const print = () =>
+      openDossiers([cycle.job.id], { stage: HEAT_STAGE, entryId: cycle.entry.id });
+    return <Button title={dossierWords.cycle} icon="print-outline" onPress={print} />;
   }
   if (!cycle.load) return <Button title={words.finish} onPress={() => editCycle(cycle)} />;
   return (

@@ -2,6 +2,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { router, useIsFocused } from 'expo-router';
+import { openDossiers } from '../../components/DossierSheet.js';
 import {
   askToConfirm,
   Button,
@@ -26,6 +27,7 @@ import { useJobVisit } from '../../hooks/useRecentJobs.js';
 import { usePeople, useStore, useUser } from '../../hooks/useShop.js';
 import { inspectionWords } from '../../locales/inspection.js';
 import { detailWords, logWords } from '../../locales/jobDetail.js';
+import { dossierWords } from '../../locales/print.js';
 import { Checklist, readTemplates } from '../stage/plain/Checklist.js';
 import { MoveButton } from '../stage/plain/dispatch.js';
 import { partOf } from '../stage/registry.js';
@@ -159,13 +161,24 @@ const JobDetail = memo(function JobDetail(props) {
       onPress={() => router.navigate(`${jobPath(job.id)}/edit`)}
     />
   );
-  const footer = dispatch ? (
+  // Once the part has gone, its paperwork is all that is left to do.
+  const dossier = { icon: 'document-text-outline', onPress: () => openDossiers([job.id]) };
+  const gone = job.status === 'dispatched';
+  const actions = !gone && (
+    <>
+      <IconButton {...dossier} label={dossierWords.title} />
+      {edit}
+    </>
+  );
+  const footer = gone ? (
+    <Button {...dossier} title={dossierWords.title} />
+  ) : dispatch ? (
     <MoveButton job={job} move={planMove({ job, stages, ...dispatch }, 'dispatched')} />
   ) : (
     step && <CarryOn {...{ job, stages, step }} />
   );
   return (
-    <Frame title={detailWords.title} actions={edit} footer={footer}>
+    <Frame title={detailWords.title} actions={actions} footer={footer}>
       <JobSummary {...{ job, wpsCode }} />
       {dispatch && (
         <Checklist

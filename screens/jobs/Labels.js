@@ -10,14 +10,13 @@ import {
   Screen,
   Type,
 } from '../../components/kit/index.js';
-import { PrintActions } from '../../components/PrintActions.js';
+import { PaperChoice, PrintActions } from '../../components/PrintActions.js';
 import { LABELS_PER_SHEET, MOST_LABELS } from '../../constants/label.js';
 import { jobsWithIds } from '../../domain/jobs/selection.js';
 import { useLive } from '../../hooks/useLive.js';
-import { officePaper } from '../../hooks/usePrinting.js';
-import { useSyncMarks } from '../../hooks/useShop.js';
+import { usePrintChoices } from '../../hooks/usePrinting.js';
+import { useStore, useSyncMarks } from '../../hooks/useShop.js';
 import { labelWords as words } from '../../locales/labels.js';
-import { keep, readKept } from '../../services/device/deviceStorage';
 import { jobCards } from '../../services/print/jobCard.js';
 import { labelRoll, labelSheet } from '../../services/print/labels.js';
 import { useQueue } from '../../stores/queueStore.js';
@@ -26,38 +25,11 @@ import { LabelPreview } from './LabelPreview.js';
 
 const LAYOUTS = { label: labelRoll, card: jobCards, sheet: labelSheet };
 const MOST_PREVIEWS = 3;
-const KEPT = 'labels';
 
 const optionsOf = (names) => Object.entries(names).map(([value, label]) => ({ value, label }));
 
-async function readJobs(store, ids) {
-  const jobs = await jobsWithIds(store, ids);
-  const wpsCodes = new Map((await store.find('wps')).map(({ id, code }) => [id, code]));
-  return jobs
-    .filter(({ jobNumber }) => jobNumber)
-    .map((job) => ({ ...job, wpsCode: wpsCodes.get(job.wpsId) }));
-}
-
-// A shop has one kind of printer, so the last choices stand, apart for one job and for several.
-function usePrintChoices(count) {
-  const [kept, setKept] = useState(() => ({
-    one: 'label',
-    several: 'sheet',
-    paper: officePaper(),
-    ...readKept(KEPT),
-  }));
-  const setter = (name) => (value) => {
-    setKept({ ...kept, [name]: value });
-    keep(KEPT, { ...kept, [name]: value });
-  };
-  const which = count === 1 ? 'one' : 'several';
-  return {
-    layout: kept[which],
-    setLayout: setter(which),
-    paper: kept.paper,
-    setPaper: setter('paper'),
-  };
-}
+const readJobs = async (store, ids) =>
+  (await jobsWithIds(store, ids)).filter(({ jobNumber }) => jobNumber);
 
 // A phone cannot lay out thousands of pages at once.
 function lotsOf(jobs) {
@@ -71,7 +43,10 @@ function LabelsToPrint({ all, missing }) {
   const [lot, setLot] = useState(0);
   const lots = lotsOf(all);
   const { jobs } = lots[lot] ?? lots[0];
-  const { layout, setLayout, paper, setPaper } = usePrintChoices(all.length);
+  const store = useStore();
+  // One job and several each remember a layout of their own.
+  const which = all.length === 1 ? 'one' : 'several';
+  const [{ [which]: layout, paper }, choose] = usePrintChoices({ one: 'label', several: 'sheet' });
   const markOf = useSyncMarks();
   const reachable = useQueue((queue) => queue.reachable);
   const sheets = Math.ceil(jobs.length / LABELS_PER_SHEET);
@@ -79,7 +54,7 @@ function LabelsToPrint({ all, missing }) {
     <Screen
       title={words.title(all.length)}
       backTo="/jobs"
-      footer={<PrintActions build={() => LAYOUTS[layout](jobs, paper)} />}
+      footer={<PrintActions build={() => LAYOUTS[layout](jobs, paper, store)} />}
     >
       {jobs.length === 1 && <LabelPreview job={jobs[0]} />}
       {missing > 0 && <Notice tone="warning" message={words.missing(missing)} />}
@@ -100,16 +75,11 @@ function LabelsToPrint({ all, missing }) {
         label={words.layout}
         options={optionsOf(words.layouts)}
         value={layout}
-        onChange={setLayout}
+        onChange={(value) => choose(which, value)}
         hint={words.layoutHelp[layout](jobs.length, sheets)}
       />
       {layout !== 'label' && (
-        <ChoiceField
-          label={words.paper}
-          options={optionsOf(words.papers)}
-          value={paper}
-          onChange={setPaper}
-        />
+        <PaperChoice value={paper} onChange={(value) => choose('paper', value)} />
       )}
       {jobs.length > 1 &&
         jobs.slice(0, MOST_PREVIEWS).map((job) => <LabelPreview key={job.id} job={job} />)}

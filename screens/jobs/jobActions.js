@@ -1,8 +1,10 @@
 // What the Jobs tab offers to do. Each action is { name, icon, roles, run }, in the order shown.
 import { router } from 'expo-router';
+import { openDossiers } from '../../components/DossierSheet.js';
 import { INSPECTORS, SUPERVISORS } from '../../domain/roles.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { listWords, selectionWords } from '../../locales/orders.js';
+import { dossierWords } from '../../locales/print.js';
 import { GIVE_PLAN_PATH, PASTE_JOBS_PATH } from '../orders/paths.js';
 import { holdJobs, setDueDate } from '../orders/selectionActions.js';
 
@@ -30,6 +32,7 @@ export const SELECTION_ACTIONS = [
   { name: selectionWords.dueDate, icon: 'calendar-outline', roles: SUPERVISORS, run: setDueDate },
   { name: selectionWords.hold, icon: 'pause-outline', roles: INSPECTORS, run: holdJobs },
   { name: words.labels, icon: 'qr-code-outline', roles: SUPERVISORS, run: opening('/labels') },
+  { name: dossierWords.title, icon: 'document-text-outline', roles: INSPECTORS, run: openDossiers },
 ];
 
 export const openTo = ({ role }, actions) => actions.filter(({ roles }) => roles.includes(role));

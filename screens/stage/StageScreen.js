@@ -1,9 +1,11 @@
 // The one screen that every stage uses. What differs between stages comes from the registry.
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from 'expo-router';
-import { EmptyState, Screen, SectionTitle } from '../../components/kit/index.js';
+import { openDossiers } from '../../components/DossierSheet.js';
+import { EmptyState, IconButton, Screen, SectionTitle } from '../../components/kit/index.js';
 import { GAP } from '../../constants/measures.js';
 import { useSyncMarks } from '../../hooks/useShop.js';
+import { dossierWords } from '../../locales/print.js';
 import { stageWords } from '../../locales/stage.js';
 import { stageNames } from '../../locales/workflow.js';
 import { jobPath } from '../job/paths.js';
@@ -16,7 +18,7 @@ function Stage({ part, view }) {
   const { job, stage } = view;
   const markOf = useSyncMarks({ paused: !useIsFocused() });
   const entries = part.rows(view);
-  const { Above, Actions, Footer = AddFooter } = part;
+  const { Above, Footer = AddFooter } = part;
   const header = (
     <View style={styles.header}>
       <StageStanding view={view} mark={markOf(stage.id)} />
@@ -36,7 +38,13 @@ function Stage({ part, view }) {
       title={stageNames[stage.stage]}
       subtitle={`${job.jobNumber} · ${job.partDescription}`}
       backTo={jobPath(job.id)}
-      actions={Actions && <Actions view={view} />}
+      actions={
+        <IconButton
+          icon="print-outline"
+          label={dossierWords.stage}
+          onPress={() => openDossiers([job.id], { stage: stage.stage })}
+        />
+      }
       footer={<Footer {...{ view, part }} add={() => part.add(view)} />}
       scroll={false}
     >

@@ -5,7 +5,7 @@
 // load(store, card)         `view.extra`, read live with the entries; card is { job, stage, entries }
 // rows(view)                the entries to list
 // describe(entry, view)     { title, value, tone, detail, badges, struck }; RowExtra draws below them
-// Above, Footer, Actions    over the list, in place of the Add button, and in the header
+// Above, Footer             over the list, and in place of the Add button
 // addLabel, empty           words of the Add button and of the empty list
 // add, edit, open           what the button, Edit and a tap on a row do; mayEdit can hide Edit
 // Form, Details             the entry form, and the body of the sheet that a tap opens

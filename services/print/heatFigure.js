@@ -59,7 +59,8 @@ export function heatFigure(drawn, height) {
     ]),
   ];
   return html`<svg
-    viewBox="0 0 ${WIDTH} ${height}"
+    width="${WIDTH}"
+    height="${height}"
     font-size="11"
     role="img"
     aria-label="${words.curve}"
@@ -68,16 +69,22 @@ export function heatFigure(drawn, height) {
   </svg>`;
 }
 
+/** `{ mark, name }` for each line and shade of the figure. */
 export function heatKey({ log: { channels }, judged }) {
-  const item = (sample, name) => html`<span><svg viewBox="0 0 26 10">${sample}</svg>${name}</span>`;
+  const item = (sample, name) => ({
+    mark: html`<svg width="26" height="12">${sample}</svg>`,
+    name,
+  });
   const patch = (fill, opacity) =>
-    html`<rect width="26" height="10" fill="${fill}" opacity="${opacity}" />`;
-  return html`<p class="key">
-    ${channels.map(({ name }, index) => item(html`<path d="M0 5h26" ${stroke(index)} stroke-width="2" />`, name))}
-    ${item(patch(success.fill, 0.18), words.key.band)}
-    ${item(patch(success.fill, 0.6), words.key.soak)}
-    ${item(html`<path d="M0 5h26" stroke="${muted}" stroke-dasharray="1 4" />`, words.key.control)}
-    ${item(patch(danger.fill, 0.2), words.key.fault)}
-    ${judged.outsideSpans?.length > 0 && item(patch(muted, 0.2), words.key.outside)}
-  </p>`;
+    html`<rect y="1" width="26" height="10" fill="${fill}" opacity="${opacity}" />`;
+  return [
+    ...channels.map(({ name }, index) =>
+      item(html`<path d="M0 6h26" ${stroke(index)} stroke-width="2" />`, name),
+    ),
+    item(patch(success.fill, 0.18), words.key.band),
+    item(patch(success.fill, 0.6), words.key.soak),
+    item(html`<path d="M0 6h26" stroke="${muted}" stroke-dasharray="1 4" />`, words.key.control),
+    judged.deviations.length > 0 && item(patch(danger.fill, 0.2), words.key.fault),
+    judged.outsideSpans?.length > 0 && item(patch(muted, 0.2), words.key.outside),
+  ].filter(Boolean);
 }

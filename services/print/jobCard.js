@@ -1,121 +1,90 @@
 // The full-page job card that travels with the part, with its code in opposite corners.
+import { readNames } from '../../domain/jobNames.js';
+import { stagesOf } from '../../domain/rules/progress.js';
 import { STAGES } from '../../domain/stages.js';
+import { sectionWords } from '../../locales/dossier.js';
 import { fieldWords } from '../../locales/fields.js';
 import { labelWords as words } from '../../locales/labels.js';
-import { stageNames } from '../../locales/workflow.js';
+import { stageStateNames, statusNames } from '../../locales/workflow.js';
 import { showDay } from '../../utils/dates.js';
-import { css, html } from './html.js';
+import { css } from './html.js';
 import { jobCode, jobNumberIn } from './jobCode.js';
-import { printout } from './page.js';
+import { approvalOf, detailsOf, stageTitle } from './jobFacts.js';
+import { drawPages, frameOf, HEIGHT, pagedPrintout, paginate } from './layout/pages.js';
+import { facts, gap, heightOf, row, stack, table, WIDTH } from './layout/rows.js';
+import { styled } from './layout/type.js';
 
-const NUMBER_BOX = { width: 128, height: 24 };
+// 44 mm.
+const CODE = 166;
+const NUMBER_BOX_MM = { width: 128, height: 24 };
+// Room to write in, for the name, the date and remarks.
+const BLANKS = [0, 130, 70, 220];
+const TABLE_HEAD = 24;
 
-// The height suits Letter, the shorter paper. The stage rows give way to long details.
 const STYLE = css`
-  .card {
-    display: flex;
-    flex-direction: column;
-    gap: 4mm;
-    height: 250mm;
-  }
-  .card + .card {
-    break-before: page;
-  }
-  header,
-  footer {
-    display: flex;
-    align-items: center;
-    justify-content: space-between;
-    gap: 4mm;
-  }
-  header > div {
-    flex: 1;
-  }
   .code {
-    flex: none;
-    width: 44mm;
-    height: 44mm;
+    width: ${CODE}px;
+    height: ${CODE}px;
   }
-  .kind {
-    font-weight: bold;
-    letter-spacing: 0.4mm;
-    text-transform: uppercase;
+  .row.line > div + div {
+    border-left: 1px solid #bbb;
   }
   .number {
+    display: flex;
+    align-items: center;
+    height: ${CODE}px;
     font-weight: bold;
     line-height: 1.1;
     word-break: break-all;
   }
-  table {
-    table-layout: fixed;
-  }
-  th:first-child {
-    width: 50mm;
-  }
-  td,
-  th {
-    padding-block: 1mm;
-    vertical-align: middle;
-  }
-  .details {
-    font-size: 9.5pt;
-    line-height: 1.2;
-  }
-  .details th {
-    width: 36mm;
-  }
-  .stages {
-    flex: 1;
-  }
 `;
 
-function card(job) {
-  const code = jobCode(job);
-  const details = [
-    [fieldWords.partDescription, job.partDescription],
-    [fieldWords.material, job.material],
-    [fieldWords.customerRef, job.customerRef],
-    [fieldWords.wps, job.wpsCode],
-    [fieldWords.dueDate, job.dueDate && showDay(job.dueDate)],
-  ];
-  const detailRow = ([name, value]) =>
-    html`<tr>
-      <th>${name}</th>
-      <td>${value}</td>
-    </tr>`;
-  const stageRow = (stage, index) =>
-    html`<tr>
-      <td>${index + 1}. ${stageNames[stage]}</td>
-      ${words.cardColumns.slice(1).map(() => html`<td></td>`)}
-    </tr>`;
-  return html`<div class="card">
-    <header>
-      ${code}
-      <div>
-        <div class="kind">${words.layouts.card}</div>
-        ${jobNumberIn(NUMBER_BOX, job)}
-      </div>
-    </header>
-    <table class="details">
-      ${details.map(detailRow)}
-    </table>
-    <table class="stages">
-      <thead>
-        <tr>
-          ${words.cardColumns.map((name) => html`<th>${name}</th>`)}
-        </tr>
-      </thead>
-      ${STAGES.map(stageRow)}
-    </table>
-    <footer>${words.scanEither} ${code}</footer>
-  </div>`;
+function corners(job) {
+  const code = { mark: jobCode(job), width: CODE + 10 };
+  const beside = WIDTH - code.width;
+  const number = { mark: jobNumberIn(NUMBER_BOX_MM, job), width: beside };
+  return [
+    [code, number],
+    [{ text: words.scanEither, width: beside }, code],
+  ].map((cells) => row('text', cells, { least: CODE + 4 }));
 }
 
-/** Each job may carry `wpsCode`, the name of its WPS. */
-export const jobCards = (jobs, paper) =>
-  printout({
-    title: words.fileTitle(words.layouts.card, jobs),
-    paper,
-    style: STYLE,
-    body: jobs.map(card),
-  });
+// A stage that is still to do is left blank, to be signed by hand. On a dispatched job only rework can be.
+function stageCells(stage, { job, names }) {
+  const { state, approvedBy, approvedAt } = stage;
+  const decided = ['done', 'rejected'].includes(state);
+  return [
+    styled.strong(stageTitle(stage.stage)),
+    names.title('person', approvedBy),
+    approvedAt && showDay(approvedAt),
+    decided
+      ? approvalOf(stage) || stageStateNames[state]
+      : job.status === 'dispatched' && sectionWords.noRework,
+  ];
+}
+
+function cardOf({ job, stages, names }) {
+  const marks = job.status === 'cancelled' ? [statusNames.cancelled] : [];
+  const frame = { jobNumber: job.jobNumber, title: words.layouts.card, shop: names.shop, marks };
+  const [top, bottom] = corners(job);
+  const due = [fieldWords.dueDate, styled.strong(job.dueDate && showDay(job.dueDate))];
+  const details = [...facts([...detailsOf(job, names), due], 2), gap];
+  // The stage rows take what the details leave.
+  const left = HEIGHT - heightOf([frameOf(frame), top, bottom, ...details]) - TABLE_HEAD;
+  const signed = table(
+    words.cardColumns.map((name, at) => ({ name, least: BLANKS[at] })),
+    STAGES.map((name) => stageCells(stages[name], { job, names })),
+    { least: Math.floor(left / STAGES.length) },
+  );
+  return drawPages(frame, paginate(frame, stack(top, details, signed, bottom)));
+}
+
+export async function jobCards(jobs, paper, reader) {
+  const pages = [];
+  for (const job of jobs) {
+    const [stages, names] = [await stagesOf(reader, job.id), await readNames(reader, job)];
+    pages.push(cardOf({ job, stages, names }));
+  }
+  const title = words.fileTitle(words.layouts.card, jobs);
+  return pagedPrintout({ title, pages, paper, style: STYLE });
+}

@@ -30,41 +30,11 @@ const BASE = css`
     overflow-wrap: break-word;
     -webkit-text-size-adjust: none;
   }
-  h1 {
-    margin: 0 0 2mm;
-    font-size: 18pt;
-  }
-  h2 {
-    margin: 6mm 0 2mm;
-    font-size: 12pt;
-    break-after: avoid;
-  }
-  table {
-    width: 100%;
-    border-collapse: collapse;
-    font-variant-numeric: tabular-nums;
-  }
-  th,
-  td {
-    padding: 1.4mm 2mm;
-    border: 0.2mm solid #777;
-    text-align: left;
-    vertical-align: top;
-  }
-  th {
-    background: #eee;
-    font-size: 8.5pt;
-  }
-  tr {
-    break-inside: avoid;
-  }
 `;
 
 /** A whole document, ready for `sendToPrinter` or `sharePdf`. `title` also names the PDF. */
-export function printout({ title, paper = 'a4', landscape = false, marginMm = 14, style, body }) {
-  const size = PAPERS[paper];
-  const widthMm = landscape ? size.heightMm : size.widthMm;
-  const heightMm = landscape ? size.widthMm : size.heightMm;
+export function printout({ title, paper = 'a4', marginMm, style, body }) {
+  const { widthMm, heightMm } = PAPERS[paper];
   // WebKit scales a page to fit its body, so a stated width keeps millimetres true on iOS.
   const sheet = css`
     @page {

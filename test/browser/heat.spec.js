@@ -137,12 +137,13 @@ test('a pasted log draws its curve, and the record prints offline with text kept
   await phone.shots('heat-passed');
 
   await phone.setOnline(false);
-  await phone.getByRole('button', { name: /^Print/ }).click();
+  await phone.press('Print record');
+  await phone.press('Print or save as PDF');
   const paper = await phone.printed();
   paper.shots('heat-record');
   expect(paper.html).not.toMatch(/<(b|i|script)>/);
   for (const words of [
-    'PASSED',
+    'Passed',
     'J-<i>1',
     markup,
     '120 min at 595–650 °C',
@@ -189,7 +190,8 @@ test('a failed record numbers its deviations on the curve', async ({ shop, openP
   await expect(phone.control('Raise rework')).toHaveCount(0);
   await phone.press('Soak', 'radio');
   await phone.shots('heat-deviations');
-  await phone.getByRole('button', { name: /^Print/ }).click();
+  await phone.press('Print record');
+  await phone.press('Print or save as PDF');
   const paper = await phone.printed();
   paper.shots('heat-record-failed');
   expect(paper.text).toMatch(/2\. Too hot: TC2 read 662 °C/);

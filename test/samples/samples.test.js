@@ -11,6 +11,7 @@ import { siteReader } from '../../server/records/siteReader.js';
 import { VERSION } from '../../server/release.js';
 import { openDevice } from '../support/device.js';
 import { openNodeSqlite } from '../support/nodeSqlite.js';
+import { printFrom } from '../support/printShop.js';
 import { scratchFolder } from '../support/serverProcess.js';
 import { openStandIn } from '../support/standIn.js';
 
@@ -68,5 +69,18 @@ for (const release of releases) {
     for (const [entity, id] of Object.entries(unsentIds))
       assert.ok(await reader.get(entity, id), entity);
     assert.equal((await reader.get('deposition', synced.deposition.id)).thicknessMm, 3.4);
+  });
+
+  test(`${release}: every job prints, before the first sync and after it`, async (t) => {
+    const { phone, synced } = await openSamples(t, release);
+    await phone.signIn('supervisor');
+    const jobIds = (await phone.store.find('job')).map(({ id }) => id);
+    for (const online of [false, true]) {
+      phone.online = online;
+      const { dossiers, text } = await printFrom(phone, jobIds);
+      assert.equal(dossiers.length, jobIds.length);
+      assert.ok(text.includes(synced.deposition.point));
+      assert.doesNotMatch(text, /undefined|null|NaN|object/);
+    }
   });
 }

@@ -143,7 +143,7 @@ describe('measuring by a plan', () => {
       supersedesId: first.id,
       gaugeOverdue: true,
     });
-    await tap('Dimension report');
+    await tap('Print this stage');
     await tap('Print');
     await waitFor(() => expect(phone.printed).toHaveLength(1));
     for (const words of ['1.2560 in', '1.2550 in', 'Gauge overdue', '&lt;b&gt;Neck']) {

@@ -106,6 +106,7 @@ test('a failed cycle offers rework, and leaving a thermocouple out shows on the 
   await typeInto('Reason', 'Came <b>off</b>');
   await tap('Leave TC2 out');
   await screen.findByRole('heading', { name: 'Passed' });
+  await tap('Print record');
   await tap('Print');
   await waitFor(() => expect(phone.printed).toHaveLength(1));
   expect(phone.printed[0].html).toContain('TC2 left out: Came &lt;b&gt;off&lt;/b&gt;');

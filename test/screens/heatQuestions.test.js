@@ -97,6 +97,7 @@ test('a job that is added after the end gives its reason, for history and the re
   await screen.findByText('J-2002 added to the load');
   const [{ id }] = (await get(`/jobs/${late.id}`)).heatTreatments;
   await goTo(`/job/${late.id}/heat/${id}`);
+  await tap('Print record');
   await tap('Print');
   await waitFor(() => expect(phone.printed).toHaveLength(1));
   expect(phone.printed[0].html).toMatch(/added to the load late, on .*: Card was &lt;lost&gt;/);

@@ -8,10 +8,10 @@ import { cyclesOfJob, readCycle } from '../../domain/heat/cycleBook.js';
 import { HOUR } from '../../domain/heat/units.js';
 import { migrate } from '../../server/database/migrate.js';
 import { openSqlite } from '../../server/database/sqlite.js';
-import { heatRecord } from '../../services/print/heatRecord.js';
 import { GOOD, logOf } from '../support/cycles.js';
 import { openDevice } from '../support/device.js';
 import { heatShop, isoAt } from '../support/heatShop.js';
+import { printFrom } from '../support/printShop.js';
 import { firstRelease, needsHistory } from '../support/releases.js';
 import { openStandIn } from '../support/standIn.js';
 
@@ -59,11 +59,10 @@ test('only a closed job keeps a pass that these rules would not give', needsHist
   const [closed, active] = [await cycleOf(shop.jobIds[0]), await cycleOf(shop.jobIds[1])];
   assert.deepEqual([closed.entry.verdict, active.entry.verdict], ['pass', 'unverified']);
   assert.ok(comparisonOf(closed.load).every(({ state }) => state === 'met'));
-  const paperOf = (cycle) =>
-    heatRecord({ ...cycle, stage: {}, total: { cycles: 0 }, nameOf: () => 'Inspector' }, 'a4').html;
-  assert.match(paperOf(closed), /Passed[^]*revision 1[^]*Every requirement/);
-  assert.doesNotMatch(paperOf(closed), /outside the cycle/i);
-  assert.match(paperOf(active), /Dated outside the cycle[^]*Outside the cycle/);
+  const paperOf = async ({ job }) => (await printFrom(phone, [job.id])).text;
+  assert.match(await paperOf(closed), /Passed[^]*revision 1[^]*Every requirement/);
+  assert.doesNotMatch(await paperOf(closed), /outside the cycle/i);
+  assert.match(await paperOf(active), /Dated outside the cycle[^]*Outside the cycle/);
 });
 
 test('a night queued on a 0.1.0 phone arrives whole', needsHistory, async (t) => {

@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Inline, Type, usePalette } from '../../../components/kit/index.js';
 import { RADIUS } from '../../../constants/measures.js';
-import { rangeOf, showReading, WPS_PARAMETERS } from '../../../domain/wpsRanges.js';
+import { isJudged, showReading, WPS_PARAMETERS } from '../../../domain/wpsRanges.js';
 import { fieldWords } from '../../../locales/fields.js';
 import { weldWords, wpsWords } from '../../../locales/plainStages.js';
 import { countingSummary } from '../basicPart.js';
@@ -14,12 +14,9 @@ const UNJUDGED = { label: wpsWords.notJudged, icon: 'help-circle' };
 
 const readIn = (entry) => WPS_PARAMETERS.filter(({ reading }) => entry[reading] !== null);
 
-// A reading is in range only if something in it had a limit.
 function verdictOf(entry) {
   if (entry.outOfRange.length > 0) return OUT;
-  const limited = ({ name }) =>
-    Object.values(rangeOf(entry.ranges, name)).some((limit) => limit !== null);
-  return readIn(entry).some(limited) ? IN : UNJUDGED;
+  return isJudged(entry) ? IN : UNJUDGED;
 }
 
 function Reading({ entry, parameter }) {

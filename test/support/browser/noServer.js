@@ -48,6 +48,14 @@ export async function workWithNoServer({ shop, job, phone: first, restart, origi
   expect(text).toContain(job.jobNumber);
   expect(text).not.toContain('Print or save');
 
+  // The dossier's code is loaded only now.
+  await phone.goto(`${origin}/app/job/${job.id}`);
+  await phone.press('Dossier');
+  await phone.press('Print or save as PDF');
+  const dossier = await phone.printed();
+  expect(dossier.pages).toBe(2);
+  expect(dossier.text).toMatch(/J-1001 +Page 2 of 2[^]*Unsent changes[^]*80\.04 mm/);
+
   await phone.goto(`${origin}/app`);
   await phone.tab('Profile');
   await shown(phone, '1 change saved on this device only');

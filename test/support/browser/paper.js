@@ -3,6 +3,9 @@ import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+const WORD_BOX = /<word xMin="([\d.]+)" yMin="([\d.]+)" xMax="([\d.]+)" [^>]*>([^<]*)/g;
+const MARGIN_POINTS = 30;
+
 function poppler(tool, args, input) {
   try {
     return execFileSync(tool, args, { input, maxBuffer: 2 ** 26 });
@@ -32,6 +35,22 @@ export function paperOf(pdf) {
     picture,
     sizeMm: points.map((length) => Math.round((length * 25.4) / 72)),
     text: String(poppler('pdftotext', ['-layout', '-', '-'], pdf)),
+
+    /** The words that run into their neighbour on a line, or into the margin. */
+    strays() {
+      const boxes = String(poppler('pdftotext', ['-bbox', '-', '-'], pdf));
+      const words = [...boxes.matchAll(WORD_BOX)].map(([, left, top, right, word]) => ({
+        left: +left,
+        top: +top,
+        right: +right,
+        word,
+      }));
+      const runsInto = (one, next) =>
+        next?.top === one.top && next.left > one.left && next.left < one.right - 1;
+      return words
+        .filter((one, at) => one.right > points[0] - MARGIN_POINTS || runsInto(one, words[at + 1]))
+        .map(({ word }) => word);
+    },
 
     /** With SHOTS set to a folder, saves each page there. */
     shots(name) {

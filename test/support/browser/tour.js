@@ -107,7 +107,7 @@ export const TOURS = {
       ['slip', '/job/J-1001/dimensions/measure', 'Barrel', '9', 'Save and next'],
       ['gauge', '/job/J-1001/dimensions/measure', 'Barrel', 'Gauge and temperature'],
       ['goTo', '/job/J-1001/dimensions/measure', 'Barrel', /Barrel/],
-      ['report', '/job/J-1002/stage/pre_machining', 'Ovality', 'Dimension report'],
+      ['report', '/job/J-1002/stage/pre_machining', 'Ovality', 'Print this stage'],
       ['entry', '/job/J-1008/stage/welding_line', 'Deposited', /^Layer 2/],
       ['delete', '/job/J-1008/stage/welding_line', 'Deposited', /^Layer 2/, 'Delete'],
       ['menu', '/job/J-1007/heat/cycle', 'Counted soak', 'More actions'],
