@@ -69,6 +69,7 @@ export const TOURS = {
       ['chart', '/job/J-1007/heat/cycle/chart', 'Save'],
       ['times', '/job/J-1007/heat/cycle/times', 'Save'],
       ['jobs', '/job/J-1007/heat/cycle/jobs', 'Done'],
+      ['refused', '/refused-cycle', 'no longer waiting for review'],
     ],
   },
   stages: {
@@ -108,6 +109,7 @@ export const TOURS = {
       ['gauge', '/job/J-1001/dimensions/measure', 'Barrel', 'Gauge and temperature'],
       ['goTo', '/job/J-1001/dimensions/measure', 'Barrel', /Barrel/],
       ['report', '/job/J-1002/stage/pre_machining', 'Ovality', 'Print this stage'],
+      ['dossier', '/job/J-1012', 'read-only', 'Dossier', 'Print or save as PDF'],
       ['entry', '/job/J-1008/stage/welding_line', 'Deposited', /^Layer 2/],
       ['delete', '/job/J-1008/stage/welding_line', 'Deposited', /^Layer 2/, 'Delete'],
       ['menu', '/job/J-1007/heat/cycle', 'Counted soak', 'More actions'],
