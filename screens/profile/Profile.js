@@ -25,7 +25,7 @@ import { profileWords as words } from '../../locales/profile.js';
 import { sharingWords } from '../../locales/sharing.js';
 import { roleNames } from '../../locales/workflow.js';
 import { useQueue } from '../../stores/queueStore.js';
-import { signOut, useSession } from '../../stores/sessionStore.js';
+import { takeOffDevice, useSession } from '../../stores/sessionStore.js';
 import { OfflineGroup } from '../homeScreen/OfflineGroup.js';
 import { SharingGroup } from '../sharing/SharingGroup.js';
 import { Passkeys } from './Passkeys.js';
@@ -36,7 +36,11 @@ import { RefusedChanges, WaitingChanges } from './UnsentChanges.js';
 const APPEARANCES = Object.entries(words.appearances).map(([value, label]) => ({ value, label }));
 
 async function leave() {
-  const { queued, review } = useQueue.getState();
+  const { shift, user } = useSession.getState();
+  // Just after a start, the count on screen may not have been read yet.
+  const { queued, review } = await shift.store
+    .countUnsent(user.id)
+    .catch(() => useQueue.getState());
   const warning = {
     title: words.signOutTitle(queued + review),
     message: words.signOutHelp,
@@ -44,7 +48,7 @@ async function leave() {
     danger: true,
   };
   if (queued + review > 0 && !(await askToConfirm(warning))) return;
-  await signOut();
+  await takeOffDevice(user.id);
 }
 
 export function Profile() {

@@ -8,7 +8,16 @@ import { useQueue } from '../../stores/queueStore.js';
 import { save } from '../../stores/saving.js';
 import { useSession } from '../../stores/sessionStore.js';
 import { heatShop } from '../support/heatShop.js';
-import { openApp, phone, restartApp, shop, sync, tap, typeInto } from '../support/screens/app.js';
+import {
+  closeApp,
+  openApp,
+  phone,
+  restartApp,
+  shop,
+  sync,
+  tap,
+  typeInto,
+} from '../support/screens/app.js';
 import { see, seeGone } from '../support/screens/jobCard.js';
 
 jest.mock('../../services/device/passkeyDevice', () => ({ worksWith: () => true }));
@@ -109,6 +118,8 @@ beforeEach(() => openApp('supervisor'));
 async function openHeld(arrange, read) {
   const route = await arrange();
   await sync();
+  // A late read by the app that is open would pass for the next one's.
+  await closeApp();
   const reads = holdReads(read);
   await restartApp({ at: route });
   await reads.begun();
