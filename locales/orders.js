@@ -11,6 +11,7 @@ export const listWords = {
   rows: 'Rows',
   help: 'Copy the rows with their headings. Each needs a job number and a part, and may have material, customer, reference, serial number, drawing, WPS and due date.',
   fromClipboard: 'Paste from the clipboard',
+  pasted: 'A long list is pasted',
   clear: 'Clear the list',
   notAllHere:
     'Some jobs have not reached this phone yet. The server will refuse a row whose number is taken.',
@@ -45,8 +46,20 @@ export const listWords = {
   saving: 'Saving',
 };
 
+export const secondCardWords = {
+  title: (n) => `${jobs(n)} have numbers that are in use`,
+  help: 'The same order may have been entered on another device.',
+  discard: (n) => `Discard these ${jobs(n)}`,
+  question: (n) => ({
+    title: `Discard ${jobs(n)}?`,
+    message:
+      'Their plans go too. Any labels printed for them will not scan, so print those of the jobs that the shop has.',
+    confirmLabel: 'Discard all',
+    danger: true,
+  }),
+};
+
 export const copyWords = {
-  copy: 'Copy',
   title: 'Copy job',
   count: 'Copies',
   firstNumber: 'First job number',

@@ -33,6 +33,8 @@ export const applyAgain = (changeId, edits) =>
 
 export const discardChange = (changeId) => currentShift().store.discard(changeId);
 
+export const discardChanges = (changeIds) => currentShift().store.discardAll(changeIds);
+
 export const sendFor = (authorId) => thenSync((store, user) => store.sendFor(user, authorId));
 
 export const discardFor = (authorId) => thenSync((store, user) => store.discardFor(user, authorId));

@@ -47,7 +47,10 @@ export function headedTable({ headings, needed, unitIn = (name) => ({ name }), w
     role,
     pattern: new RegExp(`^(?:${pattern})s?$`),
   }));
-  const rulesOf = (name) => rules.filter(({ pattern }) => pattern.test(plainName(name)));
+  function rulesOf(name) {
+    const plain = plainName(name);
+    return rules.filter(({ pattern }) => pattern.test(plain));
+  }
   // A heading may say one thing twice, as in two languages.
   function rulesFor(heading) {
     const { name } = unitIn(heading);
@@ -128,7 +131,7 @@ export function headedTable({ headings, needed, unitIn = (name) => ({ name }), w
     const columns = rolesUnder(header?.cells ?? [], body, Object.values(choices.columns ?? {}));
     const placed = header || !withoutHeadings ? [] : withoutHeadings(body);
     const found = columns.map((column, at) => ({ ...column, role: placed[at] ?? column.role }));
-    const isHeader = ({ cells }) => scoreOf(cells) > 1 && !cells.some((cell) => /^\d/.test(cell));
+    const isHeader = ({ cells }) => !cells.some((cell) => /^\d/.test(cell)) && scoreOf(cells) > 1;
     const apart = chosenAt < 0 ? titles.slice(0, Math.max(0, header?.at - 1)) : [];
     const rival = header && (body.find(isHeader) ?? (apart.some(isHeader) && rows[header.at]));
     return {

@@ -27,9 +27,12 @@ import { useJobVisit } from '../../hooks/useRecentJobs.js';
 import { usePeople, useStore, useUser } from '../../hooks/useShop.js';
 import { inspectionWords } from '../../locales/inspection.js';
 import { detailWords, logWords } from '../../locales/jobDetail.js';
+import { copyWords } from '../../locales/orders.js';
 import { dossierWords } from '../../locales/print.js';
 import { Checklist, readTemplates } from '../stage/plain/Checklist.js';
 import { MoveButton } from '../stage/plain/dispatch.js';
+import { PartHistory } from '../orders/PartHistory.js';
+import { copyPath } from '../orders/paths.js';
 import { partOf } from '../stage/registry.js';
 import { attempt } from './attempt.js';
 import { JobLoader } from './JobLoader.js';
@@ -115,7 +118,16 @@ function DeleteJob({ job, onGone }) {
 function Foot({ job, supervisor, paused, onGone }) {
   return (
     <>
+      <PartHistory job={job} />
       <RecentLog {...{ job, paused }} />
+      {supervisor && (
+        <Button
+          title={copyWords.title}
+          icon="copy-outline"
+          variant="secondary"
+          onPress={() => router.navigate(copyPath(job.id))}
+        />
+      )}
       {supervisor && job.status === 'open' && <DeleteJob {...{ job, onGone }} />}
     </>
   );

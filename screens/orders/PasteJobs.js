@@ -35,6 +35,8 @@ import { showSelected } from './paths.js';
 import { SaveProgress } from './SaveProgress.js';
 
 const HEADER = { title: words.title, backTo: '/jobs' };
+// A text field takes seconds to lay out thousands of rows, and nobody edits them there.
+const LONGEST_SHOWN = 20_000;
 const NOTHING = { fresh: [], same: [], differing: [], problems: [] };
 
 function useRows({ layout, choices: { dateOrder, lastDateOrder }, error }) {
@@ -93,7 +95,8 @@ function Paste({ draft }) {
     const answered = choices.dateOrder ?? choices.lastDateOrder;
     await step.remember({ lastDateOrder: answered && (dateOrder ?? answered) });
     showSelected(saved.map(({ id }) => id));
-    showToast(words.saved(list.fresh.length, updates.length, list.problems.length));
+    const tone = list.problems.length > 0 ? 'warning' : 'success';
+    showToast(words.saved(list.fresh.length, updates.length, list.problems.length), { tone });
   }
 
   const known = [...list.same, ...list.differing].map(({ card }) => card.id);
@@ -119,17 +122,27 @@ function Paste({ draft }) {
   ) : null;
   return (
     <Screen {...HEADER} actions={clear} footer={footer}>
-      <TextField
-        multiline
-        label={words.rows}
-        value={text}
-        onChangeText={setText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        inputStyle={{ maxHeight: 110, fontSize: 14 }}
-        error={error?.needs ? undefined : error?.message}
-        hint={text ? undefined : words.help}
-      />
+      {text.length > LONGEST_SHOWN && (
+        <Notice
+          tone={error && !error.needs ? 'danger' : 'neutral'}
+          icon="clipboard-outline"
+          title={words.pasted}
+          message={error?.needs ? undefined : error?.message}
+        />
+      )}
+      {text.length <= LONGEST_SHOWN && (
+        <TextField
+          multiline
+          label={words.rows}
+          value={text}
+          onChangeText={setText}
+          autoCapitalize="none"
+          autoCorrect={false}
+          inputStyle={{ maxHeight: 110, fontSize: 14 }}
+          error={error?.needs ? undefined : error?.message}
+          hint={text ? undefined : words.help}
+        />
+      )}
       {!text && (
         <Button
           variant="secondary"

@@ -21,6 +21,7 @@ import { isHandledBy } from '../../services/store/pending.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { discardFor, sendFor } from '../../stores/saving.js';
 import { useSession } from '../../stores/sessionStore.js';
+import { SecondCards } from '../orders/SecondCards.js';
 import { ChangeCard } from './ChangeCard.js';
 
 const AT_A_TIME = 5;
@@ -122,10 +123,15 @@ function ChangeLists({ refused }) {
   if (!data) return <LoadingState />;
   const unsent = data.filter(({ fromNewerApp }) => !fromNewerApp);
   const mine = unsent.filter((change) => isHandledBy(change, id));
-  if (refused)
+  if (refused) {
+    const changes = mine.filter(({ mark }) => mark === 'review');
     return (
-      <Cards title={reviewWords.title} changes={mine.filter(({ mark }) => mark === 'review')} />
+      <>
+        <SecondCards changes={changes} />
+        <Cards title={reviewWords.title} changes={changes} />
+      </>
     );
+  }
 
   const others = unsent.filter((change) => !isHandledBy(change, id));
   return (

@@ -5,6 +5,7 @@ import { connect } from './connection.js';
 import { withPlainFaults } from './faults.js';
 import { migrateStore } from './migrations.js';
 import { draftKeyOf, readValue, rememberedKeyOf, writeValue } from './keyValues.js';
+import { dropFromReview } from './pending.js';
 import { admit, discardFor, endAccess, sendFor } from './people.js';
 import { createReader, watch } from './liveQueries.js';
 import { applyAgain, discard } from './review.js';
@@ -78,6 +79,7 @@ export async function openStore(
     applyAgain: (author, changeId, edits) =>
       write((tx) => applyAgain(tx, author, { changeId, edits, newId, at: instant() })),
     discard: (changeId) => write((tx) => discard(tx, changeId)),
+    discardAll: (changeIds) => write((tx) => dropFromReview(tx, changeIds)),
     admit: (userId) => write((tx) => admit(tx, userId)),
     async endAccess(userId) {
       if (!(await write((tx) => endAccess(tx, userId)))) return;

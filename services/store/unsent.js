@@ -51,12 +51,13 @@ export async function countBlocked(tx, userId, present) {
   return queued.filter((change) => isHandledBy(change, userId) && awaited.has(change.id)).length;
 }
 
-// By record id. A record with no mark is synced.
+// By record id. A record with no mark is synced. A new job's mark stands for its stages and history.
 export async function readMarks(tx) {
   const rows = await tx.all(`
     SELECT recordId, state, tries FROM savedChanges WHERE state IN ('queued', 'review')
     UNION ALL SELECT touches.recordId, state, tries FROM touches
-      JOIN savedChanges ON id = changeId WHERE effect = 'created' AND +state = 'queued'`);
+      JOIN savedChanges ON id = changeId WHERE effect = 'created' AND +state = 'queued'
+      AND touches.entity NOT IN ('stage', 'historyEvent')`);
   const marks = new Map();
   for (const row of rows)
     if (marks.get(row.recordId) !== 'review') marks.set(row.recordId, markOf(row));

@@ -19,3 +19,14 @@ export function limitsOf(text, options) {
     throw error;
   }
 }
+
+/** An order of caster rolls, as an office's spreadsheet copies it. */
+export function orderList(count, prefix = 'RW') {
+  const rows = Array.from({ length: count }, (_, n) => {
+    const number = String(n + 1).padStart(4, '0');
+    const part = `Caster roll, segment 4|42CrMo4|Nordstahl|PO 0045001|CR-${number}|D-4471`;
+    return `${n + 1}|${prefix}-${number}|${part}|WPS-114|${n % 2 ? 26 : '05'}/03/2099`;
+  });
+  const headings = 'Pos|Job no|Description|Material|Customer|Your ref|Roll no|Drawing|WPS|Delivery';
+  return tabbed(['Open orders', '', headings, ...rows]);
+}
