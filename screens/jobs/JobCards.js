@@ -39,9 +39,11 @@ export function JobCards({ list, filters, now, search, selection, onPress, readM
           />
         )}
         initialNumToRender={6}
-        // Rows are drawn a few at a time, so that a slow phone keeps answering a finger.
-        maxToRenderPerBatch={4}
-        windowSize={7}
+        // Rows are drawn two at a time and often, so that a slow phone keeps answering a finger.
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
+        scrollEventThrottle={16}
+        windowSize={5}
         onEndReached={readMore}
         ListHeaderComponent={head || null}
         ListFooterComponent={offersClosed(list) ? <ClosedToo list={list} /> : null}

@@ -49,12 +49,13 @@ function Heading({ column: { by, style }, sort }) {
 
 function Cell({ column, job, now }) {
   const { text, tone, strong, icon, iconTone = tone } = column.cell(job, now);
+  const words = { variant: strong ? 'caption' : 'note', tone, numberOfLines: 2, children: text };
+  if (!icon)
+    return <Type role="cell" {...words} style={[styles.text, styles.alone, column.style]} />;
   return (
     <View role="cell" style={[styles.cell, column.style]}>
-      {icon ? <Icon name={icon} size={14} tone={iconTone} /> : null}
-      <Type variant={strong ? 'caption' : 'note'} tone={tone} numberOfLines={2} style={styles.text}>
-        {text}
-      </Type>
+      <Icon name={icon} size={14} tone={iconTone} />
+      <Type {...words} style={styles.text} />
     </View>
   );
 }
@@ -125,6 +126,7 @@ function Rows({ list, cursor, openId, selection, readMore, ...row }) {
       getItemLayout={(_, index) => ({ length: height, offset: index * height, index })}
       initialNumToRender={18}
       maxToRenderPerBatch={6}
+      updateCellsBatchingPeriod={16}
       windowSize={5}
       scrollEventThrottle={16}
       onEndReached={readMore}
@@ -185,6 +187,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   text: { flexShrink: 1, fontSize: 14, lineHeight: 17 },
+  alone: { alignSelf: 'center', paddingLeft: 10, flexShrink: 0 },
   tickCell: { width: TICK_WIDTH, marginRight: -10 },
   tick: { flex: 1, minHeight: 0, alignItems: 'center', justifyContent: 'center' },
 });
