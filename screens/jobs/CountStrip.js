@@ -6,15 +6,13 @@ import { jobsWords as words } from '../../locales/jobs.js';
 import { filterJobs } from '../../stores/selectionStore.js';
 import { chooseShow, shownOption, showOptions, stageOptions } from './filterOptions.js';
 
-const INSET = 8;
-const LETTER_WIDTH = 7.5;
+// Where the row is tight, a longer label of several words takes two lines.
+const LONGEST_UNBROKEN = 9;
 
 function Count({ option: { label, count, tone }, selected, onPress }) {
   const backgroundColor = usePalette()[selected ? 'action' : 'surface'];
   const ink = (usual) => (selected ? 'onAction' : usual);
-  // Where the row is tight a label takes two lines, and no word is broken.
-  const minWidth =
-    2 * INSET + LETTER_WIDTH * Math.max(...label.split(/[ -]/).map((word) => word.length));
+  const mayWrap = label.includes(' ') && label.length > LONGEST_UNBROKEN;
   const counted = count !== undefined;
   return (
     <Tap
@@ -22,7 +20,7 @@ function Count({ option: { label, count, tone }, selected, onPress }) {
       aria-checked={selected}
       label={counted ? `${label}, ${count}` : label}
       onPress={onPress}
-      style={[styles.count, { backgroundColor, minWidth }]}
+      style={[styles.count, mayWrap && styles.wrapping, { backgroundColor }]}
     >
       {counted ? (
         <Type variant="header" figures tone={ink(count > 0 ? tone : 'muted')}>
@@ -31,7 +29,7 @@ function Count({ option: { label, count, tone }, selected, onPress }) {
       ) : (
         <Icon name="archive-outline" size={18} tone="muted" style={styles.archive} />
       )}
-      <Type variant="note" tone={ink('muted')} maxFontSizeMultiplier={1}>
+      <Type variant="note" tone={ink('muted')} maxFontSizeMultiplier={1} style={styles.label}>
         {label}
       </Type>
     </Tap>
@@ -74,13 +72,14 @@ export function CountStrip({ filters, counts }) {
 }
 
 const styles = StyleSheet.create({
+  wrapping: { flexShrink: 1, minWidth: 80 },
+  label: { fontSize: 12, lineHeight: 16 },
   archive: { lineHeight: 23 },
-  strip: { gap: 6 },
-  row: { flexDirection: 'row', gap: 6 },
+  strip: { gap: 4 },
+  row: { flexDirection: 'row', gap: 4 },
   count: {
     flexGrow: 1,
-    flexShrink: 1,
-    paddingHorizontal: INSET,
+    paddingHorizontal: 8,
     paddingVertical: 3,
     borderRadius: RADIUS.badge,
     boxShadow: CARD_SHADOW,

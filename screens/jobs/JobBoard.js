@@ -25,7 +25,7 @@ export function JobBoard({ onClose, ...table }) {
       <Arrival />
       <ClosedInstead list={list} />
       <View style={styles.sides}>
-        <JobTable {...table} width={room / fontScale} height={height} />
+        <JobTable {...table} {...{ height, fontScale }} width={room} />
         {openId ? <JobPane key={openId} id={openId} onClose={onClose} /> : null}
       </View>
     </>

@@ -1,5 +1,5 @@
 // Jobs as a table that sorts by any column. `cursor` is the id of the row that the arrow keys are on.
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { dequal } from 'dequal/lite';
 import { Icon, Tap, Type, usePalette } from '../../components/kit/index.js';
@@ -12,6 +12,7 @@ import { NoMatch } from './NoJobs.js';
 import { sortOf } from './useJobList.js';
 
 const TICK_WIDTH = 48;
+const SCROLL_BAR = 16;
 
 function Tick({ role = 'cell', label, checked, onPress }) {
   return (
@@ -119,7 +120,7 @@ function Rows({ list, cursor, openId, selection, readMore, ...row }) {
           {...row}
           job={job}
           chosen={selection.allowed ? Boolean(selection.ids?.has(job.id)) : undefined}
-          open={job.id === openId}
+          open={job.id === openId && !selection.ids}
           atCursor={job.id === cursor}
         />
       )}
@@ -144,10 +145,11 @@ function Rows({ list, cursor, openId, selection, readMore, ...row }) {
   );
 }
 
-export function JobTable({ width, filters, ...rows }) {
+export function JobTable({ width, fontScale, filters, ...rows }) {
   const { list, selection } = rows;
   const palette = usePalette();
-  const columns = columnsWithin(width - (selection.allowed ? TICK_WIDTH : 0));
+  const room = width - SCROLL_BAR - (selection.allowed ? TICK_WIDTH : 0);
+  const columns = useMemo(() => columnsWithin(room, fontScale), [room, fontScale]);
   const { ids, allowed, selectAll } = selection;
   const allChosen = list.jobs.length > 0 && list.jobs.every(({ id }) => ids?.has(id));
   return (
@@ -188,6 +190,6 @@ const styles = StyleSheet.create({
   },
   text: { flexShrink: 1, fontSize: 14, lineHeight: 17 },
   alone: { alignSelf: 'center', paddingLeft: 10, flexShrink: 0 },
-  tickCell: { width: TICK_WIDTH, marginRight: -10 },
+  tickCell: { width: TICK_WIDTH, marginRight: -6 },
   tick: { flex: 1, minHeight: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -30,26 +30,28 @@ const plain = (by) => (job) => ({ text: job[by] });
 // `width` is the least that a column takes, and spare room is shared out by `grow`. Where they do
 // not all fit, the highest `rank` goes first.
 const COLUMNS = [
-  { by: 'jobNumber', rank: 0, width: 112, grow: 1, cell: numberCell },
+  { by: 'jobNumber', rank: 0, width: 104, grow: 1, cell: numberCell },
   { by: 'partDescription', rank: 0, width: 148, grow: 4 },
   { by: 'customer', rank: 3, width: 124, grow: 2 },
   { by: 'customerRef', rank: 5, width: 100, grow: 1 },
   { by: 'serialNumber', rank: 6, width: 84, grow: 1 },
   { by: 'drawing', rank: 7, width: 96, grow: 1 },
   { by: 'currentStage', rank: 1, width: 140, grow: 1, cell: stageCell },
-  { by: 'atStageSince', rank: 4, width: 84, cell: (job, now) => ({ text: timeAtStage(job, now) }) },
+  { by: 'atStageSince', rank: 4, width: 80, cell: (job, now) => ({ text: timeAtStage(job, now) }) },
   { by: 'status', rank: 2, width: 148, grow: 2, cell: statusCell },
-  { by: 'dueDate', rank: 0, width: 120, cell: dueCell },
-].map(({ width, grow = 0, ...column }) => ({
-  cell: plain(column.by),
-  ...column,
-  width,
-  style: { flexBasis: width, flexGrow: grow },
-}));
+  { by: 'dueDate', rank: 0, width: 116, cell: dueCell },
+];
 
-const widthOf = (columns) => columns.reduce((sum, { width }) => sum + width, 0);
+const sumOf = (columns, name) => columns.reduce((sum, column) => sum + (column[name] ?? 0), 0);
 
-export function columnsWithin(width, rank = COLUMNS.length) {
+/** Each is { by, cell, style }. Widths are fixed, so that a scroll bar shifts no cell off its heading. */
+export function columnsWithin(room, fontScale, rank = COLUMNS.length) {
   const columns = COLUMNS.filter((column) => column.rank <= rank);
-  return rank > 0 && widthOf(columns) > width ? columnsWithin(width, rank - 1) : columns;
+  const spare = room - fontScale * sumOf(columns, 'width');
+  if (spare < 0 && rank > 0) return columnsWithin(room, fontScale, rank - 1);
+  return columns.map(({ by, cell = plain(by), width, grow = 0 }) => ({
+    by,
+    cell,
+    style: { width: Math.floor(fontScale * width + (spare * grow) / sumOf(columns, 'grow')) },
+  }));
 }

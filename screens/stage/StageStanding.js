@@ -120,7 +120,7 @@ export function StageStanding({ view, mark }) {
     <Card style={styles.card}>
       {inspection && <WhichJob {...{ job, inspection }} />}
       <Inline wrap spread>
-        <StageState large state={stage.state} />
+        {!(inspection && waiting) && <StageState large state={stage.state} />}
         {inspection && job.status === 'on_hold' && <StatusBadge large status={job.status} />}
         {mark !== 'synced' && <SyncMark mark={mark === 'local' ? 'waiting' : mark} />}
         {stage.state === 'rejected' && (
