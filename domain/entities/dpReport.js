@@ -28,6 +28,8 @@ export const dpReport = {
   },
   flagged: isReject,
   urgent: isReject,
+  countsOn: (payload) =>
+    isReject(payload) ? Object.keys(payload).filter((name) => name in dpReport.fields) : null,
 
   async afterWrite(context, before, after) {
     if (!isReject(after) || isReject(before)) return;

@@ -68,8 +68,11 @@ async function decideStage(context, payload) {
   refuse(readOnly(job));
   const { stage: name, state, note } = validValues(stageDecision, payload);
   const stage = (await stagesOf(context, job.id))[name];
-  requireVersion(context, stage, validValues(VERSION, payload).version);
-  refuse(decisionRefusal(stage, state));
+  const { version } = validValues(VERSION, payload);
+  requireVersion(context, stage, version);
+  // Two people may each have found a fault, and each fault needs its own rework.
+  const rejectedTwice = version !== stage.version && state === 'rejected' && stage.state === state;
+  if (!rejectedTwice) refuse(decisionRefusal(stage, state));
 
   if (state === 'done') {
     const { concerns, blocks } = await reviewStage(context, job, name);

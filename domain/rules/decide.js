@@ -3,7 +3,7 @@ import { ruleWords } from '../../locales/workflow.js';
 import { entityNamed, opsOf, withoutBulk } from '../entities/index.js';
 import { Refusal } from '../refusal.js';
 import { ChangeContext } from './ChangeContext.js';
-import { describeChange, isDecision } from './changes.js';
+import { describeChange, isDecision, isUrgent } from './changes.js';
 import { settleJob } from './progress.js';
 import { changeRecord } from './records.js';
 import { WriteBuffer } from './WriteBuffer.js';
@@ -38,10 +38,19 @@ async function decideOne(reader, change, { actor, sentBy, receivedAt = null, rep
   return { context, target };
 }
 
+// A reject needs its job, and none of what it merely affects, such as a colleague's unsent checklist.
+function usedBy(change, context) {
+  const { entity, payload } = change;
+  const named = isUrgent(change)
+    ? [payload.id, payload.jobId]
+    : entityNamed(entity)?.uses?.(payload);
+  return named?.filter(Boolean) ?? context.used;
+}
+
 async function resultOf(change, { context, target: { entity, id } }) {
   const saved = change.op === 'delete' ? null : await context.get(entity, id);
   const { writes, reliedOn } = context;
-  const used = entityNamed(change.entity)?.uses?.(change.payload).filter(Boolean) ?? context.used;
+  const used = usedBy(change, context);
   return { record: saved ? withoutBulk(entity, saved) : { id }, writes, used, reliedOn };
 }
 
