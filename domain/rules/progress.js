@@ -22,7 +22,9 @@ export async function putStage(context, stage, values) {
   const stored = (await context.reader.get('stage', stage.id)) ?? { version: 1 };
   const undone = values.state !== stage.state && { approvedBy: null, approvedAt: null, note: null };
   context.jobsToSettle.add(stage.jobId);
-  const fresh = { readyBy: null, readyAt: null, version: stored.version + 1 };
+  // After a restore other entries can bring the same version, and this tells them apart.
+  const updatedAt = stored.updatedAt > context.at ? stored.updatedAt : context.at;
+  const fresh = { readyBy: null, readyAt: null, updatedAt, version: stored.version + 1 };
   return context.put('stage', { ...stage, ...undone, ...values, ...fresh });
 }
 

@@ -11,6 +11,7 @@ import { readingMarksStep } from './007-readingMarks.js';
 import { ordersStep } from './008-orders.js';
 import { boardStep } from './009-board.js';
 import { traceabilityStep } from './010-traceability.js';
+import { stageTimeStep } from './011-stageTime.js';
 
 export const TABLE_STEPS = [
   jobCardTables,
@@ -23,6 +24,7 @@ export const TABLE_STEPS = [
   ordersStep,
   boardStep,
   traceabilityStep,
+  stageTimeStep,
 ];
 
 // Phone and server tell each other this, since they are upgraded on different days.
