@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { entityNames, fieldWords as label, problemWords } from '../../locales/fields.js';
 import { ruleWords } from '../../locales/workflow.js';
 import { itemsSchema, structured, text, textSchema } from '../fields.js';
+import { wasQueued } from '../heat/loadRules.js';
 import { derivedId } from '../ids.js';
 import { Refusal } from '../refusal.js';
 import { SUPERVISORS } from '../roles.js';
@@ -12,8 +13,21 @@ const item = z.object({
   checked: z.boolean(problemWords.yesOrNo).default(false),
 });
 
+const unticked = (items) => items.map((one) => ({ ...one, checked: false }));
+
 const sameLabels = (items, others) =>
   others?.length === items.length && items.every(({ label: text }, n) => text === others[n]?.label);
+
+// A list that waited on a phone has missed the clearing that rework gives to a stored one.
+async function missedClearing(context, { jobId, items }) {
+  const reworks = wasQueued(context) ? await context.find('rework', { jobId }) : [];
+  const clearedAt = reworks
+    .map(({ createdAt }) => createdAt)
+    .sort()
+    .at(-1);
+  if (!(clearedAt > context.at)) return null;
+  return { items: unticked(items), completedBy: null, clearedAt, updatedAt: clearedAt };
+}
 
 export const dispatchChecklist = {
   name: 'dispatchChecklist',
@@ -36,7 +50,7 @@ export const dispatchChecklist = {
 
   // Only the ticks that this person changed are applied, so a colleague's hold too.
   rebase(current, payload, saw) {
-    const seen = saw.items ?? current.items.map((one) => ({ ...one, checked: false }));
+    const seen = saw.items ?? unticked(current.items);
     if (![payload.items, seen].every((items) => sameLabels(current.items, items))) return null;
     const items = payload.items.map((mine, n) =>
       mine.checked === seen[n].checked ? current.items[n] : mine,
@@ -55,6 +69,8 @@ export const dispatchChecklist = {
     const [other] =
       before || context.replaying ? [] : await context.find('dispatchChecklist', { jobId });
     if (other) throw new Refusal(409, 'conflict', ruleWords.oneChecklist, { current: other });
+    const cleared = !before && (await missedClearing(context, { jobId, items }));
+    if (cleared) return cleared;
     const complete = items.every(({ checked }) => checked);
     return { completedBy: complete ? (completedBy ?? context.actor.id) : null };
   },

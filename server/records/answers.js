@@ -68,4 +68,6 @@ const result = z.looseObject({
   message: z.string().optional(),
 });
 
+export const appliedAnswer = z.object({ applied: z.array(z.string()), cursor, reset });
+
 export const batchAnswer = z.object({ results: z.array(result), cursor, reset, ...about });

@@ -12,16 +12,23 @@ const OUTCOMES = {
   columns: ['siteId', 'id', 'userId', 'status', 'body', 'bodySince'],
 };
 
-export async function openOutcomes(trx, siteId, changes, now) {
-  const ids = new Set(changes.flatMap(({ id, after = [] }) => after.concat(id)));
-  const list = listParameter(trx, [...ids]);
-  const rows = await runCompiled(trx, 'outcomes', [siteId, list], () =>
+function readOutcomes(trx, siteId, ids) {
+  const list = listParameter(trx, ids);
+  return runCompiled(trx, 'outcomes', [siteId, list], () =>
     trx
       .selectFrom('outcomes')
       .select(['id', 'userId', 'status', 'body'])
       .where('siteId', '=', siteId)
       .where(inList(trx, 'id', list)),
   );
+}
+
+export const appliedAmong = async (trx, siteId, ids) =>
+  (await readOutcomes(trx, siteId, ids)).filter(({ status }) => status < 300).map(({ id }) => id);
+
+export async function openOutcomes(trx, siteId, changes, now) {
+  const ids = new Set(changes.flatMap(({ id, after = [] }) => after.concat(id)));
+  const rows = await readOutcomes(trx, siteId, [...ids]);
   const known = new Map(rows.map((row) => [row.id, row]));
   const fresh = [];
   return {

@@ -13,10 +13,33 @@ import { readyMark } from '../../domain/rules/readyMark.js';
 import { statusMove } from '../../domain/rules/statusMove.js';
 import { TABLE_STEP } from '../../domain/tables/index.js';
 import { ruleWords } from '../../locales/workflow.js';
-import { batchAnswer, pageAnswer, recordAnswer, setupAnswer, wholeJobAnswer } from './answers.js';
+import {
+  appliedAnswer,
+  batchAnswer,
+  pageAnswer,
+  recordAnswer,
+  setupAnswer,
+  wholeJobAnswer,
+} from './answers.js';
 import { COPY_MARK } from './copyPages.js';
-import { readPage, readSetup, readWholeJobs, readWholeLoad } from './pages.js';
-import { anyObject, batchBody, changeId, describedBody, newest, since } from './schemas.js';
+import { appliedAmong } from './outcomes.js';
+import {
+  freshnessOf,
+  inSnapshot,
+  readPage,
+  readSetup,
+  readWholeJobs,
+  readWholeLoad,
+} from './pages.js';
+import {
+  anyObject,
+  appliedBody,
+  batchBody,
+  changeId,
+  describedBody,
+  newest,
+  since,
+} from './schemas.js';
 import { createTablePager } from './tablePages.js';
 import { createWriter } from './writer.js';
 
@@ -158,6 +181,19 @@ export async function recordRoutes(app) {
       if (brief) answer.results = answer.results.map(withoutRecord);
       return { ...answer, ...about() };
     },
+  );
+
+  const applied = {
+    tags: ['Sync'],
+    summary: 'Which of these changes have been applied',
+    body: appliedBody,
+    answer: appliedAnswer,
+  };
+  app.post('/changes/applied', { schema: applied }, ({ user: { siteId }, body }) =>
+    inSnapshot(app.db, siteId, async (reader, site, trx) => ({
+      applied: await appliedAmong(trx, siteId, body.ids),
+      ...(await freshnessOf(trx, siteId, site, body.newest)),
+    })),
   );
 
   const freshness = z.object({ newest });

@@ -15,12 +15,14 @@ const isIdList = (ids) =>
   Array.isArray(ids) &&
   ids.length <= MOST_AFTER &&
   ids.every((id) => changeId.safeParse(id).success);
-const earlierIds = z
+const changeIds = z
   .custom(isIdList, ruleWords.badKey)
   .meta({ type: 'array', items: { type: 'string' }, maxItems: MOST_AFTER });
 export const anyObject = z.record(z.string(), z.unknown());
 export const since = textSchema().refine((text) => !text || readCursor(text), ruleWords.badCursor);
 export const newest = since.optional().describe('The newest cursor in any answer so far');
+
+export const appliedBody = z.object({ ids: changeIds, newest });
 
 const batch = z.object({
   step: z
@@ -36,7 +38,7 @@ const batch = z.object({
         entity: z.string(),
         op: z.string().describe('create, update or delete'),
         payload: anyObject,
-        after: earlierIds.optional(),
+        after: changeIds.optional(),
         at: instantSchema.optional().describe('When it was recorded'),
         seenAt: instantSchema.optional().describe('The `updatedAt` that an edit was made on'),
         saw: anyObject

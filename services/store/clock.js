@@ -25,6 +25,8 @@ export async function openClock(connection, deviceNow, ticks) {
     error: () => deviceNow() - now(),
     /** The earlier of the two clocks, for whatever must not be done too soon. */
     earliest: () => Math.min(deviceNow(), now()),
+    /** The later of the two, for the time from which such a wait is counted. */
+    latest: () => Math.max(deviceNow(), now()),
     keep: (tx) => toldAt !== null && writeValue(tx, 'clock', { offset, toldAt }),
 
     /** The server said `instant` at some moment in the last `waitedMs`. True if that was news. */

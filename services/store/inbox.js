@@ -3,7 +3,7 @@ import { readCursor } from '../../domain/cursor.js';
 import { ENTITIES, JOB_ENTITIES, SITE_ENTITIES } from '../../domain/entities/index.js';
 import { EVERYTHING } from './connection.js';
 import { QUEUE_TOPIC } from './pending.js';
-import { hearOf, movePlace, NOWHERE, readPlace } from './place.js';
+import { earlierOf, hearOf, movePlace, NOWHERE, readPlace } from './place.js';
 import { layAllAgain, underPredictions } from './prediction.js';
 import { keysIn, writeRows, writeTable } from './tables.js';
 
@@ -59,9 +59,10 @@ export async function takePage(tx, page, now) {
 
 export async function takeCopy(tx, page) {
   await takeRows(tx, page);
-  const { since, hasActive } = await readPlace(tx);
+  const { since, aheadFrom, hasActive } = await readPlace(tx);
   await hearOf(tx, page.head, {
-    since: since || page.head,
+    // A copy removes nothing, so deletions must be followed from the oldest rows that are here.
+    since: since || earlierOf(page.head, aheadFrom),
     copy: page.copy,
     hasActive: hasActive || page.hasActive,
   });
@@ -72,12 +73,12 @@ export async function takeCopy(tx, page) {
  * pull has passed it, or if the server may have been restored.
  */
 export async function takeAhead(tx, answer, asked) {
-  const { since, newest } = await readPlace(tx);
+  const { since, newest, aheadFrom } = await readPlace(tx);
   const [theirs, mine] = [answer.cursor, newest].map(readCursor);
   const unchecked = newest !== asked && mine?.epoch !== theirs.epoch;
   if (answer.reset || unchecked || readCursor(since)?.seq > theirs.seq) return false;
   await takeRows(tx, answer);
-  await hearOf(tx, answer.cursor);
+  await hearOf(tx, answer.cursor, !since && { aheadFrom: earlierOf(answer.cursor, aheadFrom) });
   return true;
 }
 

@@ -55,6 +55,19 @@ export async function nextBatch(tx, userId, mayGo, now) {
   return { changes, ...(await readPlace(tx)) };
 }
 
+/** Queued changes that none of the users `present` can send. */
+export async function leftBehind(tx, present) {
+  const queued = await readChanges(
+    tx,
+    {
+      columns: 'id, authorId, senderId, resentAt',
+      where: `state = 'queued' AND authorId NOT ${IN_LIST}`,
+    },
+    asList(present),
+  );
+  return queued.filter(({ senderId }) => !present.includes(senderId));
+}
+
 export const countTry = (tx, ids, message) =>
   updateChanges(tx, ids, { set: 'tries = tries + 1, message = ?', state: 'queued' }, message);
 

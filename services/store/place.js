@@ -1,5 +1,6 @@
 // How far this phone has come in the server's sequence of changes, and what it knows of that server.
 //   since       the cursor at which its rows end
+//   aheadFrom   until there is a `since`, the cursor of the first job that was fetched on its own
 //   copy        where its fetch of everything has got to; null once that has ended
 //   hasActive   whether that fetch has brought Setup and every open job
 //   newest      the furthest cursor in any answer. If a restore undoes that, work must be sent again
@@ -12,7 +13,13 @@ import { readValue, writeValue } from './keyValues.js';
 export const COPY_START = 'start';
 
 /** For a phone that holds no records. */
-export const NOWHERE = { since: '', copy: COPY_START, hasActive: false, syncedAt: null };
+export const NOWHERE = {
+  since: '',
+  aheadFrom: null,
+  copy: COPY_START,
+  hasActive: false,
+  syncedAt: null,
+};
 
 export const readPlace = async (tx) => ({
   since: '',
@@ -23,6 +30,9 @@ export const readPlace = async (tx) => ({
 
 export const movePlace = async (tx, values) =>
   writeValue(tx, 'place', { ...(await readPlace(tx)), ...values });
+
+export const earlierOf = (cursor, other) =>
+  other && readCursor(other).seq < readCursor(cursor).seq ? other : cursor;
 
 /** For the cursor of an answer that reported no restore. Answers can overtake each other. */
 export async function hearOf(tx, cursor, values) {

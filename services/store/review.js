@@ -1,4 +1,5 @@
 // Refused changes: what their author last wanted of a record, and saving that on the record as it stands.
+import { derivedId } from '../../domain/ids.js';
 import { Refusal } from '../../domain/refusal.js';
 import { describeChange, isDecision, targetOf } from '../../domain/rules/changes.js';
 import { storeWords } from '../../locales/store.js';
@@ -60,7 +61,7 @@ export function asOneIntent(group) {
 /** The record as it would be with `intent` applied. `current` is null if there is none now. */
 export function intendedRecord(intent, current) {
   const { op, payload, base } = intent;
-  if (op !== 'update' || isDecision(intent)) return payload;
+  if (op === 'delete' || isDecision(intent) || (op === 'create' && !current)) return payload;
   const start = current ?? intent.whole;
   const { rebase } = describeChange(intent);
   const values = (current && rebase?.(current, payload, base ?? {})?.payload) ?? payload;
@@ -75,7 +76,12 @@ export const needsFreshLook = ({ entity, payload }) =>
   (entity === 'stage' && payload.state === 'done') ||
   (entity === 'jobStatus' && payload.status !== 'on_hold');
 
-async function reissue(tx, user, intent, { edits, newId, at }) {
+// A reject that is saved again raises its rework under a new id, and edits of that must follow it.
+const reworkOf = (changeId) => derivedId(changeId, 'rework/1');
+
+async function reissue(tx, user, refused, { edits, newId, at, moved }) {
+  const movedTo = moved.get(refused.payload.id);
+  const intent = movedTo ? { ...refused, payload: { ...refused.payload, id: movedTo } } : refused;
   const target = targetOf(intent);
   const [current = null] = await tableReader(tx).find(target.entity, { id: target.id });
   const { fields } = describeChange(intent);
@@ -83,16 +89,19 @@ async function reissue(tx, user, intent, { edits, newId, at }) {
   const values = Object.entries(intendedRecord(intent, current)).filter(isSent);
   // An edit of something since deleted brings it back, so that the reading is not lost.
   const restore = intent.op === 'update' && !current && !isDecision(intent);
+  // Someone else made the same record first, as with a job's one checklist.
+  const op = intent.op === 'create' && current ? 'update' : intent.op;
+  const id = newId();
   const mine = intent.authorId === user.id;
   const record = await saveChange(
     tx,
     mine ? user : { id: intent.authorId, role: intent.authorRole },
     {
-      id: newId(),
+      id,
       entity: intent.entity,
-      op: restore ? 'create' : intent.op,
+      op: restore ? 'create' : op,
       // An entry keeps the time when it was taken. Anything else is being done now.
-      at: intent.op === 'create' ? intent.at : at,
+      at: op === 'create' ? intent.at : at,
       payload: {
         ...Object.fromEntries(values),
         ...edits,
@@ -103,6 +112,7 @@ async function reissue(tx, user, intent, { edits, newId, at }) {
       lapsed: intent.lapsed,
     },
   );
+  for (const old of intent.ids) moved.set(reworkOf(old), reworkOf(id));
   await dropFromReview(tx, intent.ids);
   return record;
 }
@@ -127,7 +137,8 @@ export async function discard(tx, changeId) {
 }
 
 // `edits` replace fields of the payload, as when a job is renumbered.
-export async function applyAgain(tx, user, { changeId, edits, ...stamps }) {
+export async function applyAgain(tx, user, { changeId, edits, newId, at }) {
+  const stamps = { newId, at, moved: new Map() };
   const { root, dependents } = await intentsOf(tx, changeId, user.id);
   if (!root) throw new Refusal(404, 'gone', storeWords.notInReview);
   if (needsFreshLook(root)) throw new Refusal(422, 'look_again', storeWords.lookAgain);

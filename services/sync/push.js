@@ -52,7 +52,7 @@ async function onResults({ store, userId, backOff, onRefused }, changes, { resul
   const refused = results.filter(isRefusal);
   const waiting = changes.filter((_, n) => isUndecided(results[n]));
   await store.connection.write(async (tx) => {
-    await settleBatch(tx, { accepted, refused, cursor, now: store.now() });
+    await settleBatch(tx, { accepted, refused, cursor, now: store.clock.latest() });
     await countTry(tx, idsOf(waiting), ruleWords.awaitingResend);
   });
   for (const { lane } of changes) backOff.cleared(lane);

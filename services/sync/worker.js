@@ -1,6 +1,7 @@
 // The one sync worker of a site's store. It pushes for each person, pulls, and goes round again if asked meanwhile.
 import { Unreachable } from '../api/client.js';
 import { createBackOff } from './backOff.js';
+import { createLeftWorkCheck } from './leftWork.js';
 import { pullPage } from './pull.js';
 import { push } from './push.js';
 
@@ -17,6 +18,7 @@ export function createSync({
   const link = { ...session, isOnline, onState, ticks, stopped: false };
   // One each, so that nobody waits out a colleague's failures.
   const backOffs = new Map();
+  const checkLeftWork = createLeftWorkCheck();
   let running = null;
   let again = false;
   let reachable = true;
@@ -40,6 +42,13 @@ export function createSync({
 
   async function round() {
     const stepBefore = link.serverStep;
+    const present = people();
+    if (present.length > 0) {
+      await checkLeftWork(
+        speakFor(present[0]),
+        present.map(({ userId }) => userId),
+      );
+    }
     const pushed = await pushForAll();
     const [puller] = people();
     if (link.stopped || !puller) return;

@@ -16,7 +16,7 @@ const LEAST = [
   ],
   [/ \/(me|me\/device|passkeys.*)$/, 'no role'],
   [/ \/(users|devices|account-events|server|export)/, 'supervisor'],
-  [/^GET |^POST \/(changes|jobs\/:id\/(status|dimensions|weld-lines|wps-readings))$/, 'operator'],
+  [/^GET |^POST \/(changes.*|jobs\/:id\/(status|dimensions|weld-lines|wps-readings))$/, 'operator'],
   [/\/ready$/, 'operator'],
   [/ \/setup\/| \/jobs(\/:id)?$|dispatch-checklists/, 'supervisor'],
   [/./, 'inspector'],

@@ -15,6 +15,8 @@ export async function openDevice(server, options = {}) {
   const { sqlite = openNodeSqlite(), newId = v7, now, ticks, serverUrl } = options;
   const device = { server, sqlite, online: true, wire: null, state: {}, refusals: [], user: null };
   let worker;
+  // Each { userId, api } who is signed in. The one who holds the phone is first.
+  let people = [];
 
   async function adapter({ method, url, params, data, headers }) {
     if (!device.online) throw new Error('offline');
@@ -28,21 +30,30 @@ export async function openDevice(server, options = {}) {
   const apiWith = (session) =>
     createApi({ ...(serverUrl ? { serverUrl } : { adapter }), ...session });
 
+  const leave = (id) => (people = people.filter(({ userId }) => userId !== id));
+
   function startWorker() {
     const { id } = device.user;
-    device.api = apiWith({
+    const holds = () => device.api === api;
+    const api = apiWith({
       tokens: device.tokens,
-      onTokens: (tokens) => void (device.tokens = tokens),
-      onExpired: () => void (device.user = null),
+      onTokens: (tokens) => void (holds() && (device.tokens = tokens)),
+      onExpired: () => void (holds() ? (device.user = null) : leave(id)),
     });
-    const person = { userId: id, api: device.api };
+    device.api = api;
+    people = [{ userId: id, api }, ...leave(id)];
     worker = createSync({
       store: device.store,
-      people: () => [person],
+      people: () => people,
       ticks,
       isOnline: () => device.online,
       onState: (state) => Object.assign(device.state, state),
-      onAccessEnded: () => void (device.accessEnded = device.store.endAccess(id)),
+      onAccessEnded(userId) {
+        if (userId === id) return void (device.accessEnded = device.store.endAccess(id));
+        leave(userId);
+        // A test may kill the app in the middle of this.
+        device.store.endAccess(userId).catch(() => {});
+      },
       onRefused: (results) => device.refusals.push(...results),
     });
   }
@@ -50,11 +61,13 @@ export async function openDevice(server, options = {}) {
   return Object.assign(device, {
     store: await openStore(sqlite, { newId, now, ticks }),
     // `who` is a member of the stand-in's staff, or a session from POST /auth/verify.
-    async signIn(who) {
+    // If `shared`, those before them stay signed in.
+    async signIn(who, { shared } = {}) {
       await worker?.stop();
       const { user, ...tokens } = who.token
         ? who
         : await apiWith().post('/auth/verify', { email: emailOf(who), code: '000000' });
+      if (!shared) people = [];
       Object.assign(device, { user, tokens, accessEnded: null });
       if (user.role) await device.store.admit(user.id);
       startWorker();

@@ -30,6 +30,7 @@ const BODIES = {
   'POST /users': () => ({ email: `${randomUUID()}@shop.example`, name: 'New', role: 'operator' }),
   'PUT /users/:id': ({ user }) => ({ name: 'Renamed', version: user.version }),
   'POST /changes': ({ job }) => ({ changes: [newPoint(job.id, 'P1')] }),
+  'POST /changes/applied': () => ({ ids: [randomUUID()] }),
   'POST /jobs/:id/status': ({ job }) => ({ status: 'on_hold', version: job.version }),
   'PUT /jobs/:id/stages/:stage/ready': ({ job }) => ({
     ready: true,

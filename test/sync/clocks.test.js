@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { renewEpochs } from '../../server/accounts/sites.js';
 import { NOTHING_WAITS } from '../support/device.js';
+import { putBack, takeImage } from '../support/diskImage.js';
 import { openSyncFloor } from '../support/syncFloor.js';
 
 const NOON = Date.parse('2026-03-02T12:00:00Z');
@@ -86,8 +87,22 @@ test('opening the app with its clock 40 days ahead forgets nothing that a restor
   await phone.sync();
   assert.deepEqual(await points(), ['A']);
 
-  clock.time += 31 * DAY;
+  // The 30 days are counted from the later clock.
+  clock.time += (40 + 31) * DAY;
   await phone.restart();
   await phone.sync();
   assert.deepEqual(await phone.sqlite.getAllAsync('SELECT id FROM savedChanges'), []);
+});
+
+test('a spell of a server’s clock years behind forgets nothing that a restore will need', async (t) => {
+  const { floor, clock, phone, points } = await openWithClock(t, 0);
+  const image = await takeImage(floor.db);
+  Object.assign(clock, { time: NOON + YEARS_BEHIND, error: -YEARS_BEHIND });
+  await phone.point('A');
+  await phone.sync();
+  Object.assign(clock, { time: NOON, error: 0 });
+  await phone.sync();
+  await putBack(floor.db, image);
+  await phone.sync();
+  assert.deepEqual(await points(), ['A']);
 });

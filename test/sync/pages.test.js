@@ -106,6 +106,17 @@ test('a new phone gets Setup and the open jobs whole before the closed ones, and
   assert.equal(phone.state.progress, null);
 });
 
+test('an entry that is deleted between a scan and the first page does not stay', async (t) => {
+  const floor = await openShopFloor(t);
+  const job = await floor.newJob();
+  const [entry] = await send(floor.supervisor, newPoint(job.id, 'A'));
+  const phone = await (await openDevice(floor)).signIn('inspector');
+  await phone.findJob({ id: job.id });
+  await job.remove('supervisor', 'depositions', entry);
+  await phone.sync();
+  assert.equal(await phone.store.count('deposition'), 0);
+});
+
 test('line breaks and quotes in what people typed come through a page as they were', async (t) => {
   const floor = await openShopFloor(t);
   const job = await floor.newJob();

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { NOTHING_WAITS } from '../support/device.js';
+import { putBack, takeImage } from '../support/diskImage.js';
 import { heatShop } from '../support/heatShop.js';
 import { openSyncFloor } from '../support/syncFloor.js';
 
@@ -53,6 +54,73 @@ test('rework clears the ticks, and a tick made before it does not come back', as
   await phone.sync();
   assert.deepEqual(await ticksOn(job), [[false, false, false]]);
   assert.equal((await phone.counts()).review, 1);
+});
+
+test('ticks made before a rework do not arrive after it on a list that was still unsent', async (t) => {
+  const { job, phoneOf } = await openSyncFloor(t);
+  const phone = await phoneOf('supervisor');
+  await phone.add('dispatchChecklist', { items: unticked });
+  await tick(phone, 'Cleaned');
+  await job.decide('inspector', 'dp', 'rejected');
+  await phone.sync();
+  assert.deepEqual(await ticksOn(job), [[false, false, false]]);
+  assert.equal((await phone.counts()).review, 1);
+});
+
+test('a checklist that a colleague started first can be applied again, and both ticks hold', async (t) => {
+  const { job, phoneOf } = await openSyncFloor(t);
+  const [a, b] = [await phoneOf('supervisor'), await phoneOf('supervisor2')];
+  await a.add('dispatchChecklist', { items: unticked });
+  await b.add('dispatchChecklist', { items: unticked, remarks: 'By sea' });
+  await tick(a, 'Cleaned');
+  await tick(b, 'Packed');
+  await syncAll(a, b);
+  await b.store.applyAgain(b.user, (await b.store.unsent())[0].id);
+  await b.sync();
+  assert.deepEqual(await ticksOn(job), [[true, false, true]]);
+  await assertAllSent(a, b);
+});
+
+test('two people reject one stage, and each fault gets its rework', async (t) => {
+  const { job, phoneOf } = await openSyncFloor(t);
+  const phone = await phoneOf('inspector');
+  await phone.decide('dp', 'rejected', 'Crack');
+  await job.decide('inspector2', 'dp', 'rejected', 'Pores');
+  await phone.sync();
+  const { reworks } = await job.read();
+  assert.deepEqual(reworks.map(({ reason }) => reason).sort(), ['Crack', 'Pores']);
+  assert.equal((await job.decide('inspector2', 'dp', 'rejected', 'Again')).status, 422);
+});
+
+test('a renumbered job keeps its one rework, closed as it was', async (t) => {
+  const { floor, phoneOf } = await openSyncFloor(t);
+  const phone = await phoneOf('supervisor');
+  const card = { jobNumber: 'J-2', partDescription: 'Roll' };
+  const { id: jobId } = await phone.save('job', 'create', card);
+  await phone.add('dpReport', { jobId, area: 'Crown', indications: true, result: 'reject' });
+  await phone.edit('rework', (await phone.store.find('rework'))[0], { closed: true });
+  await floor.newJob(card);
+  await phone.sync();
+  await phone.store.applyAgain(phone.user, (await phone.store.unsent())[0].id, {
+    jobNumber: 'J-3',
+  });
+  await phone.sync();
+  const { reworks, status } = (await floor.supervisor.call('GET', `/jobs/${jobId}`)).body;
+  assert.deepEqual([reworks.map(({ closed }) => closed), status], [[true], 'in_progress']);
+  await assertAllSent(phone);
+});
+
+test('an approval that is sent again after a restore does not cover another entry', async (t) => {
+  const { floor, job, phoneOf } = await openSyncFloor(t);
+  const image = await takeImage(floor.db);
+  await job.add('inspector2', 'depositions', { point: 'Seen', thicknessMm: 3 });
+  const phone = await phoneOf('inspector');
+  await phone.decide('deposition', 'done');
+  await phone.sync();
+  await putBack(floor.db, image);
+  await job.add('inspector2', 'depositions', { point: 'Never seen', thicknessMm: 1 });
+  await phone.sync();
+  assert.equal((await job.stage('deposition')).state, 'in_progress');
 });
 
 test('rework that is added already closed reopens its stage and clears the ticks', async (t) => {

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { NOTHING_WAITS } from '../support/device.js';
+import { putBack, takeImage } from '../support/diskImage.js';
 import { openSyncFloor } from '../support/syncFloor.js';
 
 const DP_REJECT = { area: 'Crown', indications: true, result: 'reject' };
@@ -41,6 +42,63 @@ for (const [name, [act, status]] of Object.entries(URGENT)) {
     assert.equal(await phone.store.countBlocked(phone.user.id), 1);
   });
 }
+
+for (const [name, [act, status]] of Object.entries(URGENT)) {
+  test(`${name} does not wait for a colleague's unsent checklist`, async (t) => {
+    const { job, phoneOf } = await openSyncFloor(t);
+    const phone = await phoneOf('supervisor');
+    await phone.add('dispatchChecklist', { items: [{ label: 'Packed' }] });
+    await act(await phone.signIn('inspector'));
+    await phone.sync();
+    assert.equal((await job.read()).status, status);
+  });
+}
+
+test("a result that is changed to reject does not wait for a colleague's edit of its text", async (t) => {
+  const { job, phoneOf } = await openSyncFloor(t);
+  const phone = await phoneOf('inspector');
+  const report = await phone.add('dpReport', { ...DP_REJECT, result: 'accept' });
+  await phone.sync();
+  await phone.edit('dpReport', report, { description: 'Two pores' });
+  await (await phone.signIn('inspector2')).edit('dpReport', report, { result: 'reject' });
+  await phone.sync();
+  assert.equal((await job.read()).status, 'rework');
+});
+
+test("after a restore, an absent person's old work covers nothing, and only what was lost waits", async (t) => {
+  const { floor, job, phoneOf } = await openSyncFloor(t);
+  const phone = await phoneOf('supervisor');
+  const entry = await phone.edit('deposition', await phone.point('A'), { thicknessMm: 41 });
+  await phone.move('on_hold');
+  await phone.sync();
+  await job.move('inspector', 'in_progress');
+  await job.edit('inspector', 'depositions', entry, { thicknessMm: 4.1 });
+  const image = await takeImage(floor.db);
+  await phone.point('Lost');
+  await phone.sync();
+
+  await putBack(floor.db, image);
+  await (await phone.signIn('inspector')).sync();
+  assert.equal((await phone.store.get('job', job.id)).status, 'in_progress');
+  assert.equal((await phone.store.get('deposition', entry.id)).thicknessMm, 4.1);
+  assert.deepEqual(
+    (await phone.store.unsent()).map(({ payload }) => payload.point),
+    ['Lost'],
+  );
+});
+
+test('work that arrived, though its author left before the reply, holds nobody up', async (t) => {
+  const { job, phoneOf } = await openSyncFloor(t);
+  const phone = await phoneOf('inspector');
+  await phone.point('A');
+  phone.wire = (deliver) => deliver().then(() => Promise.reject(new Error('lost')));
+  await phone.sync();
+  phone.wire = null;
+  await (await phone.signIn('inspector2')).decide('deposition', 'done');
+  await phone.sync();
+  assert.equal((await job.stage('deposition')).state, 'done');
+  assert.deepEqual(await phone.counts(), NOTHING_WAITS);
+});
 
 test("a hold does not wait for a colleague's unsent resume, which then cannot undo it", async (t) => {
   const { job, phoneOf } = await openSyncFloor(t);

@@ -11,6 +11,7 @@ const EVENTS = [
   'rollback',
   'noAccess',
   'sendFor',
+  'severalSessions',
   ...(firstRelease ? ['mixedReleases'] : []),
 ];
 const { SEEDS = QUICK, FIRST_SEED = 1 } = process.env;

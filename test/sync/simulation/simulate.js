@@ -116,8 +116,10 @@ async function setAccess(world, { who, role }, given) {
   await user.set({ role: given || who === 'supervisor' ? role : null }).execute();
 }
 
-async function signIn(phone, who) {
-  await phone.signIn(who);
+async function signIn(world, phone) {
+  const shared = !phone.isOld && world.dice.chance(50);
+  await phone.signIn(world.dice.pick(STAFF).who, { shared });
+  if (shared) world.happened.add('severalSessions');
   // With no role there is nothing to do but to hand the phone on.
   if (!phone.user.role) phone.user = null;
 }
@@ -128,8 +130,6 @@ async function sync(phone, how) {
   if (error && !isExpected(error)) throw error;
 }
 
-const someone = ({ dice }) => dice.pick(STAFF).who;
-
 const EVENTS = [
   [90, work],
   [50, (world, phone) => sync(phone, { force: world.dice.chance(40) })],
@@ -137,8 +137,8 @@ const EVENTS = [
   [6, (world, phone) => phone.killDuring(() => work(world, phone))],
   [8, (world, phone) => phone.killDuring(() => sync(phone))],
   [8, (world, phone) => (phone.online = world.dice.chance(60))],
-  [5, (world, phone) => phone.online && signIn(phone, someone(world))],
-  [3, actForAbsent],
+  [8, (world, phone) => phone.online && signIn(world, phone)],
+  [8, actForAbsent],
   [3, (world) => setAccess(world, world.dice.pick(STAFF), world.dice.chance(60))],
   [3, (world, phone) => phone.isOld && phone.upgrade()],
   [3, upgradeServer],
@@ -238,7 +238,7 @@ export async function simulate(seed, { idempotent = true } = {}) {
       const phone = dice.pick(world.phones);
       world.time += dice.below(5000);
       if (phone.user && !phone.accessEnded) await dice.weighted(EVENTS)(world, phone);
-      else await signIn(Object.assign(phone, { online: true }), someone(world));
+      else await signIn(world, Object.assign(phone, { online: true }));
     }
     await calmDown(world);
     assert.deepEqual(world.faults, []);
