@@ -92,7 +92,6 @@ export const selectionWords = {
   planned: (n) => `${jobs(n)} given a plan`,
   tooManyFeatures: (n, most) =>
     `That makes ${count(n, 'feature')}. Add at most ${grouped.format(most)} at a time, with fewer jobs`,
-  dueTitle: (n) => `Due date of ${jobs(n)}`,
   setDue: 'Set due date',
   due: (day) => (n) => `${jobs(n)} due ${day}`,
   holdTitle: (n) => `Put ${jobs(n)} on hold?`,
@@ -123,6 +122,7 @@ export const skipWords = {
 export const partWords = {
   title: 'Earlier jobs on this part',
   seenBefore: (jobNumber, day) => `This part was here before, as ${jobNumber} on ${day}.`,
+  stillHere: (jobNumber) => `${jobNumber} has this serial number too, and is still in the shop.`,
   all: (n) => `Show all ${jobs(n)}`,
   usePlan: (jobNumber) => `Use the plan of ${jobNumber}`,
   features: (n) => count(n, 'feature'),

@@ -15,6 +15,7 @@ import {
 } from '../../components/kit/index.js';
 import { earlierJobs } from '../../domain/jobs/partHistory.js';
 import { partKeyOf } from '../../domain/jobs/partKey.js';
+import { isClosed } from '../../domain/status.js';
 import { useLive } from '../../hooks/useLive.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { labelWords } from '../../locales/labels.js';
@@ -40,6 +41,7 @@ function SeenBefore({ values, record }) {
     [partKey],
   );
   if (!last || loading) return null;
+  if (!isClosed(last)) return <FieldMessage warning={partWords.stillHere(last.jobNumber)} />;
   return <FieldMessage hint={partWords.seenBefore(last.jobNumber, showDay(last.createdAt))} />;
 }
 

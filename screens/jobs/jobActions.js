@@ -5,8 +5,8 @@ import { INSPECTORS, SUPERVISORS } from '../../domain/roles.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { listWords, selectionWords } from '../../locales/orders.js';
 import { dossierWords } from '../../locales/print.js';
-import { GIVE_PLAN_PATH, PASTE_JOBS_PATH } from '../orders/paths.js';
-import { holdJobs, setDueDate } from '../orders/selectionActions.js';
+import { DUE_DATE_PATH, GIVE_PLAN_PATH, PASTE_JOBS_PATH } from '../orders/paths.js';
+import { holdJobs } from '../orders/holdJobs.js';
 
 const opening = (path) => () => router.navigate(path);
 
@@ -29,7 +29,12 @@ export const SELECTION_ACTIONS = [
     roles: INSPECTORS,
     run: opening(GIVE_PLAN_PATH),
   },
-  { name: selectionWords.dueDate, icon: 'calendar-outline', roles: SUPERVISORS, run: setDueDate },
+  {
+    name: selectionWords.dueDate,
+    icon: 'calendar-outline',
+    roles: SUPERVISORS,
+    run: opening(DUE_DATE_PATH),
+  },
   { name: selectionWords.hold, icon: 'pause-outline', roles: INSPECTORS, run: holdJobs },
   { name: words.labels, icon: 'qr-code-outline', roles: SUPERVISORS, run: opening('/labels') },
   { name: dossierWords.title, icon: 'document-text-outline', roles: INSPECTORS, run: openDossiers },

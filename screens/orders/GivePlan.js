@@ -1,8 +1,7 @@
 // Gives the selected jobs a plan: another job's, each part's last, or one that is pasted.
 import { View } from 'react-native';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import {
-  EmptyState,
   ErrorState,
   goBack,
   Group,
@@ -18,12 +17,12 @@ import { lastPlans } from '../../domain/jobs/partHistory.js';
 import { givingPlans, jobsWithIds } from '../../domain/jobs/selection.js';
 import { useLive } from '../../hooks/useLive.js';
 import { useLongSave } from '../../hooks/useLongSave.js';
-import { useStore, useUser } from '../../hooks/useShop.js';
+import { useStore } from '../../hooks/useShop.js';
 import { planWords } from '../../locales/measuring.js';
 import { selectionWords as words } from '../../locales/orders.js';
-import { useSelection } from '../../stores/selectionStore.js';
 import { PlanPaste } from '../dimensions/PastePlan.js';
 import { confirmPlan, PlanChooser } from '../dimensions/PlanChooser.js';
+import { forSelection } from './forSelection.js';
 import { tellOutcome } from './outcome.js';
 import { GIVE_PLAN_PATH, showSelected } from './paths.js';
 import { SaveProgress } from './SaveProgress.js';
@@ -105,7 +104,7 @@ function Paste({ ids, header }) {
   const { share, give } = useGiving(ids);
   return (
     <PlanPaste
-      header={{ ...header, title: planWords.pasteTitle }}
+      header={header}
       draftName="planPaste/selection"
       addAll={(features, draftKey) => give(() => features, { draftKey })}
       onAdded={() => showSelected(ids)}
@@ -114,19 +113,5 @@ function Paste({ ids, header }) {
   );
 }
 
-const forSelection = (Body) =>
-  function ForSelection() {
-    const ids = [...(useSelection().ids ?? [])];
-    const header = { title: words.planTitle, backTo: '/jobs' };
-    if (!planFeature.writers.includes(useUser().role)) return <Redirect href="/" />;
-    if (ids.length > 0)
-      return <Body ids={ids} header={{ ...header, subtitle: words.jobs(ids.length) }} />;
-    return (
-      <Screen {...header}>
-        <EmptyState icon="list-outline" title={words.none} message={words.noneHelp} />
-      </Screen>
-    );
-  };
-
-export const GivePlan = forSelection(Choose);
-export const GivePastedPlan = forSelection(Paste);
+export const GivePlan = forSelection(words.planTitle, planFeature, Choose);
+export const GivePastedPlan = forSelection(planWords.pasteTitle, planFeature, Paste);

@@ -94,7 +94,8 @@ function Paste({ draft }) {
     const saved = await save([...creating(list.fresh), ...updating(updates)], draft.key);
     const answered = choices.dateOrder ?? choices.lastDateOrder;
     await step.remember({ lastDateOrder: answered && (dateOrder ?? answered) });
-    showSelected(saved.map(({ id }) => id));
+    // An old job among the new ones would be given their plan unseen.
+    showSelected(saved.slice(0, list.fresh.length || undefined).map(({ id }) => id));
     const tone = list.problems.length > 0 ? 'warning' : 'success';
     showToast(words.saved(list.fresh.length, updates.length, list.problems.length), { tone });
   }

@@ -5,6 +5,7 @@ import { jobPath } from '../job/paths.js';
 
 export const PASTE_JOBS_PATH = '/paste-jobs';
 export const GIVE_PLAN_PATH = '/give-plan';
+export const DUE_DATE_PATH = '/due-date';
 export const copyPath = (jobId) => `${jobPath(jobId)}/copy`;
 
 /** Opens Jobs with these ticked, so that their plan and labels are a tap away. */

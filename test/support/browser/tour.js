@@ -38,6 +38,7 @@ export const TOURS = {
       ['paste', '/paste-jobs', 'Paste from the clipboard'],
       ['copy', '/job/J-1002/copy', 'a plan of 5 features'],
       ['returning', '/job/J-1002', 'Earlier jobs on this part'],
+      ['due-date', '/due-date', 'No jobs are selected'],
       ['give-plan', '/give-plan', 'No jobs are selected'],
       ['give-pasted-plan', '/give-plan/paste', 'No jobs are selected'],
       ['history', '/job/J-1008/history', 'Job card edited'],

@@ -1,0 +1,1 @@
+export { SetDueDate as default } from '../screens/orders/SetDueDate.js';
