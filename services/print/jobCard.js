@@ -35,6 +35,7 @@ const STYLE = css`
     height: ${CODE}px;
     font-weight: bold;
     line-height: 1.1;
+    white-space: normal;
     word-break: break-all;
   }
 `;

@@ -15,7 +15,7 @@ const plain = (markup) =>
 
 /** `{ text, pages, rows }` of a printout's HTML. Each row is the text of its cells, joined by " | ". */
 export function readPaper(html) {
-  const pages = html.split('<section>').slice(1);
+  const pages = html.split(/<section[^>]*>/).slice(1);
   const rows = pages
     .flatMap((page) => page.split('<div class="row').slice(1))
     .map((row) =>

@@ -77,20 +77,25 @@ export function paginate(frame, rows) {
   return pages;
 }
 
-// Prettier would break these over lines, and fifty dossiers hold a hundred thousand of them.
+// Fifty dossiers hold a hundred thousand cells, and a browser's PDF takes time for each element.
+// So a cell of one line is one element, and Prettier may not spread these over lines.
 // prettier-ignore
-const cellOf = ({ width, right, after, mark, lines }) =>
-  html`<div style="width:${width}px${after > 0 && `;margin-right:${after}px`}"${right && html` class="right"`}>${mark}${lines.map(({ text, style }) => html`<p class="${style}">${text}</p>`)}</div>`;
+function cellOf({ width, right, after, mark, lines }) {
+  const [only] = lines.length === 1 ? lines : [];
+  const inside = only?.text ?? mark ?? lines.map(({ text, style }) => html`<p class="${style}">${text}</p>`);
+  const margin = after > 0 && `;margin-right:${after}px`;
+  return html`<div style="width:${width}px${margin}" class="${only?.style}${right && ' right'}">${inside}</div>`;
+}
 
 // prettier-ignore
 const drawRow = ({ kind, height, cells }) =>
   html`<div class="row ${kind}" style="height:${height}px">${cells.map(cellOf)}</div>`;
 
 export const drawPages = (frame, pages) =>
-  pages.map(
-    (rows, at) =>
-      html`<section>${[frameOf(frame, at + 1, pages.length), ...rows].map(drawRow)}</section>`,
-  );
+  pages.map((body, at) => {
+    const rows = [frameOf(frame, at + 1, pages.length), ...body];
+    return html`<section style="height:${heightOf(rows)}px">${rows.map(drawRow)}</section>`;
+  });
 
 const rulesFor = (looks, rule) =>
   Object.entries(looks).map(([name, look]) => rule(css([name]), look));
@@ -99,7 +104,7 @@ const rulesFor = (looks, rule) =>
 const MEASURES = html`${[
   rulesFor(KINDS, (name, [above]) => css`.row.${name} { padding-top: ${above}px; }`),
   rulesFor(TYPE, (name, { size, height, bold }) =>
-    css`p.${name} { height: ${height}px; font-size: ${size}px; line-height: ${height}px; font-weight: ${bold ? 700 : 400}; }`),
+    css`.row .${name} { font-size: ${size}px; line-height: ${height}px; font-weight: ${bold ? 700 : 400}; }`),
 ]}`;
 
 const STYLE = css`
@@ -107,6 +112,8 @@ const STYLE = css`
   section {
     width: ${WIDTH}px;
     margin: 0 auto;
+    /* Chromium otherwise takes twice as long over hundreds of pages. */
+    contain: size layout;
   }
   section + section {
     break-before: page;
@@ -118,13 +125,14 @@ const STYLE = css`
   .row > div {
     flex: none;
     padding: 0 ${INSET}px;
+    white-space: pre;
   }
   .row p {
     margin: 0;
-    white-space: pre;
   }
   .row svg {
     display: block;
+    white-space: normal;
   }
   .right {
     text-align: right;

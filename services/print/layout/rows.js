@@ -44,14 +44,12 @@ export const row = (kind, cells, options) =>
   fitted({
     ...options,
     kind,
-    cells: cells.map(({ text, width = WIDTH, after = 0, ...cell }) => ({
-      ...cell,
-      after,
-      width: width - after,
-      lines: paragraphsOf(text, { runOn: REPEATED.includes(kind) }).flatMap((paragraph) =>
-        linesOf(paragraph, width - after - 2 * INSET),
-      ),
-    })),
+    cells: cells.map(({ text, width = WIDTH, after = 0, right, mark }) => {
+      const lines = paragraphsOf(text, { runOn: REPEATED.includes(kind) }).flatMap((each) =>
+        linesOf(each, width - after - 2 * INSET),
+      );
+      return { width: width - after, after, right, mark, lines };
+    }),
   });
 
 /** Leaves out the parts that are absent. */

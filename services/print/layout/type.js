@@ -45,17 +45,20 @@ export function widthOf(text, style) {
   return ems * TYPE[style].size * (TYPE[style].bold ? BOLDER : 1);
 }
 
+// Nearly every cell is a few such words.
+const TIDY = /^[!-~°−]+(?: [!-~°−]+)*$/;
+
 /** A cell's paragraphs, each `{ text, style }`. With `runOn`, a typed line break is only a space. */
-export const paragraphsOf = (cell, { runOn } = {}) =>
-  [cell]
-    .flat(Infinity)
-    .filter((part) => part || part === 0)
-    .flatMap((part) =>
-      withoutDirectionMarks(String(part.text ?? part))
-        .split(runOn ? undefined : /[\n\r\u2028\u2029]/)
-        .map((text) => ({ text: text.replace(/\s+/g, ' ').trim(), style: part.style ?? 'plain' }))
-        .filter(({ text }) => text),
-    );
+export function paragraphsOf(cell, { runOn } = {}) {
+  if (Array.isArray(cell)) return cell.flatMap((part) => paragraphsOf(part, { runOn }));
+  if (!cell && cell !== 0) return [];
+  const [typed, style] = [String(cell.text ?? cell), cell.style ?? 'plain'];
+  if (TIDY.test(typed)) return [{ text: typed, style }];
+  return withoutDirectionMarks(typed)
+    .split(runOn ? undefined : /[\n\r\u2028\u2029]/)
+    .map((text) => ({ text: text.replace(/\s+/g, ' ').trim(), style }))
+    .filter(({ text }) => text);
+}
 
 // A letter with its accents, or a joined emoji.
 const LETTER = /[^](?:\p{M}|\u200D[^]?)*/gu;
