@@ -7,7 +7,7 @@ import { stageNames } from '../locales/workflow.js';
 import { ErrorNotice, Notice, openSheet, ProgressBar, showToast, Type } from './kit/index.js';
 import { PaperChoice, PrintActions } from './PrintActions.js';
 
-export const MOST_DOSSIERS = 100;
+const MOST_DOSSIERS = 100;
 const MOST_NAMED = 5;
 
 function Making({ done, jobs }) {
