@@ -1,6 +1,9 @@
 // Words of the workbook, and of the screen and the command that make it.
 const WHOLE = 'All records';
 
+const size = (bytes) =>
+  bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
+
 export const sheetNames = {
   job: 'Jobs',
   stage: 'Stages',
@@ -29,6 +32,8 @@ export const sheetNames = {
   person: 'People',
   setupEvent: 'Setup history',
 };
+
+export const roleChangesSheet = 'Role changes';
 
 export const headings = {
   createdAt: 'Created at',
@@ -77,6 +82,9 @@ export const headings = {
   source: 'Raised by DP report',
   email: 'E-mail',
   role: 'Role',
+  person: 'Person',
+  fromRole: 'Role before',
+  toRole: 'Role after',
   with: (label, unit) => (unit ? `${label} (${unit})` : label),
 };
 
@@ -126,10 +134,14 @@ export const workbookWords = {
   make: 'Export',
   cancel: 'Cancel',
   making: 'Making the workbook',
-  progress: (percent, megabytes) => `${percent}% · ${megabytes} MB so far. Keep this screen open.`,
+  progress: ({ fraction, bytes }) =>
+    `${Math.floor(fraction * 100)}%, ${size(bytes)} so far. Keep this screen open.`,
   failed: 'No workbook was made',
   made: 'The workbook is ready',
-  again: 'Save or share it again',
+  file: ({ name, bytes }) => `${name}, ${size(bytes)}`,
+  notHandedOver: 'It could not be shared',
+  share: 'Share it',
+  save: 'Save it again',
   fileName: ({ from, to }, today) =>
     ['job-records', from && `from-${from}`, `to-${to || today}.xlsx`].filter(Boolean).join('-'),
 };

@@ -5,6 +5,7 @@ import { useServerState } from '../../hooks/useServerState.js';
 import { devicesWords } from '../../locales/devices.js';
 import { phonesWords, serverStateWords } from '../../locales/serverSetup.js';
 import { setupWords as words, userWords } from '../../locales/setup.js';
+import { workbookWords } from '../../locales/workbook.js';
 import { ShopLists, Tracing } from './ShopLists.js';
 import { DueSoon, StillNeeded } from './ToDo.js';
 
@@ -53,6 +54,14 @@ export function Setup() {
       </Group>
       <ShopLists />
       <Tracing />
+      <Group title={workbookWords.group}>
+        <Row
+          icon="download-outline"
+          title={workbookWords.title}
+          detail={workbookWords.detail}
+          onPress={() => router.push('/workbook')}
+        />
+      </Group>
     </Screen>
   );
 }

@@ -17,14 +17,19 @@ export function* inSlices(list, size) {
   for (let at = 0; at < list.length; at += size) yield list.slice(at, at + size);
 }
 
-/** [operator, bound] pairs that a sheet's `dated` column must pass. */
+/** The span as instants, of which the `end` is outside it. Either may be missing. */
+export const instantsOf = ({ from, to }, clock) => ({
+  start: from && clock.startOf(from),
+  end: to <= LAST_DAY && clock.startOf(to, 1),
+});
+
+// [operator, bound] pairs that a sheet's `dated` column must pass.
 function testsFor({ dated, columns }, { from, to }, clock) {
   if (!dated) return [];
   const isDay = columns.find(({ name }) => name === dated).kind === 'day';
-  return [
-    from && ['>=', isDay ? from : clock.startOf(from)],
-    to <= LAST_DAY && (isDay ? ['<=', to] : ['<', clock.startOf(to, 1)]),
-  ].filter(Boolean);
+  const { start, end } = instantsOf({ from, to }, clock);
+  const tests = isDay ? { '>=': from, '<=': to } : { '>=': start, '<': end };
+  return Object.entries(tests).filter(([, bound]) => bound);
 }
 
 /** Answers a Map from each sheet to `{ rows, pages() }`. `pages` yields lists of records. */

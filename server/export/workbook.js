@@ -6,11 +6,13 @@ import { aboutWords, headings, workbookWords } from '../../locales/workbook.js';
 import { siteReader } from '../records/siteReader.js';
 import { clockIn } from './clock.js';
 import { openLookUps } from './lookUps.js';
+import { ROLE_CHANGES, selectRoleChanges } from './roleChanges.js';
 import { inSlices, PAGE_ROWS, selectRecords } from './selection.js';
-import { SHEETS } from './sheets.js';
+import { SHEETS as ENTITY_SHEETS } from './sheets.js';
 import { cellOf } from './values.js';
 import { xlsxBytes } from './xlsx.js';
 
+const SHEETS = [...ENTITY_SHEETS, ROLE_CHANGES];
 const WIDTHS = { number: 12, integer: 11, boolean: 12, day: 12, instant: 20, choice: 19 };
 const [WIDE, USUAL] = [60, 24];
 
@@ -36,7 +38,8 @@ async function* aboutRows({ db, siteId, reader, clock }, { now, ...span }, writt
 
 async function* bytesOf(site, { onProgress, mostRows, ...asked }) {
   const { db, siteId, reader, clock } = site;
-  const selected = await selectRecords(db, siteId, SHEETS, asked, clock);
+  const selected = await selectRecords(db, siteId, ENTITY_SHEETS, asked, clock);
+  selected.set(ROLE_CHANGES, await selectRoleChanges(site, asked));
   const withLookUps = openLookUps(reader);
   const written = new Map(SHEETS.map(({ name }) => [name, 0]));
   // Counted in cells, since a reading takes far longer than a stage.

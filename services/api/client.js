@@ -13,7 +13,7 @@ export class Unreachable extends Error {
   }
 }
 
-function bodyOf({ status, data }) {
+export function bodyOf({ status, data }) {
   if (data === null || typeof data !== 'object') throw new Unreachable();
   if (status < 300) return data;
   const { code, message, ...extra } = data;
@@ -51,21 +51,25 @@ export function createApi({ serverUrl, tokens, onTokens, onExpired, adapter }) {
     }
   }
 
-  async function request(config) {
-    if (!tokens) return send(config);
-    const signed = () => send({ ...config, headers: { Authorization: `Bearer ${tokens.token}` } });
+  // `call({ serverUrl, headers })` is made again, with a new token, if it is refused with a 401.
+  async function signed(call) {
+    const tryIt = () => call({ serverUrl, headers: { Authorization: `Bearer ${tokens.token}` } });
     const used = tokens;
     try {
-      return await signed();
+      return await tryIt();
     } catch (error) {
       if (error.status !== 401) throw error;
       // Calls that fail together share one refresh, since a refresh token works once.
       if (used === tokens) await (refreshing ??= refresh());
-      return signed();
+      return tryIt();
     }
   }
 
+  const request = (config) =>
+    tokens ? signed(({ headers }) => send({ ...config, headers })) : send(config);
+
   return {
+    signed,
     get: (url, config) => request({ ...config, method: 'get', url }),
     post: (url, data = {}, config) => request({ ...config, method: 'post', url, data }),
     put: (url, data, config) => request({ ...config, method: 'put', url, data }),

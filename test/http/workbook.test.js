@@ -2,8 +2,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import Papa from 'papaparse';
 import { ENTITIES } from '../../domain/entities/index.js';
 import { batchInto } from '../../domain/heat/changes.js';
+import { readJobRows } from '../../domain/jobs/jobRows.js';
 import { titleOf } from '../../domain/title.js';
 import { NO_SHEET, SHEETS } from '../../server/export/sheets.js';
 import { ensureIdentity } from '../../server/network/identity.js';
@@ -273,6 +275,55 @@ test('a span holds the work of its days, by the zone’s midnight, and the jobs 
     assert.equal(status, 422);
     assert.match(body.message, message);
   }
+});
+
+test('the sheet of jobs pastes back in as the same job list', async (t) => {
+  const { boss, book, sendAll } = await open(t);
+  const [wps] = await sendAll(creation('wps', { code: '007' }));
+  const full = {
+    ...{ jobNumber: '00417', partDescription: 'Führungsrolle, 12" "long"', material: '1.4404' },
+    ...{ customer: 'Smith; Sons', customerRef: '=1+1', serialNumber: '0012', drawing: '03/04' },
+    dueDate: '2027-03-04',
+  };
+  const bare = { jobNumber: 'RW-2', partDescription: 'Shaft' };
+  const [first] = await sendAll(
+    { ...creation('job', { ...full, wpsId: wps.id }), at: '2026-02-01T12:00:00Z' },
+    creation('job', bare),
+  );
+  await boss.call('POST', `/jobs/${first.id}/status`, { status: 'on_hold', version: 1, note: 'x' });
+  const { headings, cells } = (await book({ zone: 'Europe/Berlin' })).Jobs;
+  // A spreadsheet copies what its cells show, with tabs between.
+  const shown = (cell) =>
+    cell instanceof Date
+      ? cell
+          .toISOString()
+          .replace(/T00:00:00.*|\..*/, '')
+          .replace('T', ' ')
+      : cell;
+  const rows = [headings, ...cells.map((row) => row.map(shown))];
+  assert.deepEqual(readJobRows(Papa.unparse(rows, { delimiter: '\t' })), [
+    { line: 2, job: { ...full, wpsCode: '007' } },
+    { line: 3, job: { ...bare, dueDate: null } },
+  ]);
+});
+
+test('people have their roles, and each change of role says who made it', async (t) => {
+  const { shop, boss, book } = await open(t);
+  const { user } = await shop.hire(boss, 'ann@shop.example', 'operator');
+  const { version } = (await boss.call('GET', '/users')).body.users.find(
+    ({ id }) => id === user.id,
+  );
+  await boss.call('PUT', `/users/${user.id}`, { version, role: 'inspector' });
+  const sheets = await book();
+  has(
+    sheets.People.rows.find(({ Id }) => Id === user.id),
+    { Role: 'Inspector' },
+  );
+  has(sheets['Role changes'].rows.at(-1), {
+    ...{ Person: user.name, By: boss.user.name },
+    ...{ 'Role before': 'Operator', 'Role after': 'Inspector' },
+  });
+  assert.deepEqual((await book({ to: '2020-01-01' }))['Role changes'].rows, []);
 });
 
 test('it holds nothing of another site, and no key, token or code', async (t) => {

@@ -105,9 +105,34 @@ export const sharing = () => ({ shareAsync: async (uri) => void phone.shared.pus
 
 export const fileSystem = () => ({
   Paths: { cache: 'cache' },
-  File: class {
+  Directory: class {
     constructor(...parts) {
       this.uri = parts.join('/');
+      this.exists = true;
+    }
+
+    create() {}
+
+    delete() {
+      for (const uri of phone.files.keys()) if (uri.startsWith(this.uri)) phone.files.delete(uri);
+    }
+  },
+  File: class {
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+
+    create() {
+      if (phone.files.has(this.uri)) throw new Error('The file already exists');
+      phone.files.set(this.uri, []);
+    }
+
+    open() {
+      return { writeBytes: (bytes) => phone.files.get(this.uri).push(bytes), close() {} };
+    }
+
+    delete() {
+      phone.files.delete(this.uri);
     }
 
     async move({ uri }) {

@@ -24,6 +24,10 @@ export function unboxPhone() {
     // Each as { html, width, height, uri }.
     printed: [],
     shared: [],
+    // By uri, the pieces of each file that was written.
+    files: new Map(),
+    // Given each piece of a download. It may wait, or answer null to end the download there.
+    onPiece: null,
   });
 }
 

@@ -8,6 +8,7 @@ import { subscribe } from './nativeMocks.js';
 import { phone, unboxPhone } from './phone.js';
 import { closeShop, openFreshShop } from './shop.js';
 
+jest.mock('expo/fetch', () => require('./downloads.js').fetching());
 jest.mock('expo-camera', () => require('./nativeMocks.js').camera());
 jest.mock('expo-file-system', () => require('./nativeMocks.js').fileSystem());
 jest.mock('expo-haptics', () => require('./nativeMocks.js').haptics());
