@@ -141,7 +141,7 @@ export const workbookWords = {
   file: ({ name, bytes }) => `${name}, ${size(bytes)}`,
   notHandedOver: 'It could not be shared',
   share: 'Share it',
-  save: 'Save it again',
+  save: 'Save again',
   fileName: ({ from, to }, today) =>
     ['job-records', from && `from-${from}`, `to-${to || today}.xlsx`].filter(Boolean).join('-'),
 };

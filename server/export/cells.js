@@ -6,7 +6,9 @@ const MOST_CHARACTERS = 32_767;
 const PIECE = MOST_CHARACTERS - 60;
 const DAY = 86_400_000;
 const DAY_ZERO = Date.UTC(1899, 11, 30);
-const FONT = { fontName: 'Calibri', size: 11 };
+const FONT = { size: 10, fontName: 'Arial' };
+const [LINE_POINTS, TALLEST_POINTS] = [13, 409];
+const HEADING_LINES = 3;
 const DATE_FORMATS = { day: 'yyyy-mm-dd', instant: 'yyyy-mm-dd hh:mm:ss' };
 
 // Some readers cut a day's fraction short, and would make 02:30 into 02:29:59.999.
@@ -15,6 +17,15 @@ const serialOf = (time) => (time - DAY_ZERO + (time % DAY ? NUDGE_MS : 0)) / DAY
 
 export const columnLetters = (n) =>
   (n < 26 ? '' : columnLetters(Math.floor(n / 26) - 1)) + String.fromCharCode(65 + (n % 26));
+
+const linesOf = (text, { width }) =>
+  text.split('\n').reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / width)), 0);
+
+// LibreOffice would show only a cell's first line.
+function rowOf(line, cells, lines) {
+  const height = Math.min(lines * LINE_POINTS + 2, TALLEST_POINTS);
+  return `<row r="${line}"${lines > 1 ? ` ht="${height}" customHeight="1"` : ''}>${cells}</row>`;
+}
 
 // What XML forbids or would change is written _x000B_, as is the start of text that looks like that.
 const UNSAFE = /[&<>\0-\x08\x0B-\x1F\uFFFE\uFFFF]|_(?=x[\dA-Fa-f]{4})/g;
@@ -32,7 +43,7 @@ export function cellWriter(styleSheet) {
   styleSheet.fills[0] = { type: 'pattern', patternType: 'none', fgColor: 'FFFFFFFF' };
   const style = (options, alignment) =>
     styleSheet.createFormat({ ...options, alignment: { vertical: 'top', ...alignment } }).id;
-  const heading = style({ font: { ...FONT, bold: true } }, { wrapText: true });
+  const heading = style({ font: { bold: true, ...FONT } }, { wrapText: true, vertical: 'bottom' });
   const oneLine = style({ format: '@' });
   const severalLines = style({ format: '@' }, { wrapText: true });
   const numberStyles = { General: style({}) };
@@ -47,7 +58,7 @@ export function cellWriter(styleSheet) {
     `<c r="${place}" s="${(numberStyles[format] ??= style({ format }))}"><v>${value}</v></c>`;
 
   function row(columns, values, line) {
-    let xml = '';
+    let [xml, lines] = ['', 1];
     // What a cell cannot hold goes on to the right of the row.
     const rest = [];
     function fitted(text) {
@@ -60,6 +71,7 @@ export function cellWriter(styleSheet) {
       if (value === null || value === undefined || value === '') return;
       const { type, letters } = columns[n];
       const place = letters + line;
+      if (value.includes?.('\n')) lines = Math.max(lines, linesOf(value, columns[n]));
       if (typeof value === 'string') xml += textCell(place, fitted(value));
       else if (DATE_FORMATS[type]) xml += numberCell(place, serialOf(value), DATE_FORMATS[type]);
       else if (typeof value === 'number') xml += numberCell(place, value);
@@ -68,14 +80,14 @@ export function cellWriter(styleSheet) {
     for (const [n, text] of rest.entries()) {
       xml += textCell(columnLetters(columns.length + n) + line, fitted(text));
     }
-    return `<row r="${line}">${xml}</row>`;
+    return rowOf(line, xml, lines);
   }
 
   function headings(columns) {
     const cells = columns.map((column, n) =>
       textCell(`${columnLetters(n)}1`, column.heading, heading),
     );
-    return `<row r="1">${cells.join('')}</row>`;
+    return rowOf(1, cells.join(''), HEADING_LINES);
   }
 
   return { row, headings };

@@ -37,6 +37,8 @@ const rangeLines = (ranges) =>
 // By entity: columns that its description lacks, and what the workbook changes of those it has.
 const PARTICULAR = {
   job: {
+    jobNumber: { width: 14 },
+    partDescription: { width: 32 },
     status: choice(fieldWords.status, statusNames),
     currentStage: choice(detailWords.current, stageNames),
     heldFrom: choice(own.heldFrom, statusNames),
@@ -113,7 +115,9 @@ export const fieldsOf = (entity) => described(entity).filter(({ name }) => name 
 export function columnsFor(entity, leading = {}) {
   const stored = columnsOf(entity.table);
   const columns = [
-    ...(stored.jobId ? [{ name: 'jobId', ...reference(fieldWords.jobNumber, 'job') }] : []),
+    ...(stored.jobId
+      ? [{ name: 'jobId', ...reference(fieldWords.jobNumber, 'job', { width: 14 }) }]
+      : []),
     ...Object.entries(leading).map(([name, column]) => ({ name, ...column })),
     ...described(entity),
   ];

@@ -13,8 +13,8 @@ import { cellOf } from './values.js';
 import { xlsxBytes } from './xlsx.js';
 
 const SHEETS = [...ENTITY_SHEETS, ROLE_CHANGES];
-const WIDTHS = { number: 12, integer: 11, boolean: 12, day: 12, instant: 20, choice: 19 };
-const [WIDE, USUAL] = [60, 24];
+const WIDTHS = { number: 13, integer: 11, boolean: 13, day: 12, instant: 19, choice: 19 };
+const [WIDE, USUAL] = [60, 22];
 
 function laidOut({ label, kind, unit, multiline, width }, { zone }) {
   const isLong = multiline || kind === 'lines' || kind === 'json';

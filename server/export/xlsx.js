@@ -15,7 +15,7 @@ const sheetStart = (columns) =>
   '<worksheet xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main">' +
   '<sheetViews><sheetView workbookViewId="0">' +
   '<pane xSplit="1" ySplit="1" topLeftCell="B2" activePane="bottomRight" state="frozen"/>' +
-  '</sheetView></sheetViews><cols>' +
+  '</sheetView></sheetViews><sheetFormatPr defaultRowHeight="15"/><cols>' +
   columns
     .map(({ width }, n) => `<col min="${n + 1}" max="${n + 1}" width="${width}" customWidth="1"/>`)
     .join('') +
@@ -44,7 +44,7 @@ export async function* xlsxBytes(sheets, { mostRows = MOST_ROWS } = {}) {
   function openSheet(name, columns) {
     book.addWorksheet(book.createWorksheet({ name }));
     const write = openFile(`/xl/worksheets/sheet${book.worksheets.length}.xml`);
-    const laidOut = columns.map(({ type }, n) => ({ type, letters: columnLetters(n) }));
+    const laidOut = columns.map((column, n) => ({ ...column, letters: columnLetters(n) }));
     let rows = 1;
     write(sheetStart(columns) + cells.headings(columns));
     return {
