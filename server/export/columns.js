@@ -72,7 +72,7 @@ const PARTICULAR = {
       show: (id, { ranges }, seen) => ranges?.code ?? nameOf('wps', id, seen),
     },
     wpsVersion: { label: own.wpsVersion },
-    outOfRange: { show: (names) => names.map((name) => fieldWords[name]).join(', ') },
+    outOfRange: { width: 22, show: (names) => names.map((name) => fieldWords[name]).join(', ') },
     ranges: text(own.ranges, { show: rangeLines, width: 60 }),
   },
   dispatchChecklist: {
@@ -100,12 +100,13 @@ function described({ name: entity, fields, computed }) {
   const [given, particular] = [{ ...fields, ...computed }, PARTICULAR[entity] ?? {}];
   for (const name of Object.keys({ ...given, ...particular })) {
     const column = { name, ...given[name], ...particular[name] };
-    // The columns of numbers name their own unit, whatever this says.
-    if (name === 'unit') column.label = own.enteredIn;
     const before = columns.findIndex((each) => each.name === column.after);
     columns.splice(before < 0 ? columns.length : before + 1, 0, column);
   }
-  return columns;
+  // Next to a number, "°F" would be read as its unit, which only its heading gives.
+  const isUnit = ({ name }) => name === 'unit';
+  const unit = columns.filter(isUnit).map((column) => ({ ...column, label: own.enteredIn }));
+  return [...columns.filter((column) => !isUnit(column)), ...unit];
 }
 
 /** Only those that people fill in, as history speaks of them. */

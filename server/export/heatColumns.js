@@ -58,6 +58,7 @@ const verdict = choice(own.verdict, verdictWords.verdicts);
 
 export const HEAT_COLUMNS = {
   heatTreatment: {
+    loadId: { width: 44 },
     verdict: { ...verdict, after: 'endAt' },
     procedureName: text(heatLabels.procedure, {
       after: 'loadId',
@@ -84,8 +85,9 @@ export const HEAT_COLUMNS = {
     }),
   },
   heatBatch: {
+    loadId: { width: 44 },
     readings: { read: ({ summary }) => summary?.text, show: String },
-    firstAt: instant(own.firstAt, { after: 'unit', read: ({ summary }) => summary?.firstAt }),
+    firstAt: instant(own.firstAt, { after: 'kind', read: ({ summary }) => summary?.firstAt }),
     lastAt: instant(own.lastAt, { after: 'firstAt', read: ({ summary }) => summary?.lastAt }),
     extremes: text(own.extremes, { after: 'readings', read: ({ summary }) => summary?.extremes }),
     cut: { show: (cut, { unit }, { clock }) => cutLines({ cut, unit }, clock.show).join('\n') },
