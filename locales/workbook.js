@@ -135,7 +135,7 @@ export const workbookWords = {
   cancel: 'Cancel',
   making: 'Making the workbook',
   progress: ({ fraction, bytes }) =>
-    `${Math.floor(fraction * 100)}%, ${size(bytes)} so far. Keep this screen open.`,
+    `${Math.floor(fraction * 100)}%, ${size(bytes)} so far.\nKeep this screen open.`,
   failed: 'No workbook was made',
   made: 'The workbook is ready',
   file: ({ name, bytes }) => `${name}, ${size(bytes)}`,

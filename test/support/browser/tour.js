@@ -97,6 +97,7 @@ export const TOURS = {
       ['phones', '/phones', 'Let phones connect'],
       ['devices', '/devices', 'This device'],
       ['share', '/share', 'One phone, several people'],
+      ['workbook', '/workbook', 'First day'],
       ['server', '/server', 'Last good backup'],
       ...Object.entries(LISTS).map(([list, row]) => [list, `/setup-list/${list}`, row]),
     ],
