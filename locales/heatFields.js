@@ -63,6 +63,7 @@ export const heatRuleWords = {
   cutNeedsReason: 'A log that is cut while it is hot needs a reason',
   alreadyStruck: 'These readings are already struck out',
   lateNeedsReason: 'This cycle has ended. A job that joins it now needs a reason.',
+  leavingNeedsReason: 'This cycle has not passed. Taking a job out of it needs a reason.',
   noReasonGiven: 'No reason was given',
   controlTooHigh: 'Must be below the soak, or no rate or spread would be checked',
   outsideBand: (set, band) => `${set} is outside the procedure’s band, ${band}.`,
@@ -75,6 +76,9 @@ export const heatRuleWords = {
     fail: (count) => `${count} failed ${cycles(count)}`,
     unverified: (count) => `${count} ${cycles(count)} not verified`,
     lapsed: (count) => `${count} ${cycles(count)} passed under older rules, but not under today’s`,
+    overSet: (count) =>
+      `${count} ${cycles(count)} far over the set temperature, with no upper limit`,
+    left: (count) => `Taken out of ${count} ${cycles(count)} that had not passed`,
     aborted: (count) => `${count} aborted ${cycles(count)}`,
   },
 };

@@ -53,6 +53,8 @@ export const verdictWords = {
         : `${f.channel} crossed ${f.control} at ${f.step}/h from ${f.from} to ${f.at}, with no reading between to show its rate above that`,
     never_together: () =>
       'The thermocouples were never all read at one time, so the spread is not shown',
+    spread_apart: (f) =>
+      `${f.channel} at ${f.at} is ${f.step} from ${f.other}’s readings before and after, limit ${f.limit}. They were not read together, so the spread is not shown`,
     chart_limits: (f) =>
       f.missing
         ? `Not read from the chart: ${f.missing.join(', ')}`

@@ -7,8 +7,10 @@ import {
   heatRuleWords,
 } from '../../locales/heatFields.js';
 import { choice, day, quantity, text, whole, yesOrNo } from '../fields.js';
-import { PROCEDURE_DEFAULTS } from '../heat/procedure.js';
+import { wasQueued } from '../heat/loadRules.js';
+import { controlsNothing, PROCEDURE_DEFAULTS } from '../heat/procedure.js';
 import { LIMITS } from '../limits.js';
+import { invalidField } from '../validation.js';
 import { setupList } from './setup.js';
 
 const optional = true;
@@ -65,9 +67,14 @@ const isSame = (a, b) => a === b || (typeof a === 'number' && b !== null && Math
 
 // A cycle started offline ran under the revision on that phone, whatever was edited since.
 function revise(context, record, before) {
+  const { version, ...kept } = copyOf(before ?? record);
+  if (before && Object.keys(fields).every((name) => isSame(record[name], before[name])))
+    return kept;
+  // One from an older phone's queue is kept, since a night's cycle may follow it.
+  if (controlsNothing(record) && !wasQueued(context)) {
+    throw invalidField(heatProcedure, 'controlAboveC', heatRuleWords.controlTooHigh);
+  }
   if (!before) return { revision: 1, revisions: [] };
-  const { version, ...kept } = copyOf(before);
-  if (Object.keys(fields).every((name) => isSame(record[name], before[name]))) return kept;
   return { revision: kept.revision + 1, revisions: [...before.revisions, copyOf(before)] };
 }
 

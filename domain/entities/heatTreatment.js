@@ -2,13 +2,22 @@
 import { choiceWords, entityNames, fieldWords as label } from '../../locales/fields.js';
 import { heatLabels, heatNames, heatRuleWords as says } from '../../locales/heatFields.js';
 import { choice, instant, quantity, reference, text, whole } from '../fields.js';
+import { isFarOverSet } from '../heat/comparison.js';
 import { joinLoad } from '../heat/joining.js';
+import { leaveLoad, loadsLeft } from '../heat/leaving.js';
 import { HEAT_STAGE, endIfEmpty, freezeEntries, hasLapsedPass } from '../heat/loadRules.js';
 import { minutesOf } from '../heat/outcome.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { INSPECTORS } from '../roles.js';
 import { endProblem } from './heatLoad.js';
+
+/** Its verdict, or what is wrong with its pass. */
+async function standingOf(reader, entry) {
+  if (await hasLapsedPass(reader, entry)) return 'lapsed';
+  const load = entry.verdict === 'pass' && (await reader.get('heatLoad', entry.loadId));
+  return load && isFarOverSet(load) ? 'overSet' : entry.verdict;
+}
 
 export const heatTreatment = {
   name: 'heatTreatment',
@@ -46,6 +55,8 @@ export const heatTreatment = {
     };
   },
 
+  beforeDelete: leaveLoad,
+
   async afterWrite(context, before, after) {
     if (after?.loadId && after.lateReason)
       await context.log(after.jobId, 'joined_late', { note: after.lateReason });
@@ -53,10 +64,9 @@ export const heatTreatment = {
   },
 
   async review(reader, job, stage, entries) {
-    const verdicts = [];
-    for (const entry of entries) {
-      verdicts.push((await hasLapsedPass(reader, entry)) ? 'lapsed' : entry.verdict);
-    }
+    const deletions = await reader.find('historyEvent', { jobId: job.id, action: 'entry_deleted' });
+    const verdicts = loadsLeft(deletions, entries).map(() => 'left');
+    for (const entry of entries) verdicts.push(await standingOf(reader, entry));
     const count = (wanted) => verdicts.filter((verdict) => verdict === wanted).length;
     return {
       blocks: count('running') ? [says.stillRunning] : [],

@@ -23,7 +23,8 @@
 // urgent(payload, op) whether it is a reject, which waits for nobody
 // flagged(record)     whether approving its stage needs a note; concern(count) says why
 // derive(context, record, before, payload)  computed fields; may refuse
-// beforeDelete(context, record), afterWrite(context, before, after), whenJobCloses(context, job)
+// beforeDelete(context, record, payload)  what history keeps besides, such as the payload's `reason`
+// afterWrite(context, before, after), whenJobCloses(context, job)
 // review(reader, job, stage, entries)     { concerns, blocks } for an approval, in place of `flagged`
 import { deposition } from './deposition.js';
 import { dimension } from './dimension.js';

@@ -2,17 +2,24 @@
 import { recordWords as words } from '../../locales/heatRecord.js';
 import { cutLines } from './cut.js';
 import { nameIn } from './paste.js';
-import { limitsOf } from './procedure.js';
+import { controlsNothing, limitsOf } from './procedure.js';
+import { above } from './units.js';
 import { dayAndClockOf, figure, scaleOf } from './wording.js';
+
+// More than a furnace overshoots, and enough to matter to tempered steel.
+const FAR_OVER_C = 50;
 
 // The holes that leave each check unproved.
 const RATE_HOLES = ['no_readings', 'rate_gap', 'steep_crossing', 'chart_limits'];
+const CONTROLLED = {
+  heating_rate: [...RATE_HOLES, 'starts_hot'],
+  cooling_rate: [...RATE_HOLES, 'ends_hot'],
+  spread: ['no_readings', 'never_together', 'spread_apart', 'chart_limits'],
+};
 const UNPROVED_BY = {
   short_soak: ['no_readings', 'soak_gap', 'soak_outside'],
   over_temperature: ['no_readings'],
-  heating_rate: [...RATE_HOLES, 'starts_hot'],
-  cooling_rate: [...RATE_HOLES, 'ends_hot'],
-  spread: ['no_readings', 'never_together', 'chart_limits'],
+  ...CONTROLLED,
 };
 
 export function bandOf({ soakLowC, soakHighC }, unit) {
@@ -26,8 +33,32 @@ export const soakRequiredBy = (procedure, unit) =>
 const lacksSpread = ({ outcome, procedure }) =>
   Boolean(procedure.maxSpreadC) && outcome.thermocoupleCount === 1 && outcome.spreadC === null;
 
+// Only a procedure from before this was refused can be controlled above its own soak.
+const lacksControl = ({ outcome, procedure }) =>
+  controlsNothing(procedure) && !above(outcome.peakC, procedure.controlAboveC);
+
+/** With no top to the band, no reading fails. A preheat's set temperature is only its least. */
+export const isFarOverSet = ({ outcome, procedure, setTempC }) =>
+  !procedure.soakHighC &&
+  procedure.cycle !== 'preheat' &&
+  above(outcome.peakC, setTempC + FAR_OVER_C);
+
+/** Whether a pass is worth a second look. */
+export const isDoubtfulPass = (load) =>
+  lacksSpread(load) || lacksControl(load) || isFarOverSet(load);
+
 /** What a pass means for this load. */
-export const passNote = (load) => (lacksSpread(load) ? words.allButSpread : words.allMet);
+export function passNote(load) {
+  const { outcome, procedure, setTempC } = load;
+  const { reading, step } = scaleOf(load.unit);
+  const unchecked = [
+    !procedure.soakHighC && words.unchecked.noTop(reading(outcome.peakC)),
+    isFarOverSet(load) && words.unchecked.overSet(step(outcome.peakC - setTempC)),
+    lacksSpread(load) && words.unchecked.single,
+    lacksControl(load) && words.unchecked.uncontrolled(reading(procedure.controlAboveC)),
+  ].filter(Boolean);
+  return unchecked.length > 0 ? words.allBut(unchecked) : words.allMet;
+}
 
 /** One row for the soak and each limit: `{ kind, label, required, actual, state }`. */
 export function comparisonOf({ outcome, procedure, unit }) {
@@ -44,7 +75,7 @@ export function comparisonOf({ outcome, procedure, unit }) {
       words.minutes(figure(outcome.soakCountedMin, soakMin)),
     ],
     over_temperature: [
-      soakHighC < Infinity && words.atMost(`${scale.limit(soakHighC)} ${scale.sign}`),
+      soakHighC < Infinity ? words.atMost(`${scale.limit(soakHighC)} ${scale.sign}`) : words.noTop,
       outcome.peakC !== null && scale.reading(outcome.peakC, soakHighC),
     ],
     heating_rate: step(limits.maxHeatRateCH, outcome.heatRateCH, words.perHour),
@@ -54,7 +85,9 @@ export function comparisonOf({ outcome, procedure, unit }) {
   function stateOf(kind, actual) {
     if (outcome.deviations.some((deviation) => deviation.kind === kind)) return 'missed';
     if (kind === 'spread' && lacksSpread({ outcome, procedure })) return 'single';
+    if (kind === 'over_temperature' && soakHighC === Infinity) return 'unchecked';
     if (outcome.verdict === 'running') return 'open';
+    if (kind in CONTROLLED && lacksControl({ outcome, procedure })) return 'unchecked';
     if (outcome.verdict === 'aborted') return actual ? 'stopped' : 'unknown';
     const leavesUnproved = (hole) =>
       (hole.missing ?? [kind]).includes(kind) && UNPROVED_BY[kind].includes(hole.kind);

@@ -90,6 +90,30 @@ function watchSpread({ times, channels }, limits, spread) {
   return together;
 }
 
+/**
+ * Thermocouples that are read at different times give no spread. Yet a reading that is past the limit
+ * from both of the readings that another has around it is no sign of an even part.
+ */
+function spreadApart(traces, { maxSpreadC, controlAboveC, maxGapMin }) {
+  for (const own of traces) {
+    for (const other of traces.filter(({ times }) => times !== own.times)) {
+      for (let row = 0, next = 0; row < own.times.length; row += 1) {
+        const at = own.times[row];
+        while (other.times[next] < at) next += 1;
+        const minutes = (other.times[next] - other.times[next - 1]) / MINUTE;
+        if (other.times[next] === at || !(minutes <= maxGapMin)) continue;
+        const low = Math.min(other.values[next - 1], other.values[next]);
+        const high = Math.max(other.values[next - 1], other.values[next]);
+        const value = Math.max(own.values[row] - high, low - own.values[row]);
+        if (above(value, maxSpreadC) && above(Math.max(own.values[row], low), controlAboveC)) {
+          return { channel: own.name, other: other.name, at, value, limit: maxSpreadC };
+        }
+      }
+    }
+  }
+  return null;
+}
+
 function findRateHoles({ name: channel, times, values }, limits, hole) {
   const { maxHeatRateCH, maxCoolRateCH, controlAboveC, maxGapMin, rateWindowMin } = limits;
   const coldC = coldAt(limits);
@@ -162,6 +186,10 @@ export function judgeCycle(log, procedure, { proof = log } = {}) {
   if (read.length > 0 && traces.length > 1 && limits.maxSpreadC < Infinity) {
     const together = proof === log ? compared : watchSpread(proof, limits);
     if (together < Math.max(2, read.length)) hole({ kind: 'never_together' });
+    else if (spread.spans.length === 0) {
+      const apart = spreadApart(tracesOf(log), limits);
+      if (apart) hole({ kind: 'spread_apart', ...apart });
+    }
   }
 
   const deviations = [

@@ -70,7 +70,7 @@ export function judgeWithChart(judged, chart, { log, limits, span }) {
   // A chart is drawn by the thermocouples, so with all of them left out it proves nothing.
   if (log.channels.length === 0) return { ...judged, deviations };
 
-  const holes = judged.holes.filter(({ stepC }) => stepC);
+  const holes = judged.holes.filter(({ stepC, kind }) => stepC || kind === 'spread_apart');
   if (missing.length > 0 && verdictOf(judged) !== 'pass')
     holes.push({ kind: 'chart_limits', missing });
   const peakC = Math.max(highest, judged.peakC ?? -Infinity);

@@ -24,6 +24,11 @@ export function limitsOf(procedure) {
   };
 }
 
+/** Whether it limits a rate or the spread, but only above a temperature that the soak need not reach. */
+export const controlsNothing = ({ controlAboveC, soakLowC, ...limits }) =>
+  Boolean(limits.maxHeatRateCH || limits.maxCoolRateCH || limits.maxSpreadC) &&
+  controlAboveC >= soakLowC;
+
 /** At or below this, a part's readings may begin, pause or end. */
 export const coldAt = (limits) => Math.max(COLD_C, limits.controlAboveC);
 

@@ -55,6 +55,7 @@ export function findingsOf(outcome, procedure, unit, showTime = clockOf) {
     const allowedC = (limit * limits.rateWindowMin) / 60;
     const facts = {
       channel,
+      other: finding.other,
       jump: stepC && scale.step(stepC, allowedC),
       allowed: scale.step(allowedC, stepC),
       window: limits.rateWindowMin,

@@ -17,8 +17,8 @@ const pick = (record, names) =>
     ...(record.decimals && { decimals: record.decimals }),
   };
 
-/** For a job card or an entry. With no `after`, it was deleted. */
-export async function logEdit(context, entity, before, after) {
+/** For a job card or an entry. With no `after`, it was deleted. `more` adds to the detail. */
+export async function logEdit(context, entity, before, after, more) {
   const names = changedFields(entity, before, after);
   if (names.length === 0) return;
   const action = `${entity.name === 'job' ? 'job' : 'entry'}_${after ? 'edited' : 'deleted'}`;
@@ -29,6 +29,7 @@ export async function logEdit(context, entity, before, after) {
     old: pick(before, names),
     new: pick(after, names),
     ...(!after && { origin: { createdBy: before.createdBy, createdAt: before.createdAt } }),
+    ...more,
   });
 }
 

@@ -53,10 +53,11 @@ function decimalsOf(values, payload, before) {
   return kept.length > 0 ? Object.fromEntries(kept) : null;
 }
 
-async function followWrite(context, entity, before, after) {
+async function followWrite(context, entity, before, after, more) {
   const record = after ?? before;
   if (entity.setup) logSetupChange(context, entity, before, after);
-  else if (before && entity.belongsTo !== 'site') await logEdit(context, entity, before, after);
+  else if (before && entity.belongsTo !== 'site')
+    await logEdit(context, entity, before, after, more);
   const stage = stageOfEntry(entity, record);
   if (stage) await touchStage(context, record.jobId, stage);
   await entity.afterWrite?.(context, before, after);
@@ -127,7 +128,7 @@ async function alter(context, entity, op, address, given, before) {
     (context.saw && entity.rebase?.(before, given, context.saw)) || {};
   requireVersion(context, withoutBulk(entity.name, before), version, saw);
   if (op === 'update') await write(context, entity, address, payload, before);
-  else await remove(context, entity, before);
+  else await remove(context, entity, before, payload);
 }
 
 async function removeJob(context, job) {
@@ -141,11 +142,11 @@ async function removeJob(context, job) {
   await context.remove('job', job.id);
 }
 
-async function remove(context, entity, before) {
+async function remove(context, entity, before, payload) {
   if (entity.name === 'job') return removeJob(context, before);
-  await entity.beforeDelete?.(context, before);
+  const more = await entity.beforeDelete?.(context, before, payload);
   await context.remove(entity.name, before.id);
-  return followWrite(context, entity, before, null);
+  return followWrite(context, entity, before, null, more);
 }
 
 export async function changeRecord(context, entity, op, payload) {

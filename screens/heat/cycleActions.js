@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { askToChoose, askToConfirm, goBack } from '../../components/kit/index.js';
 import { entityNamed } from '../../domain/entities/index.js';
 import { editOfLoad, strikeOut } from '../../domain/heat/changes.js';
+import { isInDoubt } from '../../domain/heat/leaving.js';
 import { HEAT_STAGE } from '../../domain/heat/loadRules.js';
 import { LIMITS } from '../../domain/limits.js';
 import { fieldWords } from '../../locales/fields.js';
@@ -63,9 +64,14 @@ const abort = (cycle) =>
 /** What to say before a job is taken out of its load. */
 export async function removalOf({ loadId, verdict }) {
   if (!loadId) return undefined;
-  if (verdict !== 'running') return { message: words.removeEnded };
-  const jobs = await currentShift().store.count('heatTreatment', { loadId, verdict });
-  return { message: jobs > 1 ? words.removeHelp : words.removeLast };
+  const { store } = currentShift();
+  const load = await store.get('heatLoad', loadId);
+  const jobs = await store.count('heatTreatment', { loadId, verdict });
+  const whileRunning = jobs > 1 ? words.removeHelp : words.removeLast;
+  const message = verdict === 'running' ? whileRunning : words.removeEnded;
+  return load && isInDoubt(load)
+    ? { message: `${message} ${words.removeInDoubt}`, reasons: words.removeReasons }
+    : { message };
 }
 
 async function remove({ entry, stage, job }) {

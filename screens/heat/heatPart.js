@@ -2,6 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { router } from 'expo-router';
 import { Button, Group, Inline, Row } from '../../components/kit/index.js';
+import { isFarOverSet } from '../../domain/heat/comparison.js';
 import { cyclesOfJob } from '../../domain/heat/cycleBook.js';
 import { timeAtTemperature } from '../../domain/heat/outcome.js';
 import { durationOf, findingsOfCycle, scaleOf, totalNote } from '../../domain/heat/wording.js';
@@ -81,6 +82,8 @@ export const heatPart = {
     if (!shown) return null;
     const badges = badgesOf(shown);
     const states = badges.map(({ label }) => label.toLowerCase());
+    const isOver = ({ entry, load }) => entry.verdict === 'pass' && load && isFarOverSet(load);
+    if (isOver(shown)) states.push(words.overSet);
     // A preheat that passed must not hide a PWHT that did not.
     const doubted = cycles.filter(
       (cycle) => cycle !== shown && !['pass', 'running'].includes(cycle.entry.verdict),
@@ -88,9 +91,10 @@ export const heatPart = {
     if (doubted.length > 0) states.push(words.notPassed(doubted.length));
     else if (cycles.length > 1) states.push(words.earlier(cycles.length - 1));
     const { tone } = badges.at(-1);
+    const needsALook = (doubted.length > 0 || cycles.some(isOver)) && stage.state !== 'done';
     return {
       text: `${choiceWords.cycle[shown.entry.cycle]} ${states.join(', ')}`,
-      tone: tone === 'success' && doubted.length > 0 && stage.state !== 'done' ? 'warning' : tone,
+      tone: tone === 'success' && needsALook ? 'warning' : tone,
     };
   },
 

@@ -6,7 +6,7 @@ import { entityNamed } from '../../domain/entities/index.js';
 import { quantity } from '../../domain/fields.js';
 import { readForm } from '../../domain/forms.js';
 import { soakRequiredBy } from '../../domain/heat/comparison.js';
-import { startingValues } from '../../domain/heat/procedure.js';
+import { controlsNothing, startingValues } from '../../domain/heat/procedure.js';
 import { choiceWords } from '../../locales/fields.js';
 import { heatWords as words } from '../../locales/heat.js';
 import { heatRuleWords } from '../../locales/heatFields.js';
@@ -20,8 +20,7 @@ const limitsRate = (values) => Boolean(values.maxHeatRateCH || values.maxCoolRat
 
 function controlProblem(values) {
   if (values.controlAboveC === null) return limitsRate(values) && heatRuleWords.controlNeeded;
-  const isUsed = values.active && (limitsRate(values) || values.maxSpreadC);
-  return isUsed && values.controlAboveC >= values.soakLowC && heatRuleWords.controlTooHigh;
+  return values.active && controlsNothing(values) && heatRuleWords.controlTooHigh;
 }
 
 // Left at its default of 0, the control temperature would go unnoticed, so it starts blank.
@@ -88,6 +87,7 @@ export const procedureList = {
     fieldProps: (name, values, form) => ({
       ...unitProps(PROCEDURE, name, values, form),
       ...(name === 'cycle' && { optional: false }),
+      ...(name === 'soakHighC' && !values.soakHighC && { hint: words.noTopHint }),
       ...(name === 'controlAboveC' &&
         limitsRate(values) && { optional: false, hint: words.controlHint }),
       ...(name === 'unit' && {

@@ -5,6 +5,7 @@ import { STATE_LOOKS } from '../../components/job/StageState.js';
 import { IconDisc, Type } from '../../components/kit/index.js';
 import { GAP } from '../../constants/measures.js';
 import { entityNamed } from '../../domain/entities/index.js';
+import { lostText } from '../../domain/heat/leaving.js';
 import { describeChange } from '../../domain/rules/changes.js';
 import { formWords } from '../../locales/form.js';
 import { logWords } from '../../locales/jobDetail.js';
@@ -65,7 +66,7 @@ export async function readLog(store, jobId, most) {
 
 export function LogEvent({ event, nameOf }) {
   const { icon, tone } = lookOf(event);
-  const { entity, note } = event.detail ?? {};
+  const { entity, note, lost } = event.detail ?? {};
   return (
     <View style={styles.event}>
       <IconDisc name={icon} tone={tone} size={30} />
@@ -74,6 +75,7 @@ export function LogEvent({ event, nameOf }) {
           {logWords[event.action]?.(event, describeChange({ entity })?.label, nameOf) ??
             event.action}
         </Type>
+        {lost && <Type tone={lost.inDoubt ? 'danger' : undefined}>{lostText(lost)}</Type>}
         {note ? <Type style={styles.note}>{note}</Type> : null}
         {event.lines.map(({ label, was, now }, index) => (
           <Type key={index} variant="note">

@@ -9,7 +9,7 @@
 // addLabel, empty           words of the Add button and of the empty list
 // add, edit, open           what the button, Edit and a tap on a row do; mayEdit can hide Edit
 // Form, Details             the entry form, and the body of the sheet that a tap opens
-// deletion(entry, view)     { message, changes }, where deleting means more than one record
+// deletion(entry, view)     { message, changes, reasons }, where deleting takes more records, or a reason
 // summary(store, card)      { text, tone } for the timeline; card is { job, stage }
 // carryOn(store, card)      where Job Detail's button leads, if not here; card also has `user`
 import { dimensionPart } from '../dimensions/stagePart.js';

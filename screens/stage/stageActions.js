@@ -2,6 +2,7 @@
 import { askToConfirm, showToast } from '../../components/kit/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { WORK_STAGES } from '../../domain/stages.js';
+import { fieldWords } from '../../locales/fields.js';
 import { inspectionWords } from '../../locales/inspection.js';
 import { decisionWords, stageWords } from '../../locales/stage.js';
 import { ruleWords } from '../../locales/workflow.js';
@@ -28,15 +29,19 @@ export const changeTo = (entity, op, entry, values) => ({
 });
 
 export async function deleteEntry(entry, { entity, stage }, deletion) {
-  const { message = stageWords.removeHelp, changes = [changeTo(entity, 'delete', entry)] } =
-    deletion ?? {};
-  const sure = await askToConfirm({
+  const { message = stageWords.removeHelp, changes, reasons } = deletion ?? {};
+  const changesOf = (reason) =>
+    changes ?? [changeTo(entity, 'delete', entry, reason && { reason })];
+  const success = stageWords.removed(entity.label);
+  const question = {
     title: stageWords.removeTitle(entity.label),
     message: isApproved(stage) ? `${message} ${stageWords.reopens}` : message,
     confirmLabel: stageWords.removeNow,
     danger: true,
-  });
-  return sure && attempt(changes, stageWords.removed(entity.label));
+  };
+  if (!reasons) return (await askToConfirm(question)) && attempt(changesOf(), success);
+  const reason = { label: fieldWords.reason, suggestions: reasons, maxLength: LIMITS.shortText };
+  return attemptWithNote({ ...question, ...reason, about: entry.id, changesOf, success });
 }
 
 /** What to ask about the note, or null if the decision needs none. */

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { paperDashes, screenDashes, traceColour } from '../../constants/traceColours.js';
-import { comparisonOf, passNote, remarksOn } from '../../domain/heat/comparison.js';
+import { comparisonOf, isDoubtfulPass, passNote, remarksOn } from '../../domain/heat/comparison.js';
 import { judgeCycle } from '../../domain/heat/cycle.js';
 import { drawingOf, outcomeOf, timeAtTemperature } from '../../domain/heat/outcome.js';
 import { usualSetTemp } from '../../domain/heat/procedure.js';
@@ -177,6 +177,43 @@ test('one thermocouple has no spread', () => {
     assert.match(passNote(load), /could not be checked/);
   }
   assert.equal(judged([BOTH]).rows.at(-1), 'Spread 0 °C: Met');
+});
+
+test('a pass says what its procedure left unchecked', () => {
+  const hot = batchOf(logOf([GOOD.with(7, 665), GOOD]));
+  const under = (values, setTempC = 610) =>
+    judged([hot], { procedure: { ...PWHT, soakHighC: null, ...values }, setTempC });
+  const { verdict, rows, load } = under({});
+  assert.deepEqual([verdict, rows[1]], ['pass', 'Highest reading 665 °C: Not checked']);
+  assert.match(passNote(load), /no upper limit.*665 °C.*55 °C over the set temperature/);
+  assert.deepEqual(
+    [load, under({}, 615).load, under({ cycle: 'preheat' }).load].map(isDoubtfulPass),
+    [true, false, false],
+  );
+  const uncontrolled = under({ soakHighC: 700, controlAboveC: 700 });
+  assert.equal(uncontrolled.rows[2], 'Heating rate —: Not checked');
+  assert.match(passNote(uncontrolled.load), /only above 700 °C, which was never reached/);
+});
+
+test('one even round does not pass a spread that two recorders show between their readings', () => {
+  const procedure = { soakLowC: 595, soakHighC: 650, soakMin: 120, maxSpreadC: 20 };
+  const recorder = (name, value, late) =>
+    batchOf(
+      {
+        times: [60, 120, 180, 240].map((at) => minutesIn(at + late)),
+        channels: [{ name, values: Array(4).fill(value) }],
+      },
+      { id: name },
+    );
+  const round = batchOf(logOf([[430], [432]]));
+  const apartBy = (step, ...more) =>
+    judged([round, recorder('TC1', 600, 0), recorder('TC2', 600 + step, 1), ...more], {
+      procedure,
+    });
+  assert.equal(apartBy(20).verdict, 'pass');
+  assert.equal(apartBy(45).verdict, 'unverified');
+  assert.match(apartBy(45).findings[0], /^TC1 at 23:00 is 45 °C from TC2’s readings/);
+  assert.equal(apartBy(45, chartOf({ spreadC: 5 })).verdict, 'unverified');
 });
 
 test('an aborted cycle meets nothing, and lacks no proof', () => {

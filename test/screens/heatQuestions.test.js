@@ -140,6 +140,22 @@ test('taking out the only job says that the cycle ends', async () => {
   expect((await get(`/heat-loads/${loadId}`)).heatLoads[0].endAt).not.toBeNull();
 });
 
+test('taking a job out of a failed load asks why, and its history shows the verdict', async () => {
+  const { at, jobIds } = await arrange((heat) => [
+    ...heat.rounds(GOOD.with(7, 655), START),
+    heat.end(START),
+  ]);
+  await openApp('inspector', { at });
+  await tap('More actions');
+  await tap('Take this job out');
+  await tap('Wrong card scanned');
+  await tap(stageWords.removeNow);
+  await screen.findByText('No heat treatment yet');
+  await goTo(`/job/${jobIds[0]}`);
+  await screen.findByText('Verdict then: Failed (not met: highest reading)');
+  await screen.findByText('Wrong card scanned');
+});
+
 test('rework after a shared load offers every job in it', async () => {
   const { at, get, jobIds } = await arrange(
     (heat) => [...heat.rounds(GOOD.with(5, 590), START), heat.end(START)],

@@ -3,10 +3,12 @@ import {
   batchText,
   comparisonOf,
   inTimeOrder,
+  isDoubtfulPass,
   passNote,
   remarksOn,
   timeOfBatch,
 } from '../../../domain/heat/comparison.js';
+import { loadsLeft, lostText } from '../../../domain/heat/leaving.js';
 import {
   countsOnlyItsOwnTimes,
   drawingOf,
@@ -160,7 +162,7 @@ function flagOf(cycle) {
   const lines = [
     ...findingsOfCycle(cycle, dayAndClockOf).map(({ text }) => text),
     ...remarksOn(cycle),
-    passed && load && passNote(load) !== words.allMet && passNote(load),
+    passed && load && isDoubtfulPass(load) && passNote(load),
     lapsed && heatRuleWords.concerns.lapsed(1),
     calibration?.overdue && sectionWords.labelled(load.furnace.name, calibration.text),
     reasons.length > 0 && words.struckOut(reasons.length, [...new Set(reasons)]),
@@ -168,8 +170,13 @@ function flagOf(cycle) {
   return (!passed || lines.length > 0) && [strong(words.outcome(title, verdictOf(cycle))), lines];
 }
 
+function leftFlag({ detail: { old, lost, note }, userId, at }, nameOf) {
+  const title = words.leftLoad(choiceWords.cycle[old.cycle], showInstant(old.startAt));
+  return [strong(title), [lostText(lost), words.leftBy(nameOf(userId), showInstant(at), note)]];
+}
+
 /** With an `entryId`, that cycle alone. */
-export function heat({ cycles: all, names }, { entryId }) {
+export function heat({ cycles: all, names, history, heatTreatments }, { entryId }) {
   const nameOf = (id) => names.title('person', id);
   const total = timeAtTemperature(all);
   const cycles = all
@@ -178,12 +185,16 @@ export function heat({ cycles: all, names }, { entryId }) {
       title: words.cycle(at + 1, all.length, choiceWords.cycle[cycle.entry.cycle]),
     }))
     .filter(({ entry }) => !entryId || entry.id === entryId);
+  const left = loadsLeft(history, heatTreatments);
   const methods = new Set(cycles.flatMap(({ load }) => (load ? methodsOf(load) : [])));
   const stampOf = (cycle) =>
     styled[cycle.entry.verdict === 'pass' ? 'subheading' : 'alarm'](verdictOf(cycle));
   return {
-    result: cycles.map((cycle) => words.outcome(cycle.title, verdictOf(cycle))),
-    flags: cycles.map(flagOf),
+    result: [
+      ...cycles.map((cycle) => words.outcome(cycle.title, verdictOf(cycle))),
+      ...(left.length > 0 ? [words.leftLoads(left.length)] : []),
+    ],
+    flags: [...cycles.map(flagOf), ...left.map((event) => leftFlag(event, nameOf))],
     notes: cycles.map(({ title, load }) => load?.note && sectionWords.labelled(title, load.note)),
     rows: cycles.length > 0 && [
       cycles.map((cycle) => subsection(cycle.title, rowsOf(cycle, nameOf), stampOf(cycle))),
