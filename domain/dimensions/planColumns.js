@@ -52,6 +52,7 @@ const LIMIT = `(?:${DRAWN}|${SIZE}|limits?|lim|allowed|allowable|permitted|accep
 const UPPER = '(?:upper|up|high|hi|obere?s?|sup|superior|superieure?)';
 const LOWER = '(?:lower|low|lwr|lo|untere?s?|inf|inferior|inferieure?)';
 const NOMINAL = '(?:nom|nominale?|target|basic|nennmass|nennwert|soll|sollmass|sollwert)';
+const BOTH_LIMITS = `${DRAWN}?limit|minmax|maxmin|lslusl`;
 const either = (one, other) => `${one}${other}|${other}${one}`;
 const [loose, holdsName] = [true, { holds: isName }];
 
@@ -79,7 +80,7 @@ const HEADINGS = [
   ['lowerDeviation', `${either(LOWER, TOL)}|ltol|ei`],
   ['max', `${LIMIT}*(?:${UPPER}|max|maximum)${LIMIT}*|usl|ul|utl|hochstmass|grosstmass`],
   ['min', `${LIMIT}*(?:${LOWER}|min|minimum)${LIMIT}*|lsl|ll|ltl|mindestmass|kleinstmass`],
-  ['tolerance', `(?:${DRAWN}|allowed|allowable|permissible)?±?${TOL}±?|±|plusminus|limit`],
+  ['tolerance', `(?:${DRAWN}|allowed|allowable|permissible)?±?${TOL}±?|±|plusminus`],
   [
     'tolerance',
     `(?:iso)?(?:fit|passung)(?:class)?|${TOL}class`,
@@ -91,6 +92,9 @@ const HEADINGS = [
       `(?:(?:and|with|±)?${TOL})?|${DRAWN}(?:and)?${TOL}?|cotenominale`,
     { holds: (cell) => isSize(cell) || !/\p{L}/u.test(cell) },
   ],
+  // Limits in one cell are the requirement, or beside a nominal its tolerance.
+  ['callout', BOTH_LIMITS, { loose, holds: (cell) => /^[^-+±]/.test(cell) && isSize(cell) }],
+  ['tolerance', BOTH_LIMITS],
   ['unit', 'unit|uom|unitofmeasure(?:ment)?|einheit'],
   ['stations', '(?:noof)?(?:station|position)', { holds: isCount }],
   ['directions', '(?:noof)?direction|axes', { holds: isCount }],

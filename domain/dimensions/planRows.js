@@ -16,6 +16,7 @@ import { UNITS } from './units.js';
 const UPPER_OF = { min: 'max', minus: 'plus', lowerDeviation: 'plus' };
 const RIVAL_UNITS = { mm: ['in', 'thou'], in: ['mm'] };
 const FORM = /run-?\s?out|flatness|(?:round|straight|square)ness|ricity|arity|parallelism|\btir\b/i;
+const UNIT_AFTER_NAME = /[([,] ?(mm|in|inch|inches|cm|[uµμ]m)\.?[)\]]?$/i;
 const NO_LENGTH = /\b(?:angle|hardness|roughness|ra|weight|torque)(?: ?\(.*\))?$/i;
 
 /** The unit of a row's size. Where only another column names one, it may not be the size's. */
@@ -75,7 +76,12 @@ function featureIn({ cells }, number, { layout, read, rules, given }) {
   const unnamed = withRole(columns, 'name').length ? null : words.unnamed(balloon ?? number);
   const name = atMost(text('name') ?? unnamed ?? refuse(words.noName), LIMITS.shortText);
 
-  const unit = unitOf(text('unit'), SIZE_ROLES.flatMap(all)[0], layout, given.unit);
+  const unit = unitOf(
+    text('unit') ?? UNIT_AFTER_NAME.exec(name)?.[1],
+    SIZE_ROLES.flatMap(all)[0],
+    layout,
+    given.unit,
+  );
   const options = { unit, generalTolerance: given.generalTolerance, decimalMark: ',' };
   const noLength = [name, text('kind')].find((each) => NO_LENGTH.test(each));
   if (noLength) refuse(words.noLength(noLength));

@@ -1,7 +1,7 @@
 // A pasted inspection sheet as a whole: its notes, its units, and the cells that go unused.
 import Big from 'big.js';
 import { planRowWords as words } from '../../locales/callouts.js';
-import { asChosen, nameOf } from '../paste/columns.js';
+import { asChosen, nameOf, plainName } from '../paste/columns.js';
 import { dateIn } from '../paste/dates.js';
 import { askMark, decimalMarkOf, markIn, unclearIn, ungrouped } from '../paste/decimalMarks.js';
 import { refuse } from '../paste/pasteError.js';
@@ -18,10 +18,12 @@ const SIZE_NOTE =
 const TOLERANCE_NOTE = /\b(?:tol|dev|abma)\p{L}*[\s:=.(]*(?:are )?(?:in )?(\p{L}+)/giu;
 const BLANK = /^(?:[-|<>#=]*|n\/?a)$/i;
 const EXPONENT = /^[-+]?\d[.,]\d+e[-+]\d\d?$/i;
+const BOTH_MARKS = /\d,\d{3}\.\d|\d\.\d{3},\d/;
 const SPACED_THOUSANDS = /(?<![\d.,/])(1?\d)[ '’](?=\d{3}(?![\d/]))/g;
 
 export const withRole = (columns, ...roles) => columns.filter(({ role }) => roles.includes(role));
-export const tidy = (cell = '') => cell.replace(/\s+/g, ' ').replace(/[−–—]/g, '-');
+export const tidy = (cell = '') =>
+  cell.replace(/\s+/g, ' ').replace(/[−–—]/g, '-').replace(/^'/, '');
 const textOf = ({ cells }) => filled(cells).join(' ');
 
 const unitsIn = (rows, pattern) =>
@@ -35,11 +37,17 @@ const unitsIn = (rows, pattern) =>
 export function arrangePlan(table, choices = {}) {
   const layout = planTable.arrange(table, { ...choices, units: null, lastUnits: null });
   const limits = withRole(layout.columns, ...LIMIT_ROLES);
+  // Beside the tolerances, a measuring machine's "Deviation +/-" is how far off the part was.
+  const isMeasured = ({ heading }) =>
+    /^±?dev(?:iation)?±?$/.test(plainName(heading)) && withRole(limits, 'plus', 'max').length > 0;
   const isSized = (cell) => /\d/.test(cell) && !FOOT.test(cell) && !dateIn(cell)?.parts[2];
   const isFoot = ({ cells }) =>
     /^(?:total|sum):?$/i.test(filled(cells)[0]) ||
     (FOOT.test(filled(cells)[0]) && !limits.some(({ at }) => isSized(cells[at] ?? '')));
-  const body = layout.body.filter((row) => !isFoot(row));
+  // A merged row such as "Drive end" heads a section. Under the names it may be a feature.
+  const isSection = ({ cells }) =>
+    filled(cells).length === 1 && /^\D{4,}$/.test(cells[0]) && layout.columns[0].role === 'balloon';
+  const body = layout.body.filter((row) => !isFoot(row) && !isSection(row));
   const asides = layout.body.filter((row) => isFoot(row) || filled(row.cells).length === 1);
   const notes = [
     ...layout.titles.filter(({ line }) => line < (layout.headerLine || Infinity)),
@@ -56,7 +64,11 @@ export function arrangePlan(table, choices = {}) {
     (row) =>
       row.line > body[0]?.line && row.line < body.at(-1).line && unitsIn([row], SIZE_NOTE).length,
   );
-  const columns = layout.columns.map((each) => ({ ...each, unit: each.unit ?? noted(each.role) }));
+  const columns = layout.columns.map((each) => ({
+    ...each,
+    unit: each.unit ?? noted(each.role),
+    ...(isMeasured(each) && !each.chosen && { role: null }),
+  }));
   return {
     ...layout,
     ...{ body, columns: asChosen(columns, choices), rivalLine: layout.rivalLine ?? amid?.line },
@@ -75,8 +87,12 @@ export function cellReader({ columns, body, separator }, decimalMark) {
     if (!LENGTH_ROLES.includes(role)) return text;
     if (EXPONENT.test(text)) return new Big(text.replace(',', '.').replace(/^\+/, '')).toFixed();
     const doubted = unclearIn(text).find((number) => markIn(number) !== marks[at]);
-    if (doubted && !decimalMark) askMark(doubted);
-    return (doubted ? ungrouped(text, decimalMark) : text).replace(SPACED_THOUSANDS, '$1');
+    // One stray comma among points may be a slip, unless the column is seen to group its thousands.
+    const mark = body.some(({ cells }) => BOTH_MARKS.test(cells[at]))
+      ? marks[at] || decimalMark
+      : decimalMark;
+    if (doubted && !mark) askMark(doubted);
+    return (doubted ? ungrouped(text, mark) : text).replace(SPACED_THOUSANDS, '$1');
   }
   return (cells, role) =>
     withRole(columns, role)

@@ -6,7 +6,7 @@ import { MINUTE } from './units.js';
 const MOST_GUESSED = 12;
 const UNIT_AFTER =
   /[\s,_]*(?:[([][^)\]]{0,7}\b[cf][)\]]|[([]?(?:(?:Â?[°º]|deg) ?[cf]|[℃℉])[)\]]?)$/i;
-const THERMOCOUPLE = /(?<![a-z])(?:t\W?c|thermo ?couple)[\W_]*(\d+)(?![\d.a-z])/i;
+const THERMOCOUPLE = /(?<![a-z])(?:t\W?c|thermo ?couple)[\W_]*(?:n[or]\W*)?(\d+)(?![\d.a-z])/i;
 
 const SAYS_NOTHING = /^(?:[a-ht]|pv ?\d*)$|column \d|value|reading|istwert/i;
 
@@ -24,7 +24,11 @@ const isNumbering = ({ name, values }) =>
 export function likelyChannels({ channels }, thermocoupleCount) {
   const ofKind = (kind) =>
     channels.filter((each) => kindOfChannel(each.name) === kind && !isNumbering(each));
-  const [named, unknown] = [ofKind('part'), ofKind('unknown')];
+  // A log may give each thermocouple in both units.
+  const isRepeat = ({ name, unit }, at, all) =>
+    all.slice(0, at).some((other) => other.unit !== unit && nameIn(other.name) === nameIn(name));
+  const named = ofKind('part').filter((...each) => !isRepeat(...each));
+  const unknown = ofKind('unknown');
   const [withUnit, called] = [({ unit }) => unit, ({ name }) => /temp|°/i.test(name)];
   const likely =
     [

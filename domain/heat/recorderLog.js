@@ -7,9 +7,13 @@ import { LOG_LIMITS as MOST } from './log/logLimits.js';
 import { tracesOf } from './log/traces.js';
 import { DAY } from './units.js';
 
-/** Of readings that share a time, the one that moved most is kept, so a spike or a dip survives. */
+// So few may be one round of sensors.
+const FEW_ROWS = 13;
+
+/** Of readings that share a time, the highest of all or else the one that moved most is kept. */
 function laidOut(values, order, slots, length) {
   const laid = Array(length).fill(null);
+  const peak = values.reduce((most, value) => Math.max(most, value ?? most), -Infinity);
   let [previous, lastSlot] = [0, -1];
   for (const index of order) {
     const [value, slot] = [values[index], slots[index]];
@@ -18,7 +22,7 @@ function laidOut(values, order, slots, length) {
     lastSlot = slot;
     const kept = laid[slot];
     const further = Math.abs(value - previous) - Math.abs(kept - previous) || value - kept;
-    if (kept === null || further > 0) laid[slot] = value;
+    if (kept === null || value === peak || (further > 0 && kept !== peak)) laid[slot] = value;
   }
   return laid;
 }
@@ -56,7 +60,10 @@ function startedTogether(traces) {
 
 function readLog(layout, options) {
   const { parts, rows, columns, body } = layout;
-  if (!parts.some(({ data }) => data.length)) {
+  // A start time that is repeated on every row tells no row's time.
+  const runs = ({ data }) =>
+    data.some((row) => data.length < FEW_ROWS || row.written() !== data[0].written());
+  if (!parts.some(runs)) {
     const { line, cells } = rows[rows.length >> 1];
     refuse(logWords.noTime(line, cells.join(' ').trim().slice(0, 60)), 'columns');
   }

@@ -10,6 +10,13 @@ const GENERAL = { generalTolerance: 'm' };
 
 // The limits, then the sheet's rows.
 const CLEAN = [
+  ['59.9..60.2', 'Name|Actual|Nominal|+Tol|-Tol|Deviation +/-', 'Neck|60.01|60|0.2|-0.1|0.01'],
+  ['59.9..60.1', 'Name|Nominal|± Deviation', 'Neck|60|0.1'],
+  ['59.9..60.2', 'Feature|Min / Max|Actual', 'Neck|59.9 / 60.2|60.01'],
+  ['59.9..60.2', 'Feature|Spec limits', 'Neck|59.9 - 60.2'],
+  ['59.9..60.2', 'Feature|Nominal|Limits', 'Neck|60|59.9 - 60.2'],
+  ['59.9..60.2', 'No|Feature|Size|Tol', 'DRIVE END|||', "1|Neck|60|'+0.2/-0.1"],
+  ['38.0492..38.1508', 'Feature|Nominal|Tol', 'Pin (in)|1.500|0.002'],
   [
     '59.9..60.2',
     'No.|Measurement item|Mes. value|Units|Design val.|Upper limit|Lower limit',
@@ -310,6 +317,11 @@ test('an unclear sheet is asked about, and the answer gives its limits', () => {
     return question.test(asked) && read === limits ? [] : [[...rows, asked, read]];
   });
   assert.deepEqual(wrong, []);
+});
+
+test('a column that is seen to group its thousands is not asked about', () => {
+  const sheet = tabbed(['Feature|Nominal|Tol', 'Length|2,450|1', 'Barrel|1,800.0|0.5']);
+  assert.deepEqual(limitsOf(sheet), ['2449..2451', '1799.5..1800.5']);
 });
 
 test('names, balloons and kinds come from the columns that hold them', () => {

@@ -183,6 +183,21 @@ const CLEAN = [
   ],
 ];
 
+CLEAN.push(
+  ...[
+    ['TC1,Furnace', `${T0},601,640`, `${T1},604,641`],
+    ['TC2: Furnace air', 'Time|TC1|TC2', `${T0}|601|640`, `${T1}|604|641`],
+    ['Time|TC1|O/T TC|TC1 Quality', `${T0}|601|655|192`, `${T1}|604|656|192`],
+    ['Date|Time (hrs)|TC1', '2027-01-16|2200|601', '2027-01-16|2230|604'],
+    ['Job|Date|Time|TC1', '45120|16.01.2027|22:00|601', '45120|16.01.2027|22:30|604'],
+    ['Cal due|Date|Time|TC1', '2027-06-30|16.01.2027|22:00|601', '2027-06-30|16.01.2027|22:30|604'],
+  ].map((rows) => ['0,30; TC1 - 601,604', ...rows]),
+  ['-840,-810; TC1 - 601,604', 'Date|Time|TC1', '16.01.2027|08.00|601', '16.01.2027|08.30|604'],
+  ['0,30; TC1 - 601,', 'Time|TC1', `${T0}|601`, `${T1}|3276.7`],
+  ['0,30; TC1 (C) C 600,605', 'Time|TC1 (C)|TC1 (F)', `${T0}|600|1112`, `${T1}|605|1121`],
+  ['0,30; TC1 - 649,651', 'Time|TC1', `${T0}|649`, `${T1}|651`, `${T1}|646`],
+);
+
 test('a clean export is read with no question', () => {
   const all = CLEAN.map(([right, ...rows]) => [right, shown(rows), rows[0]]);
   assert.deepEqual(
@@ -195,6 +210,14 @@ const FROM_START = { startAt: new Date(START).toISOString() };
 
 // The question, its answer and what is then read, and the log's rows.
 const UNCLEAR = [
+  [
+    /">650" under TC1/,
+    { columns: { 1: null } },
+    '0,30',
+    'Time|TC1|SP',
+    `${T0}|601|620`,
+    `${T1}|>650|620`,
+  ],
   [/^0,30$/, {}, '0,30', 'Time|Weight|Cost', `${T0}|601|12`, `${T1}|604|15`],
   [
     /No column holds/,
@@ -303,6 +326,7 @@ test('a heading is filed under the thermocouple that it names, and under no othe
     names(['Furnace (°C)', 'Furnace TC1', 'Top, °F', 'CH2']),
     'Furnace,Furnace TC1,Top,CH2',
   );
+  assert.equal(names(['T/C No. 2']), 'TC2');
   assert.equal(names(['A TC1 Value', 'B TC1 Value']), 'TC1,B TC1 Value');
   assert.equal(names(['Top', 'TC1'], [['Top', 'TC2']]), 'TC2,TC1');
   assert.equal(names(['Top', 'TC1'], [['Top', 'TC1']]), 'TC1,TC1 (2)');

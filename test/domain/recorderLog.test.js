@@ -254,6 +254,7 @@ test('a log that cannot be read names the line and the cause', () => {
   assert.throws(() => read(['', ' ']), /nothing to read/);
   assert.throws(() => read(['TC1,TC2', '600,601', '602,603']), /No column holds a time.*Line 2/);
   assert.throws(() => read(['1.61289E+12,600', '1.61289E+12,601']), /No column holds a time/);
+  assert.throws(() => read(Array(20).fill('2027-01-06 10:00,600')), /No column holds a time/);
   assert.throws(() => read(['2027-01-06 10:00,OPEN']), /no temperatures/);
 });
 

@@ -12,8 +12,8 @@ import {
   widthOf,
 } from '../../paste/table.js';
 import { epochIn, isNumber, isWord, momentReader, zoneIn } from './cells.js';
-import { clocksOf, profilesOf, timeRoles, timeUnitOf } from './clocks.js';
-import { durationIn, headingOver } from './elapsed.js';
+import { clocksOf, profilesOf, timeRoles } from './clocks.js';
+import { durationIn, elapsedUnitOf, headingOver } from './elapsed.js';
 import { headingsOf, spacedHeading, spreadOverTime } from './headings.js';
 import { LOG_LIMITS as MOST } from './logLimits.js';
 import { sortOutRows } from './readingRows.js';
@@ -51,12 +51,12 @@ export function splitLog(text) {
 /** The rows that `clock` times, sorted out from titles and notes. */
 function rowsTimedBy(clock, rows, isData, headerLine) {
   const timeIn = timeReader(clock);
+  const numbersIn = ({ cells }) =>
+    [...cells.keys()].filter((at) => isData(at) && clock.owns(at) && isNumber(cells[at]));
   const timed = rows.map(({ line, cells }) => ({
     ...{ line, cells, time: line <= headerLine ? null : timeIn(cells) },
     written: () => clock.columns.map((at) => cells[at] ?? '').join(' '),
   }));
-  const numbersIn = ({ cells }) =>
-    [...cells.keys()].filter((at) => isData(at) && clock.owns(at) && isNumber(cells[at]));
   return { clock, ...sortOutRows(timed, numbersIn) };
 }
 
@@ -78,7 +78,7 @@ export function arrangeLog(table, choices = {}) {
   const timing = asChosen(
     upTo(widthOf(below)).map((at) => ({
       role: (!told && guessed[at]) || null,
-      unit: profiles[at] && timeUnitOf(profiles[at]),
+      unit: profiles[at] && elapsedUnitOf(profiles[at]),
     })),
     choices,
   );
@@ -98,7 +98,7 @@ export function arrangeLog(table, choices = {}) {
       cells:
         separator === ' '
           ? spacedHeading(row.cells, width, timeColumns.length)
-          : spreadOverTime(row.cells, body, timeColumns),
+          : spreadOverTime(row.cells, body, timeColumns, main?.titles),
     }));
   const rowsOf = (at) => parts.find(({ clock }) => clock.owns(at))?.data ?? body;
   const numbers = upTo(width).filter(

@@ -20,7 +20,7 @@ export const isOtherUnit = (cell = '') => OTHER_UNIT_ALONE.test(cell);
 const NO_TEMPERATURE = anyOf(
   'out(?:put)?(?= ?\\d*$)|output|op|mv|power|leistung|duty|current|amp|volt(?:age)?|batt(?:ery)?|relay',
   'humidity|rh|pressure|druck|vacuum|draught|draft|flow|o2|oxygen|damper|valve|fan|door|speed|travel',
-  'distance|rate|ramp|slope|gradient|alarm|status|state|event|flag|error|segment|step|phase|mode',
+  'distance|rate|ramp|slope|gradient|alarm|status|quality|validity|state|event|flag|error|segment|step|phase|mode',
   'index|serial|scan|sweep|record|row|count(?:er)?|ms|msec|batch|recipe|remaining|elapsed|time|pulse',
 );
 const NUMBERING =
@@ -28,7 +28,7 @@ const NUMBERING =
 const ELSEWHERE = anyOf(
   'furnace|furn|fce|oven|kiln|chamber|retort|muffle|hearth|roof|crown|ofen[a-z]*|horno|forno|four|ugn',
   'air|luft[a-z]*|atmosphere|atm|gas|flue|exhaust|stack|inlet|outlet|return|burner|heater|element|quench|water|oil',
-  'zone|z(?=\\d)|zona|control(?:ler)?|ctrl|ctl|regel[a-z]*|over ?-?(?:temp[a-z]*)?|limit|safety|policeman',
+  'zone|z(?=\\d)|zona|control(?:ler)?|ctrl|ctl|regel[a-z]*|over ?-?(?:temp[a-z]*)?|o\\W?t|lim(?:it)?|safety|policeman',
   'set ?-?(?:point|pt|value)?|w?s\\.?p|sv|target|soll[a-z]*|consigne|consigna|prog(?:ram(?:me)?)?|profile',
   'ambiente?|t?amb|room|rt|raum[a-z]*|umgebung[a-z]*|shop|outdoor|dew ?(?:point)?|cabinet|panel|board',
   'cold ?-?(?:junction|junc|jct)|cj[ct]?|rjc?|ref(?:erence)?|junction|internal(?! (?:bore|surface))|int|logger|terminal|spare',

@@ -20,8 +20,8 @@ const ELAPSED = /elapsed|duration|run ?_?time|stopwatch|timer|relative|laufzeit|
 const TIME = /time|zeit|temps\b|tiempo|^t(?: ?[([/]|$)(?! ?[°cf])/i;
 const UNIT_ALONE = /^[([]?(?:[hms:]+|m?secs?|seconds|mins?|minutes|millis|hrs?|hours?)[)\]]?$/i;
 const MINUTES_FACE = /(?<!h:|h:m)m+:ss/i;
-export const COUNTDOWN = /remain|left|rest/i;
 
+export const BARE_CLOCK = /^(?!0\.)([01]?\d|2[0-4])[.h]?([0-5]\d)$/;
 const FACE = /^(?:(\d+):)?(\d+):([0-5]\d(?:[.,]\d+)?)$/;
 const SUFFIXED = /^([\d.,]+) ?([a-z]+)$/i;
 
@@ -51,9 +51,18 @@ export function headingOver(top, column) {
 export const saysElapsed = (heading) => ELAPSED.test(heading) || MINUTES_FACE.test(heading);
 
 /** The unit that a heading gives its column's count, or the first number on its stopwatch's face. */
-export function elapsedUnitIn(heading, face) {
-  if (!face) return unitNamed(heading);
+export function elapsedUnitOf({ heading, cells }) {
+  if (!cells.some((cell) => durationIn(cell)?.face)) return unitNamed(heading);
   return MINUTES_FACE.test(heading) ? 'min' : /h:m/i.test(heading) ? 'h' : undefined;
+}
+
+/** Sheets kept by hand give 08:30 as 0830, 08.30 or "830 hrs". As a count it would stretch the soak. */
+export function lacksColons(cells, heading) {
+  const unit = unitNamed(heading);
+  const isTelling = (cell) => /^0\d/.test(cell) || (unit && /^\d+$/.test(cell));
+  const isHeaded = TIME.test(heading) && !saysElapsed(heading) && (unit ?? 'h') === 'h';
+  const areClocks = Number(cells[0]) > 0 && cells.every((cell) => BARE_CLOCK.test(cell));
+  return isHeaded && areClocks && cells.some(isTelling);
 }
 
 /** Whether `cells` count the time from the log's start. Some may as well be a clock from midnight. */
@@ -61,7 +70,7 @@ export function countsTime(cells, heading, mayBeUnnamed) {
   const found = cells.map((cell) => durationIn(cell)).filter(Boolean);
   const counts = found.map(({ count }) => count);
   const [first, second] = new Set(counts);
-  if (second === undefined || COUNTDOWN.test(heading)) return false;
+  if (second === undefined) return false;
   const { face, unit } = found[0];
   if (face) {
     // A stopwatch's first row is at zero or one step in. A clock on the wall never passes 24 hours.

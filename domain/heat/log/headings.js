@@ -5,7 +5,7 @@ import { isNumber, isWord, unitAlone, unitIn } from './cells.js';
 import { isOffThePart, isOtherUnit, kindOfChannel } from './channelKinds.js';
 
 const LONGEST_NAME = 60;
-export const TIME_HEADING = /time|dat[eu]|zeit|heure|hora|elapsed/i;
+export const TIME_HEADING = /time|dat[eu]|zeit|heure|hora|elapsed|epoch|unix|^(?:ts|day)$/i;
 
 /** Lines up a heading that was cut at every space with the `width` columns below it. */
 export function spacedHeading(words, width, timeWidth = 1) {
@@ -22,15 +22,17 @@ export function spacedHeading(words, width, timeWidth = 1) {
   return [...Array(width).fill(''), words.join(' ')];
 }
 
-/** One heading over both a date and a time would put every name over the wrong column. */
-export function spreadOverTime(cells, rows, [first, second]) {
-  const isShort =
-    second === first + 1 &&
-    TIME_HEADING.test(cells[first] ?? '') &&
-    isWord(cells[second]) &&
-    !TIME_HEADING.test(cells[second]) &&
-    rows.every((row) => row.cells.length === cells.length + 1);
-  return isShort ? [...cells.slice(0, second), '', ...cells.slice(second)] : cells;
+/** One heading over a date and a time, or none over the time, would put every name over the wrong column. */
+export function spreadOverTime(cells, rows, times, titles) {
+  const at = times.find((each) => !TIME_HEADING.test(cells[each] ?? ''));
+  const isName =
+    at > times[0]
+      ? isWord(cells[at])
+      : /part|elsewhere/.test(kindOfChannel(cells[at] ?? '')) &&
+        !titles.some((row) => TIME_HEADING.test(row.cells[at]));
+  const lacking = times.at(-1) - at + 1;
+  const isShort = isName && rows.every((row) => row.cells.length === cells.length + lacking);
+  return isShort ? [...cells.slice(0, at), ...Array(lacking).fill(''), ...cells.slice(at)] : cells;
 }
 
 /**
@@ -61,6 +63,9 @@ export function headingsOf(titles, times, numbers, chosenLine) {
       ? [unmerged(above.cells, numbers.at(-1) + 1)]
       : [];
   const near = place < 0 ? [] : [...rows.slice(place + 1).map(({ cells }) => cells), ...groups];
+  const legend = rows
+    .filter((row) => row !== header)
+    .map(({ cells }) => filled(cells.flatMap((cell) => cell.split(/\s*[:=]\s*|\s-\s/))));
   const stated = new Set(filled(titles.map(({ cells }) => unitIn(cells.join(' ')))));
 
   function nameOf(at, beside) {
@@ -71,9 +76,7 @@ export function headingsOf(titles, times, numbers, chosenLine) {
       ...near
         .filter((cells) => new Set(numbers.map((each) => cells[each] ?? '')).size > 1)
         .map((cells) => cells[at]),
-      ...rows
-        .filter(({ cells }) => at > 0 && cells[0] === name && cells !== header.cells)
-        .map(({ cells }) => cells[1]),
+      ...legend.filter(([channel]) => at > 0 && channel === name).map(([, tag]) => tag),
     ];
     const apart = near.find((cells) => twins.some((twin) => cells[twin] !== cells[at]))?.[at];
     const where =

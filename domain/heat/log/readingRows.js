@@ -43,16 +43,6 @@ export function refuseLostReadings({ rows, start, numbersIn }) {
   });
 }
 
-/** Some loggers stamp their heading like a reading. It has a different word over each column. */
-function datedHeadings(rows, numbersIn) {
-  const usual = rows.length > 2 ? numbersIn(rows[rows.length >> 1]) : [];
-  if (usual.length < 3) return new Set();
-  const isHeading = ({ cells }) =>
-    usual.every((column) => isWord(cells[column])) &&
-    new Set(usual.map((column) => cells[column])).size === usual.length;
-  return new Set(rows.filter(isHeading));
-}
-
 /** Dated totals under the table. A last reading with a "MAX" alarm has a time of its own. */
 function withoutSummary(rows) {
   let end = rows.length;
@@ -65,12 +55,15 @@ function withoutSummary(rows) {
 /** `titles` are the rows above the readings, `data` the readings, and `between` words among them. */
 export function sortOutRows(rows, numbersIn) {
   const start = firstDataRow(rows, numbersIn);
+  // Some loggers stamp their headings like a reading.
+  const usual = rows.length > 2 ? numbersIn(rows[rows.length >> 1]) : [];
+  const isHeading = ({ cells }) =>
+    usual.every((at) => isWord(cells[at])) && new Set(usual.map((at) => cells[at])).size > 2;
   const timed = rows.slice(start).filter((row) => row.time);
-  const headings = datedHeadings(timed, numbersIn);
-  const data = withoutSummary(timed.filter((row) => !headings.has(row)));
+  const data = withoutSummary(timed.filter((row) => !isHeading(row)));
   return {
     ...{ rows, start, numbersIn },
-    titles: [...rows.slice(0, start), ...[...headings].slice(0, 1)],
+    titles: [...rows.slice(0, start), ...timed.filter(isHeading).slice(0, 1)],
     data,
     between: rows.filter((row, at) => at > start && !row.time && row.line < data.at(-1)?.line),
   };

@@ -82,16 +82,9 @@ export function sensorColumns(rows, columns, numbers) {
     .sort((a, b) => rank(b) - rank(a))
     .find((column) => namesSensors(rows, column, numbers));
   if (!found) return [];
-  const { at } = found;
-  const own = rows.filter(({ cells }) => cells[at] === rows[0].cells[at]);
-  return [
-    at,
-    ...sensorColumns(
-      own,
-      columns,
-      numbers.filter((other) => other !== at),
-    ),
-  ];
+  const own = rows.filter(({ cells }) => cells[found.at] === rows[0].cells[found.at]);
+  const others = numbers.filter((at) => at !== found.at);
+  return [found.at, ...sensorColumns(own, columns, others)];
 }
 
 /** Several sensors' rows with nothing to say which is which. */

@@ -6,7 +6,7 @@ import { dayOf, orderOf } from '../../paste/dates.js';
 import { refuse } from '../../paste/pasteError.js';
 import { DAY, HOUR, MINUTE } from '../units.js';
 import { dayNumberIn, epochIn, momentReader, numberIn } from './cells.js';
-import { countFromStart, durationIn, elapsedOf } from './elapsed.js';
+import { BARE_CLOCK, countFromStart, durationIn, elapsedOf } from './elapsed.js';
 
 const NEAR_START = 31 * DAY;
 
@@ -16,30 +16,35 @@ const NEAR_START = 31 * DAY;
  */
 export function timeReader({ kind, columns }) {
   const momentIn = momentReader();
-  const joined = (cells, from) => columns.slice(from).map((column) => cells[column] ?? '');
+  const textIn = (cells, from) =>
+    columns
+      .slice(from)
+      .map((column) => cells[column])
+      .join(' ')
+      .trim()
+      .replace(BARE_CLOCK, '$1:$2');
+  const unlessNaN = (name, read) => (cells) => {
+    const value = read(cells[columns[0]]);
+    return value ? { [name]: value } : null;
+  };
   let lastDay = null;
   return {
     elapsed: (cells) => durationIn(cells[columns[0]]),
-    epoch(cells) {
-      const instant = epochIn(cells[columns[0]]);
-      return instant ? { instant } : null;
-    },
-    dayNumber(cells) {
-      const fraction = columns.length > 1 ? numberIn(cells[columns[1]]) : 0;
-      const ms = dayNumberIn(cells[columns[0]]) + Math.round(fraction * 86_400) * 1000;
-      return ms ? { ms } : null;
-    },
+    epoch: unlessNaN('instant', epochIn),
+    dayNumber: unlessNaN('ms', dayNumberIn),
     stamp(cells) {
-      const moment = momentIn(joined(cells, 0).join(' ').trim());
+      const moment = momentIn(textIn(cells, 0));
       // Spreadsheets leave the time off at midnight.
       return moment?.date ? { date: moment.date, ms: 0, ...moment.clock } : null;
     },
     clock(cells) {
-      const moment = momentIn(joined(cells, 0).join(' ').trim());
+      const moment = momentIn(textIn(cells, 0));
       return moment && !moment.date ? { ...moment.clock } : null;
     },
     pair(cells) {
-      const clock = momentIn(joined(cells, 1).join(' ').trim())?.clock;
+      const text = textIn(cells, 1);
+      const fraction = numberIn(text) < 1 && { ms: Math.round(numberIn(text) * 86_400) * 1000 };
+      const clock = fraction || momentIn(text)?.clock;
       if (!clock) return null;
       const cell = cells[columns[0]];
       // Sheets kept by hand give the date only on each day's first row.

@@ -16,8 +16,9 @@ import { instantsOf, wallsOf } from './timeline.js';
 // A bare K is a type of thermocouple, and "0.1 °C" may be a resolution.
 const OTHER_SCALE = /kelvin|(?:°|deg\.? ?)k\b|tenths|(?:(?:\b|°[cf])x ?|[×*] ?|\b1\/)10(?![\d.,])/i;
 const ALARM_MARK = /(?<=\d) ?(?:[*!]|[HL]{1,2}|HI|LO|HIGH|LOW|ALM|ALARM)$/i;
-// Recorders mark a missing reading with a word, an error's number or a bound.
-const MISTYPED = /^(?![<>]|.*err|e-?\d)(?:\+?\d[\d.,]|.*\d{3})/i;
+// Recorders mark a missing reading with a word, an error's number, or a bound past any furnace's heat.
+const MISTYPED = /^(?!<|> ?\d{4}|.*err|e-?\d)(?:\+?\d[\d.,]|.*\d{3})/i;
+const FULL_SCALE = 3276.7;
 const HOT = 100;
 
 /** Asks only where it matters, and nothing else in the column tells. */
@@ -56,7 +57,7 @@ function valuesOf(rows, column, layout, options) {
       isNumber(cells[at - 1] ?? cells[at + 1])
     )
       refuse(logWords.badReading(rows[at].line, cell.slice(0, 60), nameOf(column)), 'columns');
-    return isTemperature(value) ? value : null;
+    return isTemperature(value) && value !== FULL_SCALE ? value : null;
   });
 }
 
