@@ -45,6 +45,7 @@ import { createWriter } from './writer.js';
 
 const METHODS = { create: 'POST', update: 'PUT', delete: 'DELETE' };
 const VERBS = { create: 'Add', update: 'Edit', delete: 'Delete' };
+const reason = textSchema().optional().describe('Needed where a failure would be lost');
 
 // Anything that is not a uuid names no job.
 function jobIdIn(text) {
@@ -81,6 +82,7 @@ function addWriteRoutes(app, write) {
         const { version } = request.query;
         const payload = {
           ...(version && { version: Number(version) }),
+          ...(op === 'delete' && { reason: request.query.reason }),
           ...anyObject.safeParse(request.body).data,
           ...address(request.params),
         };
@@ -106,7 +108,7 @@ function addWriteRoutes(app, write) {
         tags: [tag],
         summary: `${VERBS[op]}: ${entity.label}`,
         ...(op === 'delete'
-          ? { querystring: z.object({ version: z.int() }) }
+          ? { querystring: z.object({ version: z.int(), ...(entity.beforeDelete && { reason }) }) }
           : { body: describedBody(entity, op), answer: recordAnswer(entity.name) }),
       });
     }

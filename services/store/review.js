@@ -85,7 +85,7 @@ async function reissue(tx, user, refused, { edits, newId, at, moved }) {
   const target = targetOf(intent);
   const [current = null] = await tableReader(tx).find(target.entity, { id: target.id });
   const { fields } = describeChange(intent);
-  const isSent = ([name]) => name in fields || ['id', 'jobId', 'decimals'].includes(name);
+  const isSent = ([name]) => name in fields || ['id', 'jobId', 'decimals', 'reason'].includes(name);
   const values = Object.entries(intendedRecord(intent, current)).filter(isSent);
   // An edit of something since deleted brings it back, so that the reading is not lost.
   const restore = intent.op === 'update' && !current && !isDecision(intent);

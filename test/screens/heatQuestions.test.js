@@ -152,7 +152,7 @@ test('taking a job out of a failed load asks why, and its history shows the verd
   await tap(stageWords.removeNow);
   await screen.findByText('No heat treatment yet');
   await goTo(`/job/${jobIds[0]}`);
-  await screen.findByText('Verdict then: Failed (not met: highest reading)');
+  await screen.findByText('Verdict then: Failed (not met: soak, highest reading)');
   await screen.findByText('Wrong card scanned');
 });
 
