@@ -46,6 +46,7 @@ export const recordWords = {
   unchecked: {
     single: 'With one thermocouple, its limit on spread could not be checked.',
     noTop: (peak) => `It has no upper limit, so the highest reading, ${peak}, was not checked.`,
+    peakUnread: 'The highest temperature was not read from the chart.',
     overSet: (step) => `That is ${step} over the set temperature.`,
     uncontrolled: (control) =>
       `Its rates and spread count only above ${control}, which was never reached.`,

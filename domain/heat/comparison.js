@@ -54,6 +54,7 @@ export function passNote(load) {
   const unchecked = [
     !procedure.soakHighC && words.unchecked.noTop(reading(outcome.peakC)),
     isFarOverSet(load) && words.unchecked.overSet(step(outcome.peakC - setTempC)),
+    procedure.soakHighC && outcome.peakUnread && words.unchecked.peakUnread,
     lacksSpread(load) && words.unchecked.single,
     lacksControl(load) && words.unchecked.uncontrolled(reading(procedure.controlAboveC)),
   ].filter(Boolean);

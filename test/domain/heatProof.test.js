@@ -190,6 +190,7 @@ test('a pass says what its procedure left unchecked', () => {
     [load, under({}, 615).load, under({ cycle: 'preheat' }).load].map(isDoubtfulPass),
     [true, false, false],
   );
+  assert.match(passNote(judged([chartOf(RATES)]).load), /highest temperature was not read/);
   const uncontrolled = under({ soakHighC: 700, controlAboveC: 700 });
   assert.equal(uncontrolled.rows[2], 'Heating rate —: Not checked');
   assert.match(passNote(uncontrolled.load), /only above 700 °C, which was never reached/);

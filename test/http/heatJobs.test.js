@@ -81,7 +81,10 @@ test('leaving a failed load needs a reason, and the failure stays in history and
   await shop.send({ ...queued, at: isoAt(10) });
   for (const [at, reason] of ['Wrong card', 'No reason was given'].entries()) {
     const { lost, note } = (await shop.job(at)).history.find(({ detail }) => detail?.lost).detail;
-    assert.deepEqual([lost.verdict, lost.missed, note], ['fail', ['short_soak', 'over_temperature'], reason]);
+    assert.deepEqual(
+      [lost.verdict, lost.missed, note],
+      ['fail', ['short_soak', 'over_temperature'], reason],
+    );
     assert.match((await shop.approve('', at)).body.message, /aken out of 1 cycle that had not/);
   }
 });

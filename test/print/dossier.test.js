@@ -3,6 +3,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { STAGES } from '../../domain/stages.js';
 import { jobCards } from '../../services/print/jobCard.js';
+import { GOOD } from '../support/cycles.js';
+import { heatShop } from '../support/heatShop.js';
 import { addEntry, approve, WELD_RUN } from '../support/jobWork.js';
 import { openPrintShop, printFrom, readPaper } from '../support/printShop.js';
 import { rebuildRoll, ROLL, SETUP, stockForRolls } from '../support/rebuiltRoll.js';
@@ -155,4 +157,16 @@ test('the plain stages’ flags, and a rework that was deleted, reach the cover'
     'Rework 1 Too thin Deleted.',
     '6. Heat treatment Concession Done on paper',
   );
+});
+
+test('the cover keeps a failed cycle that the job was taken out of', async (t) => {
+  const shop = await openPrintShop(t);
+  const heat = heatShop(['J-1001']);
+  const boss = await shop.as('supervisor');
+  const failed = [...heat.changes, ...heat.start(), ...heat.rounds(GOOD.with(5, 590)), heat.end()];
+  const { id, jobId, version } = (await boss.send(failed)).find((record) => record.jobId);
+  const payload = { id, jobId, version, reason: 'Wrong card scanned' };
+  await boss.send([{ entity: 'heatTreatment', op: 'delete', payload }]);
+  const { pages } = await printFrom(await shop.phoneOf('operator'), [jobId]);
+  holds(pages[0], 'Taken out of the PWHT cycle', 'Failed (not met: soak', 'Wrong card scanned');
 });
