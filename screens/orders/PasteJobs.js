@@ -93,7 +93,7 @@ function Paste({ draft }) {
   async function saveList() {
     const saved = await save([...creating(list.fresh), ...updating(updates)], draft.key);
     const answered = choices.dateOrder ?? choices.lastDateOrder;
-    await step.remember({ lastDateOrder: answered && (dateOrder ?? answered) });
+    step.remember({ lastDateOrder: answered && (dateOrder ?? answered) });
     // An old job among the new ones would be given their plan unseen.
     showSelected(saved.slice(0, list.fresh.length || undefined).map(({ id }) => id));
     const tone = list.problems.length > 0 ? 'warning' : 'success';

@@ -13,7 +13,8 @@ const BYTES_PER_ID = 40;
 const RESEND_PATIENCE_MS = 24 * 60 * 60 * 1000;
 
 const HEAD = `id, lane, authorId, senderId, "after", size, urgent, resentAt, ${UNDERSTOOD} AS understood`;
-const queuedHeads = (tx) => readChanges(tx, { columns: HEAD, where: `state = 'queued'` });
+const queuedHeads = (tx, most) =>
+  readChanges(tx, { columns: HEAD, where: `state = 'queued'`, most });
 
 // A person's changes keep their order within a lane, and wait for those they build on. One that waits
 // for a colleague, who may never come back, holds up only what builds on it.
@@ -46,7 +47,13 @@ const SENT =
   'id, entity, op, payload, "after", at, seenAt, saw, lapsed, authorId, authorRole, lane, tries, resentAt';
 
 export async function nextBatch(tx, userId, mayGo, now) {
-  const ids = pick(await queuedHeads(tx), userId, mayGo).map(({ id }) => id);
+  // The front of a long queue usually fills a batch, and then the rest need not be read.
+  const front = await queuedHeads(tx, LIMITS.changesPerBatch);
+  let picked = pick(front, userId, mayGo);
+  if (front.length === LIMITS.changesPerBatch && picked.length < front.length) {
+    picked = pick(await queuedHeads(tx), userId, mayGo);
+  }
+  const ids = picked.map(({ id }) => id);
   if (ids.length === 0) return { changes: [] };
   const changes = await readChanges(tx, { columns: SENT, where: `id ${IN_LIST}` }, asList(ids));
   for (const change of changes) {

@@ -13,8 +13,8 @@ export const UNDERSTOOD = `coalesce(step, 0) <= ${TABLE_STEP}`;
 
 const JSON_COLUMNS = ['payload', 'after', 'patch', 'saw', 'base'];
 
-export async function readChanges(tx, { columns = '*', where }, ...values) {
-  const sql = `SELECT ${columns} FROM savedChanges WHERE ${where} ORDER BY position`;
+export async function readChanges(tx, { columns = '*', where, most = -1 }, ...values) {
+  const sql = `SELECT ${columns} FROM savedChanges WHERE ${where} ORDER BY position LIMIT ${most}`;
   const changes = await tx.all(sql, ...values);
   for (const change of changes) {
     for (const name of JSON_COLUMNS) if (change[name]) change[name] = JSON.parse(change[name]);

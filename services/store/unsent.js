@@ -57,7 +57,7 @@ export async function readMarks(tx) {
     SELECT recordId, state, tries FROM savedChanges WHERE state IN ('queued', 'review')
     UNION ALL SELECT touches.recordId, state, tries FROM touches
       JOIN savedChanges ON id = changeId WHERE effect = 'created' AND +state = 'queued'
-      AND touches.entity NOT IN ('stage', 'historyEvent')`);
+      AND touches.recordId != savedChanges.recordId AND touches.entity NOT IN ('stage', 'historyEvent')`);
   const marks = new Map();
   for (const row of rows)
     if (marks.get(row.recordId) !== 'review') marks.set(row.recordId, markOf(row));
