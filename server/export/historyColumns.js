@@ -7,7 +7,7 @@ import { logWords } from '../../locales/jobDetail.js';
 import { cellWords, headings as own } from '../../locales/workbook.js';
 import { stageNames, statusNames } from '../../locales/workflow.js';
 import { fieldsOf } from './columns.js';
-import { calledBy, nameOf, spelledOut, valueLines } from './values.js';
+import { calledBy, nameOf, plainly, spelledOut, valueLines } from './values.js';
 
 const whenAndWho = { at: instant(own.at), userId: reference(own.userId, 'person') };
 
@@ -19,6 +19,19 @@ function changeLines({ entity, old, new: fresh, origin }, seen) {
     lines.push(cellWords.origin(nameOf('person', origin.createdBy, seen), when));
   }
   return lines.join('\n');
+}
+
+// What of an event's detail the columns give. Anything else follows its changes.
+const TOLD = [
+  ...['entity', 'entryId', 'stage', 'note', 'old', 'new', 'origin'],
+  ...['fromState', 'toState', 'sentBy', 'lapsed'],
+];
+
+function detailLines(detail, seen) {
+  const others = Object.entries(detail).filter(([name]) => !TOLD.includes(name));
+  return [changeLines(detail, seen), plainly(Object.fromEntries(others))]
+    .filter(Boolean)
+    .join('\n');
 }
 
 function eventWords(action, event, seen) {
@@ -43,7 +56,7 @@ export const HISTORY_COLUMNS = {
     entry: text(own.entry, { read: entryOf }),
     changes: text(own.changes, {
       multiline: true,
-      read: ({ detail }, seen) => changeLines(detail ?? {}, seen),
+      read: ({ detail }, seen) => detailLines(detail ?? {}, seen),
     }),
     note: text(fieldWords.note, inDetail('note')),
     fromStatus: choice(own.fromStatus, statusNames),

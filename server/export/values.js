@@ -38,7 +38,8 @@ export function nameOf(entity, id, seen) {
   return record ? calledBy(entity, record, seen) : cellWords.gone;
 }
 
-function plainly(value, between = '\n') {
+/** Any value as words, for what has none of its own. */
+export function plainly(value, between = '\n') {
   if (typeof value === 'boolean') return value ? formWords.yes : formWords.no;
   if (typeof value !== 'object') return String(value);
   return Object.entries(value ?? {})

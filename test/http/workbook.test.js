@@ -134,6 +134,17 @@ test('history says what changed in words, for every entity that can be edited or
   assertAllWords(sheets);
 });
 
+test('an event that the workbook has no words for is still told', async (t) => {
+  const { shop, boss, book } = await open(t);
+  await send(boss, newJob('J-1'));
+  const detail = JSON.stringify({ crate: { weightKg: 40, sealed: true, marks: ['A', 'B'] } });
+  await shop.db.updateTable('history').set({ action: 'crate_packed', detail }).execute();
+  has((await book()).History.rows[0], {
+    Event: 'Crate packed',
+    Changes: 'Crate: Weight kg: 40, Sealed: Yes, Marks: A, B',
+  });
+});
+
 test('verdicts, flags and approvals are there, and a reading that was replaced says so', async (t) => {
   const { boss, book, sendAll } = await open(t);
   const [wps] = await sendAll(creation('wps', { code: 'WPS-7', ampsMin: 120, ampsMax: 160 }));

@@ -97,6 +97,8 @@ export const TOURS = {
       ['phones', '/phones', 'Let phones connect'],
       ['devices', '/devices', 'This device'],
       ['share', '/share', 'One phone, several people'],
+      ['usedOn', '/used-on', 'Choose what to look up'],
+      ['history', '/setup-history', 'added'],
       ['workbook', '/workbook', 'First day'],
       ['server', '/server', 'Last good backup'],
       ...Object.entries(LISTS).map(([list, row]) => [list, `/setup-list/${list}`, row]),
