@@ -37,6 +37,9 @@ const unitsIn = (rows, pattern) =>
 export function arrangePlan(table, choices = {}) {
   const layout = planTable.arrange(table, { ...choices, units: null, lastUnits: null });
   const limits = withRole(layout.columns, ...LIMIT_ROLES);
+  // Beside the tolerances, a measuring machine's "Deviation +/-" is how far off the part was.
+  const isMeasured = ({ heading }) =>
+    /^±?dev(?:iation)?±?$/.test(plainName(heading)) && withRole(limits, 'plus', 'max').length > 0;
   const isSized = (cell) => /\d/.test(cell) && !FOOT.test(cell) && !dateIn(cell)?.parts[2];
   const isFoot = ({ cells }) =>
     /^(?:total|sum):?$/i.test(filled(cells)[0]) ||
@@ -61,22 +64,11 @@ export function arrangePlan(table, choices = {}) {
     (row) =>
       row.line > body[0]?.line && row.line < body.at(-1).line && unitsIn([row], SIZE_NOTE).length,
   );
-  // "Tolerance" may be merged over two columns. Their signs must show that the upper comes first.
-  const isUpper = (at) =>
-    layout.columns[at]?.role === 'tolerance' &&
-    layout.columns[at + 1]?.heading === '' &&
-    body.some(({ cells }) => /^-\d/.test(tidy(cells[at + 1])));
-  function roleOf({ role, chosen, heading, at }) {
-    if (chosen) return role;
-    if (isUpper(at) || isUpper(at - 1)) return heading ? 'plus' : 'lowerDeviation';
-    // Beside the tolerances, a measuring machine's "Deviation +/-" is how far off the part was.
-    const isMeasured = /^±?dev(?:iation)?±?$/.test(plainName(heading));
-    return isMeasured && withRole(limits, 'plus', 'max').length ? null : role;
-  }
-  const columns = layout.columns.map((each) => {
-    const [role, head] = [roleOf(each), layout.columns[each.at - isUpper(each.at - 1)]];
-    return { ...each, role, unit: head.unit ?? noted(role) };
-  });
+  const columns = layout.columns.map((each) => ({
+    ...each,
+    unit: each.unit ?? noted(each.role),
+    ...(isMeasured(each) && !each.chosen && { role: null }),
+  }));
   return {
     ...layout,
     ...{ body, columns: asChosen(columns, choices), rivalLine: layout.rivalLine ?? amid?.line },

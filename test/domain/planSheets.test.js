@@ -10,7 +10,6 @@ const GENERAL = { generalTolerance: 'm' };
 
 // The limits, then the sheet's rows.
 const CLEAN = [
-  ['59.9..60.2', 'Feature|Nominal|Tolerance (µm)||Result', 'Neck|60|200|-100|60.01'],
   ['59.9..60.2', 'Name|Actual|Nominal|+Tol|-Tol|Deviation +/-', 'Neck|60.01|60|0.2|-0.1|0.01'],
   ['59.9..60.1', 'Name|Nominal|± Deviation', 'Neck|60|0.1'],
   ['59.9..60.2', 'Feature|Min / Max|Actual', 'Neck|59.9 / 60.2|60.01'],
