@@ -101,6 +101,7 @@ test('a job that is added after the end gives its reason, for history and the re
   await tap('Print');
   await waitFor(() => expect(phone.printed).toHaveLength(1));
   expect(phone.printed[0].html).toMatch(/added to the load late, on .*: Card was &lt;lost&gt;/);
+  await tap('Close');
   await goTo(`/job/${late.id}`);
   await screen.findByText('Added to a furnace load late');
   expect(screen.getByText('Card was <lost>')).toBeTruthy();

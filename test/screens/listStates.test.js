@@ -83,7 +83,7 @@ async function withRefusedChange() {
 // [list, how to reach it, part of its own read, what it shows at its emptiest]
 const LISTS = [
   ['jobs', at('/jobs'), 'FROM jobs WHERE rowid', 'No job cards yet'],
-  ['labels', at('/labels?ids=gone'), rowsOf('wps'), 'No job to label'],
+  ['labels', at('/labels?ids=gone'), rowsOf('job'), 'No job to label'],
   [
     'history',
     without('historyEvent', inJob('/history')),
