@@ -35,6 +35,11 @@ const NOT_ON_A_PHONE = [
   ].map((selector) => unlikeAPhone(selector, 'Node or a browser has this, but Hermes may not.')),
 ];
 
+const WHOLE_LIBRARY = {
+  selector: 'ImportDeclaration[source.value="date-fns"]',
+  message: 'Metro would bundle all of it. Import each function by its own path.',
+};
+
 const UNGUARDED_BUTTONS = {
   name: 'react-native',
   importNames: ['Button', 'Pressable', 'Switch', 'TouchableHighlight', 'TouchableOpacity'],
@@ -60,7 +65,7 @@ export default [
   {
     files: Object.keys(MAY_IMPORT).map((dir) => `${dir}/**`),
     ignores: ['server/**', '**/*.web.js'],
-    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_A_PHONE] },
+    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_A_PHONE, WHOLE_LIBRARY] },
   },
   {
     files: ['components', 'hooks', 'screens', 'stores', 'domain'].map((dir) => `${dir}/**`),

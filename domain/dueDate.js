@@ -1,5 +1,8 @@
 // How late a job is. A due date is a calendar day wherever the phone is.
-import { addDays, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { isClosed } from './status.js';
 
 /** 0 on the day itself and negative before it; null if the job is closed or has no due date. */

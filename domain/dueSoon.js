@@ -1,5 +1,6 @@
 // The calibrations and qualifications that have run out, or soon will.
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 const SOON_DAYS = 30;
 // Each is the last day on which it is still good.

@@ -28,6 +28,5 @@ export const dossierWords = {
   retry: 'Try again',
   gone: (count) => `${counted(count, 'job')} left out: deleted, or no longer on this device.`,
   tooMany: (most) => `Print at most ${most} dossiers at a time`,
-  notLoaded: 'This part of the app has not arrived yet. Connect to the server.',
   failed: 'The pages could not be made',
 };

@@ -1,5 +1,6 @@
 // What can go wrong with the records kept on this phone.
 export const storeWords = {
+  notArrived: 'Part of the app has not arrived. Connect to the shop’s network, then try again.',
   notLoaded: 'Part of the app did not load. Check the connection, then reload this page.',
   lookAgain: 'Open it, look at what it now holds, and decide again',
   damaged: 'The records on this device are damaged, and are being rebuilt. Try again in a moment.',

@@ -1,5 +1,5 @@
 // How sync stands: what is waiting, and whether the server answers.
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { create } from 'zustand';
 import { deviceWords } from '../locales/profile.js';
 

@@ -1,5 +1,5 @@
 // Keeps a site's store open and syncing for as long as someone here has a session and a role in it.
-import { endAccess, startSiteSync } from './siteSync.js';
+import { loadWorkingCode } from './workingCode';
 
 /** `onChange` is called when a site has opened, or failed to, or must be opened afresh. */
 export function createSites({ onUser, onChange }) {
@@ -34,7 +34,8 @@ export function createSites({ onUser, onChange }) {
       onChange();
     }
     const people = () => (isCurrent() ? workingIn(siteId) : []);
-    entry.opening = startSiteSync(siteId, { people, onUser, onAccessEnded, onDamage })
+    entry.opening = loadWorkingCode()
+      .then((code) => code.startSiteSync(siteId, { people, onUser, onAccessEnded, onDamage }))
       .then(
         (site) => (isCurrent() ? (entry.site = site) : site.stop()),
         (fault) => (entry.fault = fault),
@@ -56,6 +57,7 @@ export function createSites({ onUser, onChange }) {
 
   async function turnAway(user) {
     await entries.get(user.siteId)?.opening;
+    const { endAccess } = await loadWorkingCode();
     await endAccess(user, () => working().some((each) => each.user.id === user.id));
   }
 

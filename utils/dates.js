@@ -1,5 +1,9 @@
 // Days and instants as people read them, in the device's time zone.
-import { format, isSameDay, isSameYear, parseISO, subDays } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 import { dateWords } from '../locales/kit.js';
 import { shopNow } from './shopClock.js';
 

@@ -1,7 +1,8 @@
 // Fields for a calendar day ("2027-01-06") and an instant (ISO 8601). Blank is "".
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { isValid, startOfMinute } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { dateWords, kitWords } from '../../locales/kit.js';
 import { dayOf, toDate } from '../../utils/dates.js';
 import { shopNow } from '../../utils/shopClock.js';

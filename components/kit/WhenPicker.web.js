@@ -1,7 +1,7 @@
 // The browser's own date input, since the native picker draws nothing on the web.
 import { useState } from 'react';
 import { View } from 'react-native';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { CONTROL_HEIGHT } from '../../constants/measures.js';
 import { INTER } from '../../constants/typeScale.js';
 import { usePalette } from '../../contexts/LookContext.js';

@@ -1,5 +1,5 @@
 // Puts a judged cycle into words, in the cycle's unit and the device's time zone.
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { recordWords } from '../../locales/heatRecord.js';
 import { verdictWords } from '../../locales/heatVerdict.js';
 import { limitsOf } from './procedure.js';

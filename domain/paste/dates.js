@@ -1,5 +1,5 @@
 // Dates as spreadsheets and recorders write them, and the order of their day and month.
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 
 const YEAR_MS = 365.25 * 86_400_000;
 const SPREADSHEET_DAYS_BEFORE_1970 = 25_569;

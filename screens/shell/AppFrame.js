@@ -14,13 +14,11 @@ import { usePrompts } from '../../stores/promptStore.js';
 import { useBundledFonts } from '../../hooks/useBundledFonts.js';
 import { askForTurn, useSoleTab } from '../../hooks/useSoleTab';
 import { shellWords } from '../../locales/shell.js';
-import { loadDecoder } from '../../services/device/camera';
 import { Insecure, IS_INSECURE } from '../homeScreen/Insecure.js';
 import { Upkeep } from '../homeScreen/Upkeep';
 import { Gate } from './Gate.js';
 
 SplashScreen.preventAutoHideAsync();
-loadDecoder();
 
 function Themed({ children }) {
   const { dark, palette } = useLook();

@@ -3,7 +3,10 @@ import { useEffect } from 'react';
 import { ErrorState, LoadingState, Screen } from '../../components/kit/index.js';
 import { HolderContext } from '../../contexts/HolderContext.js';
 import { shellWords } from '../../locales/shell.js';
+import { reloadIfItComesBack } from '../../services/device/appCopy';
+import { loadDecoder } from '../../services/device/camera';
 import { resumeSession, suspendSession, useSession } from '../../stores/sessionStore.js';
+import { loadWorkingCode } from '../../stores/workingCode';
 import { Holder } from '../sharing/Holder.js';
 import { IdleLock } from '../sharing/IdleLock.js';
 import { Locked } from '../sharing/Locked.js';
@@ -14,10 +17,12 @@ import { Routes, usePlaceOfLastTurn } from './Routes.js';
 const HOLDER = <Holder />;
 
 function Opening({ fault, shared }) {
+  // The server may have a new release by now, which lacks this one's files.
+  const retry = async () => (fault.notArrived && (await reloadIfItComesBack())) || resumeSession();
   return (
     <Screen footer={fault && shared && HOLDER}>
       {fault ? (
-        <ErrorState title={shellWords.cannotOpen} error={fault} onRetry={resumeSession} />
+        <ErrorState title={shellWords.cannotOpen} error={fault} onRetry={retry} />
       ) : (
         <LoadingState />
       )}
@@ -33,6 +38,14 @@ export function Gate() {
     resumeSession();
     return suspendSession;
   }, []);
+
+  // These arrive while someone signs in, and a failure is shown when they are asked for again.
+  const started = ready || Boolean(user);
+  useEffect(() => {
+    if (!started) return;
+    loadWorkingCode().catch(() => {});
+    loadDecoder();
+  }, [started]);
 
   if (ready && !user) return shared ? <Locked /> : <SignIn />;
   return (

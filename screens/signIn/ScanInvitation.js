@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { askToConfirm, Screen, useHaptics } from '../../components/kit/index.js';
 import { CameraOff } from '../../components/scanner/CameraOff.js';
-import { CameraFrame } from '../../components/scanner/Viewfinder.js';
+import { CameraFrame } from '../../components/scanner/CameraFrame.js';
 import { SERVER_IS_FIXED } from '../../config/presetServer';
 import { GUTTER, RADIUS } from '../../constants/measures.js';
 import { readInvitation } from '../../domain/invitation.js';

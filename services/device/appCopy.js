@@ -5,3 +5,4 @@ export const readCopy = async () => ({ kept: true, updateReady: false });
 export const fetchRelease = async () => {};
 export const takeUpdate = async () => false;
 export const protectStorage = async () => true;
+export const reloadIfItComesBack = async () => false;

@@ -31,6 +31,13 @@ export async function fetchRelease() {
   }
 }
 
+/** With no copy the page comes from the server, and reloading without either would lose the app. */
+export async function reloadIfItComesBack() {
+  const { ok } = await fetch('/app/index.html').catch(() => ({ ok: false }));
+  if (ok) window.location.reload();
+  return ok;
+}
+
 /** Looks for a new release and restarts the app on it. False, and no restart, if none could be had. */
 export async function takeUpdate() {
   if (!(await readCopy()).updateReady) await fetchRelease();
@@ -39,10 +46,7 @@ export async function takeUpdate() {
     waiting?.postMessage('take over');
     return Boolean(waiting);
   }
-  // With no copy the page comes from the server, and reloading without one would lose the app.
-  const { ok } = await fetch('/app/', { method: 'HEAD' }).catch(() => ({ ok: false }));
-  if (ok) window.location.reload();
-  return ok;
+  return reloadIfItComesBack();
 }
 
 /** Asks the browser not to clear the store when space runs short. False if it refuses. */

@@ -1,7 +1,7 @@
 // Lays out a cycle's curve in pixels, for the screen and the printed record alike.
 import { scaleLinear, scaleTime } from 'd3-scale';
 import { line } from 'd3-shape';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { bisectCenter } from 'd3-array';
 import { limitsOf } from '../../domain/heat/procedure.js';
 import { tracesOf } from '../../domain/heat/soak.js';

@@ -1,5 +1,6 @@
 // The jobs that a batch, gauge, furnace, welder, machine or procedure touched between two days.
-import { addDays, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 import { jobKeyOf as keyOf } from '../../domain/jobNumber.js';
 import { asList, IN_LIST } from './connection.js';
 import { tableReader } from './tables.js';

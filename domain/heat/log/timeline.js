@@ -1,5 +1,6 @@
 // Turns the times written in a log into instants, over midnights and clock changes.
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { pasteWords } from '../../../locales/paste.js';
 import { logWords } from '../../../locales/recorderLog.js';
 import { dayOf, orderOf } from '../../paste/dates.js';

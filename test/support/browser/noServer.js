@@ -48,7 +48,6 @@ export async function workWithNoServer({ shop, job, phone: first, restart, origi
   expect(text).toContain(job.jobNumber);
   expect(text).not.toContain('Print or save');
 
-  // The dossier's code is loaded only now.
   await phone.goto(`${origin}/app/job/${job.id}`);
   await phone.press('Dossier');
   await phone.press('Print or save as PDF');
