@@ -2,9 +2,9 @@
 // The git install takes the checkout's last commit.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { existsSync, realpathSync } from 'node:fs';
+import { existsSync, readFileSync, realpathSync } from 'node:fs';
 import path from 'node:path';
-import { test } from 'node:test';
+import { before, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { chromium } from '@playwright/test';
@@ -17,10 +17,24 @@ import { openRealShop } from '../support/browser/realShop.js';
 import { runCommand, scratchFolder } from '../support/serverProcess.js';
 
 const NAME = 'welding-job-tracker';
+const run = promisify(execFile);
+
+// The checkout's SQLite stands in for the build that a shop downloads, to save compiling it thrice.
+const prebuilds = scratchFolder();
+before(async () => {
+  const cwd = path.join(ROOT, 'node_modules', 'better-sqlite3');
+  const { version } = JSON.parse(readFileSync(path.join(cwd, 'package.json')));
+  const { versions, platform, arch } = process;
+  const name = `better-sqlite3-v${version}-node-v${versions.modules}-${platform}-${arch}.tar.gz`;
+  await run('tar', ['czf', path.join(prebuilds, name), 'build/Release/better_sqlite3.node'], {
+    cwd,
+  });
+});
 
 async function npm(cwd, ...words) {
   const args = [...words, '--no-audit', '--no-fund', '--prefer-offline'];
-  return (await promisify(execFile)('npm', args, { cwd, maxBuffer: 2 ** 26 })).stdout;
+  const env = { ...process.env, npm_config_better_sqlite3_local_prebuilds: prebuilds };
+  return (await run('npm', args, { cwd, env, maxBuffer: 2 ** 26 })).stdout;
 }
 
 // Each answers with the folder that holds the command, and the one that holds the packages.
