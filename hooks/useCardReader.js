@@ -4,7 +4,7 @@ import { readInvitation } from '../domain/invitation.js';
 import { jobIdInPayload } from '../domain/qrPayload.js';
 import { scanWords } from '../locales/scan.js';
 import { ruleWords } from '../locales/workflow.js';
-import { findJob } from '../stores/fetching.js';
+import { findCard } from '../stores/fetching.js';
 import { useSession } from '../stores/sessionStore.js';
 import { createSightings, OUT_OF_VIEW_MS } from '../utils/sightings.js';
 import { useHaptics } from './useHaptics.js';
@@ -47,17 +47,17 @@ function startRun({ sightings, latest, show }) {
   async function lookUp(id) {
     settle(id, null);
     after(id, SLOW_MS, () => settle(id, { busy: true }));
-    const { job, error } = await findJob({ id }).then(
-      (found) => ({ job: found }),
+    const { card, error } = await findCard({ id }).then(
+      (found) => ({ card: found }),
       (refusal) => ({ error: refusal }),
     );
     clearTimeout(timers[id]);
     if (over) return;
-    latest.current.buzz(job ? 'tick' : 'error');
-    if (job) {
+    latest.current.buzz(card ? 'tick' : 'error');
+    if (card) {
       settle(id, null);
       over = latest.current.once;
-      latest.current.onJob(job);
+      latest.current.onJob(card.job, card);
       return;
     }
     settle(id, {

@@ -1,16 +1,20 @@
 // A query on the phone's store that runs again whenever what it read has changed.
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSession } from '../stores/sessionStore.js';
 
 // `deps` are plain values. While new ones load, the last data stays, so that lists do not blink.
 // A `paused` query keeps its data and reads nothing, so a covered screen slows no save.
 // A `still` one reads once for each set of `deps`, and each time that a pause ends.
-export function useLive(query, deps = [], { paused = false, still = false } = {}) {
+// `first()` may give data that was read a moment ago, which stands until the first read ends.
+export function useLive(query, deps = [], { paused = false, still = false, first } = {}) {
   const store = useSession((session) => session.shift?.store);
   const [attempt, setAttempt] = useState(0);
-  const [result, setResult] = useState({});
   const reading = useRef(null);
   const key = JSON.stringify([attempt, ...deps]);
+  const [result, setResult] = useState(() => {
+    const data = first?.();
+    return data ? { data, key } : {};
+  });
 
   useEffect(() => {
     if (paused || !store) return undefined;
@@ -47,6 +51,6 @@ export function useLive(query, deps = [], { paused = false, still = false } = {}
     data: result.data,
     error: result.error,
     loading: result.key !== key,
-    retry: () => setAttempt(attempt + 1),
+    retry: useCallback(() => setAttempt((made) => made + 1), []),
   };
 }

@@ -7,13 +7,15 @@ import { currentShift } from './sessionStore.js';
 export const syncNow = () => currentShift().sync.run({ force: true });
 
 // `wanted` is { id } or { number }. A cached job is answered at once.
-export async function findJob(wanted) {
+export async function findCard(wanted) {
   const shift = currentShift();
-  const { job } = await lookUpCard(shift, wanted);
+  const card = await lookUpCard(shift, wanted);
   // What the asker meant to do with it must not be done in the next person's name.
   if (shift !== currentShift()) throw new Error(sharingWords.handedOver);
-  return job;
+  return card;
 }
+
+export const findJob = async (wanted) => (await findCard(wanted)).job;
 
 // Until the first sync ends, a cached job may lack entries, so it is fetched whole.
 export function refreshJob(id) {

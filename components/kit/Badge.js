@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { Icon } from './Icon.js';
+import { filled } from './painted.js';
 import { Type } from './Type.js';
 
 export function Badge({ label, icon, tone = 'neutral', large, style }) {
   const backgroundColor = usePalette()[tone].tint;
   return (
-    <View style={[styles.badge, large && styles.large, { backgroundColor }, style]}>
+    <View style={[styles.badge, large && styles.large, filled(backgroundColor), style]}>
       {icon ? <Icon name={icon} size={large ? 18 : 14} tone={tone} /> : null}
       <Type variant={large ? 'label' : 'caption'} tone={tone} style={styles.word}>
         {label}

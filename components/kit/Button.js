@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, TARGET } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { Icon } from './Icon.js';
+import { filled } from './painted.js';
 import { Tap } from './Tap.js';
 import { Type } from './Type.js';
 
@@ -22,7 +23,7 @@ export function Button({ title, icon, variant = 'primary', compact, busy, disabl
       aria-busy={busy}
       disabled={Boolean(disabled || busy)}
       {...rest}
-      style={[styles.button, compact && styles.compact, { backgroundColor }, rest.style]}
+      style={[styles.button, compact && styles.compact, filled(backgroundColor), rest.style]}
     >
       {busy && <ActivityIndicator aria-hidden color={color} />}
       {!busy && icon ? <Icon name={icon} size={20} color={color} /> : null}

@@ -2,12 +2,13 @@
 import { StyleSheet, View } from 'react-native';
 import { CARD_SHADOW, GUTTER, RADIUS } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
+import { filled } from './painted.js';
 import { Tap } from './Tap.js';
 
 export function Card({ style, ...rest }) {
   const Surface = rest.onPress ? Tap : View;
   const backgroundColor = usePalette().surface;
-  return <Surface style={[styles.card, { backgroundColor }, style]} {...rest} />;
+  return <Surface style={[styles.card, filled(backgroundColor), style]} {...rest} />;
 }
 
 export function Inline({ gap = 8, wrap, spread, stretch, style, ...rest }) {

@@ -1,7 +1,8 @@
 // An Ionicon. It only decorates, so screen readers skip it.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '../../contexts/LookContext.js';
+import { filled, inked, styleBy } from './painted.js';
 import { inkOf } from './Type.js';
 
 export const TONE_ICONS = {
@@ -12,15 +13,29 @@ export const TONE_ICONS = {
   neutral: 'information-circle',
 };
 
+const UNKNOWN = '?'.codePointAt(0);
+
+const sized = styleBy((fontSize) => ({ fontSize, fontFamily: Ionicons.getFontFamily() }));
+
+// The font is loaded at the start, so the library's two components around each glyph add only time.
 export function Icon({ name, size = 22, tone, color, style }) {
   const ink = inkOf(usePalette(), tone);
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? ink} style={style} />;
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[sized(size), inked(color ?? ink), style]}
+    >
+      {String.fromCodePoint(Ionicons.glyphMap[name] ?? UNKNOWN)}
+    </Text>
+  );
 }
 
 export function IconDisc({ name, tone = 'primary', size = 40 }) {
   const backgroundColor = usePalette()[tone].tint;
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+    <View style={[styles.disc, { width: size, height: size }, filled(backgroundColor)]}>
       <Icon name={name} tone={tone} size={Math.round(size * 0.54)} />
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, Text } from 'react-native';
 import { TYPE_SCALE } from '../../constants/typeScale.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { withoutDirectionMarks } from '../../utils/directionMarks.js';
+import { inked } from './painted.js';
 
 // Large variants are legible already, and would push the content off a small phone.
 const MOST_GROWTH = { reading: 1.2, title: 1.3, heading: 1.5 };
@@ -13,10 +14,7 @@ export const GrowthLimit = createContext(2);
 
 export const inkOf = (palette, tone) => palette[tone]?.ink ?? palette[tone] ?? palette.text;
 
-// A browser draws a registered style as a class, and must convert and parse any other each time.
 const variants = StyleSheet.create(TYPE_SCALE);
-const inks = {};
-const inked = (color) => (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
 
 export function Type({ variant = 'body', tone, color, center, figures, style, children, ...rest }) {
   const palette = usePalette();

@@ -19,6 +19,7 @@ export { Figure } from './Figure.js';
 export { goBack } from './Header.js';
 export { Icon, IconDisc } from './Icon.js';
 export { Notice } from './Notice.js';
+export { edged, filled, styleBy } from './painted.js';
 export { Pills } from './Pills.js';
 export { ReachBanner } from './ReachBanner.js';
 export { Group, Row, SectionTitle, TickRow, ToggleRow } from './Rows.js';

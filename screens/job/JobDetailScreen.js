@@ -2,6 +2,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { router, useIsFocused } from 'expo-router';
+import { dequal } from 'dequal/lite';
 import { openDossiers } from '../../components/DossierSheet.js';
 import {
   askToConfirm,
@@ -29,7 +30,7 @@ import { inspectionWords } from '../../locales/inspection.js';
 import { detailWords, logWords } from '../../locales/jobDetail.js';
 import { copyWords } from '../../locales/orders.js';
 import { dossierWords } from '../../locales/print.js';
-import { Checklist, readTemplates } from '../stage/plain/Checklist.js';
+import { Checklist } from '../stage/plain/Checklist.js';
 import { MoveButton } from '../stage/plain/dispatch.js';
 import { PartHistory } from '../orders/PartHistory.js';
 import { copyPath } from '../orders/paths.js';
@@ -39,8 +40,9 @@ import { JobLoader } from './JobLoader.js';
 import { LogEvent, readLog } from './JobLog.js';
 import { JobSummary } from './JobSummary.js';
 import { jobPath, labelsPath, stagePath } from './paths.js';
+import { readDetail, takeRead } from './readDetail.js';
 import { changeStatus } from './statusActions.js';
-import { readSummaries, Timeline } from './Timeline.js';
+import { Timeline } from './Timeline.js';
 
 const RECENT_EVENTS = 4;
 
@@ -74,7 +76,8 @@ function CarryOn({ job, stages, step: { stage: name, waitsFor } }) {
   );
 }
 
-function RecentLog({ job, paused }) {
+function RecentLog({ job }) {
+  const paused = !useIsFocused();
   const nameOf = usePeople();
   const read = (store) => readLog(store, job.id, RECENT_EVENTS);
   const { data, error, retry } = useLive(read, [job.id], { paused });
@@ -115,11 +118,11 @@ function DeleteJob({ job, onGone }) {
   );
 }
 
-function Foot({ job, supervisor, paused, onGone }) {
+function Foot({ job, supervisor, onGone }) {
   return (
     <>
       <PartHistory job={job} />
-      <RecentLog {...{ job, paused }} />
+      <RecentLog job={job} />
       {supervisor && (
         <Button
           title={copyWords.title}
@@ -133,31 +136,12 @@ function Foot({ job, supervisor, paused, onGone }) {
   );
 }
 
-// The store answers one question at a time, so what is in sight asks first.
-function Progress({ job, stages, supervisor, onGone }) {
-  const paused = !useIsFocused();
-  const read = (store) => readSummaries(store, job, stages);
-  const { data: summaries, error, retry } = useLive(read, [job, stages], { paused });
-  return (
-    <>
-      {error && <ErrorNotice title={detailWords.summariesUnread} error={error} onRetry={retry} />}
-      <Timeline {...{ job, stages, summaries }} />
-      {(summaries || error) && <Foot {...{ job, supervisor, paused, onGone }} />}
-    </>
-  );
-}
-
-// A finished job needs only its ticks, so a supervisor gets them here and opens no stage.
-async function readDispatch(store, { job }) {
-  if (job.currentStage !== 'dispatch' || isClosed(job) || job.status === 'on_hold') return null;
-  const checklists = await store.find('dispatchChecklist', { jobId: job.id });
-  return { dispatch: { checklists, templates: await readTemplates(store) } };
-}
-
 const toJobs = () => goBack('/jobs');
 
+// A read gives new objects, which mostly hold the same values.
 const JobDetail = memo(function JobDetail(props) {
-  const { job, stages, wpsCode, dispatch, Frame = Screen, onGone = toJobs } = props;
+  const { job, stages, wpsCode, standing, summaries, unread, dispatch } = props;
+  const { retry, Frame = Screen, onGone = toJobs } = props;
   const store = useStore();
   const user = useUser();
   const supervisor = SUPERVISORS.includes(user.role);
@@ -191,7 +175,7 @@ const JobDetail = memo(function JobDetail(props) {
   );
   return (
     <Frame title={detailWords.title} actions={actions} footer={footer}>
-      <JobSummary {...{ job, wpsCode }} />
+      <JobSummary {...{ job, wpsCode, standing }} />
       {dispatch && (
         <Checklist
           mayChange
@@ -222,21 +206,20 @@ const JobDetail = memo(function JobDetail(props) {
         </Inline>
       )}
       <SectionTitle>{detailWords.stages}</SectionTitle>
-      <Progress {...{ job, stages, supervisor, onGone }} />
+      {unread && <ErrorNotice title={detailWords.summariesUnread} error={unread} onRetry={retry} />}
+      <Timeline {...{ job, stages, summaries, standing }} />
+      <Foot {...{ job, supervisor, onGone }} />
     </Frame>
   );
-});
+}, dequal);
 
 /** The Jobs table's pane gives all three. A whole screen needs none. */
 export function JobDetailScreen({ jobId, Frame, onGone }) {
-  const supervisor = SUPERVISORS.includes(useUser().role);
+  const user = useUser();
+  const read = (store, card) => readDetail(store, card, user);
   return (
-    <JobLoader
-      {...{ jobId, Frame }}
-      read={supervisor ? readDispatch : undefined}
-      deps={[supervisor]}
-    >
-      {(card) => <JobDetail {...card} {...{ Frame, onGone }} />}
+    <JobLoader {...{ jobId, Frame, read }} first={takeRead} deps={[user.role]}>
+      {(detail, retry) => <JobDetail {...detail} {...{ retry, Frame, onGone }} />}
     </JobLoader>
   );
 }

@@ -27,11 +27,13 @@ function NotOnPhone({ id }) {
 }
 
 /**
- * `children({ job, stages, ...more })` draws the screen; `read(store, card)` gives `more`. Where the
+ * `children({ job, stages, ...more }, retry)` draws the screen; `read(store, card)` gives `more`. Where the
  * job is only a part of the screen, `jobId` names it and `Frame` stands for the Screen.
+ * `first(id)` is as for useLive.
  */
 export function JobLoader(props) {
-  const { title = detailWords.title, read, deps = [], jobId, Frame = Screen, children } = props;
+  const { title = detailWords.title, read, deps = [], jobId, Frame = Screen } = props;
+  const { first, children } = props;
   const params = useLocalSearchParams();
   const id = jobId ?? jobIdInPayload(qrPayloadOf(params.id));
   const { data, error, loading, retry } = useLive(
@@ -40,10 +42,10 @@ export function JobLoader(props) {
       return card && { ...card, ...(await read?.(store, card)) };
     },
     [id, ...deps],
-    { paused: !useIsFocused() },
+    { paused: !useIsFocused(), first: () => first?.(id) },
   );
 
-  if (data && !loading) return children(data);
+  if (data && !loading) return children(data, retry);
   return (
     <Frame title={title}>
       {loading && <LoadingState />}

@@ -33,12 +33,9 @@ function UnsentMark({ job }) {
 }
 
 // Whoever picks up a held or cancelled part wants to know why.
-function Held({ job }) {
-  const { data } = useLive((store) => store.standing(job.id), [job.id]);
-  return (
-    <Notice tone="warning" icon="pause-circle" title={detailWords.held} message={data?.heldFor} />
-  );
-}
+const Held = ({ reason }) => (
+  <Notice tone="warning" icon="pause-circle" title={detailWords.held} message={reason} />
+);
 
 function Closed({ job }) {
   const mark = useMark(job);
@@ -50,7 +47,7 @@ function Closed({ job }) {
   return <Notice tone="neutral" icon="lock-closed" {...{ title, message }} />;
 }
 
-export function JobSummary({ job, wpsCode }) {
+export function JobSummary({ job, wpsCode, standing }) {
   const borderColor = usePalette().border;
   return (
     <>
@@ -79,7 +76,7 @@ export function JobSummary({ job, wpsCode }) {
           <Fact label={fieldWords.dueDate} value={job.dueDate && showDay(job.dueDate)} />
         </View>
       </Card>
-      {job.status === 'on_hold' && <Held job={job} />}
+      {job.status === 'on_hold' && <Held reason={standing?.heldFor} />}
       {isClosed(job) && <Closed job={job} />}
     </>
   );

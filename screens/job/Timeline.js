@@ -1,10 +1,18 @@
 // The nine stages down a rail, each with its state and a line on what it holds.
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { router } from 'expo-router';
 import { timeAtStage } from '../../components/job/standing.js';
 import { STATE_LOOKS } from '../../components/job/StageState.js';
-import { Badge, Card, Icon, Tap, Type, usePalette } from '../../components/kit/index.js';
+import {
+  Badge,
+  Card,
+  edged,
+  filled,
+  Icon,
+  Tap,
+  Type,
+  usePalette,
+} from '../../components/kit/index.js';
 import { GAP, RADIUS } from '../../constants/measures.js';
 import { isWaiting } from '../../domain/rules/readyMark.js';
 import { STAGES } from '../../domain/stages.js';
@@ -13,7 +21,6 @@ import { useNow } from '../../hooks/useNow.js';
 import { inspectionWords } from '../../locales/inspection.js';
 import { detailWords } from '../../locales/jobDetail.js';
 import { stageNames, stageStateNames } from '../../locales/workflow.js';
-import { partOf } from '../stage/registry.js';
 import { stagePath } from './paths.js';
 
 const MARKS = { done: 'checkmark', rejected: 'close' };
@@ -22,19 +29,16 @@ const STEP_HEIGHT = 58;
 const INSET = 6;
 const STEP_INSET = 10;
 
-const Track = memo(function Track({ index, state }) {
+function Track({ index, state }) {
   const palette = usePalette();
   const { ink } = palette[STATE_LOOKS[state].tone];
   const begun = state !== 'pending';
   const color = begun ? palette.surface : palette.muted;
-  const face = begun
-    ? { backgroundColor: ink, borderColor: ink }
-    : { backgroundColor: palette.surface, borderColor: palette.outline };
-  const [first, last] = [index === 0, index === STAGES.length - 1];
-  const rail = { top: first ? '50%' : 0, bottom: last ? '50%' : 0 };
+  const face = [filled(begun ? ink : palette.surface), edged(begun ? ink : palette.outline)];
+  const ends = [index === 0 && styles.firstRail, index === STAGES.length - 1 && styles.lastRail];
   return (
     <>
-      <View style={[styles.rail, rail, { backgroundColor: palette.border }]} />
+      <View style={[styles.rail, ends, filled(palette.border)]} />
       <View style={[styles.disc, face]}>
         {MARKS[state] ? (
           <Icon name={MARKS[state]} size={20} color={color} />
@@ -46,7 +50,7 @@ const Track = memo(function Track({ index, state }) {
       </View>
     </>
   );
-});
+}
 
 const CHEVRON = <Icon name="chevron-forward" size={20} tone="muted" />;
 
@@ -67,7 +71,7 @@ function Step({ job, stage, index, summary, standing }) {
       accessibilityHint={(waiting || summary?.text) ?? (current ? detailWords.current : undefined)}
       aria-current={current ? 'step' : undefined}
       onPress={() => router.navigate(stagePath(job.id, name))}
-      style={[styles.step, current && { backgroundColor: palette.primary.tint }]}
+      style={[styles.step, current && filled(palette.primary.tint)]}
     >
       <Track {...{ index, state }} />
       <View style={styles.words}>
@@ -76,15 +80,21 @@ function Step({ job, stage, index, summary, standing }) {
           {current && standing?.atStageSince ? <TimeAtStage standing={standing} /> : null}
         </Type>
         <Type variant="note" tone="neutral">
-          <Type variant={state === 'pending' ? 'note' : 'caption'} tone={STATE_LOOKS[state].tone}>
-            {stageStateNames[state]}
-          </Type>
+          {state === 'pending' ? (
+            stageStateNames[state]
+          ) : (
+            <Type variant="caption" tone={STATE_LOOKS[state].tone}>
+              {stageStateNames[state]}
+            </Type>
+          )}
           {summary ? ' · ' : ''}
-          {summary ? (
-            <Type variant="note" tone={summary.tone ?? 'neutral'}>
+          {summary?.tone ? (
+            <Type variant="note" tone={summary.tone}>
               {summary.text}
             </Type>
-          ) : null}
+          ) : (
+            summary?.text
+          )}
         </Type>
         {waiting && (
           <Badge
@@ -100,25 +110,15 @@ function Step({ job, stage, index, summary, standing }) {
   );
 }
 
-/** A line on what each stage holds. These read entries, so the steps never wait for them. */
-export async function readSummaries(store, job, stages) {
-  const summaries = {};
-  for (const name of STAGES) {
-    summaries[name] = await partOf(name).summary(store, { job, stage: stages[name] });
-  }
-  return { ...summaries, standing: await store.standing(job.id) };
-}
-
-export function Timeline({ job, stages, summaries }) {
+export function Timeline({ job, stages, summaries, standing }) {
   return (
     <Card style={styles.card}>
       {STAGES.map((name, index) => (
         <Step
           key={name}
-          {...{ job, index }}
+          {...{ job, index, standing }}
           stage={stages[name]}
           summary={summaries?.[name]}
-          standing={summaries?.standing}
         />
       ))}
     </Card>
@@ -135,7 +135,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: STEP_INSET,
     borderRadius: RADIUS.control,
   },
-  rail: { position: 'absolute', left: STEP_INSET + DISC / 2 - 1, width: 2 },
+  rail: { position: 'absolute', top: 0, bottom: 0, left: STEP_INSET + DISC / 2 - 1, width: 2 },
+  firstRail: { top: '50%' },
+  lastRail: { bottom: '50%' },
   disc: {
     width: DISC,
     height: DISC,

@@ -16,6 +16,7 @@ import { scanWords as words } from '../../locales/scan.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { explainReach } from '../homeScreen/ReachHelp.js';
 import { JOB_ROUTE, jobPath } from '../job/paths.js';
+import { openRead } from '../job/readDetail.js';
 import { Holder } from '../sharing/Holder.js';
 import { NumberEntry } from './NumberEntry.js';
 import { RecentStrip } from './RecentStrip.js';
@@ -56,7 +57,8 @@ export function ScanTab() {
   const camera = useCamera();
   const navigation = useNavigation();
   // Given an address, the router would first build a pattern for every route in the app.
-  const openScanned = ({ id }) => navigation.navigate(JOB_ROUTE, { id });
+  const openScanned = ({ id }, card) =>
+    openRead(card, () => navigation.navigate(JOB_ROUTE, { id }));
   const paddingTop = useSafeAreaInsets().top + GUTTER;
   const paddingBottom = useBottomClearance() + GUTTER;
 

@@ -75,12 +75,6 @@ function withStages({ waiting, ...row }) {
   return { ...row, waiting: WORK_STAGES.filter((name) => marked.includes(name)) };
 }
 
-/** How one job stands: { atStageSince, heldFor, waiting }. */
-export async function readStanding(tx, id) {
-  const [row] = await tx.all(`SELECT ${STANDING} FROM jobs WHERE id = ?`, id);
-  return row && withStages(row);
-}
-
 export async function countWaiting(tx) {
   const [where] = allOf([IS_ACTIVE, CONDITIONS.waiting()]);
   return (await tx.all(`SELECT count(*) AS count FROM jobs WHERE ${where}`))[0].count;

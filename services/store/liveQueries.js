@@ -2,7 +2,8 @@
 import { inOrder } from '../../domain/order.js';
 import { readCard } from './card.js';
 import { EVERYTHING } from './connection.js';
-import { countJobs, countWaiting, listJobs, readJobList, readStanding } from './jobList.js';
+import { JOB_ENTITIES, knowing, readJobEntries } from './jobEntries.js';
+import { countJobs, countWaiting, listJobs, readJobList } from './jobList.js';
 import { readValue, rememberedKeyOf } from './keyValues.js';
 import { QUEUE_TOPIC } from './pending.js';
 import { tableReader, topicOf } from './tables.js';
@@ -21,7 +22,7 @@ export function createReader(connection, onTopic = () => {}) {
   const listTopic = (entity, where) =>
     topicOf(entity, typeof where?.jobId === 'string' && where.jobId);
 
-  return {
+  const reader = {
     get: (entity, id) => ask(id, (tx) => tableReader(tx).get(entity, id)),
     find: (entity, where, options) =>
       ask(listTopic(entity, where), async (tx) =>
@@ -33,14 +34,15 @@ export function createReader(connection, onTopic = () => {}) {
       [topicOf('stage', where.id), 'wps'].forEach((topic) => onTopic(topic));
       return ask(where.id ?? 'job', (tx) => readCard(tx, where));
     },
+    /** A reader that has the job's plan and entries at hand, for a query that wants them all. */
+    async withEntriesOf(id) {
+      JOB_ENTITIES.forEach((entity) => onTopic(topicOf(entity, id)));
+      return knowing(reader, id, await ask(id, (tx) => readJobEntries(tx, id)));
+    },
     listJobs: (filters) => askOfJobs((tx) => listJobs(tx, filters)),
     countJobs: (filters) => askOfJobs((tx) => countJobs(tx, filters)),
     countWaiting: () => askOfJobs(countWaiting),
     jobList: (filters) => askOfJobs((tx) => readJobList(tx, filters)),
-    standing(id) {
-      onTopic(topicOf('stage', id));
-      return ask(id, (tx) => readStanding(tx, id));
-    },
     usedOn: (asked) => ask('job', (tx) => readUsedOn(tx, asked)),
     penetrantBatches: () => ask('dpReport', readPenetrantBatches),
     unsent: () => ask(QUEUE_TOPIC, readUnsent),
@@ -50,6 +52,7 @@ export function createReader(connection, onTopic = () => {}) {
     countBlocked: (userId, present) => ask(QUEUE_TOPIC, (tx) => countBlocked(tx, userId, present)),
     recall: (key) => ask(rememberedKeyOf(key), (tx) => readValue(tx, rememberedKeyOf(key))),
   };
+  return reader;
 }
 
 // Runs `query` now and after each commit that concerns it. Answers a function that stops it.

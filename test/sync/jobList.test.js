@@ -71,7 +71,7 @@ test('time at stage runs from when the job came to it, and a hold keeps its reas
   async function after(action) {
     hours += 1;
     await action();
-    const { atStageSince, heldFor } = await phone.store.standing(job.id);
+    const { atStageSince, heldFor } = (await phone.store.card({ id: job.id })).standing;
     return [(Date.parse(atStageSince) - start) / HOUR, heldFor];
   }
   const decide = (stage, state) => after(() => phone.decide(stage, state, 'Seen'));
