@@ -9,15 +9,19 @@ import { measuredRoll } from './measuredRoll.js';
 const ORDER = [[-1, 119.92], [0, 119.97], [3, 120.05], [3], [9], [9], [16], [16]];
 
 /** `card` is that of a job in the shop now, on the same roll. */
-export async function lastVisit(desk, card, gaugeId) {
+export async function lastVisit(desk, card, gaugeId, run) {
   const day = dayOf(addDays(new Date(), -340));
   desk.rewind(340 * 24);
   const own = { jobNumber: 'J-0642', customerRef: 'PO 41177', dueDate: day };
   const { id: jobId } = await desk.add('supervisor', 'job', { ...card, ...own });
   const { plan, post } = measuredRoll(jobId, day, gaugeId);
   await desk.send('inspector', plan);
+  await desk.add('operator', 'weldLine', { ...run, jobId });
   await desk.send('operator', post);
-  for (const stage of WORK_STAGES) await desk.approve(jobId, stage, 'Done on paper');
+  for (const stage of WORK_STAGES) {
+    const isRecorded = ['welding_line', 'post_machining'].includes(stage);
+    await desk.approve(jobId, stage, isRecorded ? undefined : 'Done on paper');
+  }
   const items = firstChecklist.items.map((label) => ({ label, checked: true }));
   await desk.add('supervisor', 'dispatchChecklist', { jobId, items });
   await desk.move(jobId, 'dispatched');

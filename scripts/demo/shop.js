@@ -110,11 +110,11 @@ async function giveEndings(desk, ids) {
 export async function stockShop(db, siteId) {
   const desk = await openDesk(db, siteId);
   desk.rewind(365 * 24);
-  const { wpsId, work } = await stockWelding(desk);
+  const { wpsId, work, subArcRun } = await stockWelding(desk);
   const gaugeId = randomUUID();
   const rollIn = (jobId) => measuredRoll(jobId, dayOf(new Date()), gaugeId);
   await desk.send('supervisor', rollIn(gaugeId).gauge);
-  await lastVisit(desk, cardOf('measured', wpsId), gaugeId);
+  await lastVisit(desk, cardOf('measured', wpsId), gaugeId, subArcRun);
   await rollOrder(desk, wpsId);
 
   desk.rewind(96);

@@ -23,19 +23,17 @@ export const cleanDp = (timing) => ({
   ...PENETRANT,
 });
 
-/** Answers the jobs' `wpsId`, and `work`: the entries of each welding stage. */
+/** Answers the jobs' `wpsId`, `work`: the entries of each welding stage, and a run under flux. */
 export async function stockWelding(desk) {
-  const add = async (entity, ...records) => (await desk.add('supervisor', entity, ...records)).id;
+  const add = async (entity, record) => (await desk.add('supervisor', entity, record)).id;
   await add('shop', { name: 'Demo Roll Services', address: '14 Foundry Road\nEastgate EG4 2LN' });
-  const crew = {
-    machineId: await add('machine', { name: 'Sub-arc lathe 1' }, { name: 'MIG bay 2' }),
-    welderId: await add(
-      'welder',
-      { name: 'Welder 07', qualificationCode: 'ISO 14732', qualifiedUntil: inDays(12) },
-      { name: 'Welder 14', qualificationCode: 'ISO 9606-1 135', qualifiedUntil: inDays(400) },
-    ),
-  };
-  await add('consumable', { name: 'Neutral flux', batchNumber: 'F-2248' });
+  const crewOf = async (machine, name, qualificationCode, days) => ({
+    machineId: await add('machine', { name: machine }),
+    welderId: await add('welder', { name, qualificationCode, qualifiedUntil: inDays(days) }),
+  });
+  const subArcCrew = await crewOf('Sub-arc lathe 1', 'Welder 07', 'ISO 14732', 12);
+  const crew = await crewOf('MIG bay 2', 'Welder 14', 'ISO 9606-1 135', 400);
+  const fluxId = await add('consumable', { name: 'Neutral flux', batchNumber: 'F-2248' });
   const bufferWire = await add('consumable', { name: '307 wire 1.2 mm', batchNumber: '00417' });
   const hardWire = await add('consumable', { name: '414N wire 1.2 mm', batchNumber: '58213' });
   const bufferId = await add('wps', BUFFER_LAYER);
@@ -53,5 +51,9 @@ export async function stockWelding(desk) {
       { ...meters, layer: 2, ampsA: 168 },
     ],
   };
-  return { wpsId, work };
+  const subArcRun = {
+    ...{ ...subArcCrew, consumableId: hardWire, fluxId, layer: 1, location: 'Barrel' },
+    ...{ weightKg: 24.1, coilStartKg: 250, coilEndKg: 225.4 },
+  };
+  return { wpsId, work, subArcRun };
 }

@@ -33,6 +33,10 @@ test('the demo has a way in for each role, and jobs at every stage and status', 
   assert.deepEqual(distinct(jobs, 'status'), [...STATUSES].sort());
   assert.ok(jobs.some((job) => job.dimensions?.some((reading) => reading.planFeatureId)));
   assert.ok(jobs.some((job) => job.stages.some(({ readyAt }) => readyAt)));
+  assert.ok(jobs.some((job) => job.weldLines?.some(({ fluxId }) => fluxId)));
+  assert.ok(jobs.some((job) => job.hardnessReadings?.length));
+  const parts = jobs.filter((job) => job.partKey);
+  assert.ok(new Set(parts.map((job) => job.partKey)).size < parts.length, 'a part has come back');
   const cycles = jobs.flatMap((job) => job.heatTreatments ?? []);
   assert.ok(cycles.some(({ endAt }) => endAt) && cycles.some(({ endAt }) => !endAt));
 });
