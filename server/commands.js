@@ -52,7 +52,7 @@ async function backUp(settings, place) {
 }
 
 async function restoreFrom(settings, file) {
-  needSqlite(settings, 'Restore it with pg_restore, then run "resync".');
+  needSqlite(settings, 'Restore it with pg_restore.');
   const kept = await restore(settings, path.resolve(file));
   const replaced = kept ? ` The database it replaced is kept at ${kept}` : '';
   const isClosed = !settings.shopNetwork && !settings.hasOwnWay;
@@ -130,5 +130,5 @@ export const COMMANDS = {
     run: printCode,
   },
   'move-to-postgres': { takes: [], does: 'Move the SQLite shop to DATABASE_URL', run: move },
-  resync: { takes: [], does: 'Make phones resend, after a restore by other tools', run: resync },
+  resync: { takes: [], does: 'Make every phone sync afresh and resend', run: resync },
 };
