@@ -25,8 +25,6 @@ export const measuringWords = {
   goTo: 'Go to a feature',
   wildTitle: (reading) => `Is ${reading} right?`,
   wildMessage: (requirement) => `It is far from ${requirement}. Check the decimal point.`,
-  wildKeep: 'Save it',
-  wildRetype: 'Correct it',
   allDone: 'Every reading is taken',
   someLeft: (count) => `${counted(count, 'reading')} still to take`,
   measureRest: 'Measure the rest',

@@ -17,7 +17,10 @@ function ask(kind, options) {
   });
 }
 
-/** `{ title, message, confirmLabel, cancelLabel, danger }`; resolves to true or false. */
+/**
+ * `{ title, message, confirmLabel, cancelLabel, danger, wary }`; resolves to true or false. In a
+ * `wary` one, to cancel is the main action.
+ */
 export const askToConfirm = async (options) => (await ask('confirm', options)) === true;
 
 /**

@@ -8,6 +8,7 @@ import { Type } from './Type.js';
 /** `inRow` sets the buttons side by side, which leaves more room above a keyboard. */
 export function PromptLayout({ prompt, onConfirm, inRow, children }) {
   const { confirmLabel = kitWords.confirm, cancelLabel = kitWords.cancel } = prompt;
+  const [goOn, goBack] = prompt.wary ? ['neutral', 'primary'] : ['primary', 'neutral'];
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -21,13 +22,13 @@ export function PromptLayout({ prompt, onConfirm, inRow, children }) {
         {onConfirm ? (
           <Button
             title={confirmLabel}
-            variant={prompt.danger ? 'danger' : 'primary'}
+            variant={prompt.danger ? 'danger' : goOn}
             onPress={onConfirm}
             style={inRow && styles.main}
           />
         ) : null}
         <Button
-          variant="neutral"
+          variant={goBack}
           title={cancelLabel}
           onPress={() => prompt.close()}
           style={inRow && styles.beside}

@@ -1,4 +1,5 @@
 // What is asked before a reading or a requirement is saved. Each resolves to whether to go on.
+import { askToKeep } from '../../components/form/askIfRight.js';
 import { askToConfirm } from '../../components/kit/index.js';
 import { showsAfterWelding } from '../../domain/dimensions/beforeWelding.js';
 import { isWild } from '../../domain/dimensions/requirement.js';
@@ -8,13 +9,7 @@ import { stagesOf } from '../../domain/rules/progress.js';
 import { measuringWords as words } from '../../locales/measuring.js';
 import { stageWords } from '../../locales/stage.js';
 
-const askIfRight = (value, message) =>
-  askToConfirm({
-    title: words.wildTitle(value),
-    message,
-    confirmLabel: words.wildKeep,
-    cancelLabel: words.wildRetype,
-  });
+const askIfRight = (value, message) => askToKeep({ title: words.wildTitle(value), message });
 
 export const confirmIfWild = async (result) =>
   !isWild(result.requirement, result.reading.measuredMm) ||

@@ -1,6 +1,7 @@
 // Types one round of readings, a thermocouple at a time, on the large keypad.
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { askToKeep } from '../../components/form/askIfRight.js';
 import { Keypad } from '../../components/keypad/Keypad.js';
 import { ReadingDisplay } from '../../components/keypad/ReadingDisplay.js';
 import {
@@ -123,11 +124,10 @@ function Round({ cycle, draft }) {
 
   function confirmSlip(text) {
     buzz('warning');
-    return askToConfirm({
+    return askToKeep({
       title: words.slipTitle(`${text} °${unit}`),
       message: words.slipHelp(hint),
       confirmLabel: words.slipKeep,
-      cancelLabel: words.slipRetype,
     });
   }
 

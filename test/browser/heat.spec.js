@@ -164,7 +164,7 @@ test('a real export is read and drawn', async ({ shop, openPhone }) => {
   await phone.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   const log = readReference('recorder-logs', 'omron-e5ar.txt');
   await phone.evaluate((text) => navigator.clipboard.writeText(text), log);
-  await phone.press('Paste from clipboard');
+  await phone.press('Paste from the clipboard');
   await phone.press('Move the cycle to these times', 'switch');
   await phone.shots('heat-real');
   await phone.press('Add 3,132 readings');

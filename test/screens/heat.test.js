@@ -118,7 +118,7 @@ test('a pasted log asks for the date order, and a paper chart is marked as such'
   await tap('Paste a recorder log');
   phone.clipboard =
     'Time;Set point;Top [°F];End [°F]\n03.01.2027 10:00;1100;68,5;70\n03.01.2027 10:30;1100;200;210';
-  await tap('Paste from clipboard');
+  await tap('Paste from the clipboard');
   await tap('Day first', 'radio');
   await tap('Add 4 readings');
   await tap('Count as TC1, TC2');
@@ -140,7 +140,7 @@ test('a log timed from zero asks for its start, and the paste survives a restart
   await openApp('inspector', { at });
   await tap('Paste a recorder log');
   phone.clipboard = 'Time;Top;End\n00:00;20;21\n00:30;200;210';
-  await tap('Paste from clipboard');
+  await tap('Paste from the clipboard');
   await tap('Hours:minutes', 'radio');
   await tap('Set the log’s start');
   await tap('Done');

@@ -55,7 +55,7 @@ async function pasteLog(headings, readings, more = []) {
   const lineOf = ([hours, cells]) => `${new Date(START + hours * HOUR).toISOString()};${cells}`;
   phone.clipboard = [`Time;${headings}`, ...rows.map(lineOf)].join('\n');
   await tap('Paste a recorder log');
-  await tap('Paste from clipboard');
+  await tap('Paste from the clipboard');
 }
 
 test('the furnace does not stand in for a dead thermocouple', async () => {

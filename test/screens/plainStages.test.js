@@ -1,5 +1,6 @@
 // What is particular to the welding line, WPS readings, rework and dispatch screens.
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { PALETTES } from '../../constants/palette.js';
 import {
   addCrew,
   addEntry,
@@ -51,6 +52,10 @@ test('an impossible weight is refused, and an unlikely one is asked about once',
   await see('At most 10,000 kg');
   await saveForm({ 'Weight deposited': '2100' });
   await see('Is the weight deposited right?');
+  // A hurried thumb goes for the blue button.
+  const blue = { backgroundColor: PALETTES.light.action };
+  expect(screen.getByRole('button', { name: 'Correct it' })).toHaveStyle(blue);
+  expect(screen.getByRole('button', { name: 'Save it' })).not.toHaveStyle(blue);
   await tap('Correct it');
   await saveForm({ 'Weight deposited': '210' });
   await see(/^210 kg is unlikely from 2.5 kg of wire/);
