@@ -35,6 +35,8 @@ export const doubtWords = {
     `${weightKg} kg is unlikely from ${wireKg} kg of wire. Check it and the coil’s weights.`,
   thickness: (thicknessMm, leastMm) =>
     `${thicknessMm} mm is many times the required ${leastMm} mm. Check its decimal mark.`,
+  likeHardness: (thicknessMm) =>
+    `${thicknessMm} mm is very thick for weld metal. A hardness goes under “Add hardness”.`,
   soft: (value, scale) => `${value} ${scale} is very soft for weld metal. Check the scale.`,
   wireAsFlux: 'The same batch is chosen as the wire and as the flux.',
 };

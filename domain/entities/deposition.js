@@ -10,6 +10,17 @@ export const isBelowMinimum = ({ thicknessMm, requiredMinMm }) =>
 const most = 1000;
 // A dropped decimal mark would pass a thin point.
 const TIMES_THE_MINIMUM = 5;
+// Hard-facing reads from about this many HRC, and is seldom this many millimetres thick.
+const LIKE_A_HARDNESS = 30;
+
+function thicknessDoubt({ thicknessMm, requiredMinMm }) {
+  if (typeof requiredMinMm !== 'number')
+    return thicknessMm >= LIKE_A_HARDNESS && doubtWords.likeHardness(thicknessMm);
+  return (
+    thicknessMm > TIMES_THE_MINIMUM * requiredMinMm &&
+    doubtWords.thickness(thicknessMm, requiredMinMm)
+  );
+}
 
 export const deposition = {
   name: 'deposition',
@@ -25,11 +36,7 @@ export const deposition = {
     requiredMinMm: quantity(label.requiredMin, 'mm', { optional: true, most }),
   },
   computed: { belowMinimum: yesOrNo(label.belowMinimum) },
-  unlikely: ({ thicknessMm, requiredMinMm }) => ({
-    thicknessMm:
-      thicknessMm > TIMES_THE_MINIMUM * (requiredMinMm ?? Infinity) &&
-      doubtWords.thickness(thicknessMm, requiredMinMm),
-  }),
+  unlikely: (values) => ({ thicknessMm: thicknessDoubt(values) }),
   flagged: (record) => record.belowMinimum === true,
   derive: (context, record) => ({ belowMinimum: isBelowMinimum(record) }),
 };

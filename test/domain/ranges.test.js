@@ -33,3 +33,9 @@ test('a thickness that may have lost its decimal mark is asked about', () => {
     doubtsAbout('deposition', { thicknessMm, requiredMinMm }).length > 0;
   assert.deepEqual([asked(25, 3), asked(6, 3), asked(25, null)], [true, false, false]);
 });
+
+test('so is a thickness that looks like a hardness, unless its minimum explains it', () => {
+  const doubts = (requiredMinMm) => doubtsAbout('deposition', { thicknessMm: 45, requiredMinMm });
+  assert.match(doubts(null)[0][1], /^45 mm is very thick.*Add hardness/);
+  assert.deepEqual(doubts(40), []);
+});
