@@ -64,6 +64,7 @@ export const verdictWords = {
   missing: 'Not measured',
   past: { over: (by) => `${by} over the maximum`, under: (by) => `${by} under the minimum` },
   deviation: (by) => `${by} from nominal`,
+  span: (ends) => ends.join(' to '),
   between: (lower, upper, unit) => `${lower} to ${upper} ${unit}`,
   atMost: (upper, unit) => `At most ${upper} ${unit}`,
   atLeast: (lower, unit) => `At least ${lower} ${unit}`,

@@ -88,6 +88,8 @@ export const sectionWords = {
   consumed: 'Coil used',
   coil: (start, end) => `${start} to ${end}`,
   total: 'Total',
+  noneRejected: 'accepted',
+  noneOut: 'within limits',
   layers: (count) => counted(count, 'layer'),
   lapsed: (welder, when, day) => `welded on ${when} by ${welder}, qualified until ${day}`,
   range: 'Range',

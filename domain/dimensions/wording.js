@@ -18,7 +18,8 @@ export function limitsLine(requirement) {
 export const measuredText = ({ reading, requirement }) =>
   showLength(reading.measuredMm, requirement.unit, reading.decimals?.measuredMm);
 
-const span = (ends) => [...new Set(ends)].join(' – ');
+// A dash between the ends could be read as a minus.
+const span = (ends) => words.span([...new Set(ends)]);
 
 // The only reading, or the least and the most.
 export function measuredSpan(results) {

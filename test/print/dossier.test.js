@@ -24,6 +24,8 @@ test('a rebuilt roll', async (t) => {
       paper.pages[0],
       ...Object.values(ROLL),
       'Riverside Hardfacing Ltd Unit 4, Forge Lane Rotherham',
+      '2. DP report 3 reports, 1 reject Approved',
+      '3 points, 3 hardness readings, within limits',
       '7. Post-machining 100 in tolerance Approved QC inspector',
       'Barrel (297.5 to 300.0 mm): 10 out of tolerance',
       'Concession Worn as expected.',
@@ -148,6 +150,7 @@ test('the plain stages’ flags, and a rework that was deleted, reach the cover'
   const { pages } = await printFrom(await shop.phoneOf('operator'), [job.id]);
   holds(
     pages[0],
+    '2. DP report 1 report, accepted',
     'Indications accepted at Seat: One pore',
     'No DP is recorded since the last weld',
     'by Welder 14, qualified until 31 Jan 2020',
@@ -157,6 +160,7 @@ test('the plain stages’ flags, and a rework that was deleted, reach the cover'
     'Rework 1 Too thin Deleted.',
     '6. Heat treatment Concession Done on paper',
   );
+  assert.doesNotMatch(pages[0], /within limits/);
 });
 
 test('the cover keeps a failed cycle that the job was taken out of', async (t) => {

@@ -82,14 +82,14 @@ test('the size before welding is found when one phase was quick and the other pl
 
   const pre = [planned('pre', 1, 49.6), planned('pre', 2, 49.2)];
   const afterPlanned = report([BARREL], [...pre, quick('post', 52)]);
-  assert.equal(afterPlanned.rows[5][BEFORE], '49.2 mm – 49.6 mm');
+  assert.equal(afterPlanned.rows[5][BEFORE], '49.2 mm to 49.6 mm');
 });
 
 test('the build-up that was needed and the finished weld are both printed', () => {
   const pre = [planned('pre', 1, 49.2), planned('pre', 2, 49.6)];
   const { rows, text } = report([BARREL], [...pre, planned('post', 1, 52), planned('post', 2, 52)]);
   assert.match(text, /Build-up needed Finished weld/);
-  assert.deepEqual(rows.at(-1).slice(-2), ['2.4 mm per side', '1.2 mm – 1.4 mm per side']);
+  assert.deepEqual(rows.at(-1).slice(-2), ['2.4 mm per side', '1.2 mm to 1.4 mm per side']);
 });
 
 test('a feature that was only skimmed is given no weld', () => {

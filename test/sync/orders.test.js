@@ -273,11 +273,11 @@ test('wear is the metal lost since each feature was last finished', async (t) =>
   ];
   assert.deepEqual(await shown([BORE, BARREL], ['90.14', '298.20', '298.10'], [both]), [
     'Finished on W1-0: 90.02 mm; Wear since, on diameter: 0.12 mm',
-    'Finished on W1-0: 299.90 mm – 300.10 mm; Wear since, on diameter: Up to 1.9 mm',
+    'Finished on W1-0: 299.90 mm to 300.10 mm; Wear since, on diameter: Up to 1.9 mm',
   ]);
   const once = { ...BARREL, name: ' barrel', stations: 1 };
   assert.deepEqual(await shown([once, BORE], ['298.5'], [both, [[BARREL], ['299', '299.2']]]), [
-    'Finished on W2-1: 299 mm – 299.2 mm; Wear since, on diameter: 0.6 mm',
+    'Finished on W2-1: 299 mm to 299.2 mm; Wear since, on diameter: 0.6 mm',
     'Finished on W2-0: 90.02 mm',
   ]);
   assert.deepEqual(await shown([BORE, { ...BARREL, kind: 'bore' }], ['89.98'], [both]), [

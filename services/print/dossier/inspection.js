@@ -37,12 +37,10 @@ export function dp({ dpReports: reports, weldLines, names }) {
   const { area, timing, procedure, result } = fieldWords;
   const columns = [...textColumns(area, timing, procedure, words.found, result), RECORDED_BRIEFLY];
   const rejects = reports.filter(isReject).length;
+  const outcome = rejects > 0 ? dpWords.rejects(rejects) : words.noneRejected;
   const lastWeld = weldedAfterDp(weldLines, reports);
   return {
-    result: listed(
-      reports.length > 0 && dpWords.reports(reports.length),
-      rejects > 0 && dpWords.rejects(rejects),
-    ),
+    result: listed(reports.length > 0 && [dpWords.reports(reports.length), outcome]),
     flags: [...reports.map(dpFlag), lastWeld && dpWords.lastWelded(showInstant(lastWeld))],
     rows: table(columns, reports.map(cellsOf)),
   };
@@ -81,6 +79,10 @@ export function deposition({ depositions, hardnessReadings, names }) {
     [hardnessReadings, hardnessWords.readings],
     [off, wpsWords.someOut],
   ];
+  const passes = [
+    ...depositions.map(({ belowMinimum }) => belowMinimum === false),
+    ...hardnessReadings.map(({ inRange }) => inRange),
+  ];
   const thicknesses = pointTable(fieldWords.thickness, depositions, {
     names,
     valueOf: (point) => inMm(point, 'thicknessMm'),
@@ -98,7 +100,10 @@ export function deposition({ depositions, hardnessReadings, names }) {
     verdicts: [wpsWords.inRange, wpsWords.outOfRange],
   });
   return {
-    result: listed(counts.map(([points, say]) => points.length > 0 && say(points.length))),
+    result: listed(
+      counts.map(([points, say]) => points.length > 0 && say(points.length)),
+      passes.length > 0 && passes.every(Boolean) && words.noneOut,
+    ),
     flags: [
       ...thin.map((point) =>
         words.thin(point.point, inMm(point, 'thicknessMm'), inMm(point, 'requiredMinMm')),

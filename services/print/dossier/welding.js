@@ -129,7 +129,11 @@ export function wpsReadings({ wpsReadings: entries, names }) {
   const out = entries.filter(({ outOfRange }) => outOfRange.length > 0).length;
   const unjudged = entries.filter((entry) => !isJudged(entry)).length;
   return {
-    result: listed(wpsWords.readings(entries.length), out > 0 && wpsWords.someOut(out)),
+    result: listed(
+      wpsWords.readings(entries.length),
+      out > 0 && wpsWords.someOut(out),
+      out + unjudged === 0 && words.noneOut,
+    ),
     flags: [...byLayer(entries).map(flagOf), unjudged > 0 && words.unjudged(unjudged)],
     rows: groupedTable(columns, groups),
   };
