@@ -1,6 +1,7 @@
 // A phone's filters: search, stage and a row of pills, and the line that counts and sorts the list.
 import { StyleSheet } from 'react-native';
 import { askToChoose, Button, Inline, Pills, Type } from '../../components/kit/index.js';
+import { useUser } from '../../hooks/useShop.js';
 import { jobsWords as words } from '../../locales/jobs.js';
 import { stageNames } from '../../locales/workflow.js';
 import { filterJobs } from '../../stores/selectionStore.js';
@@ -9,11 +10,15 @@ import { sortOf } from './useJobList.js';
 
 const SORTS = ['createdAt', 'dueDate', 'atStageSince', 'jobNumber'];
 
+const placeOf = ({ value }) => ({ active: 0, waiting: 1 })[value] ?? 2;
+
 export function JobFilters({ filters, counts, search }) {
   const chosen = shownOption(filters);
   const shows = showOptions(filters, counts).filter(
     ({ value, count, always }) => always || count !== 0 || value === chosen,
   );
+  // A small phone has room for two pills, and an inspector's morning starts with what waits.
+  if (useUser().role === 'inspector') shows.sort((a, b) => placeOf(a) - placeOf(b));
 
   async function chooseStage() {
     const options = stageOptions(counts).map((one) => ({ ...one, detail: words.jobs(one.count) }));

@@ -31,14 +31,14 @@ const plain = (by) => (job) => ({ text: job[by] });
 // not all fit, the highest `rank` goes first.
 const COLUMNS = [
   { by: 'jobNumber', rank: 0, width: 104, grow: 1, cell: numberCell },
-  { by: 'partDescription', rank: 0, width: 176, grow: 3 },
+  { by: 'partDescription', rank: 0, width: 160, grow: 3 },
   { by: 'customer', rank: 3, width: 124, grow: 2 },
   { by: 'customerRef', rank: 5, width: 100, grow: 1 },
   { by: 'serialNumber', rank: 6, width: 84, grow: 1 },
   { by: 'drawing', rank: 7, width: 96, grow: 1 },
-  { by: 'currentStage', rank: 1, width: 136, grow: 2, cell: stageCell },
+  { by: 'currentStage', rank: 1, width: 132, grow: 2, cell: stageCell },
   { by: 'atStageSince', rank: 4, width: 80, cell: (job, now) => ({ text: timeAtStage(job, now) }) },
-  { by: 'status', rank: 2, width: 124, grow: 4, cell: statusCell },
+  { by: 'status', rank: 2, width: 144, grow: 4, cell: statusCell },
   { by: 'dueDate', rank: 0, width: 116, cell: dueCell },
 ];
 

@@ -1,17 +1,25 @@
 // Says what an action on many jobs came to: how many it changed, and which it skipped and why.
-import { View } from 'react-native';
-import { Button, openSheet, Row, showToast } from '../../components/kit/index.js';
+import { StyleSheet, View } from 'react-native';
+import { Button, Inline, openSheet, Row, showToast, Type } from '../../components/kit/index.js';
 import { selectionWords as words } from '../../locales/orders.js';
 import { selectJobs } from '../../stores/selectionStore.js';
 
 const MOST_NAMED = 30;
 
-function namesOf(jobs) {
+// Each is a text of its own, or a line would break at the hyphen of a number.
+function Names({ jobs }) {
   const numbers = jobs.map(({ jobNumber }) => jobNumber).filter(Boolean);
   const more = numbers.length - MOST_NAMED;
-  return [numbers.slice(0, MOST_NAMED).join(', '), more > 0 ? words.andMore(more) : '']
-    .join(' ')
-    .trim();
+  const names = [...numbers.slice(0, MOST_NAMED), ...(more > 0 ? [words.andMore(more)] : [])];
+  return (
+    <Inline wrap style={styles.names}>
+      {names.map((name, index) => (
+        <Type key={index} variant="note" tone="muted">
+          {name}
+        </Type>
+      ))}
+    </Inline>
+  );
 }
 
 function Skipped({ skipped, onSelect }) {
@@ -21,7 +29,9 @@ function Skipped({ skipped, onSelect }) {
       <View>
         {reasons.map((reason) => {
           const jobs = skipped.filter((each) => each.reason === reason).map(({ job }) => job);
-          return <Row key={reason} title={reason} detail={namesOf(jobs)} value={jobs.length} />;
+          return (
+            <Row key={reason} title={reason} below={<Names jobs={jobs} />} value={jobs.length} />
+          );
         })}
       </View>
       {onSelect && <Button variant="secondary" title={words.selectSkipped} onPress={onSelect} />}
@@ -43,3 +53,7 @@ export function tellOutcome({ done, skipped }, sayDone) {
     ),
   });
 }
+
+const styles = StyleSheet.create({
+  names: { columnGap: 12, rowGap: 0, maxWidth: '100%' },
+});

@@ -44,6 +44,16 @@ test('search and filters narrow the list, with counts and overdue marks', async 
   await listed(['J-100', 'J-10']);
 });
 
+test.each([
+  ['inspector', 'Waiting for inspection, 0'],
+  ['supervisor', 'Overdue, 0'],
+])('the %s’s own question comes straight after Active', async (role, pill) => {
+  await shop.addJob({ jobNumber: 'J-10' });
+  await openApp(role, { at: '/jobs' });
+  await listed(['J-10']);
+  await waitFor(() => expect(screen.getAllByRole('radio')[1]).toHaveAccessibleName(pill));
+});
+
 test('“Due today” turns over at midnight, and the list sorts by due date', async () => {
   await shop.addJob({ jobNumber: 'J-1', dueDate: '2031-03-04' });
   await shop.addJob({ jobNumber: 'J-2', dueDate: '2031-03-11' });

@@ -102,6 +102,7 @@ test('selected jobs get a pasted plan, a due date and a hold, and the skipped ar
   await tap('Add 1 feature');
   await screen.findByText('1 job given a plan');
   await screen.findByText('1 job skipped');
+  expect(screen.getAllByText('A-2')).not.toHaveLength(0);
   await tap('Close');
   await arriveAt('/jobs');
 
