@@ -106,6 +106,8 @@ export function SetupHistory() {
       )}
       <FlatList
         {...LIST_PROPS}
+        // Nothing in it takes the focus, so a keyboard could not otherwise scroll it.
+        tabIndex={0}
         data={edits}
         renderItem={({ item }) => <Edit edit={item} nameOf={nameOf} />}
         ListEmptyComponent={nothing}
