@@ -108,6 +108,8 @@ export function SetupHistory() {
         {...LIST_PROPS}
         // Nothing in it takes the focus, so a keyboard could not otherwise scroll it.
         tabIndex={0}
+        role="region"
+        aria-label={words.title}
         data={edits}
         renderItem={({ item }) => <Edit edit={item} nameOf={nameOf} />}
         ListEmptyComponent={nothing}
