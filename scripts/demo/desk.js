@@ -6,6 +6,7 @@ import { inTurn } from '../../server/accounts/inTurn.js';
 import { addSite } from '../../server/accounts/sites.js';
 import { addUser } from '../../server/accounts/users.js';
 import { createWriter } from '../../server/records/writer.js';
+import { dayOf } from '../../utils/dates.js';
 
 const MINUTES_A_STEP = 7;
 
@@ -49,6 +50,7 @@ export async function openDesk(db, siteId) {
   return {
     staff,
     send,
+    today: () => dayOf(new Date(clock)),
     rewind: (hours) => (clock = Date.now() - hours * 3_600_000),
     add: (role, entity, ...payloads) =>
       send(

@@ -112,14 +112,13 @@ export async function stockShop(db, siteId) {
   desk.rewind(365 * 24);
   const { wpsId, work, subArcRun } = await stockWelding(desk);
   const gaugeId = randomUUID();
-  const rollIn = (jobId) => measuredRoll(jobId, dayOf(new Date()), gaugeId);
-  await desk.send('supervisor', rollIn(gaugeId).gauge);
+  await desk.send('supervisor', measuredRoll(gaugeId, dayOf(new Date()), gaugeId).gauge);
   await lastVisit(desk, cardOf('measured', wpsId), gaugeId, subArcRun);
   await rollOrder(desk, wpsId);
 
   desk.rewind(96);
   const ids = await createJobs(desk, wpsId);
-  const rollOf = (key) => rollIn(ids[key]);
+  const rollOf = (key) => measuredRoll(ids[key], desk.today(), gaugeId);
   for (const key of ['planned', ...MEASURED_ROLLS]) await desk.send('inspector', rollOf(key).plan);
 
   const recordPlain = plainWork(desk, work);
