@@ -1,15 +1,24 @@
 // The camera with its brackets, hint and torch.
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CameraView } from 'expo-camera';
 import { GAP, GUTTER } from '../../constants/measures.js';
 import { VIEWFINDER_YELLOW } from '../../constants/palette.js';
+import { useCodes } from '../../hooks/useCodes';
 import { scanWords as words } from '../../locales/scan.js';
 import { Tap, Toast } from '../kit/index.js';
 import { Brackets } from './Brackets.js';
 import { Glass, ON_GLASS } from './Glass.js';
 
-const QR_ONLY = { barcodeTypes: ['qr'] };
+function CodeCamera({ onCode, ...settings }) {
+  const frame = useRef(null);
+  const scanning = useCodes(frame, onCode);
+  return (
+    <View ref={frame} style={StyleSheet.absoluteFill}>
+      <CameraView facing="back" {...settings} {...scanning} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
 
 // Mounted afresh each time, because a camera kept off screen comes back black.
 function Lens({ camera, reader, torch }) {
@@ -22,17 +31,14 @@ function Lens({ camera, reader, torch }) {
   }
   if (!wanted) return null;
   return (
-    <CameraView
-      facing="back"
+    <CodeCamera
       enableTorch={torch}
-      barcodeScannerSettings={QR_ONLY}
-      onBarcodeScanned={reader.onCode}
+      onCode={reader.onCode}
       onCameraReady={() => {
         setReady(true);
         reader.onReady?.();
       }}
       onMountError={camera.fail}
-      style={StyleSheet.absoluteFill}
     />
   );
 }

@@ -74,7 +74,7 @@ function useInvitationReader() {
     };
   });
 
-  // It never changes, because the browser's camera keeps the first one that it is given.
+  // It never changes, or the browser's camera would start looking afresh at each drawing.
   const onCode = useCallback(({ data }) => read.current(data ?? ''), []);
   return { notice, onCode };
 }

@@ -1,11 +1,8 @@
-// Permission to use a browser's camera, and the decoder that ships with the app.
-import { prepareZXingModule, purgeZXingModule } from 'barcode-detector';
-import { Asset } from 'expo-asset';
+// Permission to use a browser's camera.
 import { Camera, CameraView } from 'expo-camera';
-import decoder from 'zxing-wasm/reader/zxing_reader.wasm';
+import { loadDecoder } from './decoder.web.js';
 
-// Left alone, expo-camera fetches its decoder from a CDN.
-const overrides = { locateFile: () => Asset.fromModule(decoder).uri };
+export { loadDecoder };
 
 // expo-camera asks for no size and has no way to be given one, so browsers film at 640×480.
 // An upright phone turns this size on its side.
@@ -15,17 +12,6 @@ const devices = navigator.mediaDevices;
 if (devices) {
   const film = devices.getUserMedia.bind(devices);
   devices.getUserMedia = (wanted) => film({ ...wanted, video: { ...wanted.video, ...SIZE } });
-}
-
-/** Called at start-up, so that scanning works when the network goes. False if it could not load. */
-export async function loadDecoder() {
-  try {
-    await prepareZXingModule({ overrides, fireImmediately: true });
-    return true;
-  } catch {
-    purgeZXingModule();
-    return false;
-  }
 }
 
 async function answerFrom(ask) {

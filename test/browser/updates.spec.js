@@ -1,66 +1,29 @@
 // A new release reaches an installed app: whole or not at all, and never at the cost of work.
 import fs from 'node:fs';
 import path from 'node:path';
-import { listRelease } from '../../scripts/listRelease.js';
-import { ROOT } from '../../scripts/shell.js';
 import { expect, test as base } from '../support/browser/fixtures.js';
 import { fillIn, onServer, saveForm, see, stageAt } from '../support/browser/jobCard.js';
 import { untilKept } from '../support/browser/noServer.js';
 import { openRealShop } from '../support/browser/realShop.js';
-import { scratchFolder } from '../support/serverProcess.js';
+import {
+  copyOfServer,
+  release,
+  setInFront,
+  untilFetched,
+  untilRunning,
+} from '../support/browser/updating.js';
 
 const READY = 'A new version is ready';
 
-// The server runs from a copy, whose web build a test may replace.
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from here
   shop: async ({}, provide) => {
-    const folder = scratchFolder();
-    for (const name of ['dist', 'domain', 'locales', 'server', 'package.json']) {
-      fs.cpSync(path.join(ROOT, name), path.join(folder, name), { recursive: true });
-    }
-    fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(folder, 'node_modules'), 'junction');
-    const shop = await openRealShop([process.execPath, path.join(folder, 'server/main.js')]);
-    await provide({ ...shop, webDir: path.join(folder, 'dist') });
+    const { command, webDir } = copyOfServer();
+    const shop = await openRealShop(command);
+    await provide({ ...shop, webDir });
     await shop.close();
   },
 });
-
-/** Gives the build another script, which says what release it is. Answers with that file. */
-function release({ webDir }, name) {
-  const scripts = path.join(webDir, '_expo/static/js/web');
-  const old = fs.readdirSync(scripts).find((file) => file.startsWith('entry-'));
-  const script = path.join(scripts, `entry-${name}.js`);
-  fs.cpSync(path.join(scripts, old), script);
-  fs.rmSync(path.join(scripts, old));
-  fs.appendFileSync(script, `\nwindow.release = '${name}';`);
-  const page = path.join(webDir, 'index.html');
-  fs.writeFileSync(page, fs.readFileSync(page, 'utf8').replace(old, path.basename(script)));
-  listRelease(webDir);
-  return script;
-}
-
-const untilRunning = (phone, name) => phone.waitForFunction((it) => window.release === it, name);
-
-const setInFront = (phone, inFront) =>
-  phone.evaluate(
-    (value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    },
-    inFront ? 'visible' : 'hidden',
-  );
-
-// Coming back to the app makes it look for a release, unless it is looking already.
-const untilFetched = (phone) =>
-  expect(async () => {
-    await setInFront(phone, false);
-    await setInFront(phone, true);
-    const { waiting } = await phone.evaluate(async () => ({
-      waiting: Boolean((await navigator.serviceWorker.getRegistration()).waiting),
-    }));
-    expect(waiting).toBe(true);
-  }).toPass();
 
 test('an update waits for a safe moment, and keeps the queue and a half-typed form', async ({
   shop,

@@ -15,8 +15,8 @@ const LONG_NAMES = {
  * As openRealShop, with `jobs`: for each demo job's number, its id and that of its heat treatment.
  * A data folder in `place` keeps what it holds, and gains the demo's jobs if it lacks them.
  */
-export async function openDemoShop(place) {
-  const shop = await openRealShop(undefined, place);
+export async function openDemoShop(place, command) {
+  const shop = await openRealShop(command, place);
   const rows = await withDatabase(readSettings({ DATA_DIR: shop.dataDir }), async (db) => {
     const demoJobs = db
       .selectFrom('jobs')
