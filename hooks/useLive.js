@@ -5,8 +5,9 @@ import { useSession } from '../stores/sessionStore.js';
 // `deps` are plain values. While new ones load, the last data stays, so that lists do not blink.
 // A `paused` query keeps its data and reads nothing, so a covered screen slows no save.
 // A `still` one reads once for each set of `deps`, and each time that a pause ends.
+// A `patient` one does not hold up a long sync, as a screen that is opening does.
 // `first()` may give data that was read a moment ago, which stands until the first read ends.
-export function useLive(query, deps = [], { paused = false, still = false, first } = {}) {
+export function useLive(query, deps = [], { paused = false, still = false, patient, first } = {}) {
   const store = useSession((session) => session.shift?.store);
   const [attempt, setAttempt] = useState(0);
   const reading = useRef(null);
@@ -29,12 +30,13 @@ export function useLive(query, deps = [], { paused = false, still = false, first
       reading.current = settled;
       return answer;
     }
+    function show(fresh) {
+      setResult({ ...fresh, key });
+      if (still) stop();
+    }
     function start() {
       if (over) return;
-      stop = store.watch(read, (fresh) => {
-        setResult({ ...fresh, key });
-        if (still) stop();
-      });
+      stop = store.watch(read, show, { patient });
     }
 
     // A read cannot be called back. Keys typed during a slow search lead to one more, not one each.

@@ -37,13 +37,14 @@ export function useJobList(filters, now) {
   const hasActive = useQueue((queue) => queue.hasActive);
   const { data: soFar } = useLive((store) => store.countJobs(asked), [asked.today], {
     paused: paused || !arriving,
+    patient: true,
   });
   // Each page of a long sync brings other jobs, which would replace the rows under a finger.
   const still = arriving && soFar?.total >= PAGE;
   const list = useLive(
     async (store) => ({ filters, place, limit, ...(await store.jobList({ ...asked, limit })) }),
     [asked, limit, hasActive],
-    { paused, still },
+    { paused, still, patient: arriving },
   );
   const { data } = list;
   const isWhole = Boolean(data) && data.jobs.length < data.limit;

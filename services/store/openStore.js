@@ -39,8 +39,10 @@ export async function openStore(
   const reader = createReader(connection);
   const way = createRightOfWay();
 
-  // A query's first run is a screen opening. Later ones may be the sync's own doing.
-  function watchFromNow(query, onResult) {
+  // A query's first run is a screen opening. Later ones may be the sync's own doing, as may
+  // any run of a `patient` one.
+  function watchFromNow(query, onResult, { patient = false } = {}) {
+    if (patient) return watch(connection, query, onResult);
     let runs = 0;
     const run = (live) => (runs++ === 0 ? way.take(() => query(live)) : query(live));
     return watch(connection, run, onResult);

@@ -32,6 +32,13 @@ test('no page is stored between the reads of a screen that is opening', async (t
   assert.equal(await phone.store.count('job'), JOBS);
 });
 
+test('a patient query holds no page back', async (t) => {
+  const phone = await (await openDevice(await openShopFloor(t))).signIn('inspector');
+  t.after(phone.store.watch(() => new Promise(() => {}), assert.fail, { patient: true }));
+  const first = await Promise.race([phone.store.giveWay(), pause(0, 'held back')]);
+  assert.equal(first, undefined);
+});
+
 test('a screen that never finishes reading does not stop the sync', async (t) => {
   const phone = await newPhoneInLongShop(t);
   t.after(phone.store.watch(() => new Promise(() => {}), assert.fail));
