@@ -16,14 +16,27 @@ const SQL_TYPES = {
 const defined = (columns) =>
   Object.entries(columns).map(([name, type]) => `"${name}" ${SQL_TYPES[type]}`);
 
-const sqlOf = (step) =>
+// SQLite reads its whole schema again after each added column, so a new table gets at once those
+// that the other `due` steps would add. Not jobs, where the phone's own columns come in between.
+const isMadeWhole = (table, due) => table !== 'jobs' && due.some(({ create }) => create?.[table]);
+
+function creating(table, columns, due) {
+  const later = isMadeWhole(table, due)
+    ? due.flatMap(({ add }) => defined(add?.[table] ?? {}))
+    : [];
+  const all = ['id TEXT PRIMARY KEY', defined(columns).join(), ...later];
+  return `CREATE TABLE "${table}" (${all.join(', ')})`;
+}
+
+const adding = (table, columns, due) =>
+  isMadeWhole(table, due)
+    ? []
+    : defined(columns).map((column) => `ALTER TABLE "${table}" ADD COLUMN ${column}`);
+
+const sqlOf = (step, due) =>
   [
-    ...Object.entries(step.create ?? {}).map(
-      ([table, columns]) => `CREATE TABLE "${table}" (id TEXT PRIMARY KEY, ${defined(columns)})`,
-    ),
-    ...Object.entries(step.add ?? {}).flatMap(([table, columns]) =>
-      defined(columns).map((column) => `ALTER TABLE "${table}" ADD COLUMN ${column}`),
-    ),
+    ...Object.entries(step.create ?? {}).map((made) => creating(...made, due)),
+    ...Object.entries(step.add ?? {}).flatMap((added) => adding(...added, due)),
     ...indexesOf(step).map(
       ([table, ...columns]) =>
         `CREATE INDEX "${[table, ...columns].join('_')}" ON "${table}" ("${columns.join('","')}")`,
@@ -102,9 +115,10 @@ export async function migrateStore(tx, sqlite) {
   const [{ user_version: early }] = await tx.all('PRAGMA user_version');
   const applied = (early > 0 && (await readValue(tx, 'tableStep'))) || early;
   if (applied >= TABLE_STEPS.length) return;
-  for (const step of TABLE_STEPS.slice(applied)) {
-    await sqlite.execAsync(`${sqlOf(step)};${OWN_SQL[step.name] ?? ''}`);
-  }
+  const due = TABLE_STEPS.slice(applied);
+  await sqlite.execAsync(
+    due.map((step) => `${sqlOf(step, due)};${OWN_SQL[step.name] ?? ''}`).join(';'),
+  );
   await sqlite.execAsync(`PRAGMA user_version = ${FIRST_RELEASE_STEP}`);
   await writeValue(tx, 'tableStep', TABLE_STEPS.length);
 }
