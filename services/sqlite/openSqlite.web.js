@@ -25,5 +25,8 @@ export async function openSqlite(name) {
   // There is no shared memory here, so the write-ahead log works only under an exclusive lock.
   // The app runs in one tab at a time anyway.
   await sqlite.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  // Each page that is read or written is a slow call out of SQLite, so a new file gets large ones.
+  // The log is read whole at each start, and would grow with them.
+  await sqlite.execAsync('PRAGMA page_size = 16384; PRAGMA wal_autocheckpoint = 400');
   return keepQueries(sqlite);
 }
