@@ -26,6 +26,7 @@ import {
 } from '../../domain/dimensions/wording.js';
 import { formValues } from '../../domain/forms.js';
 import { useGauge } from '../../hooks/useGauge.js';
+import { useRefusedChange } from '../../hooks/useRefusedChange.js';
 import { useStore } from '../../hooks/useShop.js';
 import { entryWords, measuringWords as words } from '../../locales/measuring.js';
 import { dayOf } from '../../utils/dates.js';
@@ -74,14 +75,16 @@ export function QuickEntry({ view, entry: record, form: shared }) {
   const store = useStore();
   const { gauges, gaugeFor, gaugeWithId, keepGauge, loading, error } = useGauge();
   const calloutInput = useCalloutInput();
+  const inReview = useRefusedChange();
   const [source] = useState(() => sheet.resultOf.get(record?.id ?? params.again));
   const again = record ? undefined : source?.reading;
   const title = (record && entryWords.edit) || (again && words.remeasure) || entryWords.title;
-  if (loading) return <LoadingScreen title={title} />;
+  if (loading || inReview === undefined) return <LoadingScreen title={title} />;
 
   // A planned reading has its requirement from the plan, and a repeat from what it repeats.
   const given = Boolean(again || record?.planFeatureId);
-  const latest = !source && (newestQuickEntry(sheet) ?? newestQuickEntry(before));
+  const refused = inReview?.record;
+  const latest = !source && !refused && (newestQuickEntry(sheet) ?? newestQuickEntry(before));
   const { planFeatureId, station, direction, balloon } = again || {};
   function offeredGauge(name) {
     const gauge = gaugeFor({ name, balloon });
@@ -89,7 +92,7 @@ export function QuickEntry({ view, entry: record, form: shared }) {
   }
 
   const fields = (values) => [
-    ...(given
+    ...(given || refused?.planFeatureId
       ? []
       : ['feature', 'notation', ...(values.notation === 'callout' ? AS_DRAWN : NUMBERS)]),
     'measuredMm',
@@ -149,8 +152,11 @@ export function QuickEntry({ view, entry: record, form: shared }) {
       return false;
     if (record) return payload;
     await keepGauge({ name: values.feature, balloon }, values.gaugeId);
-    const conditions = { gauge: gaugeWithId(values.gaugeId), partTempC: values.partTempC };
-    return { ...payload, ...traceFields(conditions, dayOf(shopNow())) };
+    // A refused reading is put right later, but was taken on its own day, with the gauge as it was.
+    const asThen = refused?.gaugeId === values.gaugeId && { dueOn: refused?.gaugeDueOn };
+    const gauge = { ...gaugeWithId(values.gaugeId), ...asThen };
+    const day = refused?.measuredOn ?? dayOf(shopNow());
+    return { ...payload, ...traceFields({ gauge, partTempC: values.partTempC }, day) };
   }
 
   return (

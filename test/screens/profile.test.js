@@ -202,3 +202,26 @@ test('a refused cycle is corrected in its own unit, and its job and readings fol
   const { heatBatches } = await (await shop.as('inspector')).get(`/heat-loads/${heat.loadId}`);
   expect(heatBatches).toHaveLength(2);
 });
+
+test('a refused reading that is put right keeps its day, its plan and its overdue gauge', async () => {
+  const [job, boss] = [await shop.addJob(), await shop.as('supervisor2')];
+  const gauge = await boss.add('/setup/gauges', { name: 'Micrometer', dueOn: '2099-01-01' });
+  const stem = await boss.add(`/jobs/${job.id}/plan-features`, { name: 'Stem', callout: '35 p6' });
+  await sync();
+  await shop.set({ conflict: true });
+  const then = { planFeatureId: stem.id, measuredOn: '2024-03-05', gaugeDueOn: '2024-03-01' };
+  const reading = { jobId: job.id, phase: 'pre', feature: 'Stem', callout: '35 p6', ...then };
+  const payload = { ...reading, gaugeId: gauge.id, measuredMm: 35.03 };
+  await save({ entity: 'dimension', op: 'create', payload });
+  await screen.findByText('Needs review (1)');
+  await shop.set({ conflict: false });
+
+  await tap('Edit');
+  await typeInto('Measured', '35.04');
+  expect(screen.queryByDisplayValue('35 p6')).toBeNull();
+  await tap('Save');
+  await noCards();
+  expect((await onServer(job)).dimensions).toMatchObject([
+    { ...then, measuredMm: 35.04, gaugeOverdue: true },
+  ]);
+});
