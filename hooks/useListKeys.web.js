@@ -1,5 +1,5 @@
 // A keyboard over a list with a search field. Whatever is typed outside a field goes into that one.
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { usePrompts } from '../stores/promptStore.js';
 
 const STEPS = { ArrowDown: 1, ArrowUp: -1 };
@@ -35,7 +35,7 @@ export function useListKeys({ enabled, ...handlers }) {
     latest.current = handlers;
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!enabled) return undefined;
     const onKey = (event) => takeKey(event, latest.current);
     window.addEventListener('keydown', onKey, true);

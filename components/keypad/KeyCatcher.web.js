@@ -1,5 +1,5 @@
 // Sends the page's key presses to the keypad, unless a text field has them.
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { pressKey } from './pressKey.js';
 
 const FIELDS = 'input, textarea, select';
@@ -11,7 +11,8 @@ export function KeyCatcher(props) {
     latest.current = props;
   });
 
-  useEffect(() => {
+  // Before the keypad is painted, or a gauge's first digit could go unheard.
+  useLayoutEffect(() => {
     const onKey = (event) => {
       const { key, target } = event;
       const { value, onChange, onEnter } = latest.current;
