@@ -32,6 +32,12 @@ export const askForNote = (options) => ask('note', options);
 /** `{ title, message, options: [{ value, label, detail, icon, danger, disabled }], selected }`. */
 export const askToChoose = (options) => ask('choice', options);
 
+/** Redraws the open prompt, if it was asked with the same `asker`. */
+export function revisePrompt(options) {
+  const { prompt } = usePrompts.getState();
+  if (prompt?.asker === options.asker) usePrompts.setState({ prompt: { ...prompt, ...options } });
+}
+
 /** `{ title, render: (close) => node }`; resolves to what `close` is given, or null. */
 export const openSheet = (options) => ask('sheet', options);
 

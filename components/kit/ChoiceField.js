@@ -1,9 +1,10 @@
 // One of several options: side by side when they are few and short, otherwise in a sheet.
+import { useEffect, useEffectEvent, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/measures.js';
 import { TIGHT_GROWTH } from '../../constants/typeScale.js';
 import { usePalette } from '../../contexts/LookContext.js';
-import { askToChoose } from '../../stores/promptStore.js';
+import { askToChoose, revisePrompt } from '../../stores/promptStore.js';
 import { kitWords } from '../../locales/kit.js';
 import { Field } from './Field.js';
 import { PickerBox } from './PickerBox.js';
@@ -12,7 +13,6 @@ import { Type } from './Type.js';
 
 const MOST_SEGMENTS = 3;
 const LONGEST_SEGMENT = 14;
-const ACT = Symbol('action');
 
 export function Segments({ label, options, value, onChange }) {
   const palette = usePalette();
@@ -59,18 +59,22 @@ const fitSideBySide = (options) =>
 /** `action` is `{ title, icon, onPress }`, offered after the options. */
 export function ChoiceField({ options, value, onChange, sheet, emptyMessage, action, ...field }) {
   const { label, optional, error } = field;
+  const asker = useId();
+  const message = options.length === 0 ? (emptyMessage ?? kitWords.nothingToChoose) : undefined;
+  const question = {
+    ...{ asker, message, title: label, selected: value },
+    options: [
+      ...options,
+      optional && value && { value: '', label: kitWords.none },
+      action && { value: action.onPress, label: action.title, icon: action.icon },
+    ].filter(Boolean),
+  };
+  // A sheet that opened empty fills when its options arrive. A filled one stays still under the thumb.
+  const revise = useEffectEvent(() => revisePrompt(question));
+  useEffect(() => revise(), [message]);
   const choose = async () => {
-    const chosen = await askToChoose({
-      title: label,
-      message: options.length === 0 ? (emptyMessage ?? kitWords.nothingToChoose) : undefined,
-      options: [
-        ...options,
-        optional && value && { value: '', label: kitWords.none },
-        action && { value: ACT, label: action.title, icon: action.icon },
-      ].filter(Boolean),
-      selected: value,
-    });
-    if (chosen === ACT) action.onPress();
+    const chosen = await askToChoose(question);
+    if (typeof chosen === 'function') chosen();
     else if (chosen !== null) onChange(chosen);
   };
   return (

@@ -24,6 +24,7 @@ import { entityNamed } from '../../domain/entities/index.js';
 import { titleOf } from '../../domain/title.js';
 import { useLive } from '../../hooks/useLive.js';
 import { useAllArrived, useOutOfReach } from '../../hooks/useQueueState.js';
+import { kitWords } from '../../locales/kit.js';
 import { setupWords } from '../../locales/setup.js';
 import { usedOnWords as words } from '../../locales/traceability.js';
 import { isTraced } from '../../services/store/usedOn.js';
@@ -55,7 +56,9 @@ async function readChoices(store, kind) {
 
 function Which({ kind, ...field }) {
   const { data, loading } = useLive((store) => readChoices(store, kind.value), [kind.value]);
-  return <ChoiceField sheet label={kind.label} options={(!loading && data) || []} {...field} />;
+  const emptyMessage = !useAllArrived() || loading ? kitWords.loading : undefined;
+  const options = (!loading && data) || [];
+  return <ChoiceField sheet label={kind.label} {...{ options, emptyMessage }} {...field} />;
 }
 
 // A recall that misses a job is worse than none, so a doubt about the list comes before it.

@@ -165,6 +165,16 @@ test('a sheet of choices from Setup says which of the three states it opened in'
   await sheetSays('There are none yet.');
 });
 
+test('a sheet that opened before its choices arrived fills by itself', async () => {
+  await restartApp({ at: '/job/new' });
+  await tap('WPS: Choose');
+  await see('There are none yet.');
+  await (await shop.as('supervisor2')).add('/setup/wps', { code: 'WPS-9' });
+  await sync();
+  await tap('WPS-9');
+  await screen.findByRole('button', { name: 'WPS: WPS-9' });
+});
+
 test("Job Detail says so when the stages' results cannot be read", async () => {
   const reads = await openHeld(inJob(''), rowsOf('planFeature'));
   await reads.fail();
