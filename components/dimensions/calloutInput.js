@@ -10,7 +10,7 @@ import { Inline, Tap, Type, usePalette } from '../kit/index.js';
 function SymbolKeys({ onKey }) {
   const backgroundColor = usePalette().neutral.tint;
   return (
-    <Inline gap={6}>
+    <Inline wrap gap={6}>
       {Object.entries(entryWords.symbols).map(([symbol, name]) => (
         <Tap
           key={symbol}

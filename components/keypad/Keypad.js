@@ -3,7 +3,7 @@ import { useRef } from 'react';
 // eslint-disable-next-line no-restricted-imports -- the same digit twice is no double tap
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useIsFocused } from 'expo-router';
-import { KEY_HEIGHT, RADIUS } from '../../constants/measures.js';
+import { RADIUS } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { usePrompts } from '../../stores/promptStore.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
@@ -23,8 +23,9 @@ const ROWS = [
   ['7', '8', '9'],
   ['mark', '0', 'erase'],
 ];
+const KEY_GAP = 6;
 
-function Key({ name, face, ...handlers }) {
+function Key({ name, face, style, ...handlers }) {
   const palette = usePalette();
   const resting = name in keypadWords ? palette.neutral.tint : palette.surface;
   return (
@@ -33,6 +34,7 @@ function Key({ name, face, ...handlers }) {
       aria-label={keypadWords[name] ?? name}
       style={({ pressed }) => [
         styles.key,
+        style,
         { backgroundColor: pressed ? palette.outline : resting, borderColor: palette.border },
       ]}
       {...handlers}
@@ -67,7 +69,8 @@ function useSingleEnter({ onChange, onEnter }) {
 export function Keypad({ value, onChange, onEnter, enterLabel, minus, extraKey }) {
   const wired = useSingleEnter({ onChange, onEnter });
   const buzz = useHaptics();
-  const { tall, largeText } = useRoom();
+  const { tall, largeText, keyHeight } = useRoom();
+  const rowsHigh = (rows) => ({ minHeight: rows * (keyHeight + KEY_GAP) - KEY_GAP });
   // Beside the digits, the actions leave one more row for the reading and its verdict.
   const beside = !tall || largeText;
   const focused = useIsFocused();
@@ -79,6 +82,7 @@ export function Keypad({ value, onChange, onEnter, enterLabel, minus, extraKey }
       key={name}
       name={name}
       face={faces[name] ?? name}
+      style={rowsHigh(1)}
       onPress={() => {
         buzz();
         forgetTap();
@@ -98,11 +102,13 @@ export function Keypad({ value, onChange, onEnter, enterLabel, minus, extraKey }
       </View>
       <View style={beside ? styles.column : styles.row}>
         {minus ? key('minus') : null}
-        {extraKey ? <Button compact variant="neutral" {...extraKey} style={styles.side} /> : null}
+        {extraKey ? (
+          <Button compact variant="neutral" {...extraKey} style={[styles.side, rowsHigh(1)]} />
+        ) : null}
         <Button
           title={enterLabel}
           onPress={() => onEnter(value)}
-          style={[styles.enter, beside && styles.tallEnter]}
+          style={[styles.enter, rowsHigh(beside ? 3 : 1)]}
         />
       </View>
       {focused && !prompting && <KeyCatcher value={value} {...wired} />}
@@ -111,20 +117,18 @@ export function Keypad({ value, onChange, onEnter, enterLabel, minus, extraKey }
 }
 
 const styles = StyleSheet.create({
-  pad: { gap: 6 },
+  pad: { gap: KEY_GAP },
   digits: { flex: 3, flexBasis: 12 },
-  column: { flex: 1, gap: 6 },
-  row: { flexDirection: 'row', gap: 6 },
+  column: { flex: 1, gap: KEY_GAP },
+  row: { flexDirection: 'row', gap: KEY_GAP },
   key: {
     flex: 1,
-    minHeight: KEY_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
   face: { fontSize: 28, lineHeight: 34 },
-  side: { flex: 1, minHeight: KEY_HEIGHT, paddingHorizontal: 0 },
-  enter: { flex: 2, flexBasis: 10, minHeight: KEY_HEIGHT, paddingHorizontal: 7 },
-  tallEnter: { minHeight: 3 * KEY_HEIGHT + 12 },
+  side: { flex: 1, paddingHorizontal: 0 },
+  enter: { flex: 2, flexBasis: 10, paddingHorizontal: 7 },
 });

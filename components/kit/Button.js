@@ -1,11 +1,15 @@
 // Buttons: primary for a screen's main action, then secondary, danger and plain.
+import { use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, TARGET } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { Icon } from './Icon.js';
 import { filled } from './painted.js';
 import { Tap } from './Tap.js';
-import { Type } from './Type.js';
+import { GrowthLimit, Type } from './Type.js';
+
+// Two buttons share a phone's width, and each must hold its longest word.
+const MOST_GROWTH = 1.5;
 
 function coloursOf(palette, variant, disabled) {
   if (variant === 'plain') return ['transparent', disabled ? palette.muted : palette.primary.ink];
@@ -27,7 +31,13 @@ export function Button({ title, icon, variant = 'primary', compact, busy, disabl
     >
       {busy && <ActivityIndicator aria-hidden color={color} />}
       {!busy && icon ? <Icon name={icon} size={20} color={color} /> : null}
-      <Type variant={compact ? 'label' : 'header'} color={color} center style={styles.title}>
+      <Type
+        variant={compact ? 'label' : 'header'}
+        color={color}
+        center
+        maxFontSizeMultiplier={Math.min(use(GrowthLimit), MOST_GROWTH)}
+        style={styles.title}
+      >
         {title}
       </Type>
     </Tap>

@@ -39,6 +39,7 @@ function NoteBody({ label = kitWords.note, initial = '', optional, suggestions, 
               variant="secondary"
               title={words}
               onPress={() => setText(words)}
+              style={{ maxWidth: '100%' }}
             />
           ))}
         </Inline>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GAP, GUTTER } from '../../constants/measures.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { Card } from './Card.js';
 import { Icon, IconDisc } from './Icon.js';
 import { Tap } from './Tap.js';
@@ -39,11 +40,21 @@ export function Group({ title, footnote, children }) {
   );
 }
 
+/** `value` and `badge` stand beside the title, or under it where large text would squeeze it. */
 export function Row(props) {
   const { title, detail, value, icon, tone, leading, trailing, below, ...frame } = props;
-  const { chevron, style, ...rest } = frame;
+  const { badge, chevron, style, ...rest } = frame;
+  const under = useRoom().largeText && typeof value !== 'number';
   const Frame = rest.onPress ? Tap : View;
   const titleTone = (rest.disabled && 'muted') || (tone === 'danger' ? tone : undefined);
+  const aside =
+    value === undefined ? (
+      badge
+    ) : (
+      <Type tone="muted" figures style={!under && styles.value}>
+        {value}
+      </Type>
+    );
   return (
     <Frame style={[styles.row, style]} {...rest}>
       {icon ? <IconDisc name={icon} tone={rest.disabled ? 'neutral' : tone} size={36} /> : leading}
@@ -56,13 +67,10 @@ export function Row(props) {
             {detail}
           </Type>
         ) : null}
+        {under && aside ? <View style={styles.below}>{aside}</View> : null}
         {below ? <View style={styles.below}>{below}</View> : null}
       </View>
-      {value !== undefined && (
-        <Type tone="muted" figures style={styles.value}>
-          {value}
-        </Type>
-      )}
+      {!under && aside}
       {trailing}
       {(chevron ?? Boolean(rest.onPress)) && <Icon name="chevron-forward" size={20} tone="muted" />}
     </Frame>

@@ -31,7 +31,7 @@ export const Figures = ({ load }) => (
         key={kind}
         title={`${label} ${actual}`}
         detail={required}
-        trailing={<Badge label={recordWords.states[state]} {...STATES[state]} />}
+        badge={<Badge label={recordWords.states[state]} {...STATES[state]} />}
       />
     ))}
   </Group>
@@ -138,7 +138,7 @@ export function Details({ cycle: { entry, load, nameOf } }) {
         <Row
           title={heatNames.furnace}
           detail={[load.furnace.name, calibration?.text].filter(Boolean).join(' · ')}
-          trailing={
+          badge={
             calibration?.overdue && (
               <Badge label={words.calibrationOverdue} icon="warning" tone="danger" />
             )

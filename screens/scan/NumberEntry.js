@@ -38,7 +38,7 @@ function JobRows({ title, failed, none, query: { data: jobs, error, retry }, onO
           label={`${job.jobNumber}, ${job.partDescription}`}
           title={job.jobNumber}
           detail={[job.partDescription, job.customer, job.serialNumber].filter(Boolean).join(' · ')}
-          trailing={<StatusBadge status={job.status} />}
+          badge={<StatusBadge status={job.status} />}
           chevron={false}
           onPress={() => onOpen(job)}
         />

@@ -13,6 +13,7 @@ import {
 } from '../../components/kit/index.js';
 import { hasMailbox } from '../../domain/account.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useUser } from '../../hooks/useShop.js';
 import { userWords as words } from '../../locales/setup.js';
 import { roleNames } from '../../locales/workflow.js';
@@ -22,11 +23,12 @@ import { useUsers } from './useUsers.js';
 function Person({ user }) {
   const { id, name, email, role } = user;
   const { attempt, busy } = useAttempt();
+  const { largeText } = useRoom();
   const mailbox = hasMailbox(email) ? email : words.noMailbox;
   return (
     <Inline gap={4}>
       <Row
-        leading={<Avatar name={name} tone={role ? 'primary' : 'warning'} />}
+        leading={!largeText && <Avatar name={name} tone={role ? 'primary' : 'warning'} />}
         title={id === useUser().id ? words.you(name) : name}
         detail={role ? `${roleNames[role]} · ${mailbox}` : mailbox}
         chevron={!role}

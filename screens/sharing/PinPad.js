@@ -6,7 +6,6 @@ import { Avatar } from '../../components/Avatar.js';
 import { KeyCatcher } from '../../components/keypad/KeyCatcher';
 import { forgetTap } from '../../components/kit/doubleTap.js';
 import { Icon, Screen, Type, useHaptics, usePalette } from '../../components/kit/index.js';
-import { KEY_HEIGHT } from '../../constants/measures.js';
 import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { keypadWords } from '../../locales/kit.js';
@@ -64,7 +63,7 @@ function Dots({ count }) {
 /** `onPin(pin)` is called at the last digit. What it throws is shown, and the dots are cleared. */
 export function PinPad({ user, prompt, onPin, onBack, children }) {
   const buzz = useHaptics();
-  const { tall } = useRoom();
+  const { tall, keyHeight } = useRoom();
   const prompting = usePrompts((state) => state.prompt !== null);
   const [pin, setPin] = useState('');
   const [problem, setProblem] = useState(null);
@@ -110,7 +109,7 @@ export function PinPad({ user, prompt, onPin, onBack, children }) {
               <Key
                 key={name}
                 name={name}
-                size={tall ? LARGE_KEY : KEY_HEIGHT}
+                size={tall ? LARGE_KEY : keyHeight}
                 onPress={() => press(name)}
               />
             ))}

@@ -71,6 +71,12 @@ test('a long reading and its verdict stay whole on a small phone', async ({ open
     const { width, height } = await key.boundingBox();
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(64);
   }
+
+  // The same phone with its browser's text at 130%.
+  await page.setOnline(true);
+  await page.setViewportSize({ width: 277, height: 492 });
+  await expect(page.text(/^In tolerance/)).toBeInViewport({ ratio: 1 });
+  await expect(page.control('Save and next')).toBeInViewport({ ratio: 1 });
 });
 
 test('a half-typed time is refused, not saved as a blank', async ({ shop, openAt }) => {
