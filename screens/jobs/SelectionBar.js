@@ -4,10 +4,12 @@ import { Icon, Inline, showToast, Tap, Type, usePalette } from '../../components
 import { RADIUS } from '../../constants/measures.js';
 import { TIGHT_GROWTH } from '../../constants/typeScale.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
+import { useRoom } from '../../hooks/useRoom.js';
 
 export function SelectionBar({ actions, ids }) {
   const palette = usePalette();
   const { attempt } = useAttempt();
+  const { largeText } = useRoom();
   const disabled = ids.size === 0;
   const tone = disabled ? 'muted' : 'primary';
   const backgroundColor = palette[disabled ? 'neutral' : 'primary'].tint;
@@ -19,7 +21,7 @@ export function SelectionBar({ actions, ids }) {
     }
   }
   return (
-    <Inline stretch gap={6}>
+    <Inline stretch gap={6} style={largeText && styles.edgeToEdge}>
       {actions.map(({ name, icon, run }) => (
         <Tap
           key={name}
@@ -39,6 +41,7 @@ export function SelectionBar({ actions, ids }) {
 }
 
 const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -10 },
   tool: {
     flex: 1,
     alignItems: 'center',

@@ -111,7 +111,9 @@ test('a year typed as two digits or four lies in this century', async ({ shop, o
 });
 
 test('a mouse reaches every filter, and scrolls a list from beside it', async ({ openAt }) => {
-  const page = await openAt('supervisor', '/jobs', 'desk');
+  const page = await openAt('supervisor', '/jobs');
+  // Wider than the list, and too narrow for the table.
+  await page.setViewportSize({ width: 960, height: 800 });
   await expect(page.control(/^Cancelled/, 'radio')).toBeInViewport({ ratio: 1 });
   await expect(page.text('J-1011')).toBeInViewport();
   await page.mouse.move(40, 500);
