@@ -1,7 +1,9 @@
 // The tab bar on Android and the web: translucent, with outline icons. On a wide screen it stands
 // at the side, since height is what a table is short of.
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Tabs } from 'expo-router/js-tabs';
+import { useIsFocused } from 'expo-router';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RAIL_WIDTH, READABLE_WIDTH, TAB_BAR_HEIGHT } from '../constants/measures.js';
 import { TABS } from '../constants/tabs.js';
@@ -14,7 +16,11 @@ import { useWaitingBadge } from '../hooks/useWaitingBadge.js';
 import { shellWords } from '../locales/shell.js';
 import { Icon, usePalette } from './kit/index.js';
 
+// The navigator draws its bar again at every move, though a screen on top of the tabs hides it.
+const Bar = memo(BottomTabBar, (_, { covered }) => covered);
+
 export function ShopTabs({ supervisor }) {
+  const covered = !useIsFocused();
   const palette = usePalette();
   const badges = {
     jobs: useWaitingBadge(),
@@ -52,7 +58,7 @@ export function ShopTabs({ supervisor }) {
   };
   return (
     <TabBarContext value={desk ? 0 : TAB_BAR_HEIGHT}>
-      <Tabs screenOptions={options}>
+      <Tabs screenOptions={options} tabBar={(bar) => <Bar {...bar} covered={covered} />}>
         {TABS.map(({ name, icon, supervisors }) => (
           <Tabs.Protected key={name} guard={supervisor || !supervisors}>
             <Tabs.Screen

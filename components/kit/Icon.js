@@ -1,9 +1,10 @@
 // An Ionicon. It only decorates, so screen readers skip it.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../contexts/LookContext.js';
 import { filled, inked, styleBy } from './painted.js';
 import { inkOf } from './Type.js';
+import { Words } from './Words';
 
 export const TONE_ICONS = {
   primary: 'information-circle',
@@ -21,14 +22,14 @@ const sized = styleBy((fontSize) => ({ fontSize, fontFamily: Ionicons.getFontFam
 export function Icon({ name, size = 22, tone, color, style }) {
   const ink = inkOf(usePalette(), tone);
   return (
-    <Text
+    <Words
       aria-hidden
       selectable={false}
       allowFontScaling={false}
       style={[sized(size), inked(color ?? ink), style]}
     >
       {String.fromCodePoint(Ionicons.glyphMap[name] ?? UNKNOWN)}
-    </Text>
+    </Words>
   );
 }
 

@@ -1,10 +1,11 @@
 // Text in one of the app's variants. `tone` is "muted" or one of the palette's tones.
 import { createContext, use } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TYPE_SCALE } from '../../constants/typeScale.js';
 import { usePalette } from '../../contexts/LookContext.js';
 import { withoutDirectionMarks } from '../../utils/directionMarks.js';
 import { inked } from './painted.js';
+import { Words } from './Words';
 
 // Large variants are legible already, and would push the content off a small phone.
 const MOST_GROWTH = { reading: 1.2, title: 1.3, heading: 1.5 };
@@ -20,7 +21,7 @@ export function Type({ variant = 'body', tone, color, center, figures, style, ch
   const palette = usePalette();
   const limit = use(GrowthLimit);
   return (
-    <Text
+    <Words
       maxFontSizeMultiplier={Math.min(limit, MOST_GROWTH[variant] ?? limit)}
       style={[
         variants[variant],
@@ -32,7 +33,7 @@ export function Type({ variant = 'body', tone, color, center, figures, style, ch
       {...rest}
     >
       {typeof children === 'string' ? withoutDirectionMarks(children) : children}
-    </Text>
+    </Words>
   );
 }
 

@@ -126,7 +126,7 @@ function Rows({ list, cursor, openId, selection, readMore, ...row }) {
       )}
       getItemLayout={(_, index) => ({ length: height, offset: index * height, index })}
       initialNumToRender={18}
-      maxToRenderPerBatch={6}
+      maxToRenderPerBatch={3}
       updateCellsBatchingPeriod={16}
       windowSize={5}
       scrollEventThrottle={16}
