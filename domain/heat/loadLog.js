@@ -44,6 +44,21 @@ function mergedTimes(lists) {
   return times;
 }
 
+// These two pass over every value. As plain loops, they box no number.
+function copyInto(column, rows, values, unit, filled) {
+  for (let index = 0; index < rows.length; index += 1) {
+    if (rows[index] < 0 || values[index] === null) continue;
+    column[rows[index]] = toCelsius(values[index], unit);
+    filled[rows[index]] = true;
+  }
+}
+
+function picked(list, rows) {
+  const values = Array(rows.length).fill(NaN);
+  for (let index = 0; index < rows.length; index += 1) values[index] = list[rows[index]];
+  return values;
+}
+
 /** `{ times, channels }` of every thermocouple in `names`, with NaN where one has no reading. */
 export function logOfBatches(batches, names) {
   const tables = liveBatches(batches).filter(({ readings }) => readings);
@@ -76,7 +91,11 @@ export function logOfBatches(batches, names) {
     const channels = readings.channels
       .map(({ name, values }) => ({ column: columns[names.indexOf(name)], values }))
       .filter(({ column }) => column);
+    // Nearly every row is the first at its moment, and has nothing to clash with.
+    const free = rows.map((row) => (filled[row] ? -1 : row));
+    for (const { column, values } of channels) copyInto(column, free, values, unit, filled);
     rows.forEach((first, index) => {
+      if (free[index] >= 0) return;
       // Two people may disagree about one moment. Both readings count, a millisecond apart.
       for (let row = first, time = recorded[first]; ; row = rowAt((time += 1))) {
         let clash = false;
@@ -97,6 +116,6 @@ export function logOfBatches(batches, names) {
   if (added.size === 0 && !filled.includes(false)) return logOf(recorded, (column) => column);
   const times = recorded.concat([...added.keys()]);
   const order = [...times.keys()].filter((row) => filled[row]).sort((a, b) => times[a] - times[b]);
-  const inTimeOrder = (list) => order.map((row) => list[row]);
+  const inTimeOrder = (list) => picked(list, order);
   return logOf(inTimeOrder(times), inTimeOrder);
 }

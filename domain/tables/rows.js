@@ -15,6 +15,17 @@ export function requireColumns(table, values) {
   }
 }
 
+// A furnace log is read again with each round that joins it, and comparing is quicker than parsing.
+const LONG_TEXT = 100_000;
+let lastLong = {};
+
+/** A long structure may be shared with an earlier read, so nothing may change one in place. */
+function parsed(text) {
+  if (text.length < LONG_TEXT) return JSON.parse(text);
+  if (text !== lastLong.text) lastLong = { text, value: JSON.parse(text) };
+  return lastLong.value;
+}
+
 function layOut({ table, fields, bulky = [] }) {
   requireColumns(table, fields);
   const types = columnsOf(table);
@@ -31,7 +42,7 @@ function layOut({ table, fields, bulky = [] }) {
     // Changes the row in place: a first sync reads hundreds of thousands.
     toRecord(row) {
       for (const name of booleans) if (row[name] !== null) row[name] = row[name] === 1;
-      for (const name of structures) if (row[name]) row[name] = JSON.parse(row[name]);
+      for (const name of structures) if (row[name]) row[name] = parsed(row[name]);
       return row;
     },
   };

@@ -1,6 +1,7 @@
 // One cycle of a job: how it stands, its curve, its readings, and its record.
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { dequal } from 'dequal/lite';
 import {
   Button,
   IconButton,
@@ -37,14 +38,21 @@ function Fetching({ loadId }) {
   );
 }
 
-function Trace({ load, batches }) {
+// Readings never change, so the curve stands while a round is sent and fetched back.
+const basisOf = ({ load: { outcome, startAt, endAt, procedure, leftOut, unit }, batches }) => [
+  { outcome, startAt, endAt, procedure, leftOut, unit },
+  batches.map(({ id, struckReason }) => [id, Boolean(struckReason)]),
+];
+const isSameCurve = (before, after) => dequal(basisOf(before), basisOf(after));
+
+const Trace = memo(function Trace({ load, batches }) {
   const drawn = useMemo(() => drawingOf(load, batches), [load, batches]);
   return (
     drawn.log.times.length > 0 && (
       <Curve drawn={drawn} procedure={load.procedure} unit={load.unit} />
     )
   );
-}
+}, isSameCurve);
 
 function Footer({ cycle }) {
   if (cycle.entry.verdict !== 'running' || cycle.refusal) {

@@ -188,6 +188,7 @@ function Round({ cycle, draft }) {
       }
     >
       <Pills
+        follows
         label={heatLabels.thermocouples}
         options={names.map((each, value) => ({ value, label: each, count: typed.get(each) }))}
         value={index}
