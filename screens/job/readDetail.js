@@ -41,8 +41,9 @@ let ahead = null;
 export async function openRead(card, open) {
   const { shift, user } = useSession.getState();
   const detail = await readDetail(shift.store, card, user).catch(() => null);
+  if (shift !== useSession.getState().shift) return;
   ahead = detail && { ...card, ...detail };
-  if (shift === useSession.getState().shift) open();
+  open();
 }
 
 /** What `openRead` read of this job, once. */
