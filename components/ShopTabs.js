@@ -46,6 +46,8 @@ export function ShopTabs({ supervisor }) {
     tabBarActiveTintColor: palette.primary.ink,
     tabBarInactiveTintColor: palette.neutral.ink,
     tabBarLabelPosition: 'below-icon',
+    // The bar's height is fixed, so larger labels would be cut off.
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: styles.label,
     tabBarStyle: {
       position: 'absolute',
