@@ -15,7 +15,7 @@ export function listRelease(folder) {
     !path.basename(name).startsWith('.') &&
     statSync(path.join(folder, name)).isFile();
   const entryFor = (name) => [
-    // A screen's chunk is named after its route, so it may hold brackets or a space.
+    // A file's name may hold what an address must escape.
     new URL(name.replaceAll(path.sep, '/'), 'https://host/app/').pathname,
     `sha256-${hashOf(readFileSync(path.join(folder, name)))}`,
   ];

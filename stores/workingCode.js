@@ -2,3 +2,4 @@
 import * as siteSync from './siteSync.js';
 
 export const loadWorkingCode = async () => siteSync;
+export const runAhead = () => {};

@@ -11,6 +11,7 @@ import { ToastTimer } from '../../components/kit/Toast.js';
 import { LookProvider, useLook } from '../../contexts/LookContext.js';
 import { noteActivity } from '../../stores/handOver.js';
 import { usePrompts } from '../../stores/promptStore.js';
+import { resumeSession, suspendSession } from '../../stores/sessionStore.js';
 import { useBundledFonts } from '../../hooks/useBundledFonts.js';
 import { askForTurn, useSoleTab } from '../../hooks/useSoleTab';
 import { shellWords } from '../../locales/shell.js';
@@ -51,6 +52,13 @@ export function AppFrame() {
   useEffect(() => {
     if (fontsReady) SplashScreen.hideAsync();
   }, [fontsReady]);
+
+  // The store opens while the fonts load.
+  useEffect(() => {
+    if (!soleTab || IS_INSECURE) return undefined;
+    resumeSession();
+    return suspendSession;
+  }, [soleTab]);
 
   if (!fontsReady) return null;
   return (

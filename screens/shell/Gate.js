@@ -5,7 +5,7 @@ import { HolderContext } from '../../contexts/HolderContext.js';
 import { shellWords } from '../../locales/shell.js';
 import { reloadIfItComesBack } from '../../services/device/appCopy';
 import { loadDecoder } from '../../services/device/camera';
-import { resumeSession, suspendSession, useSession } from '../../stores/sessionStore.js';
+import { resumeSession, useSession } from '../../stores/sessionStore.js';
 import { loadWorkingCode } from '../../stores/workingCode';
 import { Holder } from '../sharing/Holder.js';
 import { IdleLock } from '../sharing/IdleLock.js';
@@ -33,11 +33,6 @@ function Opening({ fault, shared }) {
 export function Gate() {
   const { ready, fault, user, shift, shared } = useSession();
   const lastTurn = usePlaceOfLastTurn();
-
-  useEffect(() => {
-    resumeSession();
-    return suspendSession;
-  }, []);
 
   // These arrive while someone signs in, and a failure is shown when they are asked for again.
   const started = ready || Boolean(user);

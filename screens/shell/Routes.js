@@ -3,9 +3,13 @@ import { useEffect, useRef } from 'react';
 import { router, Stack, useNavigationContainerRef } from 'expo-router';
 import { useUser } from '../../hooks/useShop.js';
 import { useSession } from '../../stores/sessionStore.js';
+import { runAhead } from '../../stores/workingCode';
+import { JOB_ROUTE } from '../job/paths.js';
 
 // iOS 26 would take any rightward drag as Back: one along a curve, or one that closes a swiped row.
 const STACK = { headerShown: false, fullScreenGestureEnabled: false };
+// By then the camera has started, and the first card has seldom been found.
+const SETTLED_MS = 700;
 
 /** A ref to the { userId, state } of the last turn that ended, read while its screens still stood. */
 export function usePlaceOfLastTurn() {
@@ -32,5 +36,9 @@ export function Routes({ lastTurn }) {
     if (userId === id && state) navigation.resetRoot(state);
     else if (userId) router.dismissTo('/');
   }, [id, lastTurn, navigation]);
+  useEffect(() => {
+    const timer = setTimeout(runAhead, SETTLED_MS, JOB_ROUTE);
+    return () => clearTimeout(timer);
+  }, []);
   return <Stack screenOptions={STACK} />;
 }
