@@ -129,7 +129,7 @@ export function useCardReader({ running, once, onJob }) {
     };
   }, [running, sightings]);
 
-  // These never change, because the browser's camera keeps the first ones that it is given.
+  // These never change, or the browser's camera would start looking afresh at each drawing.
   const handlers = useMemo(
     () => ({
       onReady: () => run.current && sightings.resume(),
