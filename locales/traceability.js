@@ -49,6 +49,8 @@ export const usedOnWords = {
   noneHelp: (hasDays) => (hasDays ? 'None used it between these days.' : 'None has used it.'),
   span: (first, last) => (first === last ? first : `${first} – ${last}`),
   more: 'Show more',
+  select: 'Select those still in the shop',
+  allClosed: 'They are all dispatched or cancelled',
   partial: 'This list is not complete yet',
   partialHelp: 'Older jobs are still on their way to this device.',
   stale: 'This list may be incomplete',

@@ -10,6 +10,7 @@ import {
   ChoiceField,
   DayField,
   EmptyState,
+  ErrorNotice,
   ErrorState,
   Inline,
   LIST_PROPS,
@@ -17,13 +18,17 @@ import {
   Notice,
   Screen,
   SectionTitle,
+  showToast,
   Type,
 } from '../../components/kit/index.js';
 import { GAP } from '../../constants/measures.js';
 import { entityNamed } from '../../domain/entities/index.js';
+import { isClosed } from '../../domain/status.js';
 import { titleOf } from '../../domain/title.js';
+import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLive } from '../../hooks/useLive.js';
 import { useAllArrived, useOutOfReach } from '../../hooks/useQueueState.js';
+import { useStore } from '../../hooks/useShop.js';
 import { kitWords } from '../../locales/kit.js';
 import { setupWords } from '../../locales/setup.js';
 import { usedOnWords as words } from '../../locales/traceability.js';
@@ -31,6 +36,7 @@ import { isTraced } from '../../services/store/usedOn.js';
 import { useQueue } from '../../stores/queueStore.js';
 import { showDay, showInstant } from '../../utils/dates.js';
 import { jobPath } from '../job/paths.js';
+import { showSelected } from '../orders/paths.js';
 import { SETUP_LISTS } from './lists.js';
 
 const PAGE = 100;
@@ -87,6 +93,29 @@ const JobCard = ({ job }) => (
   </Card>
 );
 
+// A recall's next step is to hold whatever has not left the shop.
+function SelectOpen({ found: { asked, total } }) {
+  const store = useStore();
+  const { attempt, busy, error } = useAttempt();
+  async function select() {
+    const { jobs } = await store.usedOn({ ...asked, limit: total });
+    const open = jobs.filter((job) => !isClosed(job)).map(({ id }) => id);
+    if (open.length > 0) showSelected(open);
+    else showToast(words.allClosed, { tone: 'neutral' });
+  }
+  return (
+    <>
+      {error && <ErrorNotice error={error} />}
+      <Button
+        variant="secondary"
+        title={words.select}
+        busy={Boolean(busy)}
+        onPress={() => attempt('select', select)}
+      />
+    </>
+  );
+}
+
 export function UsedOn() {
   const params = useLocalSearchParams();
   const [asked, setAsked] = useState({ kind: params.kind, id: params.id, from: '', to: '' });
@@ -126,6 +155,7 @@ export function UsedOn() {
         onChange={(day) => ask({ to: day })}
       />
       {isReady && <Doubt />}
+      {found?.total > 0 && <SelectOpen found={found} />}
       {found?.total > 0 && <SectionTitle>{words.count(found.total)}</SectionTitle>}
     </View>
   );

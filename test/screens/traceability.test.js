@@ -223,3 +223,12 @@ test('a batch lists its jobs and its history, and a new number is asked about', 
   await see('Batch number: 417 → 471');
   await see('Role: No access → Operator');
 });
+
+test('a recall selects the jobs that are still in the shop, ready to hold', async () => {
+  const { run } = await weldingJob();
+  await shop.addJob({ jobNumber: 'J-UNTOUCHED' });
+  await openApp('supervisor', { at: `/used-on?kind=consumable&id=${run.consumableId}` });
+  await tap('Select those still in the shop');
+  await see('1 selected');
+  await screen.findByRole('button', { name: 'Hold', disabled: false });
+});
