@@ -119,7 +119,6 @@ export const heatWords = {
   bandHint: (band, last) => `Band ${band}${last ? ` · last read ${last}` : ''}`,
   logText: 'Recorder log',
   logHint: 'Rows of time and temperatures, copied from a recorder’s export or a spreadsheet.',
-  fromClipboard: 'Paste from the clipboard',
   pasted: (rows, from, to) => `${rows.toLocaleString('en-US')} rows, ${from} to ${to}`,
   logPasted: 'A log is pasted',
   clear: 'Clear',

@@ -107,7 +107,6 @@ export const planWords = {
   addRows: (count) => (count ? `Add ${counted(count, 'feature')}` : 'Add features'),
   pasteTitle: 'Paste from a spreadsheet',
   rows: 'Rows',
-  fromClipboard: 'Paste from the clipboard',
   columns:
     'With a header row, columns may come in any order. Without one: balloon, name, kind, requirement, stations, directions, finish size, allowance.',
   preview: 'Preview',

@@ -10,9 +10,6 @@ export const listWords = {
   title: 'Paste a job list',
   rows: 'Rows',
   help: 'Copy the rows with their headings. Each needs a job number and a part, and may have material, customer, reference, serial number, drawing, WPS and due date.',
-  fromClipboard: 'Paste from the clipboard',
-  pasted: 'A long list is pasted',
-  clear: 'Clear the list',
   notAllHere:
     'Some jobs have not reached this phone yet. The server will refuse a row whose number is taken.',
   areDue: 'Due dates',

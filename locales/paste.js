@@ -2,6 +2,9 @@
 const MOST_NAMED = 12;
 
 export const pasteWords = {
+  fromClipboard: 'Paste from the clipboard',
+  long: 'A long list is pasted',
+  clear: 'Clear the list',
   columns: 'Columns',
   column: (number) => `Column ${number}`,
   whatIs: (heading) => `What is in “${heading}”?`,

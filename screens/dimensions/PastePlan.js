@@ -11,10 +11,9 @@ import {
   Notice,
   Screen,
   SectionTitle,
-  TextField,
 } from '../../components/kit/index.js';
 import { ColumnStep } from '../../components/paste/ColumnStep.js';
-import { pasteInto } from '../../components/paste/pasteInto.js';
+import { PasteBox } from '../../components/paste/PasteBox.js';
 import { tried, useColumnStep } from '../../components/paste/useColumnStep.js';
 import { CALLOUT_OPTIONS } from '../../domain/dimensions/calloutFields.js';
 import { SIZE_ROLES } from '../../domain/dimensions/planColumns.js';
@@ -94,25 +93,7 @@ function Paste({ header, draft, addAll, onAdded, progress }) {
   );
   return (
     <Screen {...header} footer={footer}>
-      <TextField
-        multiline
-        label={words.rows}
-        value={text}
-        onChangeText={setText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        inputStyle={{ maxHeight: 140, fontSize: 14 }}
-        error={error?.needs ? undefined : error?.message}
-        hint={text ? undefined : words.columns}
-      />
-      {!text && (
-        <Button
-          variant="secondary"
-          icon="clipboard-outline"
-          title={words.fromClipboard}
-          onPress={() => pasteInto(setText)}
-        />
-      )}
+      <PasteBox label={words.rows} hint={words.columns} {...{ text, setText, error }} />
       {error?.needs && <Notice tone="warning" message={error.message} />}
       <ColumnStep step={step} roles={planRoles} asUsed={asUsed} />
       {Object.keys(QUESTIONS).map(question)}

@@ -19,7 +19,7 @@ import { logPaste } from '../../domain/heat/recorderLog.js';
 import { useKeptState } from '../../hooks/useKeptState.js';
 import { useRecordDraft } from '../../hooks/useRecordDraft.js';
 import { heatWords as words } from '../../locales/heat.js';
-import { pasteQuestions } from '../../locales/paste.js';
+import { pasteQuestions, pasteWords } from '../../locales/paste.js';
 import { logQuestions, logRoles } from '../../locales/recorderLog.js';
 import { dayOf, showInstant, showWhen } from '../../utils/dates.js';
 import { askForTime } from './askForTime.js';
@@ -135,7 +135,7 @@ function Paste({ cycle, draft, choiceDraft }) {
         ) : (
           <Button
             icon="clipboard-outline"
-            title={words.fromClipboard}
+            title={pasteWords.fromClipboard}
             onPress={() => pasteInto(setText)}
           />
         )

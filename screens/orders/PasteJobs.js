@@ -11,10 +11,9 @@ import {
   Notice,
   Screen,
   showToast,
-  TextField,
 } from '../../components/kit/index.js';
 import { ColumnStep } from '../../components/paste/ColumnStep.js';
-import { pasteInto } from '../../components/paste/pasteInto.js';
+import { PasteBox } from '../../components/paste/PasteBox.js';
 import { tried, useColumnStep } from '../../components/paste/useColumnStep.js';
 import { job as jobCard } from '../../domain/entities/job.js';
 import { jobPaste } from '../../domain/jobs/jobRows.js';
@@ -26,7 +25,7 @@ import { useLongSave } from '../../hooks/useLongSave.js';
 import { useAllArrived } from '../../hooks/useQueueState.js';
 import { useRecordDraft } from '../../hooks/useRecordDraft.js';
 import { listWords as words } from '../../locales/orders.js';
-import { pasteQuestions } from '../../locales/paste.js';
+import { pasteQuestions, pasteWords } from '../../locales/paste.js';
 import { dayOf } from '../../utils/dates.js';
 import { shopNow } from '../../utils/shopClock.js';
 import { supervisorsOnly } from '../setup/supervisorsOnly.js';
@@ -35,8 +34,6 @@ import { showSelected } from './paths.js';
 import { SaveProgress } from './SaveProgress.js';
 
 const HEADER = { title: words.title, backTo: '/jobs' };
-// A text field takes seconds to lay out thousands of rows, and nobody edits them there.
-const LONGEST_SHOWN = 20_000;
 const NOTHING = { fresh: [], same: [], differing: [], problems: [] };
 
 function useRows({ layout, choices: { dateOrder, lastDateOrder }, error }) {
@@ -119,39 +116,11 @@ function Paste({ draft }) {
     </>
   );
   const clear = text ? (
-    <IconButton icon="trash-outline" label={words.clear} onPress={() => setText('')} />
+    <IconButton icon="trash-outline" label={pasteWords.clear} onPress={() => setText('')} />
   ) : null;
   return (
     <Screen {...HEADER} actions={clear} footer={footer}>
-      {text.length > LONGEST_SHOWN && (
-        <Notice
-          tone={error && !error.needs ? 'danger' : 'neutral'}
-          icon="clipboard-outline"
-          title={words.pasted}
-          message={error?.needs ? undefined : error?.message}
-        />
-      )}
-      {text.length <= LONGEST_SHOWN && (
-        <TextField
-          multiline
-          label={words.rows}
-          value={text}
-          onChangeText={setText}
-          autoCapitalize="none"
-          autoCorrect={false}
-          inputStyle={{ maxHeight: 110, fontSize: 14 }}
-          error={error?.needs ? undefined : error?.message}
-          hint={text ? undefined : words.help}
-        />
-      )}
-      {!text && (
-        <Button
-          variant="secondary"
-          icon="clipboard-outline"
-          title={words.fromClipboard}
-          onPress={() => pasteInto(setText)}
-        />
-      )}
+      <PasteBox label={words.rows} hint={words.help} {...{ text, setText, error }} />
       {error?.needs && <Question {...{ error, step }} />}
       {(dateOrder || error?.needs === 'dateOrder') && (
         <ChoiceField
