@@ -1,7 +1,5 @@
 // Words in the Jobs list and the job form.
-// Made once: toLocaleString would make one for each row of the list.
-const grouped = new Intl.NumberFormat();
-const count = (n, noun) => `${grouped.format(n)} ${noun}${n === 1 ? '' : 's'}`;
+import { count, grouped } from './counts.js';
 
 export const jobsWords = {
   title: 'Jobs',
@@ -38,7 +36,7 @@ export const jobsWords = {
     status: 'Status',
     dueDate: 'Due',
   },
-  number: (n) => grouped.format(n),
+  number: grouped,
   serial: (number) => `S/N ${number}`,
   drawing: (number) => `Drg ${number}`,
   toInspect: (stages) => `To inspect: ${stages}`,

@@ -1,8 +1,7 @@
 // Words for pasting a job list, copying a job, acting on many, and a part's history.
+import { count, grouped } from './counts.js';
 import { statusNames } from './workflow.js';
 
-const grouped = new Intl.NumberFormat();
-const count = (n, noun) => `${grouped.format(n)} ${noun}${n === 1 ? '' : 's'}`;
 const jobs = (n) => count(n, 'job');
 const inWords = (parts) => parts.filter(Boolean).join(', ');
 
@@ -88,7 +87,7 @@ export const selectionWords = {
   givePlan: 'Give the plan',
   planned: (n) => `${jobs(n)} given a plan`,
   tooManyFeatures: (n, most) =>
-    `That makes ${count(n, 'feature')}. Add at most ${grouped.format(most)} at a time, with fewer jobs`,
+    `That makes ${count(n, 'feature')}. Add at most ${grouped(most)} at a time, with fewer jobs`,
   setDue: 'Set due date',
   due: (day) => (n) => `${jobs(n)} due ${day}`,
   holdTitle: (n) => `Put ${jobs(n)} on hold?`,
@@ -98,7 +97,7 @@ export const selectionWords = {
   resumed: (n) => `${jobs(n)} resumed`,
   unchanged: 'No job was changed',
   skipped: (n) => `${jobs(n)} skipped`,
-  andMore: (n) => `and ${grouped.format(n)} more`,
+  andMore: (n) => `and ${grouped(n)} more`,
   selectSkipped: 'Select the skipped jobs',
   close: 'Close',
 };
