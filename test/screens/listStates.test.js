@@ -2,6 +2,7 @@
 import { act, screen, waitFor, within } from 'expo-router/testing-library';
 import { entityNamed, entriesOfStage } from '../../domain/entities/index.js';
 import { STAGES } from '../../domain/stages.js';
+import { shellWords } from '../../locales/shell.js';
 import { storeWords } from '../../locales/store.js';
 import { SETUP_LISTS } from '../../screens/setup/lists.js';
 import { useQueue } from '../../stores/queueStore.js';
@@ -11,6 +12,7 @@ import { heatShop } from '../support/heatShop.js';
 import {
   closeApp,
   openApp,
+  pathname,
   phone,
   restartApp,
   shop,
@@ -36,6 +38,12 @@ const rowsOf = (entity) => `FROM "${entityNamed(entity).table}"`;
 const spinners = () => screen.queryAllByLabelText('Loading').length;
 const screenAround = (node) =>
   node.props.testID === 'keyboard-room' ? node : screenAround(node.parent);
+// On iOS every tab is mounted, and one that is out of sight may be loading too.
+function inFront() {
+  const name = shellWords.tabs[pathname().slice(1)];
+  if (name) return within(screenAround(screen.getByRole('heading', { name })));
+  return within(screen.getAllByTestId('keyboard-room').at(-1));
+}
 const shows = (text) => screen.queryAllByText(text).length > 0;
 
 // A read that a failed test left held would stall every test after it.
@@ -130,15 +138,13 @@ test.each(LISTS)(
   '%s: loading, failed, and read on another try',
   async (_, arrange, read, least) => {
     const reads = await openHeld(arrange, read);
-    // On iOS every tab is mounted, and one that is out of sight may be loading too.
-    const loading = await waitFor(() => screen.getAllByLabelText('Loading').map(screenAround));
+    await waitFor(() => inFront().getAllByLabelText('Loading'));
     expect(shows(least)).toBe(false);
 
     await reads.fail();
     const cause = read.startsWith('GET') ? NO_SERVER : DISK_FAULT;
-    const failed = screenAround(await see(cause));
-    expect(loading.includes(failed)).toBe(true);
-    await waitFor(() => expect(within(failed).queryAllByLabelText('Loading').length).toBe(0));
+    await waitFor(() => inFront().getAllByText(cause));
+    await waitFor(() => expect(inFront().queryAllByLabelText('Loading').length).toBe(0));
     expect(shows(least)).toBe(false);
 
     phone.gate = null;
