@@ -93,13 +93,15 @@ const JobCard = ({ job }) => (
   </Card>
 );
 
+const isOpen = (job) => !isClosed(job);
+
 // A recall's next step is to hold whatever has not left the shop.
 function SelectOpen({ found: { asked, total } }) {
   const store = useStore();
   const { attempt, busy, error } = useAttempt();
   async function select() {
     const { jobs } = await store.usedOn({ ...asked, limit: total });
-    const open = jobs.filter((job) => !isClosed(job)).map(({ id }) => id);
+    const open = jobs.filter(isOpen).map(({ id }) => id);
     if (open.length > 0) showSelected(open);
     else showToast(words.allClosed, { tone: 'neutral' });
   }
@@ -155,7 +157,7 @@ export function UsedOn() {
         onChange={(day) => ask({ to: day })}
       />
       {isReady && <Doubt />}
-      {found?.total > 0 && <SelectOpen found={found} />}
+      {(found?.total > limit || found?.jobs.some(isOpen)) && <SelectOpen found={found} />}
       {found?.total > 0 && <SectionTitle>{words.count(found.total)}</SectionTitle>}
     </View>
   );
