@@ -91,6 +91,8 @@ test('a list is ticked as fast as a finger moves, and a double tap leaves its ti
   openAt,
 }) => {
   const page = await openAt('supervisor', '/job/J-1008/stage/dispatch');
+  // Places are measured once all that stands above the list is there.
+  await see(page, 'Welded after its last DP');
   const boxes = page.getByRole('checkbox');
   const places = [];
   for (const n of [0, 1, 2, 3]) places.push(await middleOf(boxes.nth(n)));
